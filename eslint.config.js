@@ -1,0 +1,27 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const globals = require('globals');
+
+module.exports = [
+  {ignores: ['dist', 'android', 'ios', 'test-results', 'playwright-report']},
+  ...reactNative,
+  {
+    rules: {
+      'no-console': 'error',
+      'react-native/no-unused-styles': 'off',
+      'react-native/no-color-literals': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {'@typescript-eslint/no-explicit-any': 'error'},
+  },
+  {
+    files: ['*.config.*', '{scripts,bench,e2e,testing}/**', 'server/main.ts'],
+    languageOptions: {globals: {...globals.node, ...globals.browser}},
+    rules: {'no-console': 'off'},
+  },
+  {
+    files: ['**/*.test.*', '**/testing/**'],
+    languageOptions: {globals: globals.jest},
+  },
+];

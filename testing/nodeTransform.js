@@ -1,0 +1,14 @@
+// Compiles for plain Node, which is many times quicker than the phone preset.
+const {transformSync} = require('esbuild');
+
+module.exports = {
+  process: (source, sourcefile) =>
+    transformSync(source, {
+      sourcefile,
+      loader: 'ts',
+      format: 'cjs',
+      target: 'node20',
+      sourcemap: 'inline',
+      supported: {'dynamic-import': false},
+    }),
+};

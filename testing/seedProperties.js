@@ -1,0 +1,3 @@
+const seed = Number(process.env.PROPERTY_SEED ?? 1448);
+
+require('fast-check').configureGlobal({seed});
