@@ -1,0 +1,1 @@
+export {calculateDay} from './prayer/calculate';

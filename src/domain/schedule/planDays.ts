@@ -1,0 +1,91 @@
+import type {IsoDate, Prayer} from '../../model/basics';
+import type {Rows} from '../../model/entities';
+import type {Task} from '../../model/task';
+import type {PrayerMark} from '../../model/worship';
+import type {Almanac} from '../prayer/prayerDay';
+import {addDays} from '../time/dates';
+import {layOutDay, type DayLayout, type LayoutInput} from './layOutDay';
+import {checklistsByTask, tasksBetween, type TaskView} from './recurrence';
+
+export const DAY_KINDS = [
+  'task',
+  'checklistItem',
+  'practice',
+  'practiceLog',
+  'prayerLog',
+  'pause',
+] as const;
+export type DayRows = Rows<(typeof DAY_KINDS)[number]>;
+
+/** What a day's layout depends on besides its rows. */
+export interface PlanContext {
+  almanac: Almanac;
+  settings: LayoutInput['settings'];
+  /** The signed-in account, if any. */
+  userId: string | null;
+}
+
+/** A shared task that is assigned to someone else is not on my day. */
+export function isMine({assigneeId}: Task, userId: string | null): boolean {
+  return assigneeId === null || userId === null || assigneeId === userId;
+}
+
+export function layoutInput(
+  rows: DayRows,
+  date: IsoDate,
+  {almanac, settings, userId}: PlanContext,
+): LayoutInput {
+  const tasks = tasksBetween(rows, addDays(date, -1), addDays(date, 1));
+  return {
+    day: almanac(date),
+    tasks: tasks.filter(view => isMine(view.task, userId)),
+    practices: rows.practice.filter(practice => !practice.deleted),
+    settings,
+  };
+}
+
+export function planDay(
+  rows: DayRows,
+  date: IsoDate,
+  context: PlanContext,
+): DayLayout {
+  return layOutDay(layoutInput(rows, date, context));
+}
+
+/** The open tasks of earlier days among the rows, newest first. */
+export function carriedOver(
+  rows: Rows<'task' | 'checklistItem'>,
+  today: IsoDate,
+  userId: string | null,
+): TaskView[] {
+  const carried = rows.task.filter(
+    task =>
+      !task.deleted &&
+      task.carriesOver &&
+      task.status === 'open' &&
+      task.date < today &&
+      isMine(task, userId),
+  );
+  const checklists = checklistsByTask(rows.checklistItem);
+  return carried
+    .sort((a, b) => (a.date === b.date ? 0 : a.date < b.date ? 1 : -1))
+    .map(task => ({
+      task,
+      checklist: checklists.get(task.id) ?? [],
+      stored: true,
+    }));
+}
+
+export function prayerLogId(date: IsoDate, prayer: Prayer): string {
+  return `${date}/${prayer}`;
+}
+
+export function markOf(
+  rows: Rows<'prayerLog'>,
+  date: IsoDate,
+  prayer: Prayer,
+): PrayerMark {
+  const id = prayerLogId(date, prayer);
+  const log = rows.prayerLog.find(each => each.id === id && !each.deleted);
+  return log?.status ?? 'unset';
+}

@@ -1,0 +1,109 @@
+import type {IsoDate} from '../../model/basics';
+import type {Rows} from '../../model/entities';
+import type {ChecklistItem, Task} from '../../model/task';
+import {dateRange, daysBetween} from '../time/dates';
+
+/** A task as it is shown and acted on: a one-off task or an occurrence. */
+export interface TaskView {
+  task: Task;
+  checklist: ChecklistItem[];
+  /** False for an occurrence that has no row yet. */
+  stored: boolean;
+}
+
+export const isRule = (task: Task) => task.recurrence !== 'none';
+
+export function occurrenceId(seriesId: string, date: IsoDate): string {
+  return `${seriesId}@${date}`;
+}
+
+export function parseOccurrenceId(id: string) {
+  const [seriesId, date] = id.split('@');
+  return seriesId && date ? {seriesId, date} : null;
+}
+
+export function occursOn(rule: Task, date: IsoDate): boolean {
+  return (
+    date >= rule.date &&
+    (rule.untilDate === null || date <= rule.untilDate) &&
+    (rule.recurrence === 'daily' || daysBetween(rule.date, date) % 7 === 0)
+  );
+}
+
+/** A rule's checklist item, as one occurrence has it. */
+export function itemForOccurrence(
+  item: ChecklistItem,
+  taskId: string,
+): ChecklistItem {
+  const {id, text, order} = item;
+  return {id: `${taskId}/${id}`, taskId, text, order, done: false};
+}
+
+export function occurrenceOf(
+  rule: Task,
+  ruleChecklist: readonly ChecklistItem[],
+  date: IsoDate,
+): TaskView {
+  const id = occurrenceId(rule.seriesId ?? rule.id, date);
+  return {
+    task: {
+      ...rule,
+      id,
+      date,
+      occurrenceDate: date,
+      recurrence: 'none',
+      untilDate: null,
+      carriesOver: false,
+    },
+    checklist: ruleChecklist.map(item => itemForOccurrence(item, id)),
+    stored: false,
+  };
+}
+
+export function checklistsByTask(
+  items: Rows<'checklistItem'>['checklistItem'],
+): Map<string, ChecklistItem[]> {
+  const lists = new Map<string, ChecklistItem[]>();
+  const live = items.filter(item => !item.deleted);
+  for (const item of live.sort((a, b) => a.order - b.order)) {
+    const list = lists.get(item.taskId) ?? [];
+    list.push(item);
+    lists.set(item.taskId, list);
+  }
+  return lists;
+}
+
+/**
+ * Every task dated `from` to `to`, with rules expanded. The rows must include
+ * the deleted and moved occurrences of those dates, which hold their slots.
+ */
+export function tasksBetween(
+  rows: Rows<'task' | 'checklistItem'>,
+  from: IsoDate,
+  to: IsoDate,
+): TaskView[] {
+  const checklists = checklistsByTask(rows.checklistItem);
+  const taken = new Set(rows.task.map(task => task.id));
+  const dates = dateRange(from, to);
+  const views: TaskView[] = [];
+  for (const task of rows.task) {
+    if (task.deleted) {
+      continue;
+    }
+    const checklist = checklists.get(task.id) ?? [];
+    if (!isRule(task)) {
+      if (task.date >= from && task.date <= to) {
+        views.push({task, checklist, stored: true});
+      }
+      continue;
+    }
+    for (const date of dates) {
+      const id = occurrenceId(task.seriesId ?? task.id, date);
+      if (!taken.has(id) && occursOn(task, date)) {
+        taken.add(id);
+        views.push(occurrenceOf(task, checklist, date));
+      }
+    }
+  }
+  return views;
+}

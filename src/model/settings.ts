@@ -1,0 +1,101 @@
+import {z} from 'zod';
+import {
+  LOCALES,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  perPrayer,
+  timeZoneSchema,
+  type Locale,
+} from './basics';
+import {MAX_SITTINGS, mosqueSchema} from './mosque';
+
+export const METHODS = ['MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi'] as const;
+export const MADHABS = ['standard', 'hanafi'] as const;
+/** When the one-seventh rule applies: without the angle, or as a bound. */
+export const NIGHT_RULES = ['whenNeeded', 'allYear'] as const;
+export const THEMES = ['system', 'light', 'dark'] as const;
+export type Method = (typeof METHODS)[number];
+export type Madhab = (typeof MADHABS)[number];
+export type NightRule = (typeof NIGHT_RULES)[number];
+
+export const MAX_ADJUSTMENT_MIN = 60;
+export const MAX_PRAYER_MIN = 60;
+export const MAX_HIJRI_SHIFT = 2;
+export const MAX_WEEKLY_GOAL_MIN = 168 * 60;
+
+export const placeSchema = z.object({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  cityLabel: z.string().trim().min(1).max(120),
+  timeZone: timeZoneSchema,
+});
+export type Place = z.infer<typeof placeSchema>;
+
+/** All that decides the prayer times. */
+const timesBasisSchema = z.object({
+  place: placeSchema,
+  method: z.enum(METHODS),
+  asrMadhab: z.enum(MADHABS),
+  nightRule: z.enum(NIGHT_RULES),
+  adjustments: z.object(
+    perPrayer(() => z.int().min(-MAX_ADJUSTMENT_MIN).max(MAX_ADJUSTMENT_MIN)),
+  ),
+  mosqueId: idSchema.nullable(),
+});
+export type TimesBasis = z.infer<typeof timesBasisSchema>;
+
+/** The basis that held from `since` until the next period. */
+export const placePeriodSchema = z.object({
+  id: idSchema,
+  since: instantSchema,
+  basis: timesBasisSchema,
+});
+export type PlacePeriod = z.infer<typeof placePeriodSchema>;
+
+/** The user's choices. Premium and the account are kept apart from these. */
+export const settingsSchema = z.object({
+  ...timesBasisSchema.omit({mosqueId: true}).shape,
+  place: placeSchema.nullable(),
+  mosque: mosqueSchema.nullable(),
+  onboarded: z.boolean(),
+  locale: z.enum(LOCALES),
+  theme: z.enum(THEMES),
+  /** The minutes that each prayer keeps for itself. */
+  prayerMin: z.int().min(0).max(MAX_PRAYER_MIN),
+  /** Which Jumu'ah sitting the user attends, from 0. */
+  jumuahSitting: z
+    .int()
+    .min(0)
+    .max(MAX_SITTINGS - 1),
+  hijriShift: z.int().min(-MAX_HIJRI_SHIFT).max(MAX_HIJRI_SHIFT),
+  /** 0 means no goal. */
+  weeklyGoalMin: z.int().min(0).max(MAX_WEEKLY_GOAL_MIN),
+  /** 0 is Sunday. */
+  weekStart: z.int().min(0).max(6),
+  prayerReminders: z.boolean(),
+  reviewReminder: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function defaultSettings(locale: Locale): Settings {
+  return {
+    place: null,
+    method: 'MWL',
+    asrMadhab: 'standard',
+    nightRule: 'whenNeeded',
+    adjustments: perPrayer(() => 0),
+    mosque: null,
+    onboarded: false,
+    locale,
+    theme: 'system',
+    prayerMin: 15,
+    jumuahSitting: 0,
+    hijriShift: 0,
+    weeklyGoalMin: 0,
+    weekStart: 1,
+    prayerReminders: true,
+    reviewReminder: true,
+  };
+}

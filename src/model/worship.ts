@@ -1,0 +1,72 @@
+import {z} from 'zod';
+import {dateSchema, idSchema, instantSchema, prayerSchema} from './basics';
+import {nameSchema} from './project';
+import {offsetSchema} from './task';
+
+export const PRAYER_MARKS = [
+  'onTime',
+  'jamaa',
+  'late',
+  'missed',
+  'unset',
+] as const;
+export type PrayerMark = (typeof PRAYER_MARKS)[number];
+
+/** Its id is `<date>/<prayer>`. */
+export const prayerLogSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  prayer: prayerSchema,
+  status: z.enum(PRAYER_MARKS),
+});
+export type PrayerLog = z.infer<typeof prayerLogSchema>;
+
+export const practiceSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  anchorPrayer: prayerSchema,
+  offsetMin: offsetSchema,
+  active: z.boolean(),
+  /** The first day on which it is due. */
+  startDate: dateSchema,
+});
+export type Practice = z.infer<typeof practiceSchema>;
+
+/** Its id is `<practiceId>/<date>`. */
+export const practiceLogSchema = z.object({
+  id: idSchema,
+  practiceId: idSchema,
+  date: dateSchema,
+  state: z.enum(['done', 'missed', 'madeUp']),
+});
+export type PracticeLog = z.infer<typeof practiceLogSchema>;
+
+export const BADGE_THRESHOLDS = [7, 30, 100, 365] as const;
+
+/** Its id is `<practiceId>/<threshold>`. */
+export const badgeSchema = z.object({
+  id: idSchema,
+  practiceId: idSchema,
+  threshold: z.literal(BADGE_THRESHOLDS),
+  earnedAt: instantSchema,
+});
+export type Badge = z.infer<typeof badgeSchema>;
+
+/** Excused days, both ends included. `endDate` is null while it lasts. */
+export const pauseSchema = z.object({
+  id: idSchema,
+  startDate: dateSchema,
+  endDate: dateSchema.nullable(),
+});
+export type Pause = z.infer<typeof pauseSchema>;
+
+export const REVIEW_TEXT_LIMIT = 20_000;
+
+/** Its id is its date. */
+export const dayReviewSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  grateful: z.string().max(REVIEW_TEXT_LIMIT),
+  plan: z.string().max(REVIEW_TEXT_LIMIT),
+});
+export type DayReview = z.infer<typeof dayReviewSchema>;
