@@ -1,0 +1,103 @@
+import {
+  checklistsByTask,
+  isRule,
+  occurrenceOf,
+  occursOn,
+  parseOccurrenceId,
+  type TaskView,
+} from '../../domain/schedule/recurrence';
+import type {DayRows} from '../../domain/schedule/planDays';
+import {addDays} from '../../domain/time/dates';
+import type {IsoDate} from '../../model/basics';
+import type {Row, Rows} from '../../model/entities';
+import type {Reader} from './reader';
+
+export async function withChecklists(
+  read: Reader,
+  task: Row<'task'>[],
+): Promise<Rows<'task' | 'checklistItem'>> {
+  const ids = task.map(each => each.id);
+  return {
+    task,
+    checklistItem: await read.selectIn('checklistItem', 'taskId', ids),
+  };
+}
+
+/** The task rows that `tasksBetween` needs for these dates. */
+export function loadTaskRows(read: Reader, from: IsoDate, to: IsoDate) {
+  const rules = "recurrence <> 'none' AND deleted = 0";
+  return read.select(
+    'task',
+    `WHERE seq IN (
+      SELECT seq FROM task WHERE date BETWEEN ? AND ? AND deleted = 0
+      UNION ALL SELECT seq FROM task WHERE occurrenceDate BETWEEN ? AND ?
+      UNION ALL SELECT seq FROM task WHERE ${rules} AND untilDate IS NULL
+      UNION ALL SELECT seq FROM task WHERE ${rules} AND untilDate >= ?)`,
+    [from, to, from, to, from],
+  );
+}
+
+/** All that `planDays` needs for these days. */
+export async function loadDayRows(
+  read: Reader,
+  from: IsoDate,
+  to: IsoDate,
+): Promise<DayRows> {
+  const dated = 'WHERE date BETWEEN ? AND ?';
+  const [tasks, practice, practiceLog, prayerLog, pause] = await Promise.all([
+    loadTaskRows(read, addDays(from, -1), addDays(to, 1)).then(rows =>
+      withChecklists(read, rows),
+    ),
+    read.all('practice'),
+    read.select('practiceLog', dated, [from, to]),
+    read.select('prayerLog', dated, [from, to]),
+    read.all('pause'),
+  ]);
+  return {...tasks, practice, practiceLog, prayerLog, pause};
+}
+
+/** The newest open tasks of earlier days. */
+export async function loadCarried(read: Reader, today: IsoDate, limit: number) {
+  const tasks = await read.select(
+    'task',
+    `INDEXED BY taskCarried WHERE carriesOver = 1 AND status = 'open'
+      AND deleted = 0 AND date < ? ORDER BY date DESC LIMIT ${limit}`,
+    [today],
+  );
+  return withChecklists(read, tasks);
+}
+
+/** A series' rules, oldest first. */
+export function loadRules(read: Reader, seriesId: string) {
+  return read.select(
+    'task',
+    `WHERE seriesId = ? AND occurrenceDate IS NULL AND deleted = 0
+      ORDER BY date`,
+    [seriesId],
+  );
+}
+
+export async function loadTaskView(read: Reader, task: Row<'task'>) {
+  const {checklistItem} = await withChecklists(read, [task]);
+  const checklist = checklistsByTask(checklistItem).get(task.id) ?? [];
+  return {task, checklist, stored: true} satisfies TaskView;
+}
+
+/** A one-off task or an occurrence, whether or not it has a row. */
+export async function findTask(
+  read: Reader,
+  id: string,
+): Promise<TaskView | null> {
+  const [row] = await read.selectIn('task', 'id', [id]);
+  if (row) {
+    return row.deleted || isRule(row) ? null : loadTaskView(read, row);
+  }
+  const slot = parseOccurrenceId(id);
+  const rules = slot ? await loadRules(read, slot.seriesId) : [];
+  const rule = slot && rules.find(each => occursOn(each, slot.date));
+  if (!rule) {
+    return null;
+  }
+  const {checklist} = await loadTaskView(read, rule);
+  return occurrenceOf(rule, checklist, slot.date);
+}

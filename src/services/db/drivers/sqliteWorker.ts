@@ -1,0 +1,62 @@
+import initSqlite, {type PreparedStatement} from '@sqlite.org/sqlite-wasm';
+import type {Statement} from '../database';
+
+export type WorkerRequest = {query: Statement} | {batch: Statement[]};
+/** Rows travel as JSON, which parses faster than objects are cloned. */
+export type WorkerReply = {rows: string} | {error: string};
+
+const MAX_PREPARED = 200;
+
+const opening = (async () => {
+  const sqlite = await initSqlite();
+  const pool = await sqlite.installOpfsSAHPoolVfs({name: 'planner'});
+  const db = new pool.OpfsSAHPoolDb('/planner.db');
+  db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+  return db;
+})();
+
+type Connection = Awaited<typeof opening>;
+
+const prepared = new Map<string, PreparedStatement>();
+
+function run(db: Connection, [sql, params = []]: Statement): object[] {
+  if (prepared.size > MAX_PREPARED) {
+    prepared.forEach(statement => statement.finalize());
+    prepared.clear();
+  }
+  const statement = prepared.get(sql) ?? db.prepare(sql);
+  prepared.set(sql, statement);
+  const rows = [];
+  try {
+    if (params.length > 0) {
+      statement.bind(params);
+    }
+    while (statement.step()) {
+      rows.push(statement.get({}));
+    }
+  } catch (error) {
+    prepared.delete(sql);
+    statement.finalize();
+    throw error;
+  }
+  statement.reset(true);
+  return rows;
+}
+
+function answer(db: Connection, request: WorkerRequest): object[] {
+  if ('query' in request) {
+    return run(db, request.query);
+  }
+  db.transaction(() => request.batch.forEach(each => run(db, each)));
+  return [];
+}
+
+self.onmessage = async ({data}: MessageEvent<WorkerRequest>) => {
+  let reply: WorkerReply;
+  try {
+    reply = {rows: JSON.stringify(answer(await opening, data))};
+  } catch (error) {
+    reply = {error: String(error)};
+  }
+  self.postMessage(reply);
+};
