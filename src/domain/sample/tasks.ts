@@ -1,0 +1,152 @@
+import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
+import type {ChecklistItem, Task} from '../../model/task';
+import {windowAfter} from '../prayer/prayerDay';
+import {occurrenceOf, occursOn} from '../schedule/recurrence';
+import {HOUR, MINUTE, weekdayOf} from '../time/dates';
+import {instantOf} from '../time/zones';
+import type {Scene} from './scene';
+import {AREAS, CHECKLISTS, NOTES, say, type AreaName} from './vocabulary';
+
+const AREA_NAMES = Object.keys(AREAS) as AreaName[];
+/** The sample's user is a morning person whose afternoon plans often slip. */
+const PLANNED = [40, 21, 17, 9, 13];
+const KEPT_IN_WINDOW = [0.93, 0.8, 0.45, 0.75, 1];
+const RISING_TIME = '06:30';
+
+export const projectIdOf = (area: AreaName) => `sample-${area}`;
+
+type Outline = Pick<Task, 'id' | 'title' | 'date' | 'anchorPrayer'> &
+  Partial<Task>;
+
+export function sampleTask({almanac, now}: Scene, outline: Outline): Task {
+  const {fajr} = almanac(outline.date).windows;
+  return {
+    notes: '',
+    anchorMode: 'window',
+    offsetMin: 0,
+    fixedTime: null,
+    durationMin: 30,
+    priority: 'none',
+    recurrence: 'none',
+    projectId: null,
+    assigneeId: null,
+    status: 'open',
+    completedAt: null,
+    completedBy: null,
+    createdAt: Math.min(now, fajr.adhan - 9 * HOUR),
+    notBefore: null,
+    seriesId: null,
+    occurrenceDate: null,
+    untilDate: null,
+    carriesOver: true,
+    ...outline,
+  };
+}
+
+export function randomTask(scene: Scene, id: string, date: IsoDate): Task {
+  const {dice, locale} = scene;
+  const window = dice.weighted(PLANNED);
+  const weekend = weekdayOf(date) % 6 === 0;
+  const weights = AREA_NAMES.map(
+    name =>
+      (AREAS[name].weights[window] ?? 0) *
+      (weekend && name === 'work' ? 0.05 : 1),
+  );
+  const name = AREA_NAMES[dice.weighted(weights)] ?? 'work';
+  const {chores, topics, project} = AREAS[name];
+  const chore = dice.pickCommon(chores);
+  const offset = dice.chance(0.2);
+  return sampleTask(scene, {
+    id,
+    date,
+    title: say(chore, locale).replace('{}', dice.pickCommon(topics[locale])),
+    notes: dice.chance(0.2) ? say(dice.pickCommon(NOTES), locale) : '',
+    anchorPrayer: PRAYERS[window] ?? 'fajr',
+    anchorMode: offset ? 'offset' : 'window',
+    offsetMin: offset ? dice.pick([20, 30, 45, 60]) : 0,
+    durationMin: chore[2],
+    priority: dice.pickCommon(['none', 'medium', 'high', 'low'] as const),
+    projectId: project && projectIdOf(name),
+  });
+}
+
+function momentOfTick({dice, almanac}: Scene, task: Task): Instant {
+  const {windows, timeZone} = almanac(task.date);
+  if (task.fixedTime) {
+    const start = instantOf(task.date, task.fixedTime, timeZone);
+    return start + (task.durationMin + dice.between(0, 10)) * MINUTE;
+  }
+  const planned = windows[task.anchorPrayer];
+  const kept = KEPT_IN_WINDOW[PRAYERS.indexOf(task.anchorPrayer)] ?? 1;
+  const {adhan, end, prayer} = dice.chance(kept)
+    ? planned
+    : windowAfter(almanac, planned);
+  const awake = Math.max(adhan, instantOf(task.date, RISING_TIME, timeZone));
+  const last = prayer === 'isha' ? Math.min(end, adhan + 4 * HOUR) : end;
+  const share = (dice.between(0.1, 1) + dice.between(0, 0.95)) / 2;
+  return awake + share * (last - awake);
+}
+
+/** The task as its day left it: most likely done, unless that is ahead. */
+export function livedThrough(scene: Scene, task: Task, doneShare: number) {
+  const completedAt = Math.round(momentOfTick(scene, task));
+  return completedAt <= scene.now && scene.dice.chance(doneShare)
+    ? {...task, status: 'done' as const, completedAt}
+    : task;
+}
+
+export function checklistFor(scene: Scene, task: Task): ChecklistItem[] {
+  const {dice, locale} = scene;
+  if (task.projectId !== projectIdOf('work') || !dice.chance(0.2)) {
+    return [];
+  }
+  return dice.pick(CHECKLISTS).map((phrase, order) => ({
+    id: `${task.id}-item-${order}`,
+    taskId: task.id,
+    text: say(phrase, locale),
+    done: task.status === 'done',
+    order,
+  }));
+}
+
+/** A daily and a weekly series, both as old as the sample. */
+export function sampleRules(scene: Scene): Task[] {
+  const {dates, today, locale} = scene;
+  const rule = (outline: Outline) =>
+    sampleTask(scene, {...outline, seriesId: outline.id, carriesOver: false});
+  return [
+    rule({
+      id: 'sample-daily',
+      title: say(
+        ['Read two pages of Quran', 'Zwei Seiten Koran lesen'],
+        locale,
+      ),
+      date: dates[0] ?? today,
+      recurrence: 'daily',
+      anchorPrayer: 'isha',
+      anchorMode: 'offset',
+      offsetMin: 30,
+      durationMin: 15,
+      projectId: projectIdOf('study'),
+    }),
+    rule({
+      id: 'sample-weekly',
+      title: say(['Team meeting', 'Teambesprechung'], locale),
+      date: dates.find(date => weekdayOf(date) === 2) ?? today,
+      recurrence: 'weekly',
+      anchorPrayer: 'fajr',
+      anchorMode: 'fixed',
+      fixedTime: '10:00',
+      durationMin: 45,
+      projectId: projectIdOf('work'),
+    }),
+  ];
+}
+
+/** The occurrences that were ticked; the others never get a row. */
+export function tickedOccurrences(scene: Scene, rule: Task): Task[] {
+  return scene.dates
+    .filter(date => occursOn(rule, date))
+    .map(date => livedThrough(scene, occurrenceOf(rule, [], date).task, 0.8))
+    .filter(task => task.status === 'done');
+}
