@@ -9,7 +9,7 @@ import {AREAS, CHECKLISTS, NOTES, say, type AreaName} from './vocabulary';
 
 const AREA_NAMES = Object.keys(AREAS) as AreaName[];
 /** The sample's user is a morning person whose afternoon plans often slip. */
-const PLANNED = [40, 21, 17, 9, 13];
+const PLANNED = [50, 20, 17, 7, 6];
 const KEPT_IN_WINDOW = [0.93, 0.8, 0.45, 0.75, 1];
 const RISING_TIME = '06:30';
 

@@ -1,0 +1,228 @@
+import {linesBehind} from './drillDown';
+import {NO_PROJECT, narrowTo} from './ledger';
+import {periodAt, periodBefore} from './period';
+import {percentOf} from './plan';
+import {buildReport, ratePerHour} from './report';
+import {BERLIN, basisAt, fact, ledgerOf} from './testing/planner';
+
+/** Berlin's winter clock, unless the text ends in Z. */
+const at = text => Date.parse(text.endsWith('Z') ? text : `${text}+01:00`);
+const entry = (from, to, taskId = 'a') => ({
+  id: from,
+  taskId,
+  start: at(from),
+  end: to && at(to),
+});
+const filled = values =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value > 0));
+
+function reportOn(today, facts, time = '23:00') {
+  const period = periodAt(today, 4, 0);
+  const now = at(`${today}T${time}`);
+  const ledger = ledgerOf(period, now, {tasks: [fact('a')], ...facts});
+  return {ledger, period, ...buildReport(ledger, period, 1)};
+}
+
+test('periods are whole weeks that end today and join without a gap', () => {
+  const period = periodAt('2027-01-06', 4, 0);
+  expect(period).toEqual({from: '2026-12-10', to: '2027-01-06'});
+  expect(periodBefore(period)).toEqual(periodAt('2027-01-06', 4, 1));
+});
+
+describe('tracked time', () => {
+  test('past midnight stays in the evening’s Isha and weekday', () => {
+    const entries = [entry('2027-01-11T23:30', '2027-01-12T00:45')];
+    const {minutes} = reportOn('2027-01-20', {entries});
+    expect(filled(minutes.byHour)).toEqual({23: 30, 0: 45});
+    expect(filled(minutes.byPrayer)).toEqual({isha: 75});
+    expect(filled(minutes.byWeekday)).toEqual({1: 75});
+  });
+
+  test('is split at the adhan and at the hour', () => {
+    const entries = [entry('2027-01-06T13:30', '2027-01-06T14:30')];
+    const {minutes, ledger, period} = reportOn('2027-01-06', {entries});
+    expect(filled(minutes.byPrayer)).toEqual({dhuhr: 22, asr: 38});
+    expect(filled(minutes.byHour)).toEqual({13: 30, 14: 30});
+    expect(linesBehind(ledger, 'minutes', {period, prayer: 'asr'})).toEqual([
+      expect.objectContaining({entry: entries[0], amount: 38}),
+    ]);
+  });
+
+  test('counts a repeated hour twice', () => {
+    const entries = [entry('2027-10-31T00:30Z', '2027-10-31T02:30Z')];
+    const {minutes} = reportOn('2027-11-03', {entries});
+    expect(filled(minutes.byPrayerAndWeekday.isha)).toEqual({6: 120});
+    expect(filled(minutes.byHour)).toEqual({2: 90, 3: 30});
+    expect(minutes.total).toBe(120);
+  });
+
+  test('includes a running timer, unless it was forgotten', () => {
+    const since = time => ({entries: [entry(`2027-01-06T${time}`, null)]});
+    expect(reportOn('2027-01-06', since('22:20')).minutes.total).toBe(40);
+    expect(reportOn('2027-01-06', since('10:00')).minutes.total).toBe(0);
+  });
+
+  test('a week that spans two months is one week', () => {
+    const entries = [
+      entry('2027-05-31T09:00', '2027-05-31T11:00'),
+      entry('2027-06-01T09:00', '2027-06-01T12:00'),
+    ];
+    const {weeks} = reportOn('2027-06-02', {entries});
+    expect(weeks.map(week => week.minutes)).toEqual([0, 0, 0, 300]);
+    expect(weeks[3]).toMatchObject({from: '2027-05-31', to: '2027-06-06'});
+  });
+});
+
+describe('the plan', () => {
+  const doneAt = (id, time, more) => fact(id, {completedAt: at(time), ...more});
+
+  test('a task counts where it was ticked, not where it was planned', () => {
+    const tasks = [doneAt('a', '2027-01-06T14:30')];
+    const {done, plans, percentOfPlan} = reportOn('2027-01-06', {tasks});
+    expect(filled(done.byPrayer)).toEqual({asr: 1});
+    expect(plans.fajr).toMatchObject({
+      planned: 1,
+      inWindow: 0,
+      laterThatDay: 1,
+    });
+    expect(percentOfPlan).toBe(100);
+  });
+
+  test('every planned task has one outcome', () => {
+    const tasks = [
+      doneAt('in', '2027-01-06T09:00'),
+      doneAt('night before', '2027-01-06T02:00'),
+      doneAt('long before', '2025-01-06T09:00'),
+      doneAt('next day', '2027-01-07T09:00'),
+      fact('open'),
+    ];
+    const {plans, percentOfPlan} = reportOn('2027-01-08', {tasks});
+    expect(filled(plans.fajr)).toEqual({
+      planned: 5,
+      minutes: 150,
+      inWindow: 1,
+      earlier: 2,
+      laterDay: 1,
+      open: 1,
+    });
+    expect(percentOfPlan).toBe(60);
+  });
+
+  test('an open task does not count before its window has ended', () => {
+    const planned = time => reportOn('2027-01-06', {}, time).plans.fajr.planned;
+    expect([planned('12:12'), planned('12:13')]).toEqual([0, 1]);
+  });
+
+  test('replanning keeps the plan that the day began with', () => {
+    const tasks = [
+      doneAt('a', '2027-01-07T14:30', {
+        date: '2027-01-07',
+        anchorPrayer: 'asr',
+      }),
+      doneAt('b', '2027-01-06T14:30', {anchorPrayer: 'asr'}),
+    ];
+    const pastPlan = ['a', 'b'].map(taskId => ({...fact(taskId), taskId}));
+    const {plans} = reportOn('2027-01-08', {tasks, pastPlan});
+    expect(plans.fajr).toMatchObject({
+      planned: 2,
+      laterDay: 1,
+      laterThatDay: 1,
+    });
+    expect(plans.asr).toMatchObject({planned: 1, inWindow: 1});
+  });
+
+  test('an appointment before Fajr is planned once, in the night’s Isha', () => {
+    const fixed = {date: '2027-01-14', anchorMode: 'fixed', fixedTime: '05:00'};
+    const tasks = [doneAt('a', '2027-01-14T05:30', fixed)];
+    const {plans, done} = reportOn('2027-01-20', {tasks});
+    expect([plans.isha.inWindow, plans.fajr.planned]).toEqual([1, 0]);
+    expect(filled(done.byWeekday)).toEqual({3: 1});
+  });
+
+  test('a share is 0 or 100 only when it is exactly that', () => {
+    const shares = [0, 1, 500, 999, 1000].map(part => percentOf(part, 1000));
+    expect(shares).toEqual([0, 1, 50, 99, 100]);
+  });
+});
+
+test('moving changes no earlier figure', () => {
+  const home = {id: 'home', since: 0, basis: BERLIN};
+  const away = {
+    id: 'away',
+    since: at('2027-01-07T08:00:40'),
+    basis: basisAt(34.05, -118.24, 'America/Los_Angeles'),
+  };
+  const tasks = [
+    fact('a', {completedAt: at('2027-01-06T14:30')}),
+    fact('b', {completedAt: at('2027-01-07T08:00:20')}),
+  ];
+  const entries = [entry('2027-01-06T13:30', '2027-01-06T14:30')];
+  const [stayed, moved] = [[home], [home, away]].map(placePeriod =>
+    reportOn('2027-01-09', {tasks, entries, placePeriod}),
+  );
+  expect(moved.done).toEqual(stayed.done);
+  expect(moved.minutes).toEqual(stayed.minutes);
+  expect(moved.plans).toEqual(stayed.plans);
+});
+
+test('the period before is compared only if it has something', () => {
+  const tasks = [fact('a', {completedAt: at('2026-12-10T05:00')})];
+  expect(reportOn('2027-01-06', {tasks}).previous.done.total).toBe(1);
+  expect(reportOn('2027-01-05', {tasks}).previous).toBeNull();
+});
+
+test('a rate counts only the hours since the first day of use', () => {
+  const firstActivity = at('2027-01-06T13:00');
+  const tasks = [fact('a', {completedAt: firstActivity})];
+  const report = reportOn('2027-01-06', {tasks, firstActivity}, '14:00');
+  expect(report.windowMinutes).toMatchObject({dhuhr: 99, asr: 8, isha: 0});
+  expect(ratePerHour(report, 'done', 'dhuhr')).toBeCloseTo(60 / 99);
+  expect(ratePerHour(report, 'done', 'asr')).toBeNull();
+});
+
+test('an unmarked prayer is unset or excused, never missed', () => {
+  const {marks} = reportOn(
+    '2027-01-06',
+    {
+      firstActivity: at('2027-01-03T09:00'),
+      marks: [{date: '2027-01-02', prayer: 'asr', status: 'jamaa'}],
+      pause: [{startDate: '2027-01-05', endDate: null}],
+    },
+    '13:00',
+  );
+  expect(filled(marks.asr)).toEqual({jamaa: 1, unset: 2, excused: 1});
+  expect(filled(marks.fajr)).toEqual({unset: 3, excused: 2});
+});
+
+test.each([
+  ['2027-01-06', BERLIN, 'isha fajr dhuhr asr maghrib isha'],
+  [
+    '2027-07-05',
+    basisAt(48.1374, 11.5755, 'Europe/Berlin'),
+    'maghrib isha fajr dhuhr asr maghrib',
+  ],
+])('the bands cover the clock once, on %s', (today, basis, order) => {
+  const {bands} = reportOn(today, {placePeriod: [{since: 0, basis}]});
+  expect(bands.map(band => band.prayer).join(' ')).toBe(order);
+  expect([...bands.map(band => band.from), 1440]).toEqual([
+    0,
+    ...bands.map(band => band.to),
+  ]);
+});
+
+test('a project filter narrows ticks, minutes and the plan', () => {
+  const completedAt = at('2027-01-06T09:00');
+  const {ledger, period} = reportOn('2027-01-06', {
+    tasks: [fact('a', {completedAt, projectId: 'p'}), fact('b', {completedAt})],
+    entries: [entry('2027-01-06T08:00', '2027-01-06T09:00')],
+  });
+  const figures = [null, 'p', NO_PROJECT].map(project => {
+    const report = buildReport(narrowTo(ledger, project), period, 1);
+    return [report.done.total, report.minutes.total, report.plans.fajr.planned];
+  });
+  expect(figures).toEqual([
+    [2, 60, 2],
+    [1, 60, 1],
+    [1, 0, 1],
+  ]);
+});

@@ -1,0 +1,52 @@
+import {perPrayer, type PerPrayer} from '../../model/basics';
+import type {Piece} from './ledger';
+
+/** One metric of one period, cut four ways. Weekdays count from Sunday. */
+export interface Tally {
+  total: number;
+  byPrayer: PerPrayer<number>;
+  byWeekday: number[];
+  byHour: number[];
+  byPrayerAndWeekday: PerPrayer<number[]>;
+}
+
+const zeros = (length: number) => Array<number>(length).fill(0);
+
+function addAt(values: number[], index: number, amount: number) {
+  values[index] = (values[index] ?? 0) + amount;
+}
+
+export function tallyOf(
+  pieces: readonly Pick<Piece, 'slot' | 'amount'>[],
+): Tally {
+  const tally: Tally = {
+    total: 0,
+    byPrayer: perPrayer(() => 0),
+    byWeekday: zeros(7),
+    byHour: zeros(24),
+    byPrayerAndWeekday: perPrayer(() => zeros(7)),
+  };
+  for (const {slot, amount} of pieces) {
+    tally.total += amount;
+    tally.byPrayer[slot.prayer] += amount;
+    addAt(tally.byWeekday, slot.weekday, amount);
+    addAt(tally.byHour, slot.hour, amount);
+    addAt(tally.byPrayerAndWeekday[slot.prayer], slot.weekday, amount);
+  }
+  return tally;
+}
+
+export const sumOf = (values: readonly number[]) =>
+  values.reduce((sum, value) => sum + value, 0);
+
+/** The upper of the two middle values where the count is even. */
+export function medianOf(values: readonly number[]): number | undefined {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
+/** The index of the one highest value, or null for a tie or for nothing. */
+export function leaderOf(values: readonly number[]): number | null {
+  const top = Math.max(0, ...values);
+  const index = values.indexOf(top);
+  return top > 0 && index === values.lastIndexOf(top) ? index : null;
+}
