@@ -4,24 +4,37 @@ import {ANCHOR_RULES} from './rules/anchors';
 import {CLOCK_RULES} from './rules/clockTimes';
 import {DATE_RULES} from './rules/dates';
 import {DURATION_RULES} from './rules/durations';
+import {markPrayers} from './rules/prayerWords';
 import {REPEAT_RULES} from './rules/repeats';
 import {PRIORITY_RULE, projectReader} from './rules/tags';
-import {AS_TEXT, type QuickEntryContext, type Reading} from './types';
+import {WRITTEN_DATE_RULES} from './rules/writtenDates';
+import {
+  AS_TEXT,
+  type QuickEntryContext,
+  type Reading,
+  type Rule,
+} from './types';
 
 export interface Phrase extends Reading {
   start: number;
   end: number;
 }
 
-/** Of two matches of equal length, the earlier rule's counts. */
-const RULES = [
-  textRule('"[^"]{1,200}"'),
-  PRIORITY_RULE,
-  ...ANCHOR_RULES,
-  ...REPEAT_RULES,
-  ...DATE_RULES,
-  ...CLOCK_RULES,
-  ...DURATION_RULES,
+/**
+ * Rules run only on a text that has their cue, which also spares the first
+ * keystroke from compiling them all. Of two matches of equal length, the
+ * earlier rule's counts.
+ */
+const FAMILIES: readonly (readonly [RegExp, readonly Rule[]])[] = [
+  [/["!]/, [textRule('"[^"]{1,200}"'), PRIORITY_RULE]],
+  [/[A-Z]/, ANCHOR_RULES],
+  [/.../, [...REPEAT_RULES, ...DATE_RULES]],
+  [/\d/, WRITTEN_DATE_RULES],
+  [/\S \S|\d|@/, CLOCK_RULES],
+  [
+    /\d ?[hm]|[ ½¼¾](?:h|m|hrs?|mins?)\b|hour|minute|stunde|std/,
+    DURATION_RULES,
+  ],
 ];
 
 /** How many characters a rule sees on each side of its phrase. */
@@ -34,7 +47,11 @@ const CLAUSE_END = new RegExp(
 
 /** Goes through the words once, taking the longest phrase that starts at each. */
 function scan(text: string, context: QuickEntryContext): Phrase[] {
-  const {plain, origin} = toPlainText(text);
+  const {plain: unmarked, origin} = toPlainText(text);
+  const plain = markPrayers(unmarked);
+  const rules = FAMILIES.flatMap(([cue, family]) =>
+    cue.test(plain) ? family : [],
+  );
   const typedIndex = (index: number) => origin[index] ?? text.length;
   const readProject = projectReader(context.projects);
   const phrases: Phrase[] = [];
@@ -57,7 +74,7 @@ function scan(text: string, context: QuickEntryContext): Phrase[] {
       continue;
     }
     let best: Reading | typeof AS_TEXT | undefined;
-    for (const {pattern, read} of RULES) {
+    for (const {pattern, read} of rules) {
       pattern.lastIndex = at;
       const match = pattern.exec(plain);
       const stop = pattern.lastIndex;

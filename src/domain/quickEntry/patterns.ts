@@ -2,7 +2,7 @@ import {AS_TEXT, type Rule} from './types';
 
 /*
  * Patterns match plain text (see plainText.ts): lower case, no accents, single
- * spaces. They are sticky and bounded, which keeps a scan linear.
+ * spaces, prayers marked. They are sticky and bounded, which keeps a scan linear.
  */
 
 export const re = String.raw;

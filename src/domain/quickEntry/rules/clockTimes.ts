@@ -25,7 +25,8 @@ const NOT_A_PLACE_IN_TIME = endsIn(`look(?:ing)? stop(?:ped)? set keep cap
 const SCRIPTURE =
   /\b(?:read|recite|memori[sz]e|revise|review|study|reflect|surah?|sure|aya[ht]?|vers|verses?|qur'?an|koran|tafsir|hifz|lesen|lernen|rezitieren|a(?:[lnrstz]|[sd]h?)-\w+)\b/;
 const EARLY_RISING =
-  /\b(?:wake|get up|alarm|su?e?a?h(?:oo|u|ou)?ri?|tahajjud|qiyam|fajr|aufstehen|wecke[rn])\b/;
+  /\b(?:wake|get up|alarm|su?e?a?h(?:oo|u|ou)?ri?|tahajjud|qiyam|F+|aufstehen|wecke[rn])\b/;
+const EVENING_MEAL = /\b(?:dinner|supper|iftar|tara?w(?:i|ee)h|abendessen)\b/;
 
 const isMeridiem = (mark = '') => /^[ap]/.test(mark);
 
@@ -37,12 +38,12 @@ function minutesOf(hourText?: string, minutes = '0', mark = '') {
   return hour > 24 || mark[0] === 'a' ? undefined : hour * 60 + +minutes;
 }
 
-/** Spoken hours from one to six are in the afternoon, unless about rising. */
+/** Spoken, one to six is after noon, unless the task tells otherwise. */
 function spoken(minutes: number, {before, after}: Scene): number {
-  const isSmall = minutes >= 30 && minutes < 7 * 60;
-  return isSmall && !EARLY_RISING.test(`${before} ${after}`)
-    ? minutes + HALF_DAY
-    : minutes;
+  const around = `${before} ${after}`;
+  const lastLateHour = EVENING_MEAL.test(around) ? 11 : 6;
+  const isLate = minutes >= 30 && minutes < (lastLateHour + 1) * 60;
+  return isLate && !EARLY_RISING.test(around) ? minutes + HALF_DAY : minutes;
 }
 
 function fixedAt(
@@ -105,7 +106,11 @@ const readTime: Rule['read'] = (
     ) {
       return null;
     }
-    needs = at === 'um ' ? 'either' : 'edge';
+    if (at !== 'um ') {
+      needs = 'edge';
+    } else if (scene.before !== '') {
+      needs = 'either';
+    }
   }
   const twelveHour = isTwelveHour(hour, mark);
   const isExact =

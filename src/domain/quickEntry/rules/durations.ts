@@ -25,7 +25,7 @@ const FOR = oneOf('for fue?r lasting takes duration:? dauer:? dauert');
 /** "in 20 min", "every 2 hours" and "cut to 5 min" are not durations. */
 const OTHER_SENSE = endsIn(re`in within every each by to of than under over
   after before at the a first last next only per or and alle nach vor um auf
-  von bis als unter ue?ber die der ersten letzten oder und binnen - \d+`);
+  von bis als unter ue?ber die der ersten letzten oder und binnen -`);
 
 /** "20 Min lesen": only a German verb follows, so it is not "2 Std Video". */
 const ONLY_A_VERB =

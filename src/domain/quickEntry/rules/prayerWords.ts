@@ -3,7 +3,7 @@ import {oneOf, re, vocabulary} from '../patterns';
 
 export type Salah = Prayer | 'jumuah';
 
-const GEBET = '[-_]?gebet(?:e?s)?';
+const GEBET = re`[-\s]?gebet(?:e?s)?`;
 
 const NAMES = vocabulary<Salah>([
   [
@@ -24,7 +24,7 @@ const NAMES = vocabulary<Salah>([
   ],
   [
     'maghrib',
-    `ma(?:gh?|ghh)a?r(?:i|e|ee)bh? magrhib mahgrib aksh?am akscham
+    `ma(?:gh?|ghh)a?r(?:i|e|ee)bh? magrhib maghrb mahgrib aksh?am akscham
      (?:sunset|evening)_prayers? abend${GEBET} (?:ال)?مغرب`,
   ],
   [
@@ -43,6 +43,31 @@ const SALAH = oneOf('sala{1,2}[th]h? s[oh]o?lat nama{1,2}zi? prayers?');
 const LEAD = re`(?:(?:the|dem|der|den|zum) )?(?:(?:praying|${SALAH}(?:ul|u)?)[ -](?:e[ -])?)?(?:(?:[aeu]l|a[dz]h?)[ -]?)?`;
 const TRAIL = re`(?:[ -]${SALAH}|${GEBET}|[ -](?:time|zeit))?`;
 
-/** A prayer with the words around it. It captures the name alone. */
-export const PRAYER = `${LEAD}(${NAMES.any})${TRAIL}`;
-export const toSalah = NAMES.find;
+const MENTION = new RegExp(
+  `(?<![a-z'])${LEAD}(${NAMES.any})${TRAIL}(?![a-z'])`,
+  'g',
+);
+
+const MARKS = vocabulary<Salah>([
+  ['fajr', 'F+'],
+  ['dhuhr', 'D+'],
+  ['asr', 'A+'],
+  ['maghrib', 'M+'],
+  ['isha', 'I+'],
+  ['jumuah', 'J+'],
+]);
+
+/**
+ * Overwrites each mention of a prayer with its capital initial, at the same
+ * length: "after the asr prayer" becomes "after AAAAAAAAAAAAAA". The spellings
+ * are thus compiled once, and not again in each rule.
+ */
+export function markPrayers(plain: string): string {
+  return plain.replace(MENTION, (mention, name: string) =>
+    (NAMES.find(name) ?? '').charAt(0).toUpperCase().repeat(mention.length),
+  );
+}
+
+/** Captures a marked prayer. */
+export const PRAYER = `(${MARKS.any})`;
+export const toSalah = MARKS.find;

@@ -75,6 +75,6 @@ export const REPEAT_RULES: readonly Rule[] = [
   ),
   textRule(`${ANY_REPEAT} (?:for|fue?r) ${COUNT} ${PERIODS}`),
   textRule(
-    `(?:twice|${COUNT} ?(?:times|x)|(?!einmal|1 )${COUNT}[ -]?mal|bi|semi|fast|almost|not|nicht) ${ANY_REPEAT}`,
+    `(?:twice|${COUNT} ?(?:times|x)|(?!einmal|1 )${COUNT}[ -]?mal|bi|semi|almost|not|nicht) ${ANY_REPEAT}`,
   ),
 ];
