@@ -1,0 +1,131 @@
+import {randomUUID} from 'node:crypto';
+import type {ACCOUNT_ROUTES} from '../../src/model/api/accounts';
+import type {Context, Handlers} from '../context';
+import {transact} from '../db/storage';
+import {countAttempt, forgetAttempts} from '../http/limits';
+import {Refusal} from '../http/refusal';
+import {dropMember} from '../sharing/members';
+import {withLedger} from '../sync/ledger';
+import {createSpace, plannerOf} from '../sync/spaces';
+import {
+  hashPassword,
+  matchesPassword,
+  newRecoveryCode,
+  recoveryDigest,
+} from './secrets';
+import {startSession} from './sessions';
+
+export function accountHandlers(
+  context: Context,
+): Handlers<typeof ACCOUNT_ROUTES> {
+  const {db, now, passwordCost} = context;
+  const accounts = db.selectFrom('account').selectAll();
+
+  /** Guesses are counted before they are checked, so none slip in at once. */
+  async function withPassword(email: string, password: string, ip: string) {
+    await countAttempt(context, 'password', ip);
+    await countAttempt(context, 'guess', `${email} ${ip}`);
+    await countAttempt(context, 'guessAnywhere', email);
+    const account = await accounts
+      .where('email', '=', email)
+      .executeTakeFirst();
+    if (!account) {
+      // Takes as long as a wrong password does.
+      await hashPassword(password, passwordCost);
+    } else if (await matchesPassword(password, account.passwordHash)) {
+      await forgetAttempts(context, 'guess', `${email} ${ip}`);
+      return account;
+    }
+    return undefined;
+  }
+
+  async function newSecrets(password: string) {
+    const recoveryCode = newRecoveryCode();
+    const passwordHash = await hashPassword(password, passwordCost);
+    const recoveryHash = recoveryDigest(recoveryCode);
+    return {recoveryCode, hashes: {passwordHash, recoveryHash}};
+  }
+
+  return {
+    async signUp({body: {email, password, name}, ip}) {
+      await countAttempt(context, 'signUp', ip);
+      const {recoveryCode, hashes} = await newSecrets(password);
+      return transact(context, async trx => {
+        const shown = name ?? email.slice(0, email.indexOf('@'));
+        const account = await trx
+          .insertInto('account')
+          .values({id: randomUUID(), email, name: shown, ...hashes})
+          .onConflict(conflict => conflict.column('email').doNothing())
+          .returningAll()
+          .executeTakeFirst();
+        if (!account) {
+          throw new Refusal('emailTaken', 'This email has an account');
+        }
+        await createSpace(trx, plannerOf(account.id), account.id, null);
+        return {...(await startSession(trx, account, now())), recoveryCode};
+      });
+    },
+
+    async signIn({body: {email, password}, ip}) {
+      const account = await withPassword(email, password, ip);
+      if (!account) {
+        throw new Refusal('wrongCredentials', 'Wrong email or password');
+      }
+      return startSession(db, account, now());
+    },
+
+    async recover({body, ip}) {
+      await countAttempt(context, 'password', ip);
+      const {recoveryCode, hashes} = await newSecrets(body.password);
+      return transact(context, async trx => {
+        const account = await trx
+          .updateTable('account')
+          .set(hashes)
+          .where('email', '=', body.email)
+          .where('recoveryHash', '=', recoveryDigest(body.recoveryCode))
+          .returningAll()
+          .executeTakeFirst();
+        if (!account) {
+          throw new Refusal('wrongCredentials', 'Wrong email or recovery code');
+        }
+        await trx
+          .deleteFrom('session')
+          .where('userId', '=', account.id)
+          .execute();
+        return {...(await startSession(trx, account, now())), recoveryCode};
+      });
+    },
+
+    async signOut({caller}) {
+      await db
+        .deleteFrom('session')
+        .where('id', '=', caller.sessionId)
+        .execute();
+      return {};
+    },
+
+    async deleteAccount({body, caller, ip}) {
+      const {userId} = caller;
+      const {email} = await accounts
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow();
+      if (!(await withPassword(email, body.password, ip))) {
+        throw new Refusal('wrongPassword', 'Wrong password');
+      }
+      await withLedger(context, [userId], async ledger => {
+        for (const space of ledger.spacesOf(userId)) {
+          if (space.ownerId === userId) {
+            await ledger.wakeMembers(space);
+          } else {
+            await dropMember(ledger, space, userId);
+          }
+        }
+        await ledger.trx
+          .deleteFrom('account')
+          .where('id', '=', userId)
+          .execute();
+      });
+      return {};
+    },
+  };
+}

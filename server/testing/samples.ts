@@ -1,0 +1,68 @@
+import type {Write} from '../../src/model/api/sync';
+import type {Task} from '../../src/model/task';
+
+export const MOSQUE = {
+  name: 'Şehitlik-Moschee',
+  city: 'Berlin',
+  lat: 52.48,
+  lng: 13.41,
+  timeZone: 'Europe/Berlin',
+};
+
+export const timetableDay = (date: string) => ({
+  date,
+  fajr: {adhan: '06:07', iqama: '06:30'},
+  dhuhr: {adhan: '12:16', jamaa: '12:45'},
+  asr: {adhan: '14:02'},
+  maghrib: {adhan: '16:21'},
+  isha: {adhan: '18:19'},
+});
+
+export const PROJECT = {
+  name: 'Iftar',
+  color: '#2E7D32',
+  archived: false,
+  createdAt: 1,
+};
+
+export const sampleTask = (id: string, fields: Partial<Task> = {}): Task => ({
+  id,
+  title: `Task ${id}`,
+  notes: '',
+  date: '2027-01-15',
+  anchorPrayer: 'dhuhr',
+  anchorMode: 'window',
+  offsetMin: 0,
+  fixedTime: null,
+  durationMin: 30,
+  priority: 'none',
+  recurrence: 'none',
+  projectId: null,
+  assigneeId: null,
+  status: 'open',
+  completedAt: null,
+  completedBy: null,
+  createdAt: 1,
+  notBefore: null,
+  seriesId: null,
+  occurrenceDate: null,
+  untilDate: null,
+  carriesOver: true,
+  ...fields,
+});
+
+export const taskWrite = (
+  id: string,
+  fields: Partial<Task> = {},
+  updatedAt = Date.now(),
+): Write => ({
+  kind: 'task',
+  id,
+  set: {...sampleTask(id, fields), deleted: false},
+  updatedAt,
+});
+
+/** A request that pulls everything. */
+export const syncOf = (...writes: Write[]) => ({
+  body: {planner: true, cursors: [], writes},
+});

@@ -1,0 +1,108 @@
+import {z} from 'zod';
+import {idSchema} from '../basics';
+import {ENTITY_SCHEMAS, KINDS, type Kind} from '../entities';
+import type {Route} from './route';
+
+/** Where the user has been, and the mosque's cache, never leave the device. */
+export const SYNCED_KINDS: Kind[] = KINDS.filter(
+  kind => kind !== 'placePeriod' && kind !== 'mosqueDay',
+);
+
+/** The server alone writes members. */
+export const SENT_KINDS = SYNCED_KINDS.filter(kind => kind !== 'member');
+
+/**
+ * The kinds that a shared project can hold, each with the field that ties a
+ * row to it. All other kinds are personal.
+ */
+export const LINKS: Partial<Record<Kind, {field: string; to: Kind}>> = {
+  project: {field: 'id', to: 'project'},
+  member: {field: 'projectId', to: 'project'},
+  milestone: {field: 'projectId', to: 'project'},
+  task: {field: 'projectId', to: 'project'},
+  checklistItem: {field: 'taskId', to: 'task'},
+};
+
+/** The schema of each field of a kind's rows. */
+export const fieldsOf = (kind: Kind): Record<string, z.ZodType> => ({
+  ...ENTITY_SCHEMAS[kind].shape,
+  deleted: tombstoneSchema,
+});
+const tombstoneSchema = z.boolean();
+
+export const MAX_WRITES = 200;
+export const MAX_PROJECTS = 500;
+
+const stampSchema = z.int().min(0);
+const fieldsSchema = z.record(z.string(), z.unknown());
+
+/**
+ * The changed fields of one row, and always its link. The row and the stamps
+ * identify a write, so sending it again changes nothing.
+ */
+const writeSchema = z.object({
+  kind: z.enum(SENT_KINDS),
+  id: idSchema,
+  set: fieldsSchema,
+  updatedAt: stampSchema,
+  /** The fields in `set` that changed at another time than `updatedAt`. */
+  stamps: z.record(z.string(), stampSchema).optional(),
+});
+export type Write = z.infer<typeof writeSchema>;
+
+/** A space is a shared project's id, or null for the account's own planner. */
+const spaceSchema = idSchema.nullable();
+
+const cursorSchema = z.object({space: spaceSchema, at: z.int().min(0)});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+/** A row as the server has it. Without `row`, it has moved out of the space. */
+const updateSchema = z.object({
+  space: spaceSchema,
+  kind: z.enum(SYNCED_KINDS),
+  id: idSchema,
+  row: fieldsSchema.optional(),
+  stamps: z.object({'*': stampSchema}).catchall(stampSchema),
+  /** Whether the caller is the one who put it into this space. */
+  mine: z.boolean(),
+});
+export type Update = z.infer<typeof updateSchema>;
+
+const outcomeSchema = z.object({
+  /**
+   * - `merged`: stored; `update` is the row, if it is not just as sent
+   * - `missing`: the server lacks the row and needs all of its fields
+   * - `released`: private and not stored, as the planner is not synced
+   * - `refused`: not the caller's to write; `update` is the row, if readable
+   * - `rejected`: not a valid row, or there is no room for it
+   */
+  status: z.enum(['merged', 'missing', 'released', 'refused', 'rejected']),
+  update: updateSchema.optional(),
+});
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+const requestSchema = z.object({
+  /** Whether this device syncs the planner, besides shared projects. */
+  planner: z.boolean(),
+  cursors: z.array(cursorSchema).max(MAX_PROJECTS + 1),
+  writes: z.array(writeSchema).max(MAX_WRITES),
+});
+export type SyncRequest = z.infer<typeof requestSchema>;
+
+const replySchema = z.object({
+  /** One for each write, in order. */
+  outcomes: z.array(outcomeSchema),
+  updates: z.array(updateSchema),
+  /** One for each space that the caller has now. */
+  cursors: z.array(cursorSchema),
+  more: z.boolean(),
+});
+export type SyncReply = z.infer<typeof replySchema>;
+
+export const SYNC_ROUTE = {
+  method: 'POST',
+  url: '/sync',
+  summary: 'Store queued writes, then pull a page of changes',
+  body: requestSchema,
+  reply: replySchema,
+} as const satisfies Route;
