@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PrayerDayPlanner</string>
+    <string name="widget_description">The next prayer, with its adhan and iqama</string>
 </resources>

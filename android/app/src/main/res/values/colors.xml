@@ -1,0 +1,4 @@
+<resources>
+    <color name="window">#FFFFFF</color>
+    <color name="accent">@color/green</color>
+</resources>
