@@ -41,7 +41,7 @@ const FAMILIES: readonly (readonly [RegExp, readonly Rule[]])[] = [
 const SIGHT = 40;
 const BEFORE_A_WORD = ' ([,;';
 const CLAUSE_END = new RegExp(
-  re`^\s*(?:$|[,;:.!?()\]#–—]|-\s|${oneOf('with at in about mit bei beim im zum zur wegen')}\s)`,
+  re`^\s*(?:$|[,;:.!?()\]#–—]|-\s|${oneOf('with at in about mit am bei beim im zum zur wegen')}\s)`,
   'i',
 );
 

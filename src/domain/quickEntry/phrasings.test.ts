@@ -124,6 +124,8 @@ const READ = {
     ['Clean «this weekend»', on('01-09')],
     ['Fast «every Monday»', weekly, on('01-11')],
     ['Walk «post-Asr»', inWindow('asr')],
+    ['Study «for 1 hr 30»', lasts(90)],
+    ['Walk «30-min after Isha»', offset('isha', 30)],
     ['Wake up «at 5»', at('05:00')],
     ['Lunch «at noon»', at('12:00')],
     ['Lunch «at half past one»', at('13:30')],
@@ -207,6 +209,9 @@ const READ = {
     ['Tee «um 8 Uhr abends»', at('20:00')],
     ['«Um 8» Brötchen holen', at('08:00')],
     ['«Am Wochenende» putzen', on('01-09')],
+    ['Treffen «um 9» am Bahnhof', at('09:00')],
+    ['Treffen «14 Uhr 30»', at('14:30')],
+    ['Treffen «von 9:30 bis 11»', at('09:30'), lasts(90)],
     ['Zug «um 5:30»', at('05:30')],
     ['Termin «von 9 bis 10 Uhr»', at('09:00'), lasts(60)],
     ['Termin «14-15:30 Uhr»', at('14:00'), lasts(90)],
@@ -236,6 +241,7 @@ const TEXT = {
     Book the 9am train | Finish by 5pm | Call in 20 min | Drink every 2 hours
     Rent every month | Rent every month on the 1st | Bins every 2 weeks
     Bins every other Friday | Bins every 2 weeks on Friday | Gym every weekday
+    Review on Friday every 2 weeks | Plan 30-min workout
     Fast every Monday and Thursday | Gym Mon, Wed and Fri | Fast Mondays and Thursdays
     Run every day except Friday | Run every day for 2 weeks | Pills twice daily
     Visit Monday or Tuesday | Move meeting from Monday to Friday | Call at 3 or 4pm
@@ -247,7 +253,7 @@ const TEXT = {
   de: `Am Morgen lüften | Morgen Adhkar lesen | Morgenroutine planen | 2 Std Video schneiden
     Nach Isha fragen | Freitagsgebet vorbereiten | Tägliche Routine planen | So geht das
     Folien für Montag | Protokoll vom Freitag | Brot für morgen kaufen | Mai planen
-    Preis um 5 erhöhen | Um eine Antwort bitten | Eine Uhr kaufen | Kapitel 3.4. lesen
+    Preis um 5 erhöhen | Um 5 kg abnehmen | Um eine Antwort bitten | Eine Uhr kaufen | Kapitel 3.4. lesen
     Sure 2:255 lernen | Jan 5 Euro geben | Rede am 15. Geburtstag | Abgabe bis 17 Uhr
     Miete jeden Monat | Müll alle 2 Wochen | Müll jeden zweiten Freitag | Tropfen zweimal täglich
     Fasten montags und donnerstags | Laufen täglich außer Freitag | Kurs Montag bis Freitag

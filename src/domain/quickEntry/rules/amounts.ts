@@ -62,11 +62,11 @@ const FORMS: readonly Form[] = [
     (hours, minutes) => toNumber(hours) * 60 + toNumber(minutes),
   ],
   [
-    re`(\d{1,2})(?:h|hr|:(?=\d\d ?${HOURS}))([0-5]\d)(?: ?${HOURS})?`,
+    re`(\d{1,2})(?:h|hr| ?hrs? | ?std\.? |:(?=\d\d ?${HOURS}))([0-5]\d)(?: ?${HOURS})?`,
     (hours, minutes) => toNumber(hours) * 60 + toNumber(minutes),
   ],
   [re`(${DECIMAL}) ?${HOURS}`, hours => toNumber(hours) * 60],
-  [re`(${DECIMAL}) ?${MINUTES}`, toNumber],
+  [re`(${DECIMAL})[ -]?${MINUTES}`, toNumber],
 ];
 
 const WHOLE_FORMS = FORMS.map(

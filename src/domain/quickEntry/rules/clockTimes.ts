@@ -1,5 +1,5 @@
 import {minutesToClock} from '../../time/dates';
-import {endsIn, oneOf, re, rule, textRule} from '../patterns';
+import {beginsWith, endsIn, oneOf, re, rule, textRule} from '../patterns';
 import {AS_TEXT, type Reading, type Rule, type Scene} from '../types';
 import {NUMBER_WORD, TIME_UNIT, toNumber} from './amounts';
 import {DAY_PART, toDayPart, WEEKDAY_DE} from './dayWords';
@@ -9,8 +9,8 @@ export const HALF_DAY = 12 * 60;
 
 const AT = `(?:${oneOf('at_around at_about at um gegen ab around from starting_at')} |@ ?)`;
 const HOUR = re`(?:\d{1,2}|${NUMBER_WORD})`;
-/** In "um 9 am Montag", "am" is German. */
-const MARK = re`(?:a\.m\.?|p\.m\.?|am(?! (?:${WEEKDAY_DE}|\d{1,2}\.|${DAY_PART}))|pm|uhr|o'? ?clock)`;
+/** In "um 9 am Bahnhof" and "9 am Montag", "am" is German. */
+const MARK = re`(?:a\.m\.?|p\.m\.?|(?<!um [\d:.]{1,5} )am(?! (?:${WEEKDAY_DE}|\d{1,2}\.|${DAY_PART}))|pm|uhr|o'? ?clock)`;
 /** Captures the hour, the minutes and the mark. */
 const CLOCK = re`(${HOUR})(?:[:.]([0-5]\d))?(?: ?(${MARK}))?`;
 const OF_DAY = `(?: (?:in the |at |am |in der )(${DAY_PART})| (${DAY_PART})s| (frue?h))?`;
@@ -21,6 +21,9 @@ const NOT_A_START = endsIn(`by before after until till? to for of than the a my
   our on bis vor nach auf fue?r von der die den dem das zum`);
 const NOT_A_PLACE_IN_TIME = endsIn(`look(?:ing)? stop(?:ped)? set keep cap
   priced? sell`);
+const AN_AMOUNT = beginsWith(
+  'kg kilo euro prozent grad cm meter seiten tage wochen punkte',
+);
 /** Near these, 18:10 is a verse. */
 const SCRIPTURE =
   /\b(?:read|recite|memori[sz]e|revise|review|study|reflect|surah?|sure|aya[ht]?|vers|verses?|qur'?an|koran|tafsir|hifz|lesen|lernen|rezitieren|a(?:[lnrstz]|[sd]h?)-\w+)\b/;
@@ -102,7 +105,8 @@ const readTime: Rule['read'] = (
   } else if (!isMarked && !hasColon) {
     if (
       !/^(?:at|um|gegen|@)/.test(at ?? '') ||
-      NOT_A_PLACE_IN_TIME.test(scene.before)
+      NOT_A_PLACE_IN_TIME.test(scene.before) ||
+      AN_AMOUNT.test(scene.after)
     ) {
       return null;
     }
@@ -172,7 +176,7 @@ const readRange: Rule['read'] = (groups, scene) => {
     start,
     {
       needs:
-        isMarked || (hasColons && lead)
+        isMarked || (lead && scene.typed.includes(':'))
           ? undefined
           : hasColons
             ? 'either'
@@ -201,7 +205,7 @@ export const CLOCK_RULES: readonly Rule[] = [
     readRange,
   ),
   rule(
-    re`(?:um |gegen |ab |at )(\d{1,2})(?: uhr |h|:(?=\d\d ?h))([0-5]\d)?(?: ?h)?(?! ?${TIME_UNIT}\b)`,
+    re`(?:um |gegen |ab |at |(?=\d+ uhr))(\d{1,2})(?: uhr |h|:(?=\d\d ?h))([0-5]\d)?(?: ?h)?(?! ?${TIME_UNIT}\b)`,
     ([hour, minutes]) => {
       const time = minutesOf(hour, minutes);
       return time === undefined ? null : fixedAt(time, {needs: 'either'});

@@ -8,7 +8,7 @@ const GEBET = re`[-\s]?gebet(?:e?s)?`;
 const NAMES = vocabulary<Salah>([
   [
     'fajr',
-    `f[ae](?:jj?|dj|dsch|dz|g|c)[aeiu]?r fojor s[ou]u?bu?h sabah zora
+    `f[ae](?:jj?|dj|dsch|dz|g|c)[aeiu]?r fojor s[ou]u?bu?h sabah
      (?:morning|dawn)_prayers? (?:morgen|frue?h)${GEBET} (?:ال)?فجر`,
   ],
   [

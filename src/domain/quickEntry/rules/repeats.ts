@@ -65,7 +65,7 @@ export const REPEAT_RULES: readonly Rule[] = [
   textRule(`(?:${EVERY} |(?:weekly|woe?chentlich|immer) )${SOME_DAYS}{1,6}`),
   textRule(`${EVERY} ${DAY_PART} (?:and|und|&) (?:${EVERY} )?${DAY_PART}`),
   textRule(
-    re`(?:${EVERY}|alle) (?:other|second|third|first|last|zweite[nr]?|dritte[nr]?|erste[nr]?|letzte[nr]?|\d{1,2}(?:st|nd|rd|th|\.)|${COUNT}) (?:${PERIODS}(?: ${A_DAY})?|${WEEKDAY})`,
+    re`(?:${A_DAY} )?(?:${EVERY}|alle) (?:other|second|third|first|last|zweite[nr]?|dritte[nr]?|erste[nr]?|letzte[nr]?|\d{1,2}(?:st|nd|rd|th|\.)|${COUNT}) (?:${PERIODS}(?: ${A_DAY})?|${WEEKDAY})`,
   ),
   textRule(
     re`(?:${EVERY} (?:month|year|monat|jahr)|monthly|yearly|monatlich|jae?hrlich|biweekly|fortnightly) (?:${A_DAY}|(?:on|am) (?:the )?\d{1,2}(?:st|nd|rd|th|\.)?(?:\d{1,2}\.)?)`,
