@@ -1,14 +1,9 @@
-import {
-  PRAYERS,
-  type ClockTime,
-  type IsoDate,
-  type Prayer,
-} from '../../model/basics';
+import {PRAYERS, type ClockTime, type IsoDate} from '../../model/basics';
 import type {TimetableDay} from '../../model/mosque';
 import {addDays, clockToMinutes} from '../time/dates';
-import {LATEST_EVENING, isEvening, type TimeKind} from './cells';
+import {rowMinutes, type Column, type TimeKind} from './cells';
 
-export interface OrderProblem {
+export interface OrderProblem extends Column {
   /**
    * - `outOfOrder`: an adhan or sitting that is not after the one before it
    * - `beforeAdhan`: a jamaa or iqama before its own adhan
@@ -16,15 +11,7 @@ export interface OrderProblem {
    */
   code: 'outOfOrder' | 'beforeAdhan' | 'afterWindow';
   date: IsoDate;
-  prayer: Prayer;
-  kind: TimeKind | 'jumuah';
   time: ClockTime;
-}
-
-/** Minutes from the row's midnight, so past 1440 late in the evening. */
-export function rowMinutes(prayer: Prayer, time: ClockTime): number {
-  const afterMidnight = isEvening(prayer) && time < LATEST_EVENING;
-  return clockToMinutes(time) + (afterMidnight ? 1440 : 0);
 }
 
 function checkDay(day: TimetableDay, nextDay?: TimetableDay): OrderProblem[] {
