@@ -1,1 +1,2 @@
 export {calculateDay} from './prayer/calculate';
+export {readQuickEntry} from './quickEntry/readQuickEntry';

@@ -36,9 +36,9 @@ export function almanacThrough(
 ): Almanac {
   const past = eras.slice(0, -1);
   return date => {
-    const era = past.find(
-      each => each.almanac(date).windows.isha.end <= each.to,
-    );
+    const endedIn = ({almanac, to}: Era) =>
+      [almanac, current].every(each => each(date).windows.isha.end <= to);
+    const era = past.find(endedIn);
     return (era?.almanac ?? current)(date);
   };
 }

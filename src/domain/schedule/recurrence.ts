@@ -30,11 +30,17 @@ export function occursOn(rule: Task, date: IsoDate): boolean {
   );
 }
 
+/** Rules overlap only after concurrent edits; every device picks the same. */
+const latestFirst = (a: Task, b: Task) =>
+  a.date + a.id < b.date + b.id ? 1 : -1;
+
+/** The rule of one series that yields a date's occurrence. */
+export function ruleOn<T extends Task>(rules: readonly T[], date: IsoDate) {
+  return rules.filter(rule => occursOn(rule, date)).sort(latestFirst)[0];
+}
+
 /** A rule's checklist item, as one occurrence has it. */
-export function itemForOccurrence(
-  item: ChecklistItem,
-  taskId: string,
-): ChecklistItem {
+function itemForOccurrence(item: ChecklistItem, taskId: string): ChecklistItem {
   const {id, text, order} = item;
   return {id: `${taskId}/${id}`, taskId, text, order, done: false};
 }
@@ -84,24 +90,21 @@ export function tasksBetween(
 ): TaskView[] {
   const checklists = checklistsByTask(rows.checklistItem);
   const taken = new Set(rows.task.map(task => task.id));
+  const live = rows.task.filter(task => !task.deleted);
+  const views: TaskView[] = live
+    .filter(task => !isRule(task) && task.date >= from && task.date <= to)
+    .map(task => ({
+      task,
+      checklist: checklists.get(task.id) ?? [],
+      stored: true,
+    }));
   const dates = dateRange(from, to);
-  const views: TaskView[] = [];
-  for (const task of rows.task) {
-    if (task.deleted) {
-      continue;
-    }
-    const checklist = checklists.get(task.id) ?? [];
-    if (!isRule(task)) {
-      if (task.date >= from && task.date <= to) {
-        views.push({task, checklist, stored: true});
-      }
-      continue;
-    }
+  for (const rule of live.filter(isRule).sort(latestFirst)) {
     for (const date of dates) {
-      const id = occurrenceId(task.seriesId ?? task.id, date);
-      if (!taken.has(id) && occursOn(task, date)) {
+      const id = occurrenceId(rule.seriesId ?? rule.id, date);
+      if (!taken.has(id) && occursOn(rule, date)) {
         taken.add(id);
-        views.push(occurrenceOf(task, checklist, date));
+        views.push(occurrenceOf(rule, checklists.get(rule.id) ?? [], date));
       }
     }
   }

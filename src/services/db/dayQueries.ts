@@ -2,8 +2,8 @@ import {
   checklistsByTask,
   isRule,
   occurrenceOf,
-  occursOn,
   parseOccurrenceId,
+  ruleOn,
   type TaskView,
 } from '../../domain/schedule/recurrence';
 import type {DayRows} from '../../domain/schedule/planDays';
@@ -57,12 +57,19 @@ export async function loadDayRows(
 }
 
 /** The newest open tasks of earlier days. */
-export async function loadCarried(read: Reader, today: IsoDate, limit: number) {
+export async function loadCarried(
+  read: Reader,
+  today: IsoDate,
+  userId: string | null,
+  limit: number,
+) {
   const tasks = await read.select(
     'task',
     `INDEXED BY taskCarried WHERE carriesOver = 1 AND status = 'open'
-      AND deleted = 0 AND date < ? ORDER BY date DESC LIMIT ${limit}`,
-    [today],
+      AND deleted = 0 AND date < ?
+      ${userId ? 'AND (assigneeId IS NULL OR assigneeId = ?)' : ''}
+      ORDER BY date DESC LIMIT ${limit}`,
+    userId ? [today, userId] : [today],
   );
   return withChecklists(read, tasks);
 }
@@ -94,7 +101,7 @@ export async function findTask(
   }
   const slot = parseOccurrenceId(id);
   const rules = slot ? await loadRules(read, slot.seriesId) : [];
-  const rule = slot && rules.find(each => occursOn(each, slot.date));
+  const rule = slot && ruleOn(rules, slot.date);
   if (!rule) {
     return null;
   }

@@ -1,0 +1,161 @@
+import type {Instant, IsoDate, Prayer} from '../../model/basics';
+import type {ChecklistItem, Recurrence, Task} from '../../model/task';
+import {differences, pick} from '../fields';
+import {windowAt, type Almanac} from '../prayer/prayerDay';
+import type {TaskView} from '../schedule/recurrence';
+import {instantOf} from '../time/zones';
+
+export const TIMING_FIELDS = [
+  'date',
+  'anchorPrayer',
+  'anchorMode',
+  'offsetMin',
+  'fixedTime',
+  'durationMin',
+] as const;
+
+export const EDITED_FIELDS = [
+  ...TIMING_FIELDS,
+  'title',
+  'notes',
+  'priority',
+  'projectId',
+  'assigneeId',
+] as const;
+
+export type TaskFields = Pick<Task, (typeof EDITED_FIELDS)[number]>;
+export type DraftItem = Pick<ChecklistItem, 'id' | 'text' | 'done'>;
+
+/** What the user can change about a task. */
+export interface TaskDraft extends TaskFields {
+  recurrence: Recurrence;
+  checklist: DraftItem[];
+}
+
+/** The moment of an edit. `now` is a whole minute. */
+export interface EditContext {
+  now: Instant;
+  almanac: Almanac;
+}
+
+export function blankDraft(date: IsoDate, anchorPrayer: Prayer): TaskDraft {
+  return {
+    title: '',
+    notes: '',
+    date,
+    anchorPrayer,
+    anchorMode: 'window',
+    offsetMin: 15,
+    fixedTime: null,
+    durationMin: 30,
+    priority: 'none',
+    recurrence: 'none',
+    projectId: null,
+    assigneeId: null,
+    checklist: [],
+  };
+}
+
+export function draftOf(
+  {task, checklist}: TaskView,
+  recurrence: Recurrence = 'none',
+): TaskDraft {
+  return {
+    ...pick(task, EDITED_FIELDS),
+    recurrence,
+    checklist: checklist.map(({id, text, done}) => ({id, text, done})),
+  };
+}
+
+/** The window that a task stands in. An appointment's is the one at its time. */
+export function homeWindow(
+  timing: Pick<Task, 'date' | 'anchorPrayer' | 'anchorMode' | 'fixedTime'>,
+  almanac: Almanac,
+) {
+  const day = almanac(timing.date);
+  return timing.anchorMode === 'fixed' && timing.fixedTime
+    ? windowAt(almanac, instantOf(timing.date, timing.fixedTime, day.timeZone))
+    : day.windows[timing.anchorPrayer];
+}
+
+/** A new, open one-off task. */
+function newTask(id: string, fields: TaskFields, createdAt: Instant): Task {
+  return {
+    ...fields,
+    id,
+    createdAt,
+    recurrence: 'none',
+    status: 'open',
+    completedAt: null,
+    completedBy: null,
+    notBefore: null,
+    seriesId: null,
+    occurrenceDate: null,
+    untilDate: null,
+    carriesOver: true,
+  };
+}
+
+/**
+ * The task as it is after the edit. The preview and Save both use this, which
+ * is why they agree.
+ */
+export function applyDraft(
+  original: Task | {id: string; createdAt: Instant},
+  draft: TaskFields,
+  {now, almanac}: EditContext,
+): Task {
+  const before = 'title' in original ? original : null;
+  const window = homeWindow(draft, almanac);
+  const fields: TaskFields = {
+    ...pick(draft, EDITED_FIELDS),
+    title: draft.title.trim(),
+    fixedTime: draft.anchorMode === 'fixed' ? draft.fixedTime : null,
+  };
+  const stays =
+    before?.date === draft.date &&
+    before.anchorMode === draft.anchorMode &&
+    before.anchorPrayer === draft.anchorPrayer &&
+    before.fixedTime === fields.fixedTime;
+  if (stays) {
+    return {...before, ...fields};
+  }
+  const running = now >= window.adhan && now < window.end;
+  return {
+    ...(before ?? newTask(original.id, fields, original.createdAt)),
+    ...fields,
+    anchorPrayer: window.prayer,
+    notBefore: draft.anchorMode === 'window' && running ? now : null,
+    carriesOver: !before || before.carriesOver || before.date !== draft.date,
+  };
+}
+
+/**
+ * The user's edits laid over the task as it is now, which a sync may have
+ * changed since the editor opened.
+ */
+export function rebaseDraft(
+  typed: TaskDraft,
+  opened: TaskDraft,
+  view: TaskView,
+): TaskDraft {
+  const current = draftOf(view, typed.recurrence);
+  const byId = (draft: TaskDraft) =>
+    new Map(draft.checklist.map(item => [item.id, item]));
+  const [atOpening, mine, theirs] = [byId(opened), byId(typed), byId(current)];
+  const kept = typed.checklist.flatMap(item => {
+    const [base, latest] = [atOpening.get(item.id), theirs.get(item.id)];
+    if (base && latest) {
+      return [{...latest, ...differences(base, item)}];
+    }
+    return base?.text === item.text && base.done === item.done ? [] : [item];
+  });
+  const added = current.checklist.filter(
+    item => !atOpening.has(item.id) && !mine.has(item.id),
+  );
+  return {
+    ...current,
+    ...differences(opened, typed),
+    checklist: [...kept, ...added],
+  };
+}
