@@ -1,0 +1,96 @@
+import {defineMessages} from '../defineMessages';
+
+export const today = defineMessages(
+  {
+    hijri: {
+      date: '{{day}} {{month}} {{year}}',
+      months:
+        'Muharram,Safar,Rabi I,Rabi II,Jumada I,Jumada II,Rajab,Sha’ban,Ramadan,Shawwal,Dhu al-Qa’da,Dhu al-Hijja',
+    },
+    source: {
+      calculated: 'Calculated',
+      mosque: 'Mosque',
+      unavailable: 'Calculated – mosque times unavailable',
+    },
+    today: {
+      noPlace: 'Set location',
+      changePlace: 'Location: {{place}}. Change',
+      setupBanner:
+        'Choose your location to see prayer times and plan your day.',
+      previousDay: 'Previous day',
+      nextDay: 'Next day',
+      pickDay: 'Go to a date',
+      backToToday: 'Back to today',
+      countdown: '{{prayer}} in {{time}}',
+      adhan: 'Adhan {{time}}',
+      jamaa: 'Jamaa {{time}}',
+      iqama: 'Iqama {{time}}',
+      estimated: 'estimated',
+      zone: 'Times in {{zone}} time',
+      afterMidnight: 'It is past midnight, and {{day}} runs until Fajr.',
+      planComing: 'Plan {{day}}',
+      free: '{{duration}} free',
+      full: 'no time free',
+      doneOf: '{{done}} of {{total}} done',
+      add: 'Add a task after {{prayer}}',
+      now: 'Now, {{time}}',
+      beforeFajr: 'Before Fajr',
+      carried: 'Carried over',
+      replan: 'Do today',
+      replanSpoken: 'Do today: {{title}}',
+      showAll: 'Show more',
+      firstTask: 'Tap + beside a prayer to plan a task after it.',
+      moveToTomorrow: 'Move to tomorrow',
+      moveToNextDay: 'Move to the next day',
+      moveToPrayer: 'Move to another prayer',
+      duplicate: 'Duplicate',
+    },
+  },
+  {
+    hijri: {
+      date: '{{day}}. {{month}} {{year}}',
+      months:
+        'Muharram,Safar,Rabi I,Rabi II,Dschumada I,Dschumada II,Radschab,Scha’ban,Ramadan,Schawwal,Dhu l-Qa’da,Dhu l-Hiddscha',
+    },
+    source: {
+      calculated: 'Berechnet',
+      mosque: 'Moschee',
+      unavailable: 'Berechnet – Moscheezeiten nicht verfügbar',
+    },
+    today: {
+      noPlace: 'Ort festlegen',
+      changePlace: 'Ort: {{place}}. Ändern',
+      setupBanner:
+        'Wähle deinen Ort, um Gebetszeiten zu sehen und deinen Tag zu planen.',
+      previousDay: 'Vorheriger Tag',
+      nextDay: 'Nächster Tag',
+      pickDay: 'Zu einem Datum springen',
+      backToToday: 'Zurück zu heute',
+      countdown: '{{prayer}} in {{time}}',
+      adhan: 'Adhan {{time}}',
+      jamaa: 'Jamaa {{time}}',
+      iqama: 'Iqama {{time}}',
+      estimated: 'geschätzt',
+      zone: 'Zeiten in der Zeitzone {{zone}}',
+      afterMidnight:
+        'Es ist nach Mitternacht, und der {{day}} dauert bis Fajr.',
+      planComing: '{{day}} planen',
+      free: '{{duration}} frei',
+      full: 'keine Zeit frei',
+      doneOf: '{{done}} von {{total}} erledigt',
+      add: 'Aufgabe nach {{prayer}} hinzufügen',
+      now: 'Jetzt, {{time}}',
+      beforeFajr: 'Vor Fajr',
+      carried: 'Übertragen',
+      replan: 'Heute',
+      replanSpoken: 'Heute erledigen: {{title}}',
+      showAll: 'Mehr anzeigen',
+      firstTask:
+        'Tippe neben einem Gebet auf +, um danach eine Aufgabe zu planen.',
+      moveToTomorrow: 'Auf morgen verschieben',
+      moveToNextDay: 'Auf den nächsten Tag verschieben',
+      moveToPrayer: 'Zu einem anderen Gebet verschieben',
+      duplicate: 'Duplizieren',
+    },
+  },
+);
