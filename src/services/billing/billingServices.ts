@@ -1,0 +1,5 @@
+import type {CoreServices} from '../core';
+
+export function createBillingServices(_core: CoreServices) {
+  return {};
+}

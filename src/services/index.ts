@@ -1,0 +1,28 @@
+import {createBillingServices} from './billing/billingServices';
+import {createCompanionServices} from './companion/companionServices';
+import type {CoreServices} from './core';
+import {openDatabase} from './db/drivers/openDatabase';
+import {openRepository} from './db/repository';
+import {systemServices} from './device/system';
+import {createReminderServices} from './reminders/reminderServices';
+import {createCloudServices} from './sync/cloudServices';
+
+export type Services = Awaited<ReturnType<typeof openServices>>;
+
+/** `onWait` is called if another browser tab has the database. */
+export async function openServices(onWait?: () => void) {
+  const system = systemServices();
+  const db = await openDatabase(onWait);
+  const repository = await openRepository(db, system.now).catch(async error => {
+    await db.close();
+    throw error;
+  });
+  const core: CoreServices = {...system, repository};
+  return {
+    ...core,
+    ...createBillingServices(core),
+    ...createCloudServices(core),
+    ...createReminderServices(core),
+    ...createCompanionServices(core),
+  };
+}

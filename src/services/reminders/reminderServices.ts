@@ -1,0 +1,5 @@
+import type {CoreServices} from '../core';
+
+export function createReminderServices(_core: CoreServices) {
+  return {};
+}
