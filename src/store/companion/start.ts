@@ -1,0 +1,3 @@
+import type {AppStore} from '../index';
+
+export function startCompanions(_store: AppStore) {}

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const premiumSlice = createSlice({
+  name: 'premium',
+  initialState: {active: false},
+  reducers: {},
+});

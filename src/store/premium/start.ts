@@ -1,0 +1,3 @@
+import type {AppStore} from '../index';
+
+export async function startPremium(_store: AppStore) {}

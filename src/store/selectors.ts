@@ -1,0 +1,59 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {Access} from '../domain/access';
+import {almanacThrough, basisOf, erasOf} from '../domain/prayer/history';
+import {createAlmanac, dayAt} from '../domain/prayer/prayerDay';
+import type {PlanContext} from '../domain/schedule/planDays';
+import {dateAt} from '../domain/time/zones';
+import {createFormat} from '../i18n/format';
+import type {IsoDate} from '../model/basics';
+import type {AppState} from './index';
+
+export const selectSettings = (state: AppState) => state.settings;
+export const selectNow = (state: AppState) => state.clock.now;
+export const selectUserId = (state: AppState) => state.account.userId;
+
+/** The place's zone, or the device's while there is no place. */
+export const selectTimeZone = (state: AppState) =>
+  state.settings.place?.timeZone ?? state.clock.device.timeZone;
+
+/** Prayer times for any date, or null while there is no place. */
+export const selectAlmanac = createSelector(
+  [selectSettings, (state: AppState) => state.times],
+  (settings, {periods, mosqueDays}) => {
+    const basis = basisOf(settings);
+    return (
+      basis &&
+      almanacThrough(
+        erasOf(periods, mosqueDays),
+        createAlmanac(basis, mosqueDays),
+      )
+    );
+  },
+);
+
+/** The running Fajr-to-Fajr day; the calendar date while there is no place. */
+export const selectToday = createSelector(
+  [selectAlmanac, selectNow, selectTimeZone],
+  (almanac, now, timeZone): IsoDate =>
+    almanac ? dayAt(almanac, now).date : dateAt(now, timeZone),
+);
+
+export const selectPlanContext = createSelector(
+  [selectAlmanac, selectSettings, selectUserId],
+  (almanac, settings, userId): PlanContext | null =>
+    almanac && {almanac, settings, userId},
+);
+
+export const selectAccess = createSelector(
+  [(state: AppState) => state.premium.active, selectUserId],
+  (premium, userId): Access => ({premium, userId}),
+);
+
+export const selectFormat = createSelector(
+  [
+    (state: AppState) => state.settings.locale,
+    (state: AppState) => state.clock.device,
+    selectTimeZone,
+  ],
+  createFormat,
+);

@@ -1,0 +1,72 @@
+import {differences, pick} from '../../domain/fields';
+import {layoutInput} from '../../domain/schedule/planDays';
+import type {TaskView} from '../../domain/schedule/recurrence';
+import {
+  applyDraft,
+  homeWindow,
+  type TaskFields,
+} from '../../domain/tasks/draft';
+import {placeToday} from '../../domain/tasks/preview';
+import {updateTask} from '../../domain/tasks/taskChanges';
+import {i18n} from '../../i18n';
+import {patch} from '../../model/change';
+import type {Task} from '../../model/task';
+import {findTask, loadDayRows} from '../../services/db/dayQueries';
+import type {Reader} from '../../services/db/reader';
+import type {AppThunk} from '../index';
+import {selectFormat, selectSettings, selectUserId} from '../selectors';
+import {showToast} from '../toastSlice';
+import {write} from '../write';
+import {editContext} from './edit';
+
+type Move = Partial<TaskFields>;
+
+/** Replans one task or occurrence, and offers to undo that. */
+export const moveTask =
+  (
+    id: string,
+    move: Move | ((read: Reader, view: TaskView) => Promise<Move>),
+  ): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) =>
+    dispatch(
+      write(async read => {
+        const context = editContext(getState());
+        const view = await findTask(read, id);
+        if (!view) {
+          return [];
+        }
+        const to = typeof move === 'function' ? await move(read, view) : move;
+        const after = applyDraft(view.task, {...view.task, ...to}, context);
+        const changed = Object.keys(
+          differences(view.task, after),
+        ) as (keyof Task)[];
+        const prayer = i18n.t(
+          `prayer.${homeWindow(after, context.almanac).prayer}`,
+        );
+        const when = `${selectFormat(getState()).date(after.date)}, ${prayer}`;
+        const undo = [patch('task', id, pick(view.task, changed))];
+        dispatch(showToast({text: i18n.t('task.moved', {when}), undo}));
+        return updateTask(view, after, context.today);
+      }),
+    );
+
+export const replanForToday =
+  (id: string): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) =>
+    dispatch(
+      moveTask(id, async (read, view) => {
+        const state = getState();
+        const context = editContext(state);
+        const rows = await loadDayRows(read, context.today, context.today);
+        const plan = {
+          ...context,
+          settings: selectSettings(state),
+          userId: selectUserId(state),
+        };
+        return placeToday(
+          view,
+          layoutInput(rows, context.today, plan),
+          context,
+        );
+      }),
+    );
