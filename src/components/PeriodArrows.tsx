@@ -1,0 +1,53 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface PeriodArrowsProps {
+  label: string;
+  previousLabel: string;
+  nextLabel: string;
+  onStep(direction: 1 | -1): void;
+  atEnd?: boolean;
+}
+
+export function PeriodArrows({
+  label,
+  previousLabel,
+  nextLabel,
+  onStep,
+  atEnd,
+}: PeriodArrowsProps) {
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        tone="primary"
+        label={previousLabel}
+        onPress={() => onStep(-1)}
+      />
+      <AppText
+        variant="label"
+        tone="heading"
+        aria-live="polite"
+        style={styles.label}>
+        {label}
+      </AppText>
+      <IconButton
+        icon="chevron-right"
+        tone="primary"
+        label={nextLabel}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  label: {flexShrink: 1, textAlign: 'center'},
+});

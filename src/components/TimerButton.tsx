@@ -1,0 +1,7 @@
+interface TimerButtonProps {
+  taskId: string;
+}
+
+export function TimerButton(_props: TimerButtonProps) {
+  return null;
+}

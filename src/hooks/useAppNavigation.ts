@@ -1,0 +1,49 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {PremiumFeature} from '../domain/access';
+import type {IsoDate, Prayer} from '../model/basics';
+
+export type TabParams = {
+  Today: {date?: IsoDate} | undefined;
+  Ibadat: undefined;
+  Projects: undefined;
+  Insights: undefined;
+  More: undefined;
+};
+
+/** Without `taskId` the editor makes a task, preset from the other values. */
+export interface EditorParams {
+  taskId?: string;
+  copyOf?: string;
+  date?: IsoDate;
+  prayer?: Prayer;
+  projectId?: string;
+}
+
+export interface Routes {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  TimesSetup: undefined;
+  TaskEditor: EditorParams | undefined;
+  Calendar: undefined;
+  Search: undefined;
+  Review: {date?: IsoDate} | undefined;
+  Time: undefined;
+  Badges: undefined;
+  Settings: undefined;
+  Paywall: {feature?: PremiumFeature} | undefined;
+  ProjectDetail: {projectId: string};
+  SignIn: undefined;
+}
+
+export type StackParams = {[Name in keyof Routes]: Routes[Name]};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<StackParams, Name>;
+}
+
+export const useAppNavigation = () =>
+  useNavigation() as unknown as NativeStackNavigationProp<StackParams>;
