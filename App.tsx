@@ -1,0 +1,60 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {ToastBar} from './src/components/ToastBar';
+import {useAppSelector} from './src/hooks/useStore';
+import {AppFrame} from './src/navigation/AppFrame';
+import {RootStack} from './src/navigation/RootStack';
+import {
+  LaunchScreen,
+  type LaunchState,
+} from './src/screens/recovery/LaunchScreen';
+import {RenderGuard} from './src/screens/recovery/RenderGuard';
+import type {AppStore} from './src/store';
+import {launch} from './src/store/launch';
+
+function Planner() {
+  return (
+    <AppFrame theme={useAppSelector(state => state.settings.theme)}>
+      <RenderGuard>
+        <RootStack />
+      </RenderGuard>
+      <ToastBar />
+    </AppFrame>
+  );
+}
+
+export function App() {
+  const [store, setStore] = useState<AppStore>();
+  const [state, setState] = useState<LaunchState>({step: 'opening'});
+
+  function open() {
+    launch(() => setState({step: 'otherTab'})).then(setStore, error =>
+      setState({step: 'failed', error}),
+    );
+  }
+  useEffect(open, []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {store ? (
+          <Provider store={store}>
+            <Planner />
+          </Provider>
+        ) : (
+          <AppFrame>
+            <LaunchScreen state={state} onRetry={open} />
+          </AppFrame>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});

@@ -1,0 +1,32 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type {TabParams} from '../hooks/useAppNavigation';
+import {useAppSelector} from '../hooks/useStore';
+import {IbadatScreen} from '../screens/ibadat/IbadatScreen';
+import {InsightsScreen} from '../screens/insights/InsightsScreen';
+import {MoreScreen} from '../screens/more/MoreScreen';
+import {ProjectsScreen} from '../screens/projects/ProjectsScreen';
+import {WelcomeScreen} from '../screens/setup/WelcomeScreen';
+import {TodayScreen} from '../screens/today/TodayScreen';
+import {TabBar} from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function HomeTabs() {
+  if (!useAppSelector(state => state.settings.onboarded)) {
+    return <WelcomeScreen />;
+  }
+  return (
+    <Tabs.Navigator tabBar={tabBar} screenOptions={{headerShown: false}}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Ibadat" component={IbadatScreen} />
+      <Tabs.Screen name="Projects" component={ProjectsScreen} />
+      <Tabs.Screen name="Insights" component={InsightsScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,70 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../components/AppText';
+import {Icon, type Glyph} from '../components/Icon';
+import {TimerBar} from '../components/TimerBar';
+import {Touch} from '../components/Touch';
+import type {TabParams} from '../hooks/useAppNavigation';
+import {themedStyles} from '../theme';
+
+const GLYPHS: Record<keyof TabParams, Glyph> = {
+  Today: 'calendar-today',
+  Ibadat: 'hands-pray',
+  Projects: 'folder-outline',
+  Insights: 'chart-bar',
+  More: 'dots-horizontal',
+};
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="navigation">
+      <TimerBar />
+      <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const active = index === state.index;
+          const tone = active ? 'primary' : 'muted';
+          const open = () => {
+            navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            navigation.navigate(name);
+          };
+          return (
+            <Touch
+              key={route.key}
+              role="tab"
+              aria-selected={active}
+              onPress={open}
+              style={styles.tab}>
+              <Icon name={GLYPHS[name]} size={24} tone={tone} />
+              <AppText
+                variant={active ? 'captionStrong' : 'caption'}
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}>
+                {t(`tab.${name}`)}
+              </AppText>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(color => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: color.border,
+    backgroundColor: color.surface,
+  },
+  tab: {flex: 1, minHeight: 60, alignItems: 'center', gap: 2},
+}));

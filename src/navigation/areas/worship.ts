@@ -1,0 +1,3 @@
+import type {StackRoutes} from '../stackRoute';
+
+export const worshipRoutes: StackRoutes = {};

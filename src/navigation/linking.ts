@@ -1,0 +1,28 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import type {StackParams} from '../hooks/useAppNavigation';
+import {STACK_ROUTES} from './stackRoutes';
+
+const paths = Object.entries(STACK_ROUTES).map(([name, {path}]) => [
+  name,
+  path,
+]);
+
+export const linking: LinkingOptions<StackParams> = {
+  // The phones hand over https links of the app's own server only.
+  prefixes: ['prayerdayplanner://', 'https://*'],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: {
+          Today: '',
+          Ibadat: 'ibadat',
+          Projects: 'projects',
+          Insights: 'insights',
+          More: 'more',
+        },
+      },
+      ...Object.fromEntries(paths),
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export function IbadatScreen() {
+  return null;
+}

@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+
+const ENTRIES = [
+  {screen: 'Calendar', icon: 'calendar-month-outline'},
+  {screen: 'Search', icon: 'magnify'},
+  {screen: 'Review', icon: 'notebook-heart-outline'},
+  {screen: 'Time', icon: 'timer-outline'},
+  {screen: 'Badges', icon: 'hexagon-outline'},
+  {screen: 'Settings', icon: 'cog-outline'},
+] as const;
+
+export function MoreScreen() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen tab title={t('tab.More')}>
+      <View>
+        {ENTRIES.map(({screen, icon}) => (
+          <ListRow
+            key={screen}
+            icon={icon}
+            title={t(`more.${screen}`)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function MosqueAdminSection() {
+  return null;
+}

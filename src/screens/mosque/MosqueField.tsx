@@ -1,0 +1,3 @@
+export function MosqueField() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationSection() {
+  return null;
+}

@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {Labelled} from '../../components/Labelled';
+import {Segmented} from '../../components/Segmented';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {LOCALES} from '../../model/basics';
+import {updateSettings} from '../../store/settings';
+
+export function LanguageField() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(state => state.settings.locale);
+  return (
+    <Labelled label={t('language.label')}>
+      <Segmented
+        label={t('language.label')}
+        options={LOCALES.map(value => ({value, label: t(`language.${value}`)}))}
+        value={current}
+        onChange={locale => dispatch(updateSettings({locale}))}
+      />
+    </Labelled>
+  );
+}

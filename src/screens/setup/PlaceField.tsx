@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components/Chip';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {distanceKm} from '../../domain/places/cities';
+import {usualMethod} from '../../domain/places/customs';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {Place} from '../../model/settings';
+import {selectSettings} from '../../store/selectors';
+import {updateSettings} from '../../store/settings';
+import {PlaceChooser} from './PlaceChooser';
+
+/** Within this distance the user's mosque is still their mosque. */
+const SAME_AREA_KM = 30;
+
+export function PlaceField() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {place, mosque, onboarded} = useAppSelector(selectSettings);
+  const [changing, setChanging] = useState(false);
+  const [askingMosque, setAskingMosque] = useState(false);
+
+  async function choose(chosen: Place, country: string) {
+    // A traveller keeps the method that they chose.
+    const preset = (!onboarded || !place) && {method: usualMethod(country)};
+    setChanging(false);
+    if (await dispatch(updateSettings({place: chosen, ...preset}))) {
+      setAskingMosque(
+        mosque !== null && distanceKm(mosque, chosen) > SAME_AREA_KM,
+      );
+    }
+  }
+
+  const toggle = place && (
+    <Chip
+      look="action"
+      label={t(changing ? 'common.cancel' : 'setup.change')}
+      onPress={() => setChanging(!changing)}
+    />
+  );
+
+  return (
+    <Section title={t('setup.location')} action={toggle}>
+      {place && !changing ? (
+        <ListRow
+          icon="map-marker"
+          title={place.cityLabel}
+          detail={place.timeZone}
+          end={null}
+          onPress={() => setChanging(true)}
+        />
+      ) : (
+        <PlaceChooser onChoose={choose} />
+      )}
+      {askingMosque && mosque && (
+        <ConfirmSheet
+          title={t('setup.keepMosque', {name: mosque.name})}
+          text={t('setup.keepMosqueText', {city: mosque.city})}
+          confirmLabel={t('setup.dropMosque')}
+          cancelLabel={t('setup.keep')}
+          onConfirm={() => dispatch(updateSettings({mosque: null}))}
+          onClose={() => setAskingMosque(false)}
+        />
+      )}
+    </Section>
+  );
+}

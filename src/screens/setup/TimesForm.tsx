@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {Labelled} from '../../components/Labelled';
+import {PrayerStrip} from '../../components/PrayerStrip';
+import {Segmented} from '../../components/Segmented';
+import {HIGH_LATITUDE} from '../../domain/places/customs';
+import {basisOf} from '../../domain/prayer/history';
+import {createAlmanac} from '../../domain/prayer/prayerDay';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {MADHABS} from '../../model/settings';
+import {selectSettings, selectToday} from '../../store/selectors';
+import {updateSettings} from '../../store/settings';
+import {MosqueField} from '../mosque/MosqueField';
+import {MethodField} from './MethodField';
+import {NightRuleField} from './NightRuleField';
+import {PlaceField} from './PlaceField';
+
+/** All that decides the prayer times, with a preview of the result. */
+export function TimesForm() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const today = useAppSelector(selectToday);
+  const basis = basisOf(settings);
+
+  return (
+    <>
+      <PlaceField />
+      {basis && (
+        <>
+          <Labelled label={t('setup.preview')}>
+            <PrayerStrip day={createAlmanac(basis)(today)} />
+          </Labelled>
+          <MethodField />
+          <Labelled label={t('setup.madhab')} hint={t('setup.madhabHint')}>
+            <Segmented
+              label={t('setup.madhab')}
+              options={MADHABS.map(value => ({
+                value,
+                label: t(`setup.madhabs.${value}`),
+              }))}
+              value={basis.asrMadhab}
+              onChange={asrMadhab => dispatch(updateSettings({asrMadhab}))}
+            />
+          </Labelled>
+          <MosqueField />
+          {(settings.onboarded ||
+            Math.abs(basis.place.lat) > HIGH_LATITUDE) && (
+            <NightRuleField basis={basis} />
+          )}
+        </>
+      )}
+    </>
+  );
+}

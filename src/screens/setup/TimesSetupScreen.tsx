@@ -1,0 +1,12 @@
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components/Screen';
+import {TimesForm} from './TimesForm';
+
+export function TimesSetupScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('setup.title')}>
+      <TimesForm />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {HeroArt} from '../../components/HeroArt';
+import {Screen} from '../../components/Screen';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {updateSettings} from '../../store/settings';
+import {radius, space, themedStyles} from '../../theme';
+import {LanguageField} from './LanguageField';
+import {TimesForm} from './TimesForm';
+
+export function WelcomeScreen() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const located = useAppSelector(state => state.settings.place !== null);
+  const footer = (
+    <Button
+      look={located ? 'filled' : 'plain'}
+      label={t(located ? 'setup.start' : 'setup.skip')}
+      onPress={() => dispatch(updateSettings({onboarded: true}))}
+    />
+  );
+  return (
+    <Screen first title={t('appName')} footer={footer}>
+      <View style={styles.hero}>
+        <HeroArt />
+        <AppText variant="heading" tone="onHero">
+          {t('setup.welcome')}
+        </AppText>
+        <AppText variant="small" tone="onHero" style={styles.promise}>
+          {t('setup.promise')}
+        </AppText>
+      </View>
+      <LanguageField />
+      <TimesForm />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(color => ({
+  hero: {
+    minHeight: 156,
+    gap: space.sm,
+    overflow: 'hidden',
+    padding: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: color.hero,
+  },
+  promise: {maxWidth: '55%'},
+}));

@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {Pending} from '../../components/Pending';
+import {PlanRow} from '../../components/PlanRow';
+import {Section} from '../../components/Section';
+import {carriedOver} from '../../domain/schedule/planDays';
+import {useDayName} from '../../hooks/useDayName';
+import {useLiveRows} from '../../hooks/useLiveQuery';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useTaskRows} from '../../hooks/useTaskRows';
+import type {IsoDate} from '../../model/basics';
+import {loadCarried} from '../../services/db/dayQueries';
+import {selectUserId} from '../../store/selectors';
+import {replanForToday} from '../../store/tasks/move';
+
+interface CarriedOverProps {
+  today: IsoDate;
+}
+
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 20;
+
+export function CarriedOver({today}: CarriedOverProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const dayName = useDayName();
+  const taskRow = useTaskRows();
+  const userId = useAppSelector(selectUserId);
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const live = useLiveRows(
+    `${today}/${shown}/${userId}`,
+    ['task', 'checklistItem'],
+    read => loadCarried(read, today, userId, shown + 1),
+  );
+  const views = live.data ? carriedOver(live.data, today, userId) : [];
+  if (views.length === 0) {
+    return live.failed ? <Pending live={live} /> : null;
+  }
+
+  return (
+    <View role="group" aria-label={t('today.carried')}>
+      <Section title={t('today.carried')}>
+        {views.slice(0, shown).map(view => (
+          <PlanRow
+            key={view.task.id}
+            {...taskRow(view, dayName(view.task.date))}
+            action={
+              <Chip
+                look="action"
+                label={t('today.replan')}
+                spoken={t('today.replanSpoken', {title: view.task.title})}
+                onPress={() => dispatch(replanForToday(view.task.id))}
+              />
+            }
+          />
+        ))}
+        {views.length > shown && (
+          <Button
+            look="plain"
+            label={t('today.showAll')}
+            onPress={() => setShown(shown + MORE_SHOWN)}
+          />
+        )}
+      </Section>
+    </View>
+  );
+}

@@ -1,0 +1,115 @@
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Chip} from '../../components/Chip';
+import {Pending} from '../../components/Pending';
+import {PrayerStrip} from '../../components/PrayerStrip';
+import {nextPrayer} from '../../domain/prayer/prayerDay';
+import {itemsOf} from '../../domain/schedule/layOutDay';
+import {
+  markOf,
+  planDay,
+  type PlanContext,
+} from '../../domain/schedule/planDays';
+import {dateAt} from '../../domain/time/zones';
+import {useDayRows} from '../../hooks/useDayRows';
+import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {perPrayer, type IsoDate} from '../../model/basics';
+import {selectNow, selectToday} from '../../store/selectors';
+import {space} from '../../theme';
+import {CarriedOver} from './CarriedOver';
+import {DayBlocks} from './DayBlocks';
+import {TaskOptions} from './TaskOptions';
+import {STRIP_OVERLAP} from './TodayHero';
+
+interface DayPlanProps {
+  date: IsoDate;
+  context: PlanContext;
+  onDate(date: IsoDate): void;
+  scrollTo(y: number): void;
+}
+
+export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const live = useDayRows(date);
+  const rows = live.data;
+  const layout = useMemo(
+    () => rows && planDay(rows, date, context),
+    [rows, date, context],
+  );
+  const [optionsFor, setOptionsFor] = useState<string | null>(null);
+  const tops = useRef({plan: 0, ...perPrayer(() => 0)}).current;
+
+  const day = context.almanac(date);
+  const next = nextPrayer(context.almanac, now);
+  const calendarDate = dateAt(now, format.timeZone);
+  const items = layout ? [...layout.beforeFajr, ...itemsOf(layout)] : [];
+  const chosen = items.find(item => item.id === optionsFor);
+
+  return (
+    <View
+      onLayout={event => (tops.plan = event.nativeEvent.layout.y)}
+      style={styles.plan}>
+      <PrayerStrip
+        day={day}
+        outlined={next.date === date ? next.prayer : null}
+        marks={rows && perPrayer(prayer => markOf(rows, date, prayer))}
+        onPress={prayer => scrollTo(tops.plan + tops[prayer])}
+      />
+      {date !== today && (
+        <View style={styles.centred}>
+          <Chip
+            icon="calendar-today"
+            look="action"
+            label={t('today.backToToday')}
+            onPress={() => onDate(today)}
+          />
+        </View>
+      )}
+      {date === today && calendarDate > today && (
+        <Banner
+          text={t('today.afterMidnight', {day: format.date(today, 'dayName')})}
+          action={{
+            label: t('today.planComing', {
+              day: format.date(calendarDate, 'dayName'),
+            }),
+            onPress: () => onDate(calendarDate),
+          }}
+        />
+      )}
+      {date === today && <CarriedOver today={today} />}
+      <Pending live={live} />
+      {layout && rows && (
+        <DayBlocks
+          layout={layout}
+          rows={rows}
+          onOptions={setOptionsFor}
+          onPlaced={(prayer, y) => (tops[prayer] = y)}
+        />
+      )}
+      {live.current && items.length === 0 && date >= today && (
+        <AppText variant="small" tone="muted" style={styles.hint}>
+          {t('today.firstTask')}
+        </AppText>
+      )}
+      {chosen?.kind === 'task' && (
+        <TaskOptions
+          item={chosen}
+          day={day}
+          onClose={() => setOptionsFor(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plan: {gap: space.ms, marginTop: -STRIP_OVERLAP, paddingHorizontal: space.md},
+  centred: {alignItems: 'center'},
+  hint: {marginTop: space.sm, textAlign: 'center'},
+});

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {IconButton} from '../../components/IconButton';
+import {PickerSheet} from '../../components/PickerSheet';
+import {Touch} from '../../components/Touch';
+import {addDays} from '../../domain/time/dates';
+import {hijriDate} from '../../domain/time/hijri';
+import {useAppSelector, useFormat} from '../../hooks/useStore';
+import type {IsoDate} from '../../model/basics';
+
+interface DayStepperProps {
+  date: IsoDate;
+  onChange(date: IsoDate): void;
+}
+
+export function DayStepper({date, onChange}: DayStepperProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [picking, setPicking] = useState(false);
+  const hijri = hijriDate(
+    date,
+    useAppSelector(state => state.settings.hijriShift),
+  );
+  const month = hijri && t('hijri.months').split(',')[hijri.month];
+  const names = [
+    format.date(date),
+    hijri && t('hijri.date', {...hijri, month}),
+  ];
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        tone="onHero"
+        label={t('today.previousDay')}
+        onPress={() => onChange(addDays(date, -1))}
+      />
+      <Touch
+        accessibilityHint={t('today.pickDay')}
+        onPress={() => setPicking(true)}
+        style={styles.date}>
+        <AppText variant="label" tone="onHero" style={styles.words}>
+          {names.filter(Boolean).join(' · ')}
+        </AppText>
+      </Touch>
+      <IconButton
+        icon="chevron-right"
+        tone="onHero"
+        label={t('today.nextDay')}
+        onPress={() => onChange(addDays(date, 1))}
+      />
+      {picking && (
+        <PickerSheet
+          mode="date"
+          title={t('today.pickDay')}
+          value={date}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -12},
+  date: {flex: 1},
+  words: {textAlign: 'center'},
+});

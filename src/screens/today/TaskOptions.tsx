@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {Labelled} from '../../components/Labelled';
+import {OptionRow} from '../../components/OptionRow';
+import {PrayerStrip} from '../../components/PrayerStrip';
+import {Sheet} from '../../components/Sheet';
+import {TimerOption} from '../../components/TimerOption';
+import type {PrayerDay} from '../../domain/prayer/prayerDay';
+import type {PlacedTask} from '../../domain/schedule/layOutDay';
+import type {TaskFields} from '../../domain/tasks/draft';
+import {addDays} from '../../domain/time/dates';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectToday} from '../../store/selectors';
+import {moveTask} from '../../store/tasks/move';
+
+interface TaskOptionsProps {
+  item: PlacedTask;
+  day: PrayerDay;
+  onClose(): void;
+}
+
+export function TaskOptions({item, day, onClose}: TaskOptionsProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isToday = useAppSelector(selectToday) === day.date;
+  const {id, title, date, anchorMode, status} = item.view.task;
+
+  function move(to: Partial<TaskFields>) {
+    onClose();
+    dispatch(moveTask(id, to));
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {status === 'open' && (
+        <>
+          <Labelled label={t('today.moveToPrayer')}>
+            <PrayerStrip
+              day={day}
+              outlined={item.prayer}
+              choiceLabel={t('today.moveToPrayer')}
+              onPress={anchorPrayer =>
+                anchorPrayer === item.prayer
+                  ? onClose()
+                  : move({
+                      anchorPrayer,
+                      date: day.date,
+                      anchorMode:
+                        anchorMode === 'fixed' ? 'window' : anchorMode,
+                    })
+              }
+            />
+          </Labelled>
+          <OptionRow
+            icon="calendar-arrow-right"
+            label={t(isToday ? 'today.moveToTomorrow' : 'today.moveToNextDay')}
+            onPress={() => move({date: addDays(date, 1)})}
+          />
+          <TimerOption taskId={id} onDone={onClose} />
+        </>
+      )}
+      <OptionRow
+        icon="content-copy"
+        label={t('today.duplicate')}
+        onPress={() => {
+          onClose();
+          navigation.navigate('TaskEditor', {copyOf: id});
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Banner} from '../../components/Banner';
+import {useAppNavigation, type TabParams} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import {dateSchema, type IsoDate} from '../../model/basics';
+import {selectPlanContext, selectToday} from '../../store/selectors';
+import {space, themedStyles} from '../../theme';
+import {DayPlan} from './DayPlan';
+import {TodayHero} from './TodayHero';
+
+function LightStatusBar() {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
+
+export function TodayScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Today'>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const stack = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const context = useAppSelector(selectPlanContext);
+  const date = dateSchema.safeParse(route.params?.date).data ?? today;
+  const showDate = (shown: IsoDate) =>
+    navigation.setParams({date: shown === today ? undefined : shown});
+
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+
+  // A new day brings the screen back to today.
+  const lastToday = useRef(today);
+  useEffect(() => {
+    if (lastToday.current !== today) {
+      lastToday.current = today;
+      navigation.setParams({date: undefined});
+    }
+  }, [navigation, today]);
+
+  return (
+    <View role="main" style={[styles.screen, {paddingTop: insets.top}]}>
+      <LightStatusBar />
+      <ScrollView
+        ref={scroller}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}>
+        <TodayHero date={date} onDate={showDate} />
+        {context ? (
+          <DayPlan
+            date={date}
+            context={context}
+            onDate={showDate}
+            scrollTo={y => scroller.current?.scrollTo({y})}
+          />
+        ) : (
+          <View style={styles.setup}>
+            <Banner
+              text={t('today.setupBanner')}
+              action={{
+                label: t('today.noPlace'),
+                onPress: () => stack.navigate('TimesSetup'),
+              }}
+            />
+          </View>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(color => ({
+  screen: {flex: 1, backgroundColor: color.hero},
+  scroller: {backgroundColor: color.background},
+  // Room for the last row to clear a toast.
+  content: {paddingBottom: 80},
+  setup: {padding: space.md},
+}));
