@@ -1,0 +1,75 @@
+const {test: base, expect} = require('@playwright/test');
+
+/** A Wednesday. In Berlin, Dhuhr is at 12:13 and Asr at 13:52. */
+const NOON = '2027-01-06T12:41:00+01:00';
+
+/** Fails a test in which the page throws. */
+const test = base.extend({
+  page: async ({page}, run) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens the app with the clock running on from `at`, and chooses a city. */
+async function onboard(page, {city = 'Berlin', at = NOON} = {}) {
+  await page.clock.install({time: new Date(at)});
+  await page.goto('/');
+  await page.getByRole('textbox', {name: /^(City|Stadt)$/}).fill(city);
+  await page
+    .getByRole('button', {name: new RegExp(`^${city} `)})
+    .first()
+    .click();
+  await page
+    .getByRole('button', {name: /^(Start planning|Los geht’s)$/})
+    .click();
+  await expect(block(page, 'Isha')).toBeVisible();
+}
+
+/** Moves the clock, and brings the app back to the front. */
+async function resumeAt(page, at) {
+  await page.clock.setSystemTime(new Date(at));
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+}
+
+const button = (scope, name) => scope.getByRole('button', {name, exact: true});
+const block = (page, prayer) =>
+  page.getByRole('group', {name: prayer, exact: true});
+const openTab = (page, name) => page.getByRole('tab', {name}).click();
+
+async function openMore(page, name) {
+  await openTab(page, /^(More|Mehr)$/);
+  await page.getByRole('button', {name}).click();
+}
+
+/** Adds a task from Today. The text may use the short syntax. */
+async function addTask(page, text, prayer = 'Asr') {
+  await button(page, `Add a task after ${prayer}`).click();
+  await page.getByRole('textbox', {name: 'Title'}).fill(text);
+  await button(page, 'Save').click();
+  await expect(block(page, prayer)).toBeVisible();
+}
+
+/** Reloads once the database has answered all that it was asked. */
+async function reload(page) {
+  await page.waitForTimeout(500);
+  await page.reload();
+}
+
+module.exports = {
+  test,
+  expect,
+  NOON,
+  onboard,
+  resumeAt,
+  button,
+  block,
+  openTab,
+  openMore,
+  addTask,
+  reload,
+};

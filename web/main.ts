@@ -1,0 +1,11 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../App';
+import {name} from '../app.json';
+import {i18n} from '../src/i18n';
+
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
+});
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});

@@ -1,0 +1,37 @@
+@font-face {
+  font-family: 'Sora-Regular';
+  src: url('../src/assets/fonts/Sora-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Sora-Medium';
+  src: url('../src/assets/fonts/Sora-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Sora-SemiBold';
+  src: url('../src/assets/fonts/Sora-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Sora-Bold';
+  src: url('../src/assets/fonts/Sora-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
