@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {version} from '../../../package.json';
+import {AppText} from '../../components/AppText';
+import {Section} from '../../components/Section';
+
+const CREDITS = ['font', 'icons', 'cities'] as const;
+
+export function AboutSection() {
+  const {t} = useTranslation();
+  return (
+    <Section title={t('settings.about')}>
+      <AppText variant="label">
+        {t('settings.version', {name: t('appName'), version})}
+      </AppText>
+      {CREDITS.map(credit => (
+        <AppText key={credit} variant="small" tone="muted">
+          {t(`settings.credits.${credit}`)}
+        </AppText>
+      ))}
+    </Section>
+  );
+}

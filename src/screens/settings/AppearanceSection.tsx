@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {Labelled} from '../../components/Labelled';
+import {Section} from '../../components/Section';
+import {Segmented} from '../../components/Segmented';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {THEMES} from '../../model/settings';
+import {updateSettings} from '../../store/settings';
+import {LanguageField} from '../setup/LanguageField';
+
+export function AppearanceSection() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(state => state.settings.theme);
+  return (
+    <Section title={t('settings.appearance')}>
+      <LanguageField />
+      <Labelled label={t('settings.theme')}>
+        <Segmented
+          label={t('settings.theme')}
+          options={THEMES.map(value => ({
+            value,
+            label: t(`settings.themes.${value}`),
+          }))}
+          value={current}
+          onChange={theme => dispatch(updateSettings({theme}))}
+        />
+      </Labelled>
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Screen} from '../../components/Screen';
+import {space} from '../../theme';
+import {AccountSection} from '../account/AccountSection';
+import {MosqueAdminSection} from '../mosque/MosqueAdminSection';
+import {PremiumSection} from '../paywall/PremiumSection';
+import {NotificationSection} from '../reminders/NotificationSection';
+import {AboutSection} from './AboutSection';
+import {AppearanceSection} from './AppearanceSection';
+import {TimesSection} from './TimesSection';
+
+export function SettingsScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('more.Settings')}>
+      <View style={styles.sections}>
+        <TimesSection />
+        <AppearanceSection />
+        <NotificationSection />
+        <AccountSection />
+        <PremiumSection />
+        <MosqueAdminSection />
+        <AboutSection />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({sections: {gap: space.xl}});
