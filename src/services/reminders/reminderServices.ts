@@ -1,5 +1,6 @@
 import type {CoreServices} from '../core';
+import {createNotifier} from './notifier';
 
 export function createReminderServices(_core: CoreServices) {
-  return {};
+  return {notifier: createNotifier()};
 }

@@ -1,3 +1,6 @@
 import type {AppStore} from '../index';
+import {readPermission} from './permission';
 
-export function startReminders(_store: AppStore) {}
+export function startReminders(store: AppStore) {
+  store.dispatch(readPermission());
+}

@@ -1,0 +1,30 @@
+import type {NoticePermission} from '../../services/reminders/notifierTypes';
+import type {AppThunk} from '../index';
+import {permissionRead} from './slice';
+
+const ASKED_KEY = 'notificationsAsked';
+
+export const readPermission =
+  (): AppThunk<Promise<NoticePermission>> =>
+  async (dispatch, _getState, {notifier, storage}) => {
+    const permission = {...(await notifier.permission())};
+    if (permission.status === 'denied' && notifier.openSettings) {
+      // Android reports a refusal before it has asked.
+      permission.status = (await storage.getItem(ASKED_KEY))
+        ? 'denied'
+        : 'unasked';
+    }
+    dispatch(permissionRead(permission));
+    return permission;
+  };
+
+/** Shows the system's question, unless the user has answered it before. */
+export const askForNotifications =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {notifier, storage}) => {
+    if (getState().reminders.permission?.status === 'unasked') {
+      await notifier.ask();
+      await storage.setItem(ASKED_KEY, 'yes');
+      await dispatch(readPermission());
+    }
+  };
