@@ -1,5 +1,6 @@
 import type {CoreServices} from '../core';
+import {openCompanionLink} from './companion';
 
 export function createCompanionServices(_core: CoreServices) {
-  return {};
+  return {companion: openCompanionLink()};
 }

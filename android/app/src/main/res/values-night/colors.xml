@@ -1,4 +1,4 @@
 <resources>
-    <color name="window">#101512</color>
+    <color name="window">#0E1511</color>
     <color name="accent">@color/sage</color>
 </resources>
