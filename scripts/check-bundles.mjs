@@ -16,7 +16,7 @@ const megabytes = path => `${(statSync(path).size / 1e6).toFixed(2)} MB`;
 
 mkdirSync(OUT, {recursive: true});
 for (const platform of ['android', 'ios']) {
-  const [script, bytecode] = ['js', 'hbc'].map(
+  const [script, bytecode] = ['jsbundle', 'hbc'].map(
     ending => `${OUT}/${platform}.${ending}`,
   );
   run(process.execPath, [
