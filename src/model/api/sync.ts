@@ -9,7 +9,9 @@ export const SYNCED_KINDS: Kind[] = KINDS.filter(
 );
 
 /** The server alone writes members. */
-export const SENT_KINDS = SYNCED_KINDS.filter(kind => kind !== 'member');
+export const SENT_KINDS: Kind[] = SYNCED_KINDS.filter(
+  kind => kind !== 'member',
+);
 
 /**
  * The kinds that a shared project can hold, each with the field that ties a

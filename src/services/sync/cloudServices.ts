@@ -1,5 +1,7 @@
+import {BUILT_IN_SERVER} from '../api/builtInServer';
 import type {CoreServices} from '../core';
+import {keychain} from '../device/keychain';
+import {createCloud} from './createCloud';
 
-export function createCloudServices(_core: CoreServices) {
-  return {};
-}
+export const createCloudServices = (core: CoreServices) =>
+  createCloud(core, {keychain, builtInServer: BUILT_IN_SERVER});

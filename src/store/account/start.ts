@@ -1,3 +1,7 @@
-import type {AppStore} from '../index';
+import {servicesOf, type AppStore} from '../index';
+import {cloudChanged} from './slice';
 
-export async function startAccount(_store: AppStore) {}
+export async function startAccount(store: AppStore) {
+  const {cloud} = servicesOf(store);
+  await cloud.start(state => store.dispatch(cloudChanged(state)));
+}

@@ -1,0 +1,2 @@
+/** The browser app is served by its own server. */
+export const BUILT_IN_SERVER: string = window.location.origin;
