@@ -13,7 +13,15 @@ const UNCOMPILED = [
 
 const common = {
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  modulePathIgnorePatterns: [
+    '<rootDir>/dist',
+    '<rootDir>/scripts/native/node_modules',
+  ],
+  // Jest misreads this package's export map, which Metro and Node follow.
+  moduleNameMapper: {
+    '^chrono-node/(en|de)$':
+      '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
+  },
 };
 
 module.exports = {

@@ -36,6 +36,7 @@ module.exports = defineConfig({
       HOST: '127.0.0.1',
       DATA_DIR: process.env.E2E_DATA_DIR,
       DATABASE_URL: '',
+      RATE_LIMITS: 'off',
     },
   },
 });

@@ -1,2 +1,3 @@
 export {calculateDay} from './prayer/calculate';
 export {readQuickEntry} from './quickEntry/readQuickEntry';
+export {readTimetable} from './timetable/readTimetable';

@@ -22,8 +22,8 @@ export interface WriteReport {
 /** What a job may do while it has the database to itself. */
 export interface Transaction {
   read: Reader;
-  /** Stores a user's changes in one batch. */
-  commit(changes: readonly Change[]): Promise<void>;
+  /** Stores a user's changes in one batch, with further statements. */
+  commit(changes: readonly Change[], also?: Statement[]): Promise<void>;
   /** Stores edits that bring their own stamps, with further statements. */
   merge(edits: readonly RowEdit[], also?: Statement[]): Promise<void>;
   /** Runs statements that bypass the row layer, which may change any row. */
@@ -63,11 +63,12 @@ export async function openRepository(
 
   const transaction: Transaction = {
     read,
-    commit: changes => {
+    commit: (changes, also) => {
       const at = now();
       return write(
         'local',
         changes.map(change => localEdit(change, at)),
+        also,
       );
     },
     merge: (edits, also) => write('remote', edits, also),

@@ -1,4 +1,5 @@
-import {de as german, en as english} from 'chrono-node';
+import * as german from 'chrono-node/de';
+import * as english from 'chrono-node/en';
 import {dateSchema, type IsoDate} from '../../../model/basics';
 import {addMonths} from '../../time/dates';
 import {re, textRule} from '../patterns';
