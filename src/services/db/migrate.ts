@@ -1,10 +1,9 @@
 import type {Database, Statement} from './database';
+import {NewerDatabaseError} from './openErrors';
 import {schemaV1} from './schemaV1';
 
 /** Migration n takes a database from version n − 1 to n. Only ever append. */
 const MIGRATIONS = [schemaV1];
-
-export class NewerDatabaseError extends Error {}
 
 export async function migrate(db: Database): Promise<void> {
   const [row] = await db.query('PRAGMA user_version');

@@ -1,12 +1,10 @@
 import type {Database, SqlRow} from '../database';
+import {NoStorageError} from '../openErrors';
 import type {WorkerReply, WorkerRequest} from './sqliteWorker';
 
 const LOCK = 'prayer-day-planner/database';
 
-/**
- * Holds the lock until the tab closes. A second tab that opened the database
- * without it would fail and then try to delete the database's folder.
- */
+/** Only one tab can have the files, so it holds this lock until it closes. */
 function takeLock(onWait?: () => void): Promise<void> {
   return new Promise((resolve, reject) => {
     const hold = () => new Promise(() => resolve());
@@ -22,12 +20,7 @@ function takeLock(onWait?: () => void): Promise<void> {
   });
 }
 
-let locked: Promise<void> | undefined;
-
-/** The browser's driver. `onWait` is called if another tab has the data. */
-export async function openDatabase(onWait?: () => void): Promise<Database> {
-  await (locked ??= takeLock(onWait));
-  navigator.storage.persist().catch(() => false);
+async function connect(onClose: () => void): Promise<Database> {
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), {
     type: 'module',
   });
@@ -35,8 +28,8 @@ export async function openDatabase(onWait?: () => void): Promise<Database> {
   // The worker answers in the order asked.
   const waiting: ((reply: WorkerReply) => void)[] = [];
   worker.onmessage = event => waiting.shift()?.(event.data);
-  worker.onerror = ({message}) =>
-    waiting.splice(0).forEach(settle => settle({error: String(message)}));
+  worker.onerror = ({message = 'The database worker did not load'}) =>
+    waiting.splice(0).forEach(settle => settle({error: message}));
   const ask = (request: WorkerRequest) =>
     new Promise<SqlRow[]>((resolve, reject) => {
       waiting.push(reply =>
@@ -46,11 +39,15 @@ export async function openDatabase(onWait?: () => void): Promise<Database> {
       );
       worker.postMessage(request);
     });
+  const close = async () => {
+    worker.terminate();
+    onClose();
+  };
 
   try {
     await ask({query: ['SELECT 1']});
   } catch (error) {
-    worker.terminate();
+    await close();
     throw error;
   }
   return {
@@ -59,6 +56,25 @@ export async function openDatabase(onWait?: () => void): Promise<Database> {
     batch: async batch => {
       await ask({batch});
     },
-    close: async () => worker.terminate(),
+    close,
   };
+}
+
+let locked: Promise<void> | undefined;
+let connection: Promise<Database> | undefined;
+
+/**
+ * The browser's driver. `onWait` is called if another tab has the data. Until
+ * it is closed, every call gives the same connection.
+ */
+export async function openDatabase(onWait?: () => void): Promise<Database> {
+  if (!navigator.locks || !navigator.storage?.getDirectory) {
+    throw new NoStorageError('This page has no access to file storage');
+  }
+  await navigator.storage.getDirectory().catch(error => {
+    throw new NoStorageError(String(error));
+  });
+  await (locked ??= takeLock(onWait));
+  navigator.storage.persist().catch(() => false);
+  return (connection ??= connect(() => (connection = undefined)));
 }

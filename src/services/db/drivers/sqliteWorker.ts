@@ -7,9 +7,32 @@ export type WorkerReply = {rows: string} | {error: string};
 
 const MAX_PREPARED = 200;
 
-const opening = (async () => {
+const POOL = {
+  name: 'planner',
+  // By default, a pool that fails to start deletes its files.
+  preserveOnInitFailure: true,
+  forceReinitIfPreviouslyFailed: true,
+};
+const POOL_ATTEMPTS = 20;
+const POOL_PAUSE_MS = 150;
+
+/** A page that has just closed may hold the files a moment past its lock. */
+async function openPool() {
   const sqlite = await initSqlite();
-  const pool = await sqlite.installOpfsSAHPoolVfs({name: 'planner'});
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await sqlite.installOpfsSAHPoolVfs(POOL);
+    } catch (error) {
+      if (attempt === POOL_ATTEMPTS) {
+        throw error;
+      }
+      await new Promise(resolve => setTimeout(resolve, POOL_PAUSE_MS));
+    }
+  }
+}
+
+const opening = (async () => {
+  const pool = await openPool();
   const db = new pool.OpfsSAHPoolDb('/planner.db');
   db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
   return db;
