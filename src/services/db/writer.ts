@@ -67,7 +67,19 @@ export async function applyEdits(
   return (await Promise.all(perKind)).flat();
 }
 
-const SEARCHED_FIELDS = ['title', 'notes', 'text', 'untilDate', 'deleted'];
+/** What a search document holds, is filtered by or is ordered by. */
+const SEARCHED_FIELDS = [
+  'title',
+  'notes',
+  'text',
+  'projectId',
+  'priority',
+  'status',
+  'completedAt',
+  'date',
+  'untilDate',
+  'deleted',
+];
 
 function changesSearchText({before, after}: WrittenRow): boolean {
   const old: Record<string, unknown> | undefined = before?.row;
@@ -92,13 +104,13 @@ async function reindex(read: Reader, written: readonly WrittenRow[]) {
     read.selectIn('task', 'id', [...ids]),
     read.selectIn('checklistItem', 'taskId', [...ids]),
   ]);
-  return [
-    ...unindexTasks(tasks.map(task => task.id)),
-    ...indexTasks({
+  return {
+    unindex: unindexTasks(tasks.map(task => task.id)),
+    index: indexTasks({
       task: latest(tasks, ofKind('task')).filter(task => ids.has(task.id)),
       checklistItem: latest(items, ofKind('checklistItem')),
     }),
-  ];
+  };
 }
 
 /** The statements that store the rows and keep the search index true. */
@@ -116,7 +128,8 @@ export async function storeRows(
   const updates = written
     .filter(each => each.before)
     .map(each => updateRow(each.kind, each.after));
-  return [...inserts, ...updates, ...(await reindex(read, written))];
+  const {unindex, index} = await reindex(read, written);
+  return [...unindex, ...inserts, ...updates, ...index];
 }
 
 export function setMeta(key: string, value: string | null): Statement {
