@@ -2,7 +2,7 @@ import {tickSchema, type Tick} from '../../model/companion';
 import type {Stamps} from '../../model/entities';
 
 /** More than a watch can tick off from one snapshot. */
-export const REMEMBERED_TICKS = 200;
+const REMEMBERED_TICKS = 200;
 
 /** Null for text that is no tick, or one from a newer watch app. */
 export function readTick(text: string): Tick | null {

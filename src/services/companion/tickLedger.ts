@@ -1,6 +1,4 @@
-import {rememberTick} from '../../domain/companion/ticks';
 import type {Reader} from '../db/reader';
-import type {Transaction} from '../db/repository';
 import {setMeta} from '../db/writer';
 
 const KEY = 'watchTicks';
@@ -10,7 +8,5 @@ export async function loadTickIds(read: Reader): Promise<string[]> {
   return JSON.parse((await read.meta(KEY)) ?? '[]');
 }
 
-export async function storeTickId({read, merge}: Transaction, id: string) {
-  const ids = rememberTick(await loadTickIds(read), id);
-  await merge([], [setMeta(KEY, JSON.stringify(ids))]);
-}
+export const storeTickIds = (ids: string[]) =>
+  setMeta(KEY, JSON.stringify(ids));

@@ -1,16 +1,19 @@
-import {isOvertaken, readTick} from '../../domain/companion/ticks';
+import {
+  isOvertaken,
+  readTick,
+  rememberTick,
+} from '../../domain/companion/ticks';
 import {prayerLogId} from '../../domain/schedule/planDays';
 import type {Instant} from '../../model/basics';
 import type {Change} from '../../model/change';
 import type {Tick} from '../../model/companion';
-import {loadTickIds, storeTickId} from '../../services/companion/tickLedger';
+import {loadTickIds, storeTickIds} from '../../services/companion/tickLedger';
 import {findTask} from '../../services/db/dayQueries';
 import type {Reader} from '../../services/db/reader';
 import type {AppThunk} from '../index';
 import {prayerMarkChange} from '../prayerLog';
 import {selectUserId} from '../selectors';
 import {finishTask} from '../tasks/status';
-import {write} from '../write';
 
 async function changesFor(
   read: Reader,
@@ -34,26 +37,23 @@ async function changesFor(
 }
 
 /**
- * Applies a tick from the watch, once however often it arrives. Gives its id
- * once the watch may forget it, and null if the watch must keep it.
+ * Applies a tick from the watch, once however often it arrives. Gives its id,
+ * or null if it cannot be read. No screen waits for it, so a failure is the
+ * caller's to handle and shows no message.
  */
 export const applyTick =
   (text: string): AppThunk<Promise<string | null>> =>
-  async (dispatch, getState, {repository, now}) => {
+  async (_dispatch, getState, {repository, now}) => {
     const tick = readTick(text);
-    const saved =
-      tick &&
-      (await dispatch(
-        write(async read =>
-          (await loadTickIds(read)).includes(tick.id)
-            ? []
-            : changesFor(read, tick, now(), selectUserId(getState())),
-        ),
-      ));
-    if (!saved) {
+    if (!tick) {
       return null;
     }
-    // A kill before this line is harmless: the repeat finds its row ticked.
-    await repository.run(transaction => storeTickId(transaction, tick.id));
+    await repository.run(async ({read, commit}) => {
+      const seen = await loadTickIds(read);
+      const changes = seen.includes(tick.id)
+        ? []
+        : await changesFor(read, tick, now(), selectUserId(getState()));
+      await commit(changes, [storeTickIds(rememberTick(seen, tick.id))]);
+    });
     return tick.id;
   };

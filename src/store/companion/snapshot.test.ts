@@ -3,7 +3,6 @@ import {nextPrayer} from '../../domain/prayer/prayerDay';
 import {DAY, HOUR} from '../../domain/time/dates';
 import {create} from '../../model/change';
 import {PRAYERS} from '../../model/basics';
-import {storeTickId} from '../../services/companion/tickLedger';
 import {clockRead} from '../clockSlice';
 import {selectAlmanac} from '../selectors';
 import {updateSettings} from '../settings';
@@ -177,18 +176,18 @@ test('without a place it has no days, so the widget asks to open the app', async
 });
 
 test('at its fullest it fits a Wear data item, and says that tasks are left out', async () => {
-  const {addTask, link, services} = await pairedPlanner();
+  const {addTask, link} = await pairedPlanner();
   for (let count = 0; count < 51; count++) {
     const title = '🕌'.repeat(100);
     await addTask({title, recurrence: 'daily', durationMin: 5});
   }
   for (let count = 0; count < 250; count++) {
-    const id = crypto.randomUUID();
-    await services.repository.run(each => storeTickId(each, id));
+    const tick = {kind: 'task', target: 'gone', date: '2027-01-15', at: 1};
+    link.send(JSON.stringify({...tick, id: crypto.randomUUID()}));
   }
-  await addTask({title: 'Last'});
   await settled();
   const [today] = link.latest().days;
+  expect(link.latest().confirmed).toHaveLength(200);
   expect(today.tasks).toHaveLength(50);
   expect(today.tasks[0].title).toBe(`${'🕌'.repeat(59)}…`);
   expect(today.footnote).toMatch(/See your phone/);
