@@ -1,15 +1,20 @@
 import type {IsoDate} from '../../model/basics';
 import type {Column} from './cells';
-import type {OrderProblem} from './checkOrder';
 
-/** A cell that keeps its day from being published. */
-type CellError = OrderProblem['code'] | 'badTime' | 'noAdhan';
+/** What keeps a cell's day from being published. */
+const CELL_ERRORS = [
+  'outOfOrder',
+  'beforeAdhan',
+  'afterWindow',
+  'badTime',
+  'noAdhan',
+] as const;
 
 /** A time that is kept as typed, but is worth a second look. */
 type CellWarning = 'farFromCalculation' | 'farFromNeighbours';
 
 export interface CellProblem extends Column {
-  code: CellError | CellWarning;
+  code: (typeof CELL_ERRORS)[number] | CellWarning;
   date: IsoDate;
   /** The cell's text. */
   value?: string;
@@ -17,10 +22,6 @@ export interface CellProblem extends Column {
   expected?: string;
   /** The sheet's line, from 1. */
   line?: number;
-}
-
-export function isWarning({code}: CellProblem): boolean {
-  return code === 'farFromCalculation' || code === 'farFromNeighbours';
 }
 
 /** What could not be taken from a sheet, or was taken with a doubt. */
@@ -47,4 +48,8 @@ export interface SheetProblem extends Partial<Column> {
   line?: number;
   date?: IsoDate;
   value?: string;
+}
+
+export function isError({code}: CellProblem | SheetProblem): boolean {
+  return CELL_ERRORS.some(error => error === code);
 }

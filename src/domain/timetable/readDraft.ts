@@ -84,7 +84,6 @@ function readRow(date: IsoDate, row: DraftRow, site: Site) {
 /** Turns typed cells into days, and says what is wrong or doubtful. */
 export function readDraft(draft: Draft, site: Site): DraftReading {
   const rows = Object.entries(draft)
-    .filter(([, row]) => Object.values(row).some(text => text.trim()))
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([date, row]) => readRow(date, row, site));
   const days = rows.flatMap(row => row.days);

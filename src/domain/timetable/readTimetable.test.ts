@@ -50,6 +50,7 @@ describe('headers', () => {
     'Jan,Fajr,Sunrise,Dhuhr / Jumuah,ʿAṣr,Maghrib / Iftar,‘Isha’',
     'Jame Masjid, Fajr to Isha; all times may change\nDay\tFajr\tSunrise\tZuhr\tAsr\tMaghrib\tIsha',
     'sep=;\nJanuar 2027\nStand: 12. Dezember 2026\nTag;Fajr;Shuruq;Dhur;Asr;Magrib;Ishaa',
+    'Fajr jamaat is 20 minutes after it begins, Isha jamaat at 7:30\nDay,Fajr,Sunrise,Zuhr,Asr,Maghrib,Isha',
     'Day Fajr Sunrise Dhuhr Asr Maghrib Isha',
   ])('%j', header => {
     const [separator] = /[,;\t ](?=[^,;\t ]*$)/.exec(header);
@@ -126,6 +127,22 @@ describe('headers', () => {
     expectClean(text, hanafi, {asrMadhab: 'hanafi'});
   });
 
+  test("a lone Maghrib jamaa is its adhan, and Friday's two jamaas are Jumu'ah", () => {
+    const text = `Date,Fajr Begins,Zuhr Begins,Zuhr Jamaat,Asr Begins,Maghrib Jamaat,Isha Begins
+      1,6:10,12:11,12:30 / 1:15,1:47,4:05,6:02`;
+    expectClean(text, [
+      {
+        date: '2027-01-01',
+        fajr: {adhan: '06:10'},
+        dhuhr: {adhan: '12:11'},
+        asr: {adhan: '13:47'},
+        maghrib: {adhan: '16:05', jamaa: '16:05'},
+        isha: {adhan: '18:02'},
+        jumuah: ['12:30', '13:15'],
+      },
+    ]);
+  });
+
   test("Jumu'ah columns count on Fridays only", () => {
     const text = sheetOf(`Date,${FIVE},1st Jumu'ah,Jummah 2`, ADHANS, day => [
       day.date,
@@ -164,6 +181,8 @@ describe('dates', () => {
     ['Day,Date,Hijri', (day, {d}) => `${weekday(day)},${+d},${hijri(d)} Rajab`],
     ['Rajab,Day,January', (day, {d}) => `${hijri(d)},${weekday(day)},${+d}`],
     [',', (_, {d}) => `${hijri(d)},${+d}`],
+    ['Day of month', (_, {d}) => +d],
+    ['Month/Day', (_, {d}) => `1/${+d}`],
     ['Year,Month,Day', (_, {y, d}) => `${y},January,${+d}`],
   ])('%s, form %#', (header, dateOf) => {
     const row = (day, parts) => [dateOf(day, parts), ...timesOf(day)];
@@ -428,6 +447,7 @@ describe('problems', () => {
     ['noDates', sheetOf(FIVE, ADHANS, day => timesOf(day))],
     ['unknownColumn', PLAIN.replace('Asr', 'Tea')],
     ['missingColumn', PLAIN.replace('Asr', 'Tea')],
+    ['badTime', PLAIN.replace(/(01-31).*/, '$1,tbc,tbc,tbc,tbc,tbc')],
     ['openQuote', PLAIN.replace('2027-01-20', '"2027-01-20')],
     ['skippedLine', `${PLAIN}\nJumu'ah,13:00,14:00`],
     ['skippedLine', `${PLAIN}\nKhutbah starts at 1.15 pm`],

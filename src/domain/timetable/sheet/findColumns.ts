@@ -125,6 +125,8 @@ export function findColumns(
   }
   const columns = chooseAsr(described, asrMadhab);
 
+  const givesAdhans = columns.some(column => column.kind === 'adhan');
+
   const times = PRAYERS.flatMap(prayer => {
     const own = columns.filter(column => column.name === prayer);
     const kinds = assignKinds(own, plainKind);
@@ -133,6 +135,16 @@ export function findColumns(
     );
     if (standIn && !kinds.has('adhan') && plainKind === 'adhan') {
       kinds.set('adhan', standIn);
+    }
+    // Maghrib is prayed at sunset, so many sheets give only its jamaa.
+    const congregation = kinds.get('jamaa');
+    if (
+      prayer === 'maghrib' &&
+      congregation &&
+      !kinds.has('adhan') &&
+      givesAdhans
+    ) {
+      kinds.set('adhan', congregation);
     }
     return [...kinds].map(([kind, {index}]): Layout['times'][number] => ({
       prayer,

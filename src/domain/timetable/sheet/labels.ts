@@ -71,9 +71,9 @@ const CALENDAR: Vocabulary<Label['calendar']> = [
     ),
   ],
   ['date', starts('date datum tari[hk] gregorian miladi تاريخ')],
+  ['day', starts('day tag\\b gun\\b jour يوم')],
   ['month', starts('month monat mois ay\\b شهر')],
   ['year', starts('year jahr annee yil')],
-  ['day', starts('day tag\\b gun\\b jour يوم')],
 ];
 const ENDING = /\b(ends?|ende|until|fin)\b/;
 

@@ -1,6 +1,7 @@
 import {dateSchema, type IsoDate} from '../../../model/basics';
-import {FRIDAY, weekdayOf} from '../../time/dates';
-import {columnKey, type DraftRow} from '../cells';
+import {FRIDAY, twoDigits, weekdayOf} from '../../time/dates';
+import {JUMUAH, columnKey, type DraftRow} from '../cells';
+import {isClock, splitClocks} from '../clock';
 import type {SheetProblem} from '../problems';
 import {weekdayIn} from './dateCell';
 import {findColumns, type ColumnChoices, type Layout} from './findColumns';
@@ -25,7 +26,6 @@ interface TableReading {
 }
 
 const NO_TIME = /^([-–—_.x/]*|n\/?a|none|null|keine?)$/i;
-const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** A spreadsheet that takes 6.30 and 7.00 for numbers saves them as 6.3 and 7. */
 function restoreZeros(cell: string): string {
@@ -35,14 +35,20 @@ function restoreZeros(cell: string): string {
 
 function cellsOf({cells}: Line, date: IsoDate, {times}: Layout): DraftRow {
   const row: DraftRow = {};
+  const isFriday = weekdayOf(date) === FRIDAY;
   const decimal = times.some(({index}) =>
     /^\d\d?[.,]\d\d$/.test(cells[index] ?? ''),
   );
   for (const {index, ...column} of times) {
     const cell = cells[index] ?? '';
-    const isDue = column.kind !== 'jumuah' || weekdayOf(date) === FRIDAY;
+    const isDue = column.kind !== 'jumuah' || isFriday;
     if (isDue && !NO_TIME.test(cell)) {
-      const key = columnKey(column);
+      const listsSittings =
+        column.prayer === 'dhuhr' &&
+        column.kind !== 'adhan' &&
+        isFriday &&
+        splitClocks(cell).filter(isClock).length > 1;
+      const key = columnKey(listsSittings ? JUMUAH : column);
       const text = decimal ? restoreZeros(cell) : cell;
       row[key] = row[key] ? `${row[key]} / ${text}` : text;
     }

@@ -38,7 +38,9 @@ function headingOf({cells}: Line): Heading | undefined {
 }
 
 function isHeader({cells}: Line): boolean {
-  const labels = cells.map(readLabel);
+  const isSentence = (cell: string) =>
+    cell.split(/\s+/).length > 6 || /\d:\d\d/.test(cell);
+  const labels = cells.filter(cell => !isSentence(cell)).map(readLabel);
   const timed = labels.filter(
     label => label.name ?? label.kind ?? label.madhab,
   );
@@ -81,8 +83,14 @@ export function splitTables(lines: Line[]): {
       times.length < 4 &&
       readLabel(first).name === 'jumuah' &&
       !/^(fri|frei|cuma)/i.test(first);
+    // A row of "tbc" is a day too, so that it is not dropped without a word.
+    const fitsAbove =
+      line.cells.length === above?.cells.length &&
+      /\d/.test(first) &&
+      !isHeader(line);
     const isDay =
-      !isNote && times.length >= (last || header.length > 0 ? 1 : 4);
+      !isNote &&
+      (fitsAbove || times.length >= (last || header.length > 0 ? 1 : 4));
 
     if (!isDay) {
       if (isHeader(line) && times.length === 0) {
