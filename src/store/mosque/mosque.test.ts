@@ -1,0 +1,188 @@
+import {startTestServer} from '../../../server/testing/testServer';
+import {clockAt} from '../../domain/time/zones';
+import {mergeDrafts} from '../../domain/timetable/cells';
+import {checkMonth} from '../../domain/timetable/monthEdit';
+import {
+  BERLIN,
+  later,
+  monthOfDays,
+} from '../../domain/timetable/testing/sheets';
+import {selectAlmanac} from '../selectors';
+import {updateSettings} from '../settings';
+import {openPlanner} from '../testing/openPlanner';
+import {refreshMosque} from './cache';
+import {startMosque} from './start';
+import {keepMonth, openMonth, publishMonth} from './timetable';
+
+const JANUARY = monthOfDays('2027-01', ['iqama']);
+let server, admin, mosque;
+
+const publish = days =>
+  admin.api.publishMosqueDays({params: {id: mosque.id}, body: {days}});
+const withAsrIqama = minutes =>
+  JANUARY.map(day => ({
+    ...day,
+    asr: {...day.asr, iqama: later(day.asr.adhan, minutes)},
+  }));
+
+async function device(client = server.client(), options = {}) {
+  const planner = await openPlanner({
+    ...options,
+    extend: () => ({api: client.api}),
+  });
+  async function dayOn(date) {
+    await planner.read(async () => undefined);
+    return selectAlmanac(planner.store.getState())(date);
+  }
+  return {...planner, client, dayOn};
+}
+
+async function follower(options = {}) {
+  const phone = await device(undefined, options);
+  await phone.dispatch(updateSettings({mosque}));
+  await phone.dispatch(refreshMosque());
+  return phone;
+}
+
+const asrDelay = ({windows: {asr}}) => (asr.iqama - asr.adhan) / 60_000;
+
+async function eventually(isMet) {
+  while (!(await isMet())) {
+    await new Promise(resolve => setTimeout(resolve, 5));
+  }
+}
+
+beforeEach(async () => {
+  server = await startTestServer();
+  admin = await server.signUp('admin');
+  mosque = await admin.api.createMosque({
+    body: {name: 'Test Mosque', city: 'Berlin', ...BERLIN},
+  });
+  await publish(JANUARY);
+});
+afterEach(() => server.close());
+
+describe('the cache', () => {
+  test('holds the days from today on, through a restart offline', async () => {
+    await publish(monthOfDays('2027-03'));
+    const {db, storage, client} = await follower();
+    client.network = 'offline';
+    const phone = await device(client, {db, storage});
+    await expect(phone.dispatch(refreshMosque())).rejects.toMatchObject({
+      failure: 'offline',
+    });
+
+    const dates = ['01-05', '01-06', '01-31', '02-01', '03-31'];
+    const days = await Promise.all(
+      dates.map(date => phone.dayOn(`2027-${date}`)),
+    );
+    expect(days.map(day => day.source === 'mosque')).toEqual([
+      false,
+      true,
+      true,
+      false,
+      true,
+    ]);
+    expect(phone.store.getState().settings.mosque.publishedAt).not.toBeNull();
+  });
+
+  test('a republished time shows on the next opening, but not in the past', async () => {
+    const phone = await device();
+    startMosque(phone.store);
+    await phone.dispatch(updateSettings({mosque}));
+    await eventually(
+      async () => (await phone.dayOn('2027-01-06')).source === 'mosque',
+    );
+
+    await publish(withAsrIqama(25));
+    // Before Fajr on the 9th, the running day is the 8th.
+    phone.resumeAt('2027-01-09T01:00:00+01:00');
+    await eventually(
+      async () => asrDelay(await phone.dayOn('2027-01-09')) === 25,
+    );
+    expect(asrDelay(await phone.dayOn('2027-01-08'))).toBe(25);
+    expect(asrDelay(await phone.dayOn('2027-01-07'))).toBe(10);
+  });
+
+  test('a refresh that finds nothing new writes nothing', async () => {
+    const phone = await follower();
+    const written = jest.fn();
+    phone.services.repository.onWrite(written);
+    await phone.dispatch(refreshMosque());
+    expect(written).not.toHaveBeenCalled();
+  });
+
+  test('a reply does not bring back a mosque that was dropped meanwhile', async () => {
+    const phone = await device();
+    await phone.dispatch(updateSettings({mosque}));
+    phone.client.beforeReply = () =>
+      phone.dispatch(updateSettings({mosque: null}));
+    await phone.dispatch(refreshMosque());
+    expect(phone.store.getState().settings.mosque).toBeNull();
+    expect((await phone.dayOn('2027-01-06')).source).toBe('calculated');
+  });
+
+  test("an Isha after midnight stays in its row's evening", async () => {
+    await publish([{...JANUARY[9], isha: {adhan: '00:20'}}]);
+    const {isha, maghrib} = (await (await follower()).dayOn('2027-01-10'))
+      .windows;
+    expect(clockAt(isha.adhan, BERLIN.timeZone)).toBe('00:20');
+    expect(isha.adhan).toBeGreaterThan(maghrib.adhan);
+  });
+});
+
+describe('the editor', () => {
+  async function editing(cells) {
+    const phone = await device(admin);
+    const opened = await phone.dispatch(openMonth(mosque.id, '2027-01'));
+    const open = {...opened, draft: mergeDrafts(opened.draft, cells)};
+    await phone.dispatch(keepMonth(open));
+    return {phone, open};
+  }
+  const onServer = async day =>
+    (
+      await admin.api.getMosqueDays({
+        params: {id: mosque.id},
+        query: {month: '2027-01'},
+      })
+    )[day - 1].times;
+
+  test('typed cells survive a kill and a failed publish, also offline', async () => {
+    const {phone, open} = await editing({'2027-01-20': {'fajr.jamaa': '6:4'}});
+    admin.network = 'offline';
+    await expect(phone.dispatch(publishMonth(open))).rejects.toMatchObject({
+      failure: 'offline',
+    });
+    const again = await device(admin, {storage: phone.storage});
+    expect(await again.dispatch(openMonth(mosque.id, '2027-01'))).toEqual(open);
+  });
+
+  test("publishing keeps another admin's change to the same day", async () => {
+    const {phone, open} = await editing({
+      '2027-01-20': {'dhuhr.iqama': '1.15', 'isha.iqama': ''},
+    });
+    const theirs = withAsrIqama(25);
+    await publish(theirs);
+    const done = await phone.dispatch(publishMonth(open));
+
+    expect(await onServer(20)).toEqual({
+      ...theirs[19],
+      dhuhr: {...theirs[19].dhuhr, iqama: '13:15'},
+      isha: {adhan: theirs[19].isha.adhan},
+    });
+    expect(await onServer(21)).toEqual(theirs[20]);
+    expect(checkMonth(done, mosque).changedDates).toEqual([]);
+  });
+
+  test('an emptied adhan is an error, and nothing is sent', async () => {
+    const {phone, open} = await editing({
+      '2027-01-20': {'asr.adhan': ''},
+      '2027-01-21': {'dhuhr.iqama': '13:15'},
+    });
+    expect(checkMonth(open, mosque).errors).toEqual([
+      {code: 'noAdhan', date: '2027-01-20', prayer: 'asr', kind: 'adhan'},
+    ]);
+    await expect(phone.dispatch(publishMonth(open))).rejects.toBeDefined();
+    expect(await onServer(21)).toEqual(JANUARY[20]);
+  });
+});
