@@ -1,3 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+
 export function MosqueAdminSection() {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('mosqueAdmin.section')}>
+      <ListRow
+        icon="table-edit"
+        title={t('mosqueAdmin.open')}
+        detail={t('mosqueAdmin.openDetail')}
+        onPress={() => navigation.navigate('MyMosques')}
+      />
+    </Section>
+  );
 }

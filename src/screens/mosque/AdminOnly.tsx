@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectUserId} from '../../store/selectors';
+
+/** Shows its screen to a signed-in user, and asks others to sign in. */
+export function AdminOnly({children}: {children: ReactNode}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return useAppSelector(selectUserId) ? (
+    children
+  ) : (
+    <Screen title={t('mosqueAdmin.title')}>
+      <EmptyState
+        icon="mosque"
+        title={t('mosqueAdmin.signInTitle')}
+        text={t('mosqueAdmin.signInText')}>
+        <Button
+          label={t('mosqueAdmin.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {Labelled} from '../../../components/Labelled';
+import {Sheet} from '../../../components/Sheet';
+import {TextField} from '../../../components/TextField';
+import {FRIDAY, weekdayOf} from '../../../domain/time/dates';
+import {
+  JUMUAH,
+  TIME_KINDS,
+  columnKey,
+  type Column,
+  type DraftRow,
+} from '../../../domain/timetable/cells';
+import {isError, type CellProblem} from '../../../domain/timetable/problems';
+import {useFormat} from '../../../hooks/useStore';
+import {PRAYERS, type IsoDate} from '../../../model/basics';
+import {space} from '../../../theme';
+import {useProblemText} from './ProblemList';
+import {useColumnName} from './useColumnName';
+
+interface DaySheetProps {
+  date: IsoDate;
+  row: DraftRow;
+  problems: CellProblem[];
+  onChange(cells: DraftRow): void;
+  onClose(): void;
+}
+
+export function DaySheet({
+  date,
+  row,
+  problems,
+  onChange,
+  onClose,
+}: DaySheetProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const nameOf = useColumnName();
+  const textOf = useProblemText();
+  const [typingIn, setTypingIn] = useState<string>();
+  // A half-typed time is not a mistake yet.
+  const shown = problems.filter(problem => columnKey(problem) !== typingIn);
+
+  const field = (column: Column) =>
+    ({
+      label: nameOf(column),
+      value: row[columnKey(column)] ?? '',
+      onChangeText: (text: string) => {
+        setTypingIn(columnKey(column));
+        onChange({[columnKey(column)]: text});
+      },
+      onBlur: () => setTypingIn(undefined),
+      keyboardType: 'numbers-and-punctuation',
+      autoCorrect: false,
+      selectTextOnFocus: true,
+      maxLength: 60,
+    }) as const;
+
+  const notesOn = (isOwn: (problem: CellProblem) => boolean) =>
+    shown.filter(isOwn).map(problem => (
+      <AppText
+        key={problem.kind}
+        aria-live="polite"
+        variant="small"
+        tone={isError(problem) ? 'error' : 'warning'}>
+        {`${nameOf(problem)}: ${textOf(problem)}`}
+      </AppText>
+    ));
+
+  return (
+    <Sheet
+      title={format.date(date, 'full')}
+      subtitle={t('timetable.dayHint')}
+      onClose={onClose}>
+      {PRAYERS.map(prayer => (
+        <Labelled key={prayer} label={t(`prayer.${prayer}`)}>
+          <View style={styles.row}>
+            {TIME_KINDS.map(kind => (
+              <View key={kind} style={styles.cell}>
+                <TextField
+                  {...field({prayer, kind})}
+                  hideLabel
+                  hint={t(`timetable.kind.${kind}`)}
+                />
+              </View>
+            ))}
+          </View>
+          {notesOn(each => each.prayer === prayer && each.kind !== 'jumuah')}
+        </Labelled>
+      ))}
+      {weekdayOf(date) === FRIDAY && (
+        <TextField {...field(JUMUAH)} hint={t('timetable.jumuahHint')} />
+      )}
+      {notesOn(each => each.kind === 'jumuah')}
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: space.sm},
+  cell: {flex: 1},
+});

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {Segmented} from '../../../components/Segmented';
+import {TIME_KINDS, type TimeKind} from '../../../domain/timetable/cells';
+
+interface KindChoiceProps {
+  label: string;
+  value: TimeKind;
+  onChange(kind: TimeKind): void;
+}
+
+export function KindChoice(props: KindChoiceProps) {
+  const {t} = useTranslation();
+  const options = TIME_KINDS.map(value => ({
+    value,
+    label: t(`timetable.kind.${value}`),
+  }));
+  return <Segmented {...props} options={options} />;
+}

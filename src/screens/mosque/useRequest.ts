@@ -1,0 +1,49 @@
+import {useCallback, useEffect, useState} from 'react';
+import {failureOf, type Failure} from '../../services/api/apiError';
+
+export interface Answer<T> {
+  data?: T;
+  failure?: Failure;
+  retry(): void;
+}
+
+/** Asks the server whenever `ask` changes. Late answers are dropped. */
+export function useRequest<T>(ask: () => Promise<T>): Answer<T> {
+  const [attempt, setAttempt] = useState(0);
+  const [answer, setAnswer] = useState<
+    Omit<Answer<T>, 'retry'> & {to?: typeof ask}
+  >({});
+
+  useEffect(() => {
+    let wanted = true;
+    ask().then(
+      data => wanted && setAnswer({to: ask, data}),
+      error => wanted && setAnswer({to: ask, failure: failureOf(error)}),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [ask, attempt]);
+
+  const retry = useCallback(() => {
+    setAnswer(({to, data}) => ({to, data}));
+    setAttempt(count => count + 1);
+  }, []);
+  return answer.to === ask ? {...answer, retry} : {retry};
+}
+
+/** Runs one change at a time, and holds why the last one failed. */
+export function useSending() {
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<Failure>();
+
+  async function send(change: () => Promise<unknown>) {
+    if (!busy) {
+      setBusy(true);
+      setFailure(undefined);
+      await change().catch(error => setFailure(failureOf(error)));
+      setBusy(false);
+    }
+  }
+  return {busy, failure, send};
+}
