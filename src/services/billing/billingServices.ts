@@ -1,5 +1,6 @@
 import type {CoreServices} from '../core';
+import {createLocalBilling} from './localBilling';
 
-export function createBillingServices(_core: CoreServices) {
-  return {};
+export function createBillingServices({storage}: CoreServices) {
+  return {billing: createLocalBilling(storage)};
 }

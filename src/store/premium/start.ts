@@ -1,3 +1,7 @@
-import type {AppStore} from '../index';
+import {servicesOf, type AppStore} from '../index';
+import {premiumChanged} from './slice';
 
-export async function startPremium(_store: AppStore) {}
+export async function startPremium(store: AppStore): Promise<void> {
+  const active = await servicesOf(store).billing.isPremium();
+  store.dispatch(premiumChanged({active}));
+}
