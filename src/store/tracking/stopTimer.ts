@@ -1,19 +1,24 @@
+import {isForgotten} from '../../domain/tracking/entries';
 import type {Instant} from '../../model/basics';
 import {patch, type Change} from '../../model/change';
 import type {Reader} from '../../services/db/reader';
+import {loadUnended} from '../../services/db/timeQueries';
 
-/** The changes that stop a timer running on a task that ends at `at`. */
+/**
+ * The changes that stop the timer at `at`, if it runs on this task, or on any
+ * for null. A forgotten timer keeps waiting for its real end.
+ */
 export async function stopTimerOn(
   read: Reader,
-  taskId: string,
+  taskId: string | null,
   at: Instant,
 ): Promise<Change[]> {
-  const running = await read.select(
-    'timeEntry',
-    'WHERE taskId = ? AND "end" IS NULL AND deleted = 0',
-    [taskId],
-  );
-  return running.map(entry =>
-    patch('timeEntry', entry.id, {end: Math.max(at, entry.start)}),
-  );
+  return (await loadUnended(read))
+    .filter(
+      entry =>
+        entry.taskId === (taskId ?? entry.taskId) && !isForgotten(entry, at),
+    )
+    .map(entry =>
+      patch('timeEntry', entry.id, {end: Math.max(at, entry.start)}),
+    );
 }
