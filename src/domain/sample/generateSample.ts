@@ -2,8 +2,14 @@ import type {Instant, Locale} from '../../model/basics';
 import {create, type Change} from '../../model/change';
 import {KINDS, type Entity, type Kind} from '../../model/entities';
 import type {Project} from '../../model/project';
-import {defaultSettings, type Place, type Settings} from '../../model/settings';
+import {
+  defaultSettings,
+  type Place,
+  type Settings,
+  type TimesBasis,
+} from '../../model/settings';
 import type {Task} from '../../model/task';
+import {basisOf} from '../prayer/history';
 import {createAlmanac, dayAt} from '../prayer/prayerDay';
 import {addDays, dateRange, daysBetween, weekdayOf} from '../time/dates';
 import {sampleEntries} from './entries';
@@ -49,14 +55,19 @@ const BERLIN: Place = {
 };
 /** How busy each weekday is, from Sunday. */
 const WORKLOAD = [4, 10, 10, 13, 9, 7, 5];
+/** How much busier the last day of a stretch is than its first. */
+const GROWTH = 0.5;
 const OLDER_TASKS_A_DAY = 12;
 const DAYS_PLANNED_AHEAD = 7;
 
 /** Spreads the tasks over the dates by each weekday's workload. */
 function tasksOver(scene: Scene, dates: string[], count: number, tag: string) {
-  const loads = dates.map(
-    date => (WORKLOAD[weekdayOf(date)] ?? 0) * scene.dice.between(0.7, 1.3),
-  );
+  const loads = dates.map((date, index) => {
+    const growth = 1 + (GROWTH * index) / dates.length;
+    return (
+      (WORKLOAD[weekdayOf(date)] ?? 0) * growth * scene.dice.between(0.7, 1.3)
+    );
+  });
   const total = loads.reduce((sum, load) => sum + load, 0);
   const tasks: Task[] = [];
   let reached = 0;
@@ -117,9 +128,7 @@ export function generateSample(options: SampleOptions): Sample {
     onboarded: true,
     weeklyGoalMin: 12 * 60,
   };
-  const {method, asrMadhab, nightRule, adjustments} = settings;
-  const rule = {method, asrMadhab, nightRule, adjustments};
-  const basis = {...rule, place, mosqueId: null};
+  const basis = basisOf(settings) as TimesBasis;
   const almanac = createAlmanac(basis);
   const today = dayAt(almanac, now).date;
   const dates = dateRange(addDays(today, 1 - weeks * 7), today);

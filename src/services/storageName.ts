@@ -1,0 +1,2 @@
+/** Names the app's stores. The demo build swaps this module for its own. */
+export const STORAGE_NAME = 'planner';
