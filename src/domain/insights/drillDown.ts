@@ -1,7 +1,10 @@
 import type {Prayer} from '../../model/basics';
 import type {Ledger, Metric, Piece} from './ledger';
 import type {Period} from './period';
-import {piecesIn} from './report';
+import {timedTasks, type TimedTask} from './findings';
+import {compareWindows} from './plan';
+import {commitmentsIn, piecesIn} from './report';
+import {weekdayOf} from '../time/dates';
 
 /** A bar or cell: some days, narrowed by whichever of the rest are given. */
 export interface Cut {
@@ -31,4 +34,20 @@ export function linesBehind(ledger: Ledger, metric: Metric, cut: Cut): Piece[] {
     }
   }
   return [...lines.values()].sort((a, b) => b.start - a.start);
+}
+
+/** The tasks that were planned in a cut, newest first. */
+export function planBehind(ledger: Ledger, {period, prayer, weekday}: Cut) {
+  return commitmentsIn(ledger, period, prayer)
+    .filter(({date}) => weekday === undefined || weekday === weekdayOf(date))
+    .sort((a, b) => compareWindows(b, a));
+}
+
+/** The finished, timed tasks, those furthest over their duration first. */
+export function timedBehind(ledger: Ledger, period: Period): TimedTask[] {
+  const over = ({tick, minutes}: TimedTask) => minutes - tick.task.durationMin;
+  return timedTasks(
+    piecesIn(ledger, 'done', period),
+    ledger.pieces.minutes,
+  ).sort((a, b) => over(b) - over(a));
 }

@@ -23,7 +23,7 @@ export interface Commitment extends Window {
 }
 
 /** Negative if `a` comes first. */
-function compareWindows(a: Window, b: Window): number {
+export function compareWindows(a: Window, b: Window): number {
   if (a.date !== b.date) {
     return a.date < b.date ? -1 : 1;
   }

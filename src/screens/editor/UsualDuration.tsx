@@ -1,9 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Chip} from '../../components/Chip';
+import {Icon} from '../../components/Icon';
+import {usualDuration} from '../../domain/insights/usualDuration';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {loadTrackedMinutes} from '../../services/db/insightQueries';
+import {selectAccess} from '../../store/selectors';
+import {space} from '../../theme';
+
 interface UsualDurationProps {
   title: string;
   durationMin: number;
   onUse(minutes: number): void;
 }
 
-export function UsualDuration(_props: UsualDurationProps) {
-  return null;
+function Hint({title, durationMin, onUse}: UsualDurationProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {data: usual} = useLiveQuery(title, ['timeEntry'], async read =>
+    usualDuration(await loadTrackedMinutes(read, title)),
+  );
+  if (!usual) {
+    return null;
+  }
+  const duration = format.duration(usual.minutes);
+  return (
+    <View style={styles.hint}>
+      <Icon name="timer-sand" size={16} tone="muted" />
+      <AppText variant="small" tone="muted" style={styles.words}>
+        {t('time.usual', {duration, samples: usual.samples})}
+      </AppText>
+      {usual.minutes !== durationMin && (
+        <Chip
+          look="action"
+          label={t('time.useUsual')}
+          spoken={`${t('time.useUsual')}: ${duration}`}
+          onPress={() => onUse(usual.minutes)}
+        />
+      )}
+    </View>
+  );
 }
+
+/** For Premium users: how long tasks with this title have taken. */
+export function UsualDuration(props: UsualDurationProps) {
+  const {premium} = useAppSelector(selectAccess);
+  return premium && props.title.trim() ? <Hint {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  hint: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  words: {flex: 1},
+});

@@ -1,3 +1,68 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {Segmented} from '../../components/Segmented';
+import {RANGE_WEEKS, type RangeWeeks} from '../../domain/insights/period';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectAccess} from '../../store/selectors';
+import {space} from '../../theme';
+import {ExampleInsights} from './ExampleInsights';
+import {OwnInsights} from './OwnInsights';
+
 export function InsightsScreen() {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {premium} = useAppSelector(selectAccess);
+  const [{weeks, page}, setRange] = useState({weeks: 4 as RangeWeeks, page: 0});
+  const unlock = () => navigation.navigate('Paywall', {feature: 'insights'});
+
+  const range = (
+    <View style={styles.range}>
+      <Segmented
+        label={t('insights.range')}
+        options={RANGE_WEEKS.map(value => ({
+          value,
+          label: t('insights.weeks', {weeks: value}),
+        }))}
+        value={weeks}
+        // The new period is the one that holds the old one's last day.
+        onChange={chosen =>
+          setRange({weeks: chosen, page: Math.floor((page * weeks) / chosen)})
+        }
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      tab
+      title={t('tab.Insights')}
+      actions={range}
+      footer={
+        !premium && (
+          <Button
+            icon="lock-open-variant-outline"
+            label={t('insights.example.unlock')}
+            onPress={unlock}
+          />
+        )
+      }>
+      {premium ? (
+        <OwnInsights
+          weeks={weeks}
+          page={page}
+          onPage={chosen => setRange({weeks, page: chosen})}
+        />
+      ) : (
+        <ExampleInsights weeks={weeks} onUnlock={unlock} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  range: {minWidth: 168, maxWidth: '58%', marginRight: space.sm},
+});

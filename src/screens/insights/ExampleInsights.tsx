@@ -1,0 +1,37 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {exampleReport} from '../../domain/insights/example';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectToday} from '../../store/selectors';
+import {IsExample} from './ChartCard';
+import {ReportCards} from './ReportCards';
+
+interface ExampleInsightsProps {
+  weeks: number;
+  onUnlock(): void;
+}
+
+/** What free users see: made-up figures, each of which leads to the paywall. */
+export function ExampleInsights({weeks, onUnlock}: ExampleInsightsProps) {
+  const {t} = useTranslation();
+  const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(state => state.settings.weekStart);
+  const example = useMemo(
+    () => exampleReport(today, weeks, weekStart),
+    [today, weeks, weekStart],
+  );
+  return (
+    <IsExample.Provider value={true}>
+      <Banner text={t('insights.example.text')} />
+      {example && (
+        <ReportCards
+          {...example}
+          firstDay={false}
+          onDrill={onUnlock}
+          onPlan={onUnlock}
+        />
+      )}
+    </IsExample.Provider>
+  );
+}

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {periodAsCsv} from '../../domain/insights/csv';
+import type {Ledger} from '../../domain/insights/ledger';
+import type {Period} from '../../domain/insights/period';
+import {useProjects} from '../../hooks/useProjects';
+import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {saveTextFile} from '../../services/device/files';
+import {showToast} from '../../store/toastSlice';
+
+interface ExportButtonProps {
+  ledger: Ledger;
+  period: Period;
+}
+
+export function ExportButton({ledger, period}: ExportButtonProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const locale = useAppSelector(state => state.settings.locale);
+  const {byId} = useProjects();
+
+  function save() {
+    const weekdays = Array.from({length: 7}, (_, weekday) =>
+      format.weekday(weekday),
+    );
+    const text = periodAsCsv(ledger, period, {
+      locale,
+      column: name => t(`insights.csv.${name}`),
+      weekday: weekday => weekdays[weekday] ?? '',
+      prayer: prayer => t(`prayer.${prayer}`),
+      project: id => byId.get(id)?.name ?? '',
+    });
+    const name = `insights_${period.from}_${period.to}.csv`;
+    saveTextFile({name, mimeType: 'text/csv', text}).catch(() =>
+      dispatch(showToast({text: t('insights.exportFailed'), isError: true})),
+    );
+  }
+
+  return (
+    <Button
+      look="outlined"
+      icon="tray-arrow-down"
+      label={t('insights.export')}
+      onPress={save}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {ChoiceSheet} from '../../components/ChoiceSheet';
+import {Icon} from '../../components/Icon';
+import {PeriodArrows} from '../../components/PeriodArrows';
+import {Touch} from '../../components/Touch';
+import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
+import type {Period} from '../../domain/insights/period';
+import {usePeriodName} from '../../hooks/usePeriodName';
+import {useProjects} from '../../hooks/useProjects';
+import {space} from '../../theme';
+
+interface PeriodBarProps {
+  period: Period;
+  atStart: boolean;
+  atEnd: boolean;
+  onStep(direction: 1 | -1): void;
+  project: ProjectFilter;
+  onFilter(project: ProjectFilter): void;
+}
+
+export function PeriodBar({
+  period,
+  project,
+  onFilter,
+  ...arrows
+}: PeriodBarProps) {
+  const {t} = useTranslation();
+  const periodName = usePeriodName();
+  const {projects} = useProjects();
+  const [choosing, setChoosing] = useState(false);
+  const options = [
+    {value: null, label: t('insights.allProjects')},
+    ...projects.map(({id, name, color}) => ({
+      value: id,
+      label: name,
+      icon: 'circle' as const,
+      iconColor: color,
+    })),
+    {value: NO_PROJECT, label: t('common.noProject')},
+  ];
+  const chosen = options.find(option => option.value === project)?.label;
+  const tone = project === null ? 'muted' : 'primary';
+
+  return (
+    <View style={styles.bar}>
+      <PeriodArrows
+        label={periodName(period)}
+        previousLabel={t('insights.earlier')}
+        nextLabel={t('insights.later')}
+        {...arrows}
+      />
+      <Touch
+        aria-label={`${t('insights.filter')}: ${chosen}`}
+        onPress={() => setChoosing(true)}
+        style={styles.filter}>
+        <AppText
+          variant={project === null ? 'small' : 'smallStrong'}
+          tone={tone}
+          numberOfLines={1}
+          style={styles.name}>
+          {chosen}
+        </AppText>
+        <Icon name="chevron-down" size={18} tone={tone} />
+      </Touch>
+      {choosing && (
+        <ChoiceSheet<ProjectFilter>
+          title={t('insights.filter')}
+          options={options}
+          value={project}
+          onChoose={onFilter}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginLeft: -space.md,
+    marginVertical: -space.sm,
+  },
+  filter: {
+    flexGrow: 1,
+    flexBasis: 80,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  name: {flexShrink: 1},
+});
