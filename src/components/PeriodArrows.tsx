@@ -7,6 +7,7 @@ interface PeriodArrowsProps {
   previousLabel: string;
   nextLabel: string;
   onStep(direction: 1 | -1): void;
+  atStart?: boolean;
   atEnd?: boolean;
 }
 
@@ -15,6 +16,7 @@ export function PeriodArrows({
   previousLabel,
   nextLabel,
   onStep,
+  atStart,
   atEnd,
 }: PeriodArrowsProps) {
   return (
@@ -23,6 +25,7 @@ export function PeriodArrows({
         icon="chevron-left"
         tone="primary"
         label={previousLabel}
+        disabled={atStart}
         onPress={() => onStep(-1)}
       />
       <AppText

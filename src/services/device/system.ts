@@ -9,10 +9,11 @@ import {
 } from 'react-native-localize';
 import {v4 as uuid} from 'uuid';
 import type {CoreServices} from '../core';
+import {STORAGE_NAME} from '../storageName';
 
 export function systemServices(): Omit<CoreServices, 'repository'> {
   return {
-    storage: createAsyncStorage('planner'),
+    storage: createAsyncStorage(STORAGE_NAME),
     now: () => Date.now(),
     newId: () => uuid(),
     // Asked natively each time: Hermes keeps the old zone after a change.
