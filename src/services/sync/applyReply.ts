@@ -160,10 +160,12 @@ export async function applyReply(
   const merging = {draft, projects: new Set<unknown>(after)};
   await loadRows(draft, writes, reply.updates);
 
-  let rejected = 0;
+  const rejected: RowRef[] = [];
   for (const [index, write] of writes.entries()) {
     const outcome = reply.outcomes[index] ?? {status: 'rejected'};
-    rejected += (await settle(merging, write, outcome)) ? 0 : 1;
+    if (!(await settle(merging, write, outcome))) {
+      rejected.push([write.kind, write.id]);
+    }
   }
   for (const [id, userId] of state.leftBehind) {
     if (after.includes(id) && userId !== state.userId) {

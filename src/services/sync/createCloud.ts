@@ -7,7 +7,7 @@ import {
   clearPlanner,
   disownData,
   prepareToShare,
-  takeOverProject,
+  forgetProject,
 } from './deviceData';
 import {createSyncEngine} from './syncEngine';
 import {otherOwner, readState, type SyncAccount} from './syncState';
@@ -215,9 +215,9 @@ export function createCloud(core: CoreServices, options: CloudOptions) {
       await engine.syncNow();
     },
 
-    async takeOver(id: string) {
+    async forget(id: string) {
       await repository.run(transaction =>
-        takeOverProject(transaction, id, now()),
+        forgetProject(transaction, id, now()),
       );
       await engine.restart();
     },

@@ -3,37 +3,28 @@ import type {Instant} from '../../model/basics';
 import type {Statement} from '../db/database';
 import type {Transaction} from '../db/repository';
 import {markEverything, markProject} from './marks';
-import {exitProject, makePrivate} from './projectExits';
+import {evictProject, exitProject, makePrivate} from './projectExits';
 import {createRowDraft} from './rowDraft';
-import {projectsOf, readState, saveState, type SyncState} from './syncState';
-
-const without = ({leftBehind}: SyncState, id: string) =>
-  leftBehind.filter(([projectId]) => projectId !== id);
+import {projectsOf, readState, saveState} from './syncState';
 
 /** Readies all of a project for upload, whatever was sent of it before. */
 export async function prepareToShare({read, merge}: Transaction, id: string) {
   const state = await readState(read);
-  const leftBehind = without(state, id);
+  const leftBehind = state.leftBehind.filter(([projectId]) => projectId !== id);
   await merge([], [...markProject(id), saveState({...state, leftBehind})]);
 }
 
-/**
- * Takes over a project that another account left here. Should that account
- * return, the server's version replaces what was done to it meanwhile.
- */
-export async function takeOverProject(
+/** Takes a shared project off this device. It returns with its account. */
+export async function forgetProject(
   {read, merge}: Transaction,
   id: string,
   now: Instant,
 ) {
   const state = await readState(read);
   const draft = createRowDraft(read, now);
-  await makePrivate(draft, id);
-  const leftBehind: SyncState['leftBehind'] = [...without(state, id), [id, '']];
-  await merge(draft.edits(), [
-    ...markProject(id),
-    saveState({...state, leftBehind}),
-  ]);
+  await evictProject(draft, id, true);
+  const cursors = state.cursors.filter(cursor => cursor.space !== id);
+  await merge(draft.edits(), [saveState({...state, cursors})]);
 }
 
 /** After an account is deleted, its planner and own projects are the device's. */

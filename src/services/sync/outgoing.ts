@@ -89,7 +89,7 @@ function toWrite(kind: Kind, stored: StoredRow, reach: Reach): Write {
 }
 
 /**
- * The writes for the head of the queue. `done` is what the queue may drop once
+ * The writes for the head of the queue, in its order but parents first. `done` is what the queue may drop once
  * they are answered, which includes what has no need to be sent any more.
  */
 export async function buildBatch(read: Reader, reach: Reach, head: RowRef[]) {
@@ -99,12 +99,16 @@ export async function buildBatch(read: Reader, reach: Reach, head: RowRef[]) {
   const items = await read.selectIn('checklistItem', 'id', itemIds);
   const parents = items.map((item): RowRef => ['task', item.taskId]);
   const refs = await findUnsent(read, reach, [...parents, ...head]);
+  const places = new Map(head.map((ref, at) => [refKey(ref), at]));
   const writes: Write[] = [];
   const postponed = new Set<string>();
   let size = 0;
   for (const kind of new Set(refs.map(ref => ref[0]))) {
     const ids = refs.filter(ref => ref[0] === kind).map(ref => ref[1]);
-    for (const stored of await read.storedByIds(kind, ids)) {
+    const rows = await read.storedByIds(kind, ids);
+    const place = ({row}: StoredRow) =>
+      places.get(refKey([kind, row.id])) ?? -1;
+    for (const stored of rows.sort((a, b) => place(a) - place(b))) {
       const write = toWrite(kind, stored, reach);
       size += JSON.stringify(write).length;
       if (size <= BATCH_SIZE || writes.length === 0) {

@@ -31,6 +31,8 @@ export function createSyncEngine(options: SyncOptions) {
   /** Whether marked rows may be missing from the queue. */
   let stale = true;
   let status = NO_SYNC;
+  /** Rows that are marked, but not queued again until they change. */
+  let rejected: RowRef[] = [];
   let failures = 0;
   let cancelTimer: (() => void) | undefined;
   let last: Promise<unknown> = Promise.resolve();
@@ -48,6 +50,7 @@ export function createSyncEngine(options: SyncOptions) {
       await (loading ??= queue.load());
       queue.rebuild(await findUnsent(transaction.read, reach));
       stale = account !== current;
+      rejected = [];
       report({projects: reach.projects, rejected: 0});
     }
     return {state, reach};
@@ -75,8 +78,12 @@ export function createSyncEngine(options: SyncOptions) {
         queue.remove(done);
         const result = await applyReply(transaction, body.writes, reply, now());
         stale ||= result.joined;
-        const rejected = status.rejected + result.rejected;
-        report({projects: projectsOf(result.state), rejected});
+        rejected = await findUnsent(
+          transaction.read,
+          reachOf(result.state, current),
+          [...rejected, ...result.rejected],
+        );
+        report({projects: projectsOf(result.state), rejected: rejected.length});
       }
     });
     // Queuing them takes a turn of its own.
