@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {Labelled} from '../../../components/Labelled';
 import {Sheet} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
 import {FRIDAY, weekdayOf} from '../../../domain/time/dates';
@@ -46,7 +45,7 @@ export function DaySheet({
 
   const field = (column: Column) =>
     ({
-      label: nameOf(column),
+      'aria-label': nameOf(column),
       value: row[columnKey(column)] ?? '',
       onChangeText: (text: string) => {
         setTypingIn(columnKey(column));
@@ -76,23 +75,29 @@ export function DaySheet({
       subtitle={t('timetable.dayHint')}
       onClose={onClose}>
       {PRAYERS.map(prayer => (
-        <Labelled key={prayer} label={t(`prayer.${prayer}`)}>
+        <View key={prayer} style={styles.prayer}>
+          <AppText variant="strong" tone="heading">
+            {t(`prayer.${prayer}`)}
+          </AppText>
           <View style={styles.row}>
             {TIME_KINDS.map(kind => (
               <View key={kind} style={styles.cell}>
                 <TextField
                   {...field({prayer, kind})}
-                  hideLabel
-                  hint={t(`timetable.kind.${kind}`)}
+                  label={t(`timetable.kind.${kind}`)}
                 />
               </View>
             ))}
           </View>
           {notesOn(each => each.prayer === prayer && each.kind !== 'jumuah')}
-        </Labelled>
+        </View>
       ))}
       {weekdayOf(date) === FRIDAY && (
-        <TextField {...field(JUMUAH)} hint={t('timetable.jumuahHint')} />
+        <TextField
+          {...field(JUMUAH)}
+          label={t('jumuah')}
+          hint={t('timetable.jumuahHint')}
+        />
       )}
       {notesOn(each => each.kind === 'jumuah')}
       <Button label={t('common.done')} onPress={onClose} />
@@ -101,6 +106,7 @@ export function DaySheet({
 }
 
 const styles = StyleSheet.create({
+  prayer: {gap: space.xs},
   row: {flexDirection: 'row', gap: space.sm},
   cell: {flex: 1},
 });

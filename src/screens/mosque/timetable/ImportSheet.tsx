@@ -29,6 +29,7 @@ import {ProblemList} from './ProblemList';
 export interface Source {
   text: string;
   name?: string;
+  plainKind?: TimeKind;
 }
 
 interface ImportSheetProps {
@@ -49,7 +50,7 @@ export function ImportSheet({
   const {t} = useTranslation();
   const ownMadhab = useAppSelector(state => state.settings.asrMadhab);
   const [asrMadhab, setAsrMadhab] = useState(ownMadhab);
-  const [plainKind, setPlainKind] = useState<TimeKind>('adhan');
+  const {plainKind = 'adhan'} = source;
   const [refusal, setRefusal] = useState<'tooLarge' | 'notText'>();
   const text = useDeferredValue(source.text);
   const reading = useMemo(
@@ -95,7 +96,7 @@ export function ImportSheet({
             label={t('timetable.paste')}
             hint={reading ? undefined : t('timetable.pasteHint')}
             value={source.text}
-            onChangeText={pasted => onSource({text: pasted})}
+            onChangeText={pasted => onSource({...source, text: pasted})}
             autoCapitalize="none"
             autoCorrect={false}
             style={styles.pasted}
@@ -118,7 +119,7 @@ export function ImportSheet({
           <KindChoice
             label={t('timetable.plainKind')}
             value={plainKind}
-            onChange={setPlainKind}
+            onChange={kind => onSource({...source, plainKind: kind})}
           />
         </Labelled>
       )}
