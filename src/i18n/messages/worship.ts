@@ -1,22 +1,9 @@
 import {defineMessages} from '../defineMessages';
+import {practiceMessages} from './worship/practices';
+import {reminderMessages} from './worship/reminders';
+import {reviewMessages} from './worship/review';
 
 export const worship = defineMessages(
-  {
-    reminders: {
-      topic: {
-        prayers: 'Prayer times',
-        review: 'Evening review',
-        assignments: 'Assigned tasks',
-      },
-    },
-  },
-  {
-    reminders: {
-      topic: {
-        prayers: 'Gebetszeiten',
-        review: 'Tagesrückblick',
-        assignments: 'Zugewiesene Aufgaben',
-      },
-    },
-  },
+  {...practiceMessages.en, ...reminderMessages.en, ...reviewMessages.en},
+  {...practiceMessages.de, ...reminderMessages.de, ...reviewMessages.de},
 );

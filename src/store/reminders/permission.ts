@@ -1,5 +1,7 @@
+import type {Settings} from '../../model/settings';
 import type {NoticePermission} from '../../services/reminders/notifierTypes';
 import type {AppThunk} from '../index';
+import {updateSettings} from '../settings';
 import {permissionRead} from './slice';
 
 const ASKED_KEY = 'notificationsAsked';
@@ -28,3 +30,19 @@ export const askForNotifications =
       await dispatch(readPermission());
     }
   };
+
+export type ReminderChoice = Pick<
+  Settings,
+  'prayerReminders' | 'reviewReminder'
+>;
+
+/** Stores which reminders the user wants, and asks the system if need be. */
+export const chooseReminders =
+  (choice: ReminderChoice): AppThunk<Promise<unknown>> =>
+  dispatch =>
+    // A browser allows the question only in the tap's own turn.
+    Promise.all([
+      dispatch(updateSettings(choice)),
+      (choice.prayerReminders || choice.reviewReminder) &&
+        dispatch(askForNotifications()),
+    ]);
