@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {Pending} from '../../components/Pending';
+import {Screen} from '../../components/Screen';
+import type {Live} from '../../hooks/useLiveQuery';
+
+interface MissingPracticeProps {
+  live: Live<unknown>;
+}
+
+/** Stands in for a practice that is still loading, or has been deleted. */
+export function MissingPractice({live}: MissingPracticeProps) {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('tab.Ibadat')}>
+      <Pending live={live} />
+      {live.current && (
+        <EmptyState icon="hands-pray" title={t('ibadat.gone')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Chip, ChipRow} from '../../components/Chip';
+import {Labelled} from '../../components/Labelled';
+import {OptionRow} from '../../components/OptionRow';
+import {Sheet} from '../../components/Sheet';
+import {firstOpenDate, runningPauses} from '../../domain/practices/days';
+import {dateRange} from '../../domain/time/dates';
+import {useDayName} from '../../hooks/useDayName';
+import {useLiveRows} from '../../hooks/useLiveQuery';
+import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {loadRunningPauses} from '../../services/db/worshipQueries';
+import {endPause, startPause} from '../../store/practices/pause';
+import {selectToday} from '../../store/selectors';
+
+interface PauseSheetProps {
+  onClose(): void;
+}
+
+function useRunningPause() {
+  const {data} = useLiveRows('running', ['pause'], loadRunningPauses);
+  return data && runningPauses(data)[0];
+}
+
+/** Says that a pause is running, and ends it. */
+export function PauseBanner() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const pause = useRunningPause();
+  return pause ? (
+    <Banner
+      text={t('pause.running', {date: format.date(pause.startDate, 'long')})}
+      action={{label: t('pause.end'), onPress: () => dispatch(endPause())}}
+    />
+  ) : null;
+}
+
+function PauseSheet({onClose}: PauseSheetProps) {
+  const {t} = useTranslation();
+  const dayName = useDayName();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const [since, setSince] = useState(today);
+  return (
+    <Sheet title={t('pause.title')} onClose={onClose}>
+      <AppText variant="label">{t('pause.text')}</AppText>
+      <Labelled label={t('pause.since')}>
+        <ChipRow scrolls label={t('pause.since')}>
+          {dateRange(firstOpenDate(today), today)
+            .reverse()
+            .map(date => (
+              <Chip
+                key={date}
+                label={dayName(date)}
+                selected={date === since}
+                onPress={() => setSince(date)}
+              />
+            ))}
+        </ChipRow>
+      </Labelled>
+      <Button
+        label={t('pause.start')}
+        onPress={() => {
+          onClose();
+          dispatch(startPause(since));
+        }}
+      />
+    </Sheet>
+  );
+}
+
+/** Offers a pause while none is running. */
+export function PauseRow() {
+  const {t} = useTranslation();
+  const [open, setOpen] = useState(false);
+  return useRunningPause() ? null : (
+    <>
+      <OptionRow
+        icon="pause-circle-outline"
+        label={t('pause.title')}
+        detail={t('pause.summary')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <PauseSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Pending} from '../../components/Pending';
+import {Touch} from '../../components/Touch';
+import {
+  MAKE_UP_DAYS,
+  firstOpenDate,
+  isKept,
+  practiceDay,
+} from '../../domain/practices/days';
+import {currentStreak, streakAtStake} from '../../domain/practices/streaks';
+import {addDays, dateRange} from '../../domain/time/dates';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useRecentHistory, useTimingWords} from '../../hooks/usePractices';
+import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import type {Practice} from '../../model/worship';
+import {logPractice} from '../../store/practices/log';
+import {selectToday} from '../../store/selectors';
+import {space} from '../../theme';
+import {DayMark, WEEK_WIDTH} from './DayMark';
+
+interface PracticeCardProps {
+  practice: Practice;
+}
+
+export function PracticeCard({practice}: PracticeCardProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const timingWords = useTimingWords();
+  const today = useAppSelector(selectToday);
+  const live = useRecentHistory(practice.id);
+  const history = live.data;
+  const {id: practiceId, name} = practice;
+  const state = history && practiceDay(history.rows, practice, today, today);
+  const done = isKept(state);
+  const streak = history ? currentStreak(history) : 0;
+  const atStake = history ? streakAtStake(history) : 0;
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.head}>
+        <Touch
+          style={styles.words}
+          onPress={() => navigation.navigate('Practice', {practiceId})}>
+          <AppText variant="subheading" tone="heading">
+            {name}
+          </AppText>
+          <View style={styles.facts}>
+            <AppText variant="small" tone="muted">
+              {timingWords(practice)}
+              {state === 'excused' && ` · ${t('ibadat.state.excused')}`}
+            </AppText>
+            {streak > 0 && (
+              <AppText variant="smallStrong" tone="warning">
+                <Icon name="fire" size={15} tone="warning" />{' '}
+                {t('ibadat.days', {count: streak})}
+              </AppText>
+            )}
+          </View>
+        </Touch>
+        <Touch
+          role="checkbox"
+          aria-checked={done}
+          aria-label={t('ibadat.doneToday', {name})}
+          onPress={() => dispatch(logPractice(practiceId, today, !done))}
+          style={styles.tick}>
+          <Icon
+            name={done ? 'check-circle' : 'circle-outline'}
+            size={36}
+            tone="primary"
+          />
+          <AppText variant="captionStrong" tone="primary">
+            {t('day.today')}
+          </AppText>
+        </Touch>
+      </View>
+      <Pending live={live} />
+      {history && (
+        <View
+          role="group"
+          aria-label={t('ibadat.pastDays', {days: MAKE_UP_DAYS})}
+          style={styles.week}>
+          {dateRange(firstOpenDate(today), addDays(today, -1)).map(date => (
+            <DayMark
+              key={date}
+              practice={practice}
+              rows={history.rows}
+              date={date}
+              caption={format.date(date, 'dayShort')}
+            />
+          ))}
+        </View>
+      )}
+      {atStake > 0 && (
+        <AppText variant="small" tone="warning" style={styles.stake}>
+          {t('ibadat.atStake', {count: atStake})}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '100%',
+    minWidth: WEEK_WIDTH,
+    alignSelf: 'center',
+    gap: space.xs,
+    paddingHorizontal: 0,
+    paddingVertical: space.ms,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  words: {flex: 1, gap: 2},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  tick: {minWidth: 52, alignItems: 'center'},
+  week: {flexDirection: 'row'},
+  stake: {paddingHorizontal: space.md},
+});

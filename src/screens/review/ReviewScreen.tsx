@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pending} from '../../components/Pending';
+import {PeriodArrows} from '../../components/PeriodArrows';
+import {Screen} from '../../components/Screen';
+import {addDays} from '../../domain/time/dates';
+import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useLiveRows} from '../../hooks/useLiveQuery';
+import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {dateSchema, type IsoDate} from '../../model/basics';
+import {REVIEW_FIELDS} from '../../store/dayReview';
+import {selectToday} from '../../store/selectors';
+import {PastReviews} from './PastReviews';
+import {PrayerMarks} from './PrayerMarks';
+import {ReviewText} from './ReviewText';
+
+export function ReviewScreen({route}: ScreenProps<'Review'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  // Fajr must not turn the page under someone who is writing.
+  const [openedOn] = useState(today);
+  const asked = dateSchema.safeParse(route.params?.date).data ?? openedOn;
+  const date = asked > today ? today : asked;
+  const show = (shown: IsoDate) => navigation.setParams({date: shown});
+  const live = useLiveRows(date, ['dayReview'], async read => ({
+    dayReview: await read.selectIn('dayReview', 'id', [date]),
+  }));
+  const review = live.data?.dayReview.find(
+    each => each.id === date && !each.deleted,
+  );
+
+  return (
+    <Screen title={t('more.Review')}>
+      <PeriodArrows
+        label={format.date(date, 'full')}
+        previousLabel={t('today.previousDay')}
+        nextLabel={t('today.nextDay')}
+        atEnd={date === today}
+        onStep={direction => show(addDays(date, direction))}
+      />
+      <PrayerMarks date={date} />
+      <Pending live={live} />
+      {REVIEW_FIELDS.map(field => (
+        <ReviewText
+          key={`${date}/${field}`}
+          date={date}
+          field={field}
+          stored={live.current ? (review?.[field] ?? '') : undefined}
+        />
+      ))}
+      <PastReviews before={date} />
+    </Screen>
+  );
+}
