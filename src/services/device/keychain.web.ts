@@ -1,8 +1,11 @@
 import type {KeyValueStore} from '../core';
+import {STORAGE_NAME} from '../storageName';
+
+const own = (key: string) => `${STORAGE_NAME}/${key}`;
 
 /** A browser has no keychain. Only this origin can read its storage. */
 export const keychain: KeyValueStore = {
-  getItem: async key => localStorage.getItem(key),
-  setItem: async (key, secret) => localStorage.setItem(key, secret),
-  removeItem: async key => localStorage.removeItem(key),
+  getItem: async key => localStorage.getItem(own(key)),
+  setItem: async (key, secret) => localStorage.setItem(own(key), secret),
+  removeItem: async key => localStorage.removeItem(own(key)),
 };

@@ -1,9 +1,8 @@
 import {Share} from 'react-native';
 
-/** Hands a message to the share sheet, or to the clipboard where none is. */
-export async function shareMessage(
-  message: string,
-): Promise<'shared' | 'copied'> {
+/** Whether `shareMessage` copies to the clipboard instead of opening a sheet. */
+export const SHARING_COPIES: boolean = false;
+
+export async function shareMessage(message: string): Promise<void> {
   await Share.share({message});
-  return 'shared';
 }

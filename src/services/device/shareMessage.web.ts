@@ -1,6 +1,5 @@
-export async function shareMessage(
-  message: string,
-): Promise<'shared' | 'copied'> {
+export const SHARING_COPIES = true;
+
+export async function shareMessage(message: string): Promise<void> {
   await navigator.clipboard.writeText(message);
-  return 'copied';
 }

@@ -1,3 +1,4 @@
+import {inviteLink} from '../../domain/inviteLink';
 import type {Session} from '../../model/api/accounts';
 import {ApiError} from '../api/apiError';
 import {createApi, type ApiOptions} from '../api/createApi';
@@ -200,7 +201,7 @@ export function createCloud(core: CoreServices, options: CloudOptions) {
         await syncOrThrow();
       }
       const invite = await api.createInvite({params});
-      return `${address()}/join/${invite.token}`;
+      return inviteLink(address(), invite.token);
     },
 
     async join(inviteToken: string) {

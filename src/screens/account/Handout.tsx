@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {useAppDispatch} from '../../hooks/useStore';
+import {SHARING_COPIES, shareMessage} from '../../services/device/shareMessage';
+import {showToast} from '../../store/toastSlice';
+import type {TypeVariant} from '../../theme';
+
+interface HandoutProps {
+  text: string;
+  variant: TypeVariant;
+  /** What the share sheet gets, if more than the text. */
+  message?: string;
+  /** The button's label on a phone, and in a browser. */
+  shareLabel: string;
+  copyLabel: string;
+}
+
+/** A link or code that the user takes elsewhere. */
+export function Handout({
+  text,
+  variant,
+  message = text,
+  shareLabel,
+  copyLabel,
+}: HandoutProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+
+  async function hand() {
+    try {
+      await shareMessage(SHARING_COPIES ? text : message);
+      if (SHARING_COPIES) {
+        dispatch(showToast({text: t('account.copied')}));
+      }
+    } catch {
+      dispatch(showToast({text: t('account.copyFailed'), isError: true}));
+    }
+  }
+
+  return (
+    <>
+      <Card pale>
+        <AppText selectable variant={variant} tone="heading">
+          {text}
+        </AppText>
+      </Card>
+      <Button
+        look="outlined"
+        icon={SHARING_COPIES ? 'content-copy' : 'share-variant'}
+        label={SHARING_COPIES ? copyLabel : shareLabel}
+        onPress={hand}
+      />
+    </>
+  );
+}

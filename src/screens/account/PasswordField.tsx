@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip, ChipRow} from '../../components/Chip';
+import {TextField} from '../../components/TextField';
+
+interface PasswordFieldProps {
+  label: string;
+  /** Lets a password manager suggest one. */
+  isNew?: boolean;
+  hint?: string;
+  error?: string | null;
+  value: string;
+  onChangeText(text: string): void;
+  onSubmitEditing(): void;
+}
+
+export function PasswordField({isNew, ...field}: PasswordFieldProps) {
+  const {t} = useTranslation();
+  const [shown, setShown] = useState(false);
+  return (
+    <>
+      <TextField
+        {...field}
+        secureTextEntry={!shown}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        returnKeyType="go"
+      />
+      <ChipRow>
+        <Chip
+          icon={shown ? 'eye-outline' : 'eye-off-outline'}
+          label={t('account.showPassword')}
+          selected={shown}
+          onPress={() => setShown(!shown)}
+        />
+      </ChipRow>
+    </>
+  );
+}

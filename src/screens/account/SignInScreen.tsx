@@ -1,0 +1,65 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector, useServices} from '../../hooks/useStore';
+import {Handout} from './Handout';
+import {SignInForm, type SignedIn} from './SignInForm';
+import {usePlannerSync} from './usePlannerSync';
+
+/** Goes back once the user is signed in and has seen all that they must. */
+export function SignInScreen() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {cloud} = useServices();
+  const signedIn = useAppSelector(state => state.account.userId !== null);
+  const [settled, setSettled] = useState(signedIn);
+  const [code, setCode] = useState<string>();
+  const planner = usePlannerSync(() => setSettled(true));
+  const finished = settled && !code;
+
+  useEffect(() => {
+    if (finished) {
+      if (navigation.canGoBack()) {
+        navigation.goBack();
+      } else {
+        navigation.replace('Home');
+      }
+    }
+  }, [finished, navigation]);
+
+  async function enter({session, syncsPlanner}: SignedIn) {
+    await cloud.enter(session);
+    setCode(session.recoveryCode);
+    await planner.choose(syncsPlanner);
+  }
+
+  return (
+    <>
+      {code ? (
+        <Screen
+          first
+          title={t('account.code.title')}
+          footer={
+            <Button
+              label={t('account.code.saved')}
+              onPress={() => setCode(undefined)}
+            />
+          }>
+          <AppText>{t('account.code.text')}</AppText>
+          <Handout
+            text={code}
+            variant="subheading"
+            shareLabel={t('account.code.share')}
+            copyLabel={t('account.code.copy')}
+          />
+        </Screen>
+      ) : (
+        !finished && <SignInForm onSession={enter} />
+      )}
+      {planner.question}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {TextField} from '../../components/TextField';
+import {findInvite} from '../../domain/inviteLink';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+
+interface PasteInviteSheetProps {
+  onClose(): void;
+}
+
+/** For a link that a chat app would not hand to this app. */
+export function PasteInviteSheet({onClose}: PasteInviteSheetProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const [text, setText] = useState('');
+  const [checked, setChecked] = useState(false);
+  const invite = findInvite(text);
+
+  function submit() {
+    setChecked(true);
+    if (invite) {
+      onClose();
+      navigation.navigate('Join', invite);
+    }
+  }
+
+  return (
+    <Sheet title={t('join.paste.title')} onClose={onClose}>
+      <TextField
+        label={t('join.paste.label')}
+        error={checked && !invite ? t('join.paste.error') : null}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button label={t('common.continue')} onPress={submit} />
+    </Sheet>
+  );
+}

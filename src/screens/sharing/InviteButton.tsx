@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+} from '../../hooks/useStore';
+import {INVITE_DAYS} from '../../model/api/sharing';
+import type {Project} from '../../model/project';
+import {askForNotifications} from '../../store/reminders/permission';
+import {selectAccess} from '../../store/selectors';
+import {CloudFailure} from '../account/CloudFailure';
+import {Handout} from '../account/Handout';
+import {useSending} from '../mosque/useRequest';
+
+interface InviteButtonProps {
+  project: Project;
+}
+
+/** Leads through Premium and sign-in, as far as they are missing, to a link. */
+export function InviteButton({project}: InviteButtonProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {cloud} = useServices();
+  const {premium, userId} = useAppSelector(selectAccess);
+  const {busy, failure, send} = useSending();
+  const [link, setLink] = useState<string>();
+
+  function invite() {
+    if (!premium) {
+      navigation.navigate('Paywall', {feature: 'sharing'});
+    } else if (!userId) {
+      navigation.navigate('SignIn');
+    } else {
+      dispatch(askForNotifications()).catch(() => undefined);
+      send(async () => setLink(await cloud.invite(project.id)));
+    }
+  }
+
+  return (
+    <>
+      <CloudFailure failure={failure} />
+      <Button
+        look="outlined"
+        icon="account-plus-outline"
+        label={t(project.shared ? 'sharing.invite' : 'sharing.share')}
+        busy={busy}
+        onPress={invite}
+      />
+      {link && (
+        <Sheet
+          title={t('sharing.link.title')}
+          subtitle={project.name}
+          onClose={() => setLink(undefined)}>
+          <AppText>{t('sharing.link.text', {days: INVITE_DAYS})}</AppText>
+          <Handout
+            text={link}
+            variant="small"
+            message={t('sharing.link.message', {project: project.name, link})}
+            shareLabel={t('sharing.link.share')}
+            copyLabel={t('sharing.link.copy')}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

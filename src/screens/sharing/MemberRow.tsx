@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Tag} from '../../components/Tag';
+import type {Member} from '../../model/project';
+import {TOUCH, space} from '../../theme';
+
+interface MemberRowProps {
+  member: Member;
+  isMe: boolean;
+  onRemove?(): void;
+}
+
+export function MemberRow({member, isMe, onRemove}: MemberRowProps) {
+  const {t} = useTranslation();
+  const {name, role} = member;
+  return (
+    <View style={styles.row}>
+      <Icon name="account-circle-outline" size={28} tone="primary" />
+      <AppText style={styles.name}>
+        {isMe ? t('sharing.me', {name}) : name}
+      </AppText>
+      {role === 'owner' && <Tag label={t('sharing.owner')} />}
+      {onRemove && (
+        <IconButton
+          icon="account-remove-outline"
+          tone="muted"
+          label={t('sharing.remove.title', {name})}
+          onPress={onRemove}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH,
+  },
+  name: {flex: 1},
+});
