@@ -5,7 +5,7 @@ import {readLabel, wordsOf} from './labels';
 import {isDitto, isTimeCell, type Line} from './splitLines';
 
 /** The month that a title names. It counts from 0. */
-export interface Heading {
+interface Heading {
   month: number;
   year?: number;
 }
