@@ -38,7 +38,8 @@ export function linesBehind(ledger: Ledger, metric: Metric, cut: Cut): Piece[] {
 
 /** The tasks that were planned in a cut, newest first. */
 export function planBehind(ledger: Ledger, {period, prayer, weekday}: Cut) {
-  return commitmentsIn(ledger, period, prayer)
+  return commitmentsIn(ledger, period)
+    .filter(each => each.prayer === (prayer ?? each.prayer))
     .filter(({date}) => weekday === undefined || weekday === weekdayOf(date))
     .sort((a, b) => compareWindows(b, a));
 }

@@ -14,6 +14,9 @@ export interface Period {
 export const holds = ({from, to}: Period, date: IsoDate) =>
   date >= from && date <= to;
 
+export const covers = (outer: Period, {from, to}: Period) =>
+  holds(outer, from) && holds(outer, to);
+
 /** Page 0 ends with today, and each further page lies one period earlier. */
 export function periodAt(today: IsoDate, weeks: number, page: number): Period {
   const to = addDays(today, -7 * weeks * page);

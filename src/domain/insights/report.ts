@@ -44,17 +44,19 @@ export function piecesIn(ledger: Ledger, metric: Metric, period: Period) {
   return ledger.pieces[metric].filter(({slot}) => holds(period, slot.date));
 }
 
-export function commitmentsIn(ledger: Ledger, period: Period, only?: Prayer) {
-  return ledger.commitments.filter(
-    ({date, prayer}) => holds(period, date) && prayer === (only ?? prayer),
-  );
+export function commitmentsIn(ledger: Ledger, period: Period) {
+  return ledger.commitments.filter(({date}) => holds(period, date));
 }
 
-function totalsIn(ledger: Ledger, period: Period): Totals {
-  return {
-    ...perMetric(metric => tallyOf(piecesIn(ledger, metric, period))),
-    percentOfPlan: percentOfPlan(tallyPlan(commitmentsIn(ledger, period))),
+/** What of the ledger falls in a period, and its totals. */
+function sliceOf(ledger: Ledger, period: Period) {
+  const pieces = perMetric(metric => piecesIn(ledger, metric, period));
+  const commitments = commitmentsIn(ledger, period);
+  const totals: Totals = {
+    ...perMetric(metric => tallyOf(pieces[metric])),
+    percentOfPlan: percentOfPlan(tallyPlan(commitments)),
   };
+  return {ticks: pieces.done, commitments, totals};
 }
 
 export const isBlank = ({done, minutes}: Totals) =>
@@ -86,15 +88,15 @@ export function buildReport(
   period: Period,
   weekStart: number,
 ): Report {
-  const previous = totalsIn(ledger, periodBefore(period));
-  const ticks = piecesIn(ledger, 'done', period);
+  const previous = sliceOf(ledger, periodBefore(period)).totals;
+  const {ticks, commitments, totals} = sliceOf(ledger, period);
   const elapsed = elapsedIn(ledger, period);
   const plans = perPrayer(prayer =>
-    tallyPlan(commitmentsIn(ledger, period, prayer)),
+    tallyPlan(commitments.filter(each => each.prayer === prayer)),
   );
   const timed = timedTasks(ticks, ledger.pieces.minutes);
   return {
-    ...totalsIn(ledger, period),
+    ...totals,
     period,
     previous: isBlank(previous) ? null : previous,
     windowMinutes: elapsed.byPrayer,

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -7,13 +7,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {Pending} from '../../components/Pending';
 import {nextOccasion, type Occasion} from '../../domain/insights/nextOccasion';
 import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
-import {periodAt, periodBefore} from '../../domain/insights/period';
+import {periodBefore} from '../../domain/insights/period';
 import {isBlank} from '../../domain/insights/report';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useProjects} from '../../hooks/useProjects';
 import {useAppSelector, useAppStore, useFormat} from '../../hooks/useStore';
 import {selectAlmanac, selectNow, selectToday} from '../../store/selectors';
-import type {Drill} from './chartProps';
+import type {DrillRequest} from './chartProps';
 import {DrillSheet} from './DrillSheet';
 import {ExportButton} from './ExportButton';
 import {PeriodBar} from './PeriodBar';
@@ -36,9 +36,19 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
   const goalMin = useAppSelector(state => state.settings.weeklyGoalMin);
   const {byId} = useProjects();
   const [filter, setFilter] = useState<ProjectFilter>(null);
-  const [drill, setDrill] = useState<Drill | null>(null);
+  const [drill, setDrill] = useState<DrillRequest | null>(null);
   const project = filter === NO_PROJECT || byId.has(filter) ? filter : null;
-  const {live, shown} = useReport(periodAt(today, weeks, page), project);
+  const {live, shown} = useReport(weeks, page, project);
+  const plan = useCallback(
+    (when: Occasion) => {
+      const state = store.getState();
+      const almanac = selectAlmanac(state);
+      const occasion = almanac && nextOccasion(almanac, selectNow(state), when);
+      const projectId = project && project !== NO_PROJECT ? project : undefined;
+      navigation.navigate('TaskEditor', {...occasion, projectId});
+    },
+    [store, navigation, project],
+  );
 
   if (shown === undefined || live.failed) {
     return <Pending live={live} />;
@@ -73,16 +83,6 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
     );
   }
 
-  function plan(when: Occasion) {
-    const state = store.getState();
-    const almanac = selectAlmanac(state);
-    const occasion = almanac && nextOccasion(almanac, selectNow(state), when);
-    navigation.navigate('TaskEditor', {
-      ...occasion,
-      projectId: byId.get(project)?.id,
-    });
-  }
-
   return (
     <>
       <PeriodBar
@@ -115,7 +115,7 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
             report={report}
             goalMin={goalMin}
             firstDay={firstDate === today}
-            onDrill={chosen => setDrill({period, ...chosen})}
+            onDrill={setDrill}
             onPlan={plan}
           />
           {report.previous && firstDate > periodBefore(period).from && (
@@ -129,7 +129,11 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
         </>
       )}
       {drill && focused && (
-        <DrillSheet ledger={ledger} drill={drill} onChange={setDrill} />
+        <DrillSheet
+          ledger={ledger}
+          drill={{period, ...drill}}
+          onChange={setDrill}
+        />
       )}
     </>
   );

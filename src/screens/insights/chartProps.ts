@@ -7,10 +7,12 @@ export interface Drill extends Cut {
   view: Metric | 'plan' | 'timed';
 }
 
+/** Without a period, it is the one on screen. */
+export type DrillRequest = Omit<Drill, 'period'> & Partial<Drill>;
+
 export interface CardProps {
   report: Report;
-  /** The period is the report's, unless the drill names another. */
-  onDrill(drill: Omit<Drill, 'period'> & Partial<Drill>): void;
+  onDrill(drill: DrillRequest): void;
 }
 
 export interface ChartProps extends CardProps {

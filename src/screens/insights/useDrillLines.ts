@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   linesBehind,
@@ -43,7 +42,7 @@ export function useDrillLines(
   const format = useFormat();
   const figures = useFigures();
   const dayName = useDayName();
-  const found = useMemo(() => linesOf(ledger, drill), [ledger, drill]);
+  const found = linesOf(ledger, drill);
   const count = found.items.length;
 
   if (found.view === 'plan') {

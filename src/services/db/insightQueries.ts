@@ -5,39 +5,98 @@ import {DURATION_SAMPLES} from '../../domain/insights/usualDuration';
 import {isMine} from '../../domain/schedule/planDays';
 import {tasksBetween} from '../../domain/schedule/recurrence';
 import {MINUTE, addDays} from '../../domain/time/dates';
-import type {IsoDate} from '../../model/basics';
-import type {TimeEntry} from '../../model/task';
+import type {IsoDate, Prayer} from '../../model/basics';
+import type {AnchorMode, TimeEntry} from '../../model/task';
+import type {PrayerMark} from '../../model/worship';
+import {asText, queryPacked} from './packedQuery';
 import type {Reader} from './reader';
 import {ENTRIES_IN_SPAN, spanParams} from './timeQueries';
+
+const DATED = 'WHERE date BETWEEN ? AND ? AND deleted = 0';
 
 /** A private task is mine whichever account ticked it. Takes my user id. */
 const TICKED_BY_OTHER = `ifnull(completedBy <> ? AND projectId IN
   (SELECT id FROM project WHERE shared = 1), 0)`;
 
-async function loadStoredTasks(
+const instantOrNull = (cell: string) => (cell ? Number(cell) : null);
+
+function loadStoredTasks(
   read: Reader,
   {from, to}: Period,
   userId: string | null,
-): Promise<TaskFact[]> {
+) {
   const span = spanAround({from, to});
   const me = userId ?? '';
-  const rows = await read.query(
-    `SELECT id, title, projectId, date, anchorPrayer, anchorMode, fixedTime,
-      durationMin, completedAt, ${TICKED_BY_OTHER} AS tickedByOther,
-      ifnull(assigneeId <> nullif(?, ''), 0) AS assignedToOther
-    FROM task WHERE deleted = 0 AND recurrence = 'none' AND seq IN (
+  return queryPacked<TaskFact>(read, {
+    columns: [
+      ...['id', 'title', 'projectId'].map(asText),
+      'date',
+      'anchorPrayer',
+      'anchorMode',
+      'fixedTime',
+      'durationMin',
+      'completedAt',
+      TICKED_BY_OTHER,
+      "assigneeId <> nullif(?, '')",
+    ],
+    from: `task WHERE deleted = 0 AND recurrence = 'none' AND seq IN (
       SELECT seq FROM task WHERE date BETWEEN ? AND ?
       UNION ALL SELECT seq FROM task WHERE completedAt BETWEEN ? AND ?
       UNION ALL SELECT seq FROM task WHERE id IN (
         SELECT taskId FROM pastPlan WHERE date BETWEEN ? AND ?
         UNION ALL SELECT taskId FROM ${ENTRIES_IN_SPAN}))`,
-    [me, me, from, to, span.start, span.end, from, to, ...spanParams(span)],
-  );
-  for (const row of rows as Record<string, unknown>[]) {
-    row.tickedByOther = row.tickedByOther === 1;
-    row.assignedToOther = row.assignedToOther === 1;
-  }
-  return rows as unknown as TaskFact[];
+    params: [
+      me,
+      me,
+      from,
+      to,
+      span.start,
+      span.end,
+      from,
+      to,
+      ...spanParams(span),
+    ],
+    build: next => ({
+      id: next(),
+      title: next(),
+      projectId: next() || null,
+      date: next(),
+      anchorPrayer: next() as Prayer,
+      anchorMode: next() as AnchorMode,
+      fixedTime: next() || null,
+      durationMin: Number(next()),
+      completedAt: instantOrNull(next()),
+      tickedByOther: next() === '1',
+      assignedToOther: next() === '1',
+    }),
+  });
+}
+
+function loadTracked(read: Reader, reach: Period) {
+  return queryPacked<TimeEntry>(read, {
+    columns: [asText('id'), asText('taskId'), 'start', '"end"'],
+    from: ENTRIES_IN_SPAN,
+    params: spanParams(spanAround(reach)),
+    build: next => ({
+      id: next(),
+      taskId: next(),
+      start: Number(next()),
+      end: instantOrNull(next()),
+    }),
+  });
+}
+
+function loadMarks(read: Reader, dates: IsoDate[]) {
+  return queryPacked<Facts['marks'][number]>(read, {
+    columns: ['date', 'prayer', 'status'],
+    from: `prayerLog ${DATED}`,
+    params: dates,
+    build: next => ({
+      date: next(),
+      prayer: next() as Prayer,
+      status: next() as PrayerMark,
+    }),
+  });
 }
 
 /** The occurrences that were planned and never touched, so have no row. */
@@ -89,7 +148,6 @@ export async function loadFacts(
   reach: Period,
   userId: string | null,
 ): Promise<Facts> {
-  const dated = 'WHERE date BETWEEN ? AND ? AND deleted = 0';
   // The margin covers night-time appointments and the last day's next Fajr.
   const wide = {from: addDays(reach.from, -3), to: addDays(reach.to, 4)};
   const dates: IsoDate[] = [wide.from, wide.to];
@@ -97,14 +155,11 @@ export async function loadFacts(
     await Promise.all([
       loadStoredTasks(read, wide, userId),
       loadBareOccurrences(read, wide, userId),
-      read.query(
-        `SELECT * FROM ${ENTRIES_IN_SPAN}`,
-        spanParams(spanAround(reach)),
-      ),
-      read.query(`SELECT date, prayer, status FROM prayerLog ${dated}`, dates),
+      loadTracked(read, reach),
+      loadMarks(read, dates),
       loadFirstActivity(read, userId),
-      read.select('pastPlan', dated, dates),
-      read.select('mosqueDay', dated, dates),
+      read.select('pastPlan', DATED, dates),
+      read.select('mosqueDay', DATED, dates),
       read.all('placePeriod'),
       read.all('pause'),
     ]);
@@ -112,8 +167,8 @@ export async function loadFacts(
   return {
     reach,
     tasks: [...stored, ...bare],
-    entries: entries as TimeEntry[],
-    marks: marks as Facts['marks'],
+    entries,
+    marks,
     firstActivity,
     pastPlan,
     mosqueDay,

@@ -13,19 +13,21 @@ import type {Reader} from './reader';
  * `spanParams`. Each half uses the index on `end`.
  */
 export const ENTRIES_IN_SPAN = `(
-  SELECT id, taskId, start, "end" FROM timeEntry
+  SELECT seq, id, taskId, start, "end" FROM timeEntry
     WHERE "end" > ? AND start < ? AND deleted = 0
-  UNION ALL SELECT id, taskId, start, "end" FROM timeEntry
+  UNION ALL SELECT seq, id, taskId, start, "end" FROM timeEntry
     WHERE "end" IS NULL AND start < ? AND deleted = 0)`;
 
 export const spanParams = ({start, end}: Span) => [start, end, end];
 
 export type TitledEntry = TimeEntry & Pick<Task, 'title' | 'projectId'>;
 
+const TITLED = 'entry.id AS id, taskId, start, "end", title, projectId';
+
 /** The entries that touch a span, newest first. A deleted task has none. */
 export async function loadEntries(read: Reader, span: Span) {
   const rows = await read.query(
-    `SELECT entry.*, title, projectId FROM ${ENTRIES_IN_SPAN} AS entry
+    `SELECT ${TITLED} FROM ${ENTRIES_IN_SPAN} AS entry
       CROSS JOIN task ON task.id = entry.taskId
       WHERE task.deleted = 0 ORDER BY entry.start DESC`,
     spanParams(span),
@@ -36,8 +38,7 @@ export async function loadEntries(read: Reader, span: Span) {
 /** The entries without an end, newest first: the timer, and forgotten ones. */
 export async function loadUnended(read: Reader) {
   const rows = await read.query(
-    `SELECT entry.id AS id, taskId, start, "end", title, projectId
-      FROM timeEntry AS entry
+    `SELECT ${TITLED} FROM timeEntry AS entry
       CROSS JOIN task ON task.id = entry.taskId
       WHERE "end" IS NULL AND entry.deleted = 0 AND task.deleted = 0
       ORDER BY start DESC`,
