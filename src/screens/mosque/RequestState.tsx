@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Pending} from '../../components/Pending';
 import type {Failure} from '../../services/api/apiError';
+import {CloudFailure} from '../account/CloudFailure';
 import type {Answer} from './useRequest';
 
 interface FailureBannerProps {
@@ -9,28 +10,24 @@ interface FailureBannerProps {
   retry?(): void;
 }
 
-const EXPLAINED = [
-  'offline',
-  'unauthorized',
+/** Refusals that trying again will not change. */
+const OF_MOSQUES = [
   'forbidden',
   'notFound',
   'unknownAccount',
   'lastAdmin',
   'limitReached',
   'impossibleTimes',
-  'tooManyRequests',
 ] as const satisfies Failure[];
 
 export function FailureBanner({failure, retry}: FailureBannerProps) {
   const {t} = useTranslation();
-  const reason = EXPLAINED.find(each => each === failure) ?? 'unavailable';
-  return failure ? (
-    <Banner
-      kind="error"
-      text={t(`mosque.failure.${reason}`)}
-      action={retry && {label: t('common.retry'), onPress: retry}}
-    />
-  ) : null;
+  const reason = OF_MOSQUES.find(each => each === failure);
+  return reason ? (
+    <Banner kind="error" text={t(`mosque.failure.${reason}`)} />
+  ) : (
+    <CloudFailure failure={failure} retry={retry} />
+  );
 }
 
 /** A request's busy and error states. */

@@ -7,6 +7,7 @@ import {
   later,
   monthOfDays,
 } from '../../domain/timetable/testing/sheets';
+import {startReminders} from '../reminders/start';
 import {selectAlmanac} from '../selectors';
 import {updateSettings} from '../settings';
 import {openPlanner} from '../testing/openPlanner';
@@ -47,7 +48,8 @@ async function follower(options = {}) {
 const asrDelay = ({windows: {asr}}) => (asr.iqama - asr.adhan) / 60_000;
 
 async function eventually(isMet) {
-  while (!(await isMet())) {
+  for (let tries = 0; !(await isMet()); tries++) {
+    expect(tries).toBeLessThan(800);
     await new Promise(resolve => setTimeout(resolve, 5));
   }
 }
@@ -102,6 +104,22 @@ describe('the cache', () => {
     );
     expect(asrDelay(await phone.dayOn('2027-01-08'))).toBe(25);
     expect(asrDelay(await phone.dayOn('2027-01-07'))).toBe(10);
+  });
+
+  test('a republished time rewrites the reminders', async () => {
+    const phone = await follower();
+    let notices = [];
+    phone.services.notifier = {
+      permission: async () => ({status: 'granted', exact: true}),
+      schedule: async given => (notices = given),
+    };
+    startReminders(phone.store);
+    const nextSays = text => () => notices[0]?.body.includes(text);
+    await eventually(nextSays('Iqama 14:02'));
+    await publish(withAsrIqama(25));
+    await phone.dispatch(refreshMosque());
+    await eventually(nextSays('Iqama 14:17'));
+    expect(notices[0].title).toBe('Asr 13:52');
   });
 
   test('a refresh that finds nothing new writes nothing', async () => {

@@ -1,5 +1,6 @@
 import {HOUR, MINUTE} from '../../domain/time/dates';
 import {servicesOf, watchState, type AppStore} from '../index';
+import {latestOnly} from '../latestOnly';
 import {selectNow} from '../selectors';
 import {refreshMosque} from './cache';
 
@@ -12,25 +13,16 @@ const RETRY = 2 * MINUTE;
 export function startMosque(store: AppStore) {
   const {now, onResume} = servicesOf(store);
   let dueAt = Infinity;
-  let queue = Promise.resolve();
-  let waiting = false;
 
   // One at a time, so that a slow reply cannot replace a newer one.
-  function refresh() {
-    if (waiting) {
-      return;
-    }
-    waiting = true;
+  const refresh = latestOnly(async () => {
     dueAt = Infinity;
-    queue = queue.then(async () => {
-      waiting = false;
-      const pause = await store.dispatch(refreshMosque()).then(
-        () => HOUR,
-        () => RETRY,
-      );
-      dueAt = now() + pause;
-    });
-  }
+    const pause = await store.dispatch(refreshMosque()).then(
+      () => HOUR,
+      () => RETRY,
+    );
+    dueAt = now() + pause;
+  });
 
   refresh();
   onResume(refresh);

@@ -19,8 +19,6 @@ export const choosing = defineMessages(
       removeSpoken: 'Remove {{name}}',
       sitting: 'The Jumu’ah that you attend',
       failure: {
-        offline: 'You’re offline. Connect, and try again.',
-        unauthorized: 'You have been signed out. Sign in again.',
         forbidden: 'Only this mosque’s admins can do that.',
         notFound: 'The server does not know this mosque.',
         unknownAccount:
@@ -30,9 +28,6 @@ export const choosing = defineMessages(
           'An account can manage 20 mosques, and a mosque can have 20 admins.',
         impossibleTimes:
           'Another admin has published times that do not fit yours. Open the month again to see both.',
-        tooManyRequests:
-          'That was too many tries. Wait a little, and try again.',
-        unavailable: 'The server is not answering properly. Try again later.',
       },
     },
     mosqueAdmin: {
@@ -88,8 +83,6 @@ export const choosing = defineMessages(
       removeSpoken: '{{name}} entfernen',
       sitting: 'Dein Jumu’ah-Gebet',
       failure: {
-        offline: 'Du bist offline. Verbinde dich und versuch es noch einmal.',
-        unauthorized: 'Du wurdest abgemeldet. Melde dich wieder an.',
         forbidden: 'Das können nur die Admins dieser Moschee.',
         notFound: 'Der Server kennt diese Moschee nicht.',
         unknownAccount:
@@ -100,10 +93,6 @@ export const choosing = defineMessages(
           'Ein Konto kann 20 Moscheen verwalten, und eine Moschee kann 20 Admins haben.',
         impossibleTimes:
           'Ein anderer Admin hat Zeiten veröffentlicht, die nicht zu deinen passen. Öffne den Monat neu, um beide zu sehen.',
-        tooManyRequests:
-          'Das waren zu viele Versuche. Warte kurz und versuch es noch einmal.',
-        unavailable:
-          'Der Server antwortet nicht richtig. Versuch es später noch einmal.',
       },
     },
     mosqueAdmin: {
