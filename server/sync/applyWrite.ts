@@ -9,6 +9,7 @@ import {
   findTarget,
   homeOf,
   isSharedElsewhere,
+  liveIn,
   placedLater,
   type Placed,
   type Writer,
@@ -58,7 +59,8 @@ async function createRow(
   if (space === planner && !request.planner) {
     return {status: 'released'};
   }
-  const movedOut = ledger.find(space, keyOf(kind, id, caller.userId));
+  const key = keyOf(kind, id, caller.userId);
+  const movedOut = ledger.find(space, key);
   if (
     (movedOut && !placedLater(edit, movedOut, ledger.now)) ||
     (space !== planner && isSharedElsewhere(ledger, edit))
@@ -76,7 +78,11 @@ async function createRow(
   const entry = {kind, id, row, ...capped, by: caller.userId};
   ledger.put(space, entry);
   await noteAssignment(writer, space, entry);
-  return merged(writer, edit, space, entry);
+  // A private copy of a shared task has the checklist that other devices show.
+  const original = space === planner && liveIn(writer, writer.projects, key);
+  const items = original ? await ledger.children(original.space, [key]) : [];
+  items.forEach(item => ledger.put(space, {...item, by: caller.userId}));
+  return {...merged(writer, edit, space, entry), resent: items.length > 0};
 }
 
 /**

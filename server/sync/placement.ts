@@ -21,7 +21,7 @@ export interface Placed {
   entry: StoredEntry & {row: Fields};
 }
 
-function liveIn({ledger}: Writer, spaces: Space[], key: string) {
+export function liveIn({ledger}: Writer, spaces: Space[], key: string) {
   for (const entry of ledger.versions(key)) {
     const space = spaces.find(each => each.id === entry.spaceId);
     if (space && entry.row) {
