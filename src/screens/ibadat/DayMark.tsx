@@ -47,8 +47,8 @@ export function DayDisc({state, small, inviting}: DayDiscProps) {
       style={[
         styles.disc,
         small && styles.small,
-        inviting && styles.inviting,
         styles[state],
+        inviting && styles.inviting,
       ]}>
       {glyph && <Icon {...glyph} size={small ? 13 : 17} />}
     </View>
@@ -80,7 +80,7 @@ export function DayMark({practice, rows, date, caption}: DayMarkProps) {
           maxFontSizeMultiplier={1.3}>
           {caption}
         </AppText>
-        <DayDisc state={state} inviting={open && !kept} />
+        <DayDisc state={state} inviting={open && !kept && state !== 'open'} />
       </>
     ),
   };
@@ -115,5 +115,5 @@ const useStyles = themedStyles(color => ({
   excused: {backgroundColor: color.warningTint},
   missed: {backgroundColor: color.sunken},
   open: {borderWidth: 2, borderColor: color.primary},
-  blank: {},
+  blank: {borderWidth: 1, borderColor: color.border},
 }));

@@ -96,7 +96,12 @@ export function HistoryGrid({practice}: HistoryGridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: {width: '100%', minWidth: WEEK_WIDTH, alignSelf: 'center'},
+  grid: {
+    width: '100%',
+    minWidth: WEEK_WIDTH,
+    alignSelf: 'center',
+    gap: space.xs,
+  },
   // Another page's rows would draw these days as missed.
   loading: {opacity: 0},
   week: {flexDirection: 'row'},

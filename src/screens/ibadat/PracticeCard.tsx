@@ -39,6 +39,7 @@ export function PracticeCard({practice}: PracticeCardProps) {
   const state = history && practiceDay(history.rows, practice, today, today);
   const done = isKept(state);
   const streak = history ? currentStreak(history) : 0;
+  const flame = streak > 0 ? 'warning' : 'muted';
   const atStake = history ? streakAtStake(history) : 0;
 
   return (
@@ -55,9 +56,9 @@ export function PracticeCard({practice}: PracticeCardProps) {
               {timingWords(practice)}
               {state === 'excused' && ` · ${t('ibadat.state.excused')}`}
             </AppText>
-            {streak > 0 && (
-              <AppText variant="smallStrong" tone="warning">
-                <Icon name="fire" size={15} tone="warning" />{' '}
+            {history && (
+              <AppText variant="smallStrong" tone={flame}>
+                <Icon name="fire" size={15} tone={flame} />{' '}
                 {t('ibadat.days', {count: streak})}
               </AppText>
             )}

@@ -33,8 +33,7 @@ export function PracticeRow({practice, date, time, rows}: PracticeRowProps) {
     timingWords(practice),
     ['madeUp', 'excused', 'missed'].includes(state) &&
       t(`ibadat.state.${state}`),
-    streak > 0 &&
-      t('ibadat.streakOf', {days: t('ibadat.days', {count: streak})}),
+    streak > 0 && t('ibadat.streakOf', {count: streak}),
   ];
   return (
     <PlanRow

@@ -1,26 +1,19 @@
-import type {Almanac} from '../../domain/prayer/prayerDay';
+import type {Almanac, PrayerDay} from '../../domain/prayer/prayerDay';
 import type {Reminder} from '../../domain/reminders/planReminders';
 import {i18n} from '../../i18n';
+import {congregationWords} from '../../i18n/congregation';
 import type {Instant, Prayer} from '../../model/basics';
 import type {TimedNotice} from '../../services/reminders/notifierTypes';
 import type {AppState} from '../index';
 import {selectFormat} from '../selectors';
 
-function prayerWords(
-  state: AppState,
-  day: ReturnType<Almanac>,
-  prayer: Prayer,
-) {
+function prayerWords(state: AppState, day: PrayerDay, prayer: Prayer) {
   const {place, mosque} = state.settings;
   const time = (instant: Instant) =>
     selectFormat(state).time(instant, day.timeZone);
-  const {adhan, jamaa, iqama} = day.windows[prayer];
+  const {adhan} = day.windows[prayer];
   const facts = [
-    prayer === 'dhuhr' &&
-      day.jumuah.length > 0 &&
-      `${i18n.t('jumuah')} ${day.jumuah.map(time).join(', ')}`,
-    jamaa && i18n.t('today.jamaa', {time: time(jamaa)}),
-    iqama && i18n.t('today.iqama', {time: time(iqama)}),
+    ...congregationWords(day, prayer, time),
     ...(day.source === 'mosque'
       ? [mosque?.name]
       : [place?.cityLabel, i18n.t(`source.${day.source}`)]),

@@ -4,17 +4,19 @@ import type {AppThunk} from '../index';
 import {updateSettings} from '../settings';
 import {permissionRead} from './slice';
 
-const ASKED_KEY = 'notificationsAsked';
+const ANSWERED_KEY = 'notificationsAnswered';
 
 export const readPermission =
   (): AppThunk<Promise<NoticePermission>> =>
   async (dispatch, _getState, {notifier, storage}) => {
     const permission = {...(await notifier.permission())};
-    if (permission.status === 'denied' && notifier.openSettings) {
-      // Android reports a refusal before it has asked.
-      permission.status = (await storage.getItem(ASKED_KEY))
-        ? 'denied'
-        : 'unasked';
+    const answered = await storage.getItem(ANSWERED_KEY);
+    if (!answered && permission.status === 'granted') {
+      await storage.setItem(ANSWERED_KEY, 'yes');
+    }
+    // Android reports a refusal before it has asked.
+    if (!answered && permission.status === 'denied' && notifier.openSettings) {
+      permission.status = 'unasked';
     }
     dispatch(permissionRead(permission));
     return permission;
@@ -26,7 +28,7 @@ export const askForNotifications =
   async (dispatch, getState, {notifier, storage}) => {
     if (getState().reminders.permission?.status === 'unasked') {
       await notifier.ask();
-      await storage.setItem(ASKED_KEY, 'yes');
+      await storage.setItem(ANSWERED_KEY, 'yes');
       await dispatch(readPermission());
     }
   };

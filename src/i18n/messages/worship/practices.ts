@@ -21,7 +21,7 @@ export const practiceMessages = defineMessages(
       days_one: '{{count}} day',
       days_other: '{{count}} days',
       streak: 'Current streak',
-      streakOf: 'Streak: {{days}}',
+      streakOf: '{{count}}-day streak',
       doneToday: 'Done today: {{name}}',
       atStake: 'Make up yesterday to keep your {{count}}-day streak.',
       state: {
@@ -61,7 +61,7 @@ export const practiceMessages = defineMessages(
     },
     pause: {
       title: 'Take a pause',
-      summary: 'For illness or menstruation. Streaks are kept.',
+      summary: 'Keeps your streaks during illness or menstruation.',
       text: 'Until you end the pause, days are excused: they neither break nor lengthen a streak, and prayer reminders rest. What you still tick off counts.',
       since: 'First day',
       start: 'Start pause',
@@ -100,7 +100,7 @@ export const practiceMessages = defineMessages(
       days_one: '{{count}} Tag',
       days_other: '{{count}} Tage',
       streak: 'Aktuelle Serie',
-      streakOf: 'Serie: {{days}}',
+      streakOf: '{{count}}-Tage-Serie',
       doneToday: 'Heute erledigt: {{name}}',
       atStake: 'Hol gestern nach, um deine {{count}}-Tage-Serie zu halten.',
       state: {
