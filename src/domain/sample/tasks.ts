@@ -2,7 +2,7 @@ import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
 import type {ChecklistItem, Task} from '../../model/task';
 import {windowAfter} from '../prayer/prayerDay';
 import {occurrenceOf, occursOn} from '../schedule/recurrence';
-import {HOUR, MINUTE, weekdayOf} from '../time/dates';
+import {DAY, HOUR, MINUTE, weekdayOf} from '../time/dates';
 import {instantOf} from '../time/zones';
 import type {Scene} from './scene';
 import {AREAS, CHECKLISTS, NOTES, say, type AreaName} from './vocabulary';
@@ -10,7 +10,9 @@ import {AREAS, CHECKLISTS, NOTES, say, type AreaName} from './vocabulary';
 const AREA_NAMES = Object.keys(AREAS) as AreaName[];
 /** The sample's user is a morning person whose afternoon plans often slip. */
 const PLANNED = [50, 20, 17, 7, 6];
-const KEPT_IN_WINDOW = [0.93, 0.8, 0.45, 0.75, 1];
+const KEPT_IN_WINDOW = [0.96, 0.88, 0.4, 0.85, 1];
+/** The share of one-off tasks that are done a day late. */
+const PUT_OFF = 0.08;
 const RISING_TIME = '06:30';
 
 export const projectIdOf = (area: AreaName) => `sample-${area}`;
@@ -84,7 +86,8 @@ function momentOfTick({dice, almanac}: Scene, task: Task): Instant {
   const awake = Math.max(adhan, instantOf(task.date, RISING_TIME, timeZone));
   const last = prayer === 'isha' ? Math.min(end, adhan + 4 * HOUR) : end;
   const share = (dice.between(0.1, 1) + dice.between(0, 0.95)) / 2;
-  return awake + share * (last - awake);
+  const putOff = !task.seriesId && dice.chance(PUT_OFF);
+  return awake + share * (last - awake) + (putOff ? DAY : 0);
 }
 
 /** The task as its day left it: most likely done, unless that is ahead. */

@@ -86,9 +86,9 @@ export const report = defineMessages(
       otherTime: 'At another time',
     },
     time: {
-      title: 'Planned and tracked',
-      note: 'Time in each prayer’s window',
-      share: '{{tracked}} tracked · {{planned}} planned',
+      title: 'Tracked and planned',
+      note: 'Time tracked in each window, against its plan',
+      share: '{{tracked}}, planned {{planned}}',
     },
     marks: {
       title: 'Your prayers',
@@ -256,9 +256,9 @@ export const report = defineMessages(
       otherTime: 'Zu anderer Zeit',
     },
     time: {
-      title: 'Geplant und erfasst',
-      note: 'Zeit im Fenster jedes Gebets',
-      share: '{{tracked}} erfasst · {{planned}} geplant',
+      title: 'Erfasst und geplant',
+      note: 'Erfasste Zeit je Fenster, verglichen mit dem Plan',
+      share: '{{tracked}}, geplant {{planned}}',
     },
     marks: {
       title: 'Deine Gebete',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {PeriodArrows} from '../../components/PeriodArrows';
@@ -31,6 +31,7 @@ export function DrillSheet({ledger, drill, onChange}: DrillSheetProps) {
   const periodName = usePeriodName();
   const navigation = useAppNavigation();
   const {byId} = useProjects();
+  const {height} = useWindowDimensions();
   const [limit, setLimit] = useState(PAGE);
   const {total, count, lines} = useDrillLines(ledger, drill, limit);
   const {view, period, prayer, weekday, hour} = drill;
@@ -75,7 +76,8 @@ export function DrillSheet({ledger, drill, onChange}: DrillSheetProps) {
         tone={count > 0 ? 'heading' : 'muted'}>
         {count > 0 ? total : t(`insights.drill.empty.${view}`)}
       </AppText>
-      <View>
+      {/* A full sheet keeps the hour's arrows under the thumb. */}
+      <View style={hour !== undefined && {minHeight: height * 0.75}}>
         {lines.map(({task, detail, figure}, index) => (
           <TaskLine
             key={index}

@@ -25,7 +25,7 @@ export function HourChart({report, metric, onDrill}: ChartProps) {
     return {
       value,
       before,
-      strong: hour === leader,
+      strong: value === Math.max(...byHour),
       spoken: figures.spoken(metric, figures.hour(hour), value, before),
       onPress: () => onDrill({view: metric, hour}),
     };

@@ -11,7 +11,7 @@ const TONES = {
   jamaa: 'primary',
   onTime: 'softGreen',
   late: 'warningFill',
-  missed: 'heading',
+  missed: 'muted',
   excused: 'sage',
   unset: 'border',
 } as const;

@@ -18,7 +18,7 @@ export function PrayerChart({report, metric, onDrill}: ChartProps) {
   const figures = useFigures();
   const {tag} = useFormat();
   const {byPrayer} = report[metric];
-  const leader = leaderOf(PRAYERS.map(prayer => byPrayer[prayer]));
+  const top = Math.max(...Object.values(byPrayer));
   const rates = PRAYERS.map(prayer => ratePerHour(report, metric, prayer));
   const fastest = leaderOf(rates.map(rate => rate ?? 0));
   const digits = metric === 'done' ? 2 : 1;
@@ -42,7 +42,7 @@ export function PrayerChart({report, metric, onDrill}: ChartProps) {
     return {
       value,
       before,
-      strong: index === leader,
+      strong: value === top,
       figure: figures.brief(metric, value),
       foot: (
         <>

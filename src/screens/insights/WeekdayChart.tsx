@@ -20,7 +20,7 @@ export function WeekdayChart({report, metric, onDrill}: ChartProps) {
     return {
       value,
       before,
-      strong: weekday === leader,
+      strong: value === Math.max(...byWeekday),
       figure: figures.brief(metric, value),
       foot: <ChartText tone="label">{figures.shortWeekday(weekday)}</ChartText>,
       spoken: figures.spoken(metric, format.weekday(weekday), value, before),
