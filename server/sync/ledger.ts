@@ -82,11 +82,12 @@ export class Ledger {
     await inSlices(parents, async slice => {
       const records = await this.trx
         .selectFrom('record')
-        .select('key')
+        .select(['key', 'seq'])
         .where('parent', 'in', slice)
         .where('spaceId', '=', space.id)
-        .orderBy('seq')
         .execute();
+      // Asked to sort, SQLite would walk the whole space in that order.
+      records.sort((a, b) => a.seq - b.seq);
       records.forEach(record => keys.push(record.key));
     });
     await this.load(keys);

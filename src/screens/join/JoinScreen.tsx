@@ -58,7 +58,7 @@ export function JoinScreen({route}: ScreenProps<'Join'>) {
           />
         </>
       )}
-      {Platform.OS === 'web' && !other && (
+      {Platform.OS === 'web' && !other && !userId && (
         <Button
           look="plain"
           icon="cellphone"
