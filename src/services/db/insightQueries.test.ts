@@ -9,6 +9,7 @@ import {
 import {MINUTE} from '../../domain/time/dates';
 import {create, patch, remove} from '../../model/change';
 import {openNodeDatabase} from './drivers/nodeDatabase';
+import {DRIVERS} from './drivers/testing/drivers';
 import {loadFacts, loadTrackedMinutes} from './insightQueries';
 import {openRepository} from './repository';
 
@@ -144,4 +145,24 @@ test('the usual duration needs three finished, timed tasks', async () => {
   await commit(...timed('c', 43));
   expect(await usual('pruefung lernen')).toEqual({minutes: 45, samples: 3});
   expect(await usual('Prüfung')).toBeNull();
+});
+
+describe.each(DRIVERS)('packed reads on %s', (_name, open) => {
+  test('a title with control characters shifts no other row', async () => {
+    const titles = ['أذكار 🌙', 'a\u001Fb', 'cut\u0000off', 'last'];
+    const {repository} = await planner(
+      titles.flatMap((title, index) => [
+        task(`${index}`, {title}),
+        entry(`${index}`, 20),
+      ]),
+      await open(),
+    );
+    const facts = await repository.read(read =>
+      loadFacts(read, reachOf(period), null),
+    );
+    expect(facts.tasks.map(each => [each.title, each.completedAt])).toEqual(
+      ['أذكار 🌙', 'a b', 'cut', 'last'].map(title => [title, morning]),
+    );
+    expect(facts.entries.map(each => each.end)).toEqual(Array(4).fill(morning));
+  });
 });

@@ -1,7 +1,11 @@
 import {startOfWeek} from '../../domain/time/dates';
 import {minutesWithin} from '../../domain/tracking/entries';
 import {percentOfGoal, spanOfDays} from '../../domain/tracking/week';
-import {loadEntries, loadTasksToTime, loadUnended} from '../../services/db/timeQueries';
+import {
+  loadEntries,
+  loadTasksToTime,
+  loadUnended,
+} from '../../services/db/timeQueries';
 import {selectAlmanac, selectToday} from '../selectors';
 import {removeTask} from '../tasks/edit';
 import {tickTask} from '../tasks/status';
@@ -11,7 +15,12 @@ import {removeEntry, saveEntry, startTimer, stopTimer} from './entries';
 
 const at = (time, date = '2027-01-06') => Date.parse(`${date}T${time}+01:00`);
 const entriesOf = planner => planner.read(read => read.all('timeEntry'));
-const spansOf = async planner => (await entriesOf(planner)).map(({taskId, start, end}) => [taskId, start, end]);
+const spansOf = async planner =>
+  (await entriesOf(planner)).map(({taskId, start, end}) => [
+    taskId,
+    start,
+    end,
+  ]);
 
 async function twoTasks(options = {}) {
   const planner = await openPlanner({at: at('09:00'), ...options});
@@ -25,7 +34,11 @@ async function minutesThisWeek({store, read, services}, weekStart = 1) {
   const state = store.getState();
   const from = startOfWeek(selectToday(state), weekStart);
   const span = spanOfDays(from, 7, selectAlmanac(state), 'Europe/Berlin');
-  return minutesWithin(await read(reader => loadEntries(reader, span)), span, services.now());
+  return minutesWithin(
+    await read(reader => loadEntries(reader, span)),
+    span,
+    services.now(),
+  );
 }
 
 test('a timer survives a kill', async () => {
@@ -71,10 +84,18 @@ test('a deleted task takes its time out of the week', async () => {
 test('timing an occurrence gives it a row', async () => {
   const planner = await twoTasks();
   await planner.addTask({title: 'Daily pages', recurrence: 'daily'});
-  const offered = await planner.read(read => loadTasksToTime(read, '2027-01-07', 'PAGES', null));
-  expect(offered.slice(0, 3).map(task => task.date)).toEqual(['2027-01-07', '2027-01-06', '2027-01-08']);
+  const offered = await planner.read(read =>
+    loadTasksToTime(read, '2027-01-07', 'PAGES', null),
+  );
+  expect(offered.slice(0, 3).map(task => task.date)).toEqual([
+    '2027-01-07',
+    '2027-01-06',
+    '2027-01-08',
+  ]);
   await planner.dispatch(startTimer(offered[0].id));
-  expect(await planner.read(loadUnended)).toMatchObject([{title: 'Daily pages'}]);
+  expect(await planner.read(loadUnended)).toMatchObject([
+    {title: 'Daily pages'},
+  ]);
 });
 
 test('a forgotten timer counts only once its real end is given', async () => {
@@ -86,13 +107,16 @@ test('a forgotten timer counts only once its real end is given', async () => {
   await dispatch(startTimer(b));
   const [forgotten] = await entriesOf(planner);
   expect([forgotten.end, await minutesThisWeek(planner)]).toEqual([null, 0]);
-  expect(await dispatch(saveEntry({...forgotten, end: at('11:30')}))).toBe(true);
+  expect(await dispatch(saveEntry({...forgotten, end: at('11:30')}))).toBe(
+    true,
+  );
   expect(await minutesThisWeek(planner)).toBe(90);
 });
 
 test('impossible entries are refused with their cause', async () => {
   const planner = await twoTasks();
-  const save = (id, start, end, taskId = planner.a) => planner.dispatch(saveEntry({id, taskId, start, end}));
+  const save = (id, start, end, taskId = planner.a) =>
+    planner.dispatch(saveEntry({id, taskId, start, end}));
   expect(await save('kept', at('08:00'), at('09:00:40'))).toBe(true);
   const refusals = [
     await save('new', at('07:00'), at('07:00')),
@@ -102,7 +126,14 @@ test('impossible entries are refused with their cause', async () => {
     await save('new', at('07:00'), at('08:01')),
     await save('new', at('08:30'), null),
   ];
-  expect(refusals.map(each => each.kind)).toEqual(['reversed', 'future', 'tooLong', 'noTask', 'overlap', 'overlap']);
+  expect(refusals.map(each => each.kind)).toEqual([
+    'reversed',
+    'future',
+    'tooLong',
+    'noTask',
+    'overlap',
+    'overlap',
+  ]);
   expect(refusals[4].other.title).toBe('Report');
   expect(await entriesOf(planner)).toHaveLength(1);
   expect(await save('next', at('09:00'), at('09:30'))).toBe(true);
@@ -112,7 +143,12 @@ test('impossible entries are refused with their cause', async () => {
 
 test('a deleted entry can be brought back', async () => {
   const planner = await twoTasks();
-  const entry = {id: 'e', taskId: planner.a, start: at('08:00'), end: at('09:00')};
+  const entry = {
+    id: 'e',
+    taskId: planner.a,
+    start: at('08:00'),
+    end: at('09:00'),
+  };
   await planner.dispatch(saveEntry(entry));
   await planner.dispatch(removeEntry(entry));
   expect(await minutesThisWeek(planner)).toBe(0);
@@ -129,7 +165,9 @@ test('the goal’s week spans months, and begins at its first day’s Fajr', asy
     ['2027-06-01', '09:00', '12:00'],
   ]) {
     const times = {start: at(from, date), end: at(to, date)};
-    await planner.dispatch(saveEntry({id: date + from, taskId: planner.a, ...times}));
+    await planner.dispatch(
+      saveEntry({id: date + from, taskId: planner.a, ...times}),
+    );
   }
   expect(percentOfGoal(await minutesThisWeek(planner), 600)).toBe(50);
   expect(await minutesThisWeek(planner, 0)).toBe(360);
@@ -138,5 +176,8 @@ test('the goal’s week spans months, and begins at its first day’s Fajr', asy
 
 test('without a place, the week begins at midnight', () => {
   const span = spanOfDays('2027-01-04', 7, null, 'Europe/Berlin');
-  expect(span).toEqual({start: at('00:00', '2027-01-04'), end: at('00:00', '2027-01-11')});
+  expect(span).toEqual({
+    start: at('00:00', '2027-01-04'),
+    end: at('00:00', '2027-01-11'),
+  });
 });
