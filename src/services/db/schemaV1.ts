@@ -68,10 +68,13 @@ const INDEXES = {
   mosqueDayByDate: 'mosqueDay (date)',
 };
 
+/** A prefix of an indexed length is read lazily, as a whole word is. */
+const PREFIXES = '1,2,3,4,5,6,7,8,9,10';
+
 /** Text is folded before it is indexed, so the tokenizers only split it. */
 const FULL_TEXT = {
-  fts4: 'fts4(body, tokenize=simple, order=DESC, prefix="1,2,3,4")',
-  fts5: "fts5(body, tokenize=ascii, detail=none, prefix='1 2 3 4')",
+  fts4: `fts4(body, tokenize=simple, order=DESC, matchinfo=fts3, prefix="${PREFIXES}")`,
+  fts5: `fts5(body, tokenize=ascii, detail=none, columnsize=0, prefix='${PREFIXES}')`,
 };
 
 export function schemaV1(fullText: Database['fullText']): string[] {

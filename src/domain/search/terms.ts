@@ -1,0 +1,58 @@
+import type {ChecklistItem, Priority, Task} from '../../model/task';
+import {foldText} from '../fold';
+
+// Each tag starts with a sign that folding removes, so no text can spell one.
+const PRIORITY_SIGN = '¶';
+const PROJECT_SIGN = '§';
+const SYMBOL_SIGN = '¤';
+
+const priorityTag = (priority: Priority) => PRIORITY_SIGN + priority[0];
+
+/** Short, and so not unique: it narrows a search, and the row decides. */
+const projectTag = (id: string) =>
+  PROJECT_SIGN + foldText(id).replace(/ /g, '').slice(-4);
+
+const symbolTags = (text: string) =>
+  [...new Set(text.match(/[\p{P}\p{S}]/gu))].map(
+    symbol => `${SYMBOL_SIGN}${symbol.codePointAt(0)?.toString(36)}`,
+  );
+
+/** The words and tags under which a task is found. */
+export function documentOf(
+  task: Task,
+  checklist: readonly ChecklistItem[],
+): string {
+  const items = checklist.map(item => item.text);
+  const text = [task.title, task.notes, ...items].join(' ');
+  return [
+    foldText(text),
+    ...symbolTags(text),
+    priorityTag(task.priority),
+    ...(task.projectId === null ? [] : [projectTag(task.projectId)]),
+  ].join(' ');
+}
+
+/** Each word as a prefix. Symbols count only in a text without words. */
+function textTerms(text: string): string[] {
+  const words = foldText(text);
+  return words
+    ? [...new Set(words.split(' '))].map(word => `${word}*`)
+    : symbolTags(text);
+}
+
+/**
+ * A full-text query for the documents that have all of this. It uses no
+ * operator, as Android's SQLite reads those differently from the others.
+ */
+export function matchOf(
+  text: string,
+  projectId: string | undefined,
+  priority: Priority | undefined,
+): string {
+  const terms = [
+    ...textTerms(text),
+    ...(projectId === undefined ? [] : [projectTag(projectId)]),
+    ...(priority === undefined ? [] : [priorityTag(priority)]),
+  ];
+  return terms.join(' ') || `${PRIORITY_SIGN}*`;
+}
