@@ -27,7 +27,7 @@ export async function newPostgresDatabase(): Promise<string> {
  * - `refusing`: a proxy answers 503
  * - `lossy`: requests arrive, and their replies are lost
  */
-export type Network = 'online' | 'offline' | 'refusing' | 'lossy';
+type Network = 'online' | 'offline' | 'refusing' | 'lossy';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 

@@ -14,7 +14,7 @@ export const addressSchema = z
 const typedPassword = z.string().min(1).max(PASSWORD_LENGTH.max);
 const newPassword = typedPassword.min(PASSWORD_LENGTH.min);
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   token: z.string(),
   userId: idSchema,
   email: z.string(),

@@ -3,7 +3,7 @@ import {idSchema} from '../basics';
 import {doneSchema, oneLine, type Route} from './route';
 
 /** Tells a member that a task was assigned to them. */
-export const assignmentSchema = z.object({
+const assignmentSchema = z.object({
   id: idSchema,
   taskId: idSchema,
   title: z.string(),

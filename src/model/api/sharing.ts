@@ -15,7 +15,6 @@ const invitedProjectSchema = z.object({
   /** Whether the caller is a member. */
   joined: z.boolean(),
 });
-export type InvitedProject = z.infer<typeof invitedProjectSchema>;
 
 export const SHARING_ROUTES = {
   shareProject: {

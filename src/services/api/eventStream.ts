@@ -1,6 +1,6 @@
 import {streamEventSchema, type StreamEvent} from '../../model/api/notices';
 
-export interface StreamRequest {
+interface StreamRequest {
   url: string;
   token: string;
   onText(text: string): void;

@@ -1,0 +1,91 @@
+import {PASSWORD, startTestServer} from '../../../server/testing/testServer';
+import {createCloud} from '../../services/sync/createCloud';
+import {cloudStandIns} from '../../services/sync/testing/openDevice';
+import {createProject} from '../projects';
+import {tickTask} from '../tasks/status';
+import {openPlanner} from '../testing/openPlanner';
+import {startAccount} from './start';
+
+let server, host, guest, projectId;
+
+async function openApp(name) {
+  const streams = [];
+  const notifier = {show: jest.fn(async () => undefined)};
+  const openStream = request => {
+    streams.push(request);
+    return () => undefined;
+  };
+  const standIns = {...cloudStandIns(server.link()), openStream};
+  const planner = await openPlanner({
+    extend: core => ({...createCloud(core, standIns), notifier}),
+  });
+  const {api, cloud} = planner.services;
+  await startAccount(planner.store);
+  const session = await api.signUp({
+    body: {name, email: `${name}@example.org`, password: PASSWORD},
+  });
+  await cloud.enter(session);
+  return {...planner, ...session, cloud, streams, notifier};
+}
+
+beforeEach(async () => {
+  server = await startTestServer();
+  [host, guest] = [await openApp('host'), await openApp('guest')];
+  ({id: projectId} = await host.dispatch(createProject('Iftar')));
+  await guest.cloud.join((await host.cloud.invite(projectId)).split('/').pop());
+});
+afterEach(() => server.close());
+
+const tasksOf = planner => planner.read(read => read.all('task'));
+const notices = () => server.db.selectFrom('notice').select('data').execute();
+
+test('an assignment fetches the task, raises a notification and is confirmed', async () => {
+  const taskId = await host.addTask({
+    title: 'Buy dates',
+    projectId,
+    assigneeId: guest.userId,
+  });
+  await host.cloud.syncNow();
+  const [{data}] = await notices();
+  guest.streams[0].onText(`data: {"type":"assignment","notice":${data}}\n\n`);
+  while ((await notices()).length > 0) {
+    await new Promise(resolve => setTimeout(resolve, 10));
+  }
+  expect(await tasksOf(guest)).toMatchObject([{id: taskId}]);
+  expect(guest.notifier.show.mock.calls).toMatchObject([
+    [
+      {
+        title: 'Buy dates',
+        body: 'host assigned this to you in Iftar.',
+        opens: {taskId},
+      },
+    ],
+  ]);
+});
+
+test('two members act on one day of a series offline, and get one occurrence', async () => {
+  const checklist = [{id: 'c', text: 'Water', done: false}];
+  await host.addTask({
+    title: 'Set the table',
+    projectId,
+    assigneeId: guest.userId,
+    recurrence: 'daily',
+    checklist,
+  });
+  await host.cloud.syncNow();
+  await guest.cloud.syncNow();
+  const [rule] = await tasksOf(guest);
+  const today = `${rule.seriesId}@2027-01-06`;
+  await guest.dispatch(tickTask(today));
+  await host.editTask(today, {notes: 'For twelve'}, 'one', 'daily');
+  for (const planner of [host, guest, host]) {
+    await planner.cloud.syncNow();
+  }
+  expect(await tasksOf(host)).toEqual(await tasksOf(guest));
+  expect(await tasksOf(host)).toMatchObject([
+    {id: rule.id},
+    {id: today, status: 'done', completedBy: guest.userId, notes: 'For twelve'},
+  ]);
+  expect(await guest.read(read => read.all('checklistItem'))).toHaveLength(2);
+  expect(await notices()).toHaveLength(1);
+});
