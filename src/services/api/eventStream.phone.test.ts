@@ -1,3 +1,4 @@
+/* eslint-disable @react-native/no-deep-imports -- its real XHR is under test */
 import RCTNetworking from 'react-native/Libraries/Network/RCTNetworking';
 import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 import {openXhrStream} from './eventStream';
