@@ -100,7 +100,7 @@ export async function searchTasks(
   const matches = lists
     .flat()
     .sort((a, b) => Number(b.searchKey) - Number(a.searchKey));
-  const tasks = matches.slice(0, limit).map(raw => decodeRow('task', raw));
+  const tasks = matches.slice(0, limit).map(({searchKey: _, ...raw}) => decodeRow('task', raw));
   const checklists = checklistsByTask(
     (await withChecklists(read, tasks)).checklistItem,
   );
