@@ -135,6 +135,23 @@ test('offline, sharing and joining say so, and work afterwards', async ({
   await expect(row(guest, 'Iftar')).toBeHidden();
 });
 
+test('someone who has never opened the app can join', async ({
+  page,
+  newDevice,
+}) => {
+  const link = await share(page);
+  const guest = await newDevice();
+  await guest.goto(link);
+  await button(guest, 'Sign in or create an account').click();
+  await signUp(guest, 'Guest');
+  await button(guest, 'Join').click();
+  await expect(
+    guest.getByRole('checkbox', {name: 'Done: Buy dates'}),
+  ).toBeVisible();
+  await button(guest, 'Back').click();
+  await expect(field(guest, 'City')).toBeVisible();
+});
+
 test('sharing needs Premium', async ({page}) => {
   await onboard(page);
   await newProject(page);
