@@ -6,6 +6,7 @@ import {
   type SnapshotTask,
 } from '../../model/companion';
 import type {Rows} from '../../model/entities';
+import {isExcused} from '../practices/days';
 import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
 import {itemsOf} from '../schedule/layOutDay';
 import {
@@ -88,10 +89,7 @@ function snapshotDay(
 ): SnapshotDay {
   const {rows, wording} = input;
   const day = context.almanac(date);
-  const excused = rows.pause.some(
-    ({deleted, startDate, endDate}) =>
-      !deleted && startDate <= date && date <= (endDate ?? date),
-  );
+  const excused = isExcused(rows, date);
   const listed = index < DAYS_WITH_TASKS;
   const tasks = listed ? openTasks(input, context, date, index) : [];
   return {

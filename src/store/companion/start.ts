@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {CompanionLink} from '../../services/companion/companionLink';
 import {readClock} from '../clock';
 import {servicesOf, watchState, type AppState, type AppStore} from '../index';
+import {latestOnly} from '../latestOnly';
 import {selectFormat, selectPlanContext, selectToday} from '../selectors';
 import {applyTick} from './applyTick';
 import {loadSnapshot} from './snapshot';
@@ -20,24 +21,12 @@ const selectSources = createSelector(
   (...sources) => sources,
 );
 
-/** Publishes one snapshot at a time; calls that pile up meanwhile share one. */
 function createPublisher(store: AppStore, link: CompanionLink) {
-  let running: Promise<void> = Promise.resolve();
-  let waiting = false;
-  return () => {
-    if (!waiting) {
-      waiting = true;
-      running = running
-        .then(async () => {
-          waiting = false;
-          const snapshot = await store.dispatch(loadSnapshot());
-          await link.publish(JSON.stringify(snapshot));
-        })
-        // The last snapshot stays, and the next change or resume tries again.
-        .catch(() => undefined);
-    }
-    return running;
-  };
+  const publish = latestOnly(async () =>
+    link.publish(JSON.stringify(await store.dispatch(loadSnapshot()))),
+  );
+  // The last snapshot stays, and the next change or resume tries again.
+  return () => publish().catch(() => undefined);
 }
 
 const servers = new WeakMap<AppStore, () => Promise<void>>();
