@@ -27,6 +27,7 @@ for (const platform of ['android', 'ios']) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
+    `--assets-dest=${OUT}/${platform}`,
   ]);
   // -w: it would warn of each global that React Native defines at run time.
   const flags = ['-emit-binary', '-O', '-w', '-out', bytecode];
