@@ -157,6 +157,30 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
     ]);
   });
 
+  it('finds a finished occurrence by its checklist, and the next unticked', async () => {
+    const {addTask, editTask, dispatch, page} = await open();
+    const checklist = ['Stretch', 'Run'].map(text => ({
+      id: text,
+      text,
+      done: false,
+    }));
+    await addTask({title: 'Sport', recurrence: 'daily', checklist});
+    const [first] = (await page('stretch')).views;
+    const ticked = first.checklist.map(item => ({...item, done: true}));
+    await editTask(first.task.id, {checklist: ticked}, 'one', 'daily');
+    await dispatch(tickTask(first.task.id));
+    expect((await page('stretch')).views).toMatchObject([
+      {
+        task: {date: '2027-01-07', status: 'open'},
+        checklist: [{done: false}, {done: false}],
+      },
+      {
+        task: {date: '2027-01-06', status: 'done'},
+        checklist: [{done: true}, {done: true}],
+      },
+    ]);
+  });
+
   it('shows a series once after its following occurrences were edited', async () => {
     const {addTask, editTask, found, resumeAt} = await open();
     await addTask({title: 'Swim', recurrence: 'weekly'});

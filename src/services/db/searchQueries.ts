@@ -9,10 +9,8 @@ import {arrangeResults, standInDate} from '../../domain/search/results';
 import {matchOf} from '../../domain/search/terms';
 import type {IsoDate} from '../../model/basics';
 import type {Priority, Task} from '../../model/task';
-import {withChecklists} from './dayQueries';
 import type {Reader} from './reader';
 import {FIRST_OPEN_KEY, SEQ_SPAN} from './searchIndex';
-import {columnsOf, decodeRow} from './tables';
 
 export const PAGE_SIZE = 20;
 
@@ -46,7 +44,7 @@ function readMatches(
 ) {
   const browsing = text.trim() === '';
   return read.query(
-    `SELECT taskSearch.rowid AS searchKey, ${columnsOf('task')}
+    `SELECT taskSearch.rowid AS searchKey, id
       FROM taskSearch CROSS JOIN task ON seq = taskSearch.rowid % ${SEQ_SPAN}
       WHERE taskSearch MATCH ? ${status ? STATUS_RANGE[status] : ''}
       ${projectId === undefined ? '' : 'AND projectId = ?'}
@@ -100,10 +98,14 @@ export async function searchTasks(
   const matches = lists
     .flat()
     .sort((a, b) => Number(b.searchKey) - Number(a.searchKey));
-  const tasks = matches.slice(0, limit).map(({searchKey: _, ...raw}) => decodeRow('task', raw));
-  const checklists = checklistsByTask(
-    (await withChecklists(read, tasks)).checklistItem,
-  );
+  const ids = matches.slice(0, limit).map(match => String(match.id));
+  const [tasks, items] = await Promise.all([
+    read.selectIn('task', 'id', ids),
+    read.selectIn('checklistItem', 'taskId', ids),
+  ]);
+  const places = new Map(ids.map((id, place) => [id, place]));
+  tasks.sort((a, b) => Number(places.get(a.id)) - Number(places.get(b.id)));
+  const checklists = checklistsByTask(items);
   const viewOf = (task: Task): TaskView => ({
     task,
     checklist: checklists.get(task.id) ?? [],
