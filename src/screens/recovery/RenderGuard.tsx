@@ -1,5 +1,60 @@
-import type {ReactNode} from 'react';
+import {Component, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {ExportBackupButton} from '../../components/ExportBackupButton';
+import {useAppDispatch} from '../../hooks/useStore';
+import {forgetAddress} from '../../services/device/address';
+import {collectBackup} from '../../store/backup/collectBackup';
+import {TroublePage} from './TroublePage';
 
-export function RenderGuard({children}: {children: ReactNode}) {
-  return children;
+interface RenderGuardProps {
+  children: ReactNode;
+}
+
+interface GuardState {
+  failure: {error: unknown} | null;
+}
+
+interface WaysOutProps {
+  error: unknown;
+  onRetry(): void;
+}
+
+function WaysOut({error, onRetry}: WaysOutProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <TroublePage trouble="render" error={error}>
+      <Button label={t('common.retry')} onPress={onRetry} />
+      <Button
+        look="outlined"
+        label={t('recovery.toToday')}
+        onPress={() => {
+          forgetAddress();
+          onRetry();
+        }}
+      />
+      <ExportBackupButton collect={() => dispatch(collectBackup())} />
+    </TroublePage>
+  );
+}
+
+/** Keeps a failed render from leaving a blank page. */
+export class RenderGuard extends Component<RenderGuardProps, GuardState> {
+  state: GuardState = {failure: null};
+
+  static getDerivedStateFromError(error: unknown): GuardState {
+    return {failure: {error}};
+  }
+
+  retry = () => this.setState({failure: null});
+
+  render() {
+    const {failure} = this.state;
+    return failure ? (
+      <WaysOut error={failure.error} onRetry={this.retry} />
+    ) : (
+      this.props.children
+    );
+  }
 }

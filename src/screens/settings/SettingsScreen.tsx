@@ -8,6 +8,7 @@ import {PremiumSection} from '../paywall/PremiumSection';
 import {NotificationSection} from '../reminders/NotificationSection';
 import {AboutSection} from './AboutSection';
 import {AppearanceSection} from './AppearanceSection';
+import {BackupSection} from './BackupSection';
 import {TimesSection} from './TimesSection';
 
 export function SettingsScreen() {
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         <AccountSection />
         <PremiumSection />
         <MosqueAdminSection />
+        <BackupSection />
         <AboutSection />
       </View>
     </Screen>

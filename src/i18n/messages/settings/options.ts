@@ -1,6 +1,6 @@
-import {defineMessages} from '../defineMessages';
+import {defineMessages} from '../../defineMessages';
 
-export const settings = defineMessages(
+export const options = defineMessages(
   {
     settings: {
       times: 'Location, method and mosque',

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Sheet} from '../../components/Sheet';
+
+interface RefusalSheetProps {
+  cause: string;
+  onClose(): void;
+}
+
+export function RefusalSheet({cause, onClose}: RefusalSheetProps) {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('backup.refused')} onClose={onClose}>
+      <Banner kind="error" text={cause} />
+      <AppText variant="label">{t('backup.unchanged')}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function forgetAddress() {
+  history.replaceState(null, '', '/');
+}

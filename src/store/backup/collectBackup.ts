@@ -1,0 +1,36 @@
+import {assembleBackup} from '../../domain/backup/writeBackup';
+import {backupSettingsSchema, type Backup} from '../../model/backup';
+import type {CoreServices, KeyValueStore} from '../../services/core';
+import {loadEverything} from '../../services/db/backupQueries';
+import type {Database} from '../../services/db/database';
+import {createReader, type Reader} from '../../services/db/reader';
+import type {AppThunk} from '../index';
+import {SETTINGS_KEY} from '../settings';
+import {STAGED_SETTINGS} from './start';
+
+/** The account and Premium are no part of the settings, so they stay out. */
+export const collectBackup =
+  (): AppThunk<Promise<Backup>> =>
+  (_dispatch, getState, {repository, now}) =>
+    repository.read(async read =>
+      assembleBackup(await loadEverything(read), getState().settings, now()),
+    );
+
+async function storedSettings(read: Reader, storage: KeyValueStore) {
+  const text =
+    (await read.meta(STAGED_SETTINGS)) ?? (await storage.getItem(SETTINGS_KEY));
+  return backupSettingsSchema.parse(JSON.parse(text ?? '{}'));
+}
+
+/**
+ * A backup for when the app cannot start. It neither migrates nor writes, and
+ * does without the settings if they are what is damaged.
+ */
+export async function rescueBackup(
+  db: Database,
+  {storage, now}: Pick<CoreServices, 'storage' | 'now'>,
+): Promise<Backup> {
+  const read = createReader(db);
+  const settings = await storedSettings(read, storage).catch(() => ({}));
+  return assembleBackup(await loadEverything(read), settings, now());
+}
