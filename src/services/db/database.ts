@@ -5,8 +5,7 @@ export type Statement = [sql: string, params?: SqlValue[]];
 /**
  * What each platform's SQLite offers. Write SQL that Android 7's SQLite 3.9
  * takes (no UPSERT, RETURNING, window or JSON functions), with at most 999
- * parameters. Android binds a query's parameters as text and null as "", so
- * compare them with columns only, or cast them.
+ * parameters, each a plain `?`.
  */
 export interface Database {
   /** The full-text module that this build has. */

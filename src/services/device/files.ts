@@ -8,11 +8,17 @@ import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 import type {PickedFile, TextFile} from './textFile';
 
+/** Whole characters, few enough for react-native-fs to encode in JavaScript. */
+const PIECE = /[\s\S]{1,250000}[\udc00-\udfff]?/g;
+
 /** Hands a file to the share sheet. False if the user backed out. */
 export async function saveTextFile({name, mimeType, text}: TextFile) {
   // The share provider serves the cache folder, but not the documents folder.
   const path = `${RNFS.CachesDirectoryPath}/${name}`;
-  await RNFS.writeFile(path, text, 'utf8');
+  await RNFS.writeFile(path, '', 'utf8');
+  for (const piece of text.match(PIECE) ?? []) {
+    await RNFS.appendFile(path, piece, 'utf8');
+  }
   const url = `file://${path}`;
   const result = await Share.open({url, type: mimeType, failOnCancel: false});
   return result.success;
@@ -29,7 +35,8 @@ async function readCopy(uri: string, maxBytes: number) {
   const path = decodeURIComponent(copy.localUri.replace('file://', ''));
   try {
     const {size} = await RNFS.stat(path);
-    return size > maxBytes ? null : await RNFS.readFile(path, 'utf8');
+    // Unlike react-native-fs, fetch decodes natively and accepts bad bytes.
+    return size > maxBytes ? null : await (await fetch(copy.localUri)).text();
   } finally {
     await RNFS.unlink(path);
   }

@@ -1,8 +1,9 @@
+import {STORAGE_NAME} from '../../storageName';
 import type {Database, SqlRow} from '../database';
 import {NoStorageError} from '../openErrors';
 import type {WorkerReply, WorkerRequest} from './sqliteWorker';
 
-const LOCK = 'prayer-day-planner/database';
+const LOCK = `${STORAGE_NAME}/database`;
 
 /** Only one tab can have the files, so it holds this lock until it closes. */
 function takeLock(onWait?: () => void): Promise<void> {

@@ -1,4 +1,5 @@
 import initSqlite, {type PreparedStatement} from '@sqlite.org/sqlite-wasm';
+import {STORAGE_NAME} from '../../storageName';
 import type {Statement} from '../database';
 
 export type WorkerRequest = {query: Statement} | {batch: Statement[]};
@@ -8,7 +9,7 @@ export type WorkerReply = {rows: string} | {error: string};
 const MAX_PREPARED = 200;
 
 const POOL = {
-  name: 'planner',
+  name: STORAGE_NAME,
   // By default, a pool that fails to start deletes its files.
   preserveOnInitFailure: true,
   forceReinitIfPreviouslyFailed: true,

@@ -1,0 +1,229 @@
+import fc from 'fast-check';
+import {readBackup} from '../../domain/backup/readBackup';
+import {assembleBackup, writeBackup} from '../../domain/backup/writeBackup';
+import {i18n} from '../../i18n';
+import {describeBackupProblem} from '../../i18n/describeBackupProblem';
+import {create} from '../../model/change';
+import {KINDS} from '../../model/entities';
+import {loadEverything} from '../../services/db/backupQueries';
+import {findTask} from '../../services/db/dayQueries';
+import {DRIVERS} from '../../services/db/drivers/testing/drivers';
+import {insertRows} from '../../services/db/tables';
+import {findEarlierTitles} from '../../services/db/taskQueries';
+import {setMeta} from '../../services/db/writer';
+import {SETTINGS_KEY, updateSettings} from '../settings';
+import {removeTask} from '../tasks/edit';
+import {openPlanner} from '../testing/openPlanner';
+import {write} from '../write';
+import {collectBackup, rescueBackup} from './collectBackup';
+import {importBackup} from './importBackup';
+import {applyStagedSettings} from './start';
+import {anyData, anySettings} from './testing/arbitraries';
+
+const exportOf = async ({dispatch}) =>
+  writeBackup(await dispatch(collectBackup()));
+const importInto = ({dispatch}, text) =>
+  dispatch(importBackup(readBackup(text).backup));
+const titlesOn = async ({read}) =>
+  (await read(reader => reader.all('task'))).map(task => task.title);
+
+async function withOneTask(options = {}) {
+  const planner = await openPlanner(options);
+  const project = {
+    id: 'p',
+    name: 'Work',
+    color: '#2563EB',
+    shared: false,
+    ownerId: null,
+    archived: false,
+    createdAt: 1,
+  };
+  await planner.dispatch(write([create('project', project)]));
+  await planner.addTask({title: 'Prüfung', projectId: 'p'});
+  await planner.dispatch(updateSettings({prayerMin: 25}));
+  return planner;
+}
+
+describe.each(DRIVERS)('on %s', (_name, open) => {
+  test('export then import gives the same data, for every entity', async () => {
+    const [from, to] = [
+      await openPlanner({db: await open()}),
+      await openPlanner({db: await open()}),
+    ];
+    const live = rows => rows.filter(row => !row.deleted);
+    await fc.assert(
+      fc.asyncProperty(anyData, anySettings, async (data, chosen) => {
+        const settings = {...chosen, onboarded: false};
+        await from.db.batch(
+          KINDS.flatMap(kind => [
+            [`DELETE FROM ${kind}`],
+            ...insertRows(
+              kind,
+              data[kind].map(row => ({row, stamps: row.stamps, unsent: []})),
+            ),
+          ]),
+        );
+        const backup = assembleBackup(
+          await from.read(loadEverything),
+          settings,
+          1,
+        );
+        expect(await importInto(to, writeBackup(backup))).toBe(true);
+        const restored = await to.read(loadEverything);
+        expect(restored).toEqual(backup.data);
+        KINDS.forEach(kind =>
+          expect(live(restored[kind])).toEqual(live(data[kind])),
+        );
+        expect(to.store.getState().settings).toEqual(settings);
+      }),
+      {numRuns: 25},
+    );
+  });
+
+  test('a deleted occurrence stays deleted, and a deleted task stays out', async () => {
+    const from = await openPlanner({db: await open()});
+    await from.addTask({title: 'Quran', recurrence: 'daily'});
+    const [rule] = await from.read(reader => reader.all('task'));
+    const secret = await from.addTask({title: 'Secret'});
+    await from.dispatch(removeTask(secret, 'one'));
+    await from.dispatch(removeTask(`${rule.id}@2027-01-07`, 'one'));
+    const text = await exportOf(from);
+    expect(text).not.toContain('Secret');
+
+    const to = await openPlanner({db: await open()});
+    await importInto(to, text);
+    const on = date =>
+      to.read(reader => findTask(reader, `${rule.id}@${date}`));
+    expect(await on('2027-01-07')).toBeNull();
+    expect((await on('2027-01-08')).task.title).toBe('Quran');
+    expect(JSON.stringify(await to.layoutOf())).toContain('Quran');
+    expect(
+      await to.read(reader => findEarlierTitles(reader, 'qu')),
+    ).toHaveLength(1);
+    expect(
+      await to.db.query(
+        "SELECT 1 FROM taskSearch WHERE taskSearch MATCH 'quran'",
+      ),
+    ).toHaveLength(1);
+  });
+});
+
+test('rows past one page keep their order', async () => {
+  const planner = await openPlanner();
+  const ids = Array.from({length: 2000}, (_, at) => String(5000 - at));
+  await planner.dispatch(
+    write(
+      ids.map(id =>
+        create('pause', {id, startDate: '2027-01-01', endDate: null}),
+      ),
+    ),
+  );
+  const {data} = await planner.dispatch(collectBackup());
+  expect(data.pause.map(pause => pause.id)).toEqual(ids);
+});
+
+test('an import resets sync, and marks its rows as unsent', async () => {
+  const planner = await withOneTask();
+  await planner.db.batch([
+    setMeta('sync.state', '{}'),
+    setMeta('other', 'kept'),
+    ['UPDATE task SET unsent = NULL'],
+  ]);
+  await importInto(planner, await exportOf(planner));
+  expect(await planner.db.query('SELECT key FROM meta')).toEqual([
+    {key: 'other'},
+  ]);
+  expect(await planner.db.query('SELECT unsent FROM task')).toEqual([
+    {unsent: '["*"]'},
+  ]);
+});
+
+test.each([0, 1, 2, 3])(
+  'a kill after %i writes leaves the old data or the new',
+  async allowed => {
+    const text = await exportOf(await withOneTask());
+    const old = await openPlanner();
+    await old.addTask({title: 'Old'});
+    const {db, storage} = old;
+    let left = allowed;
+    const mortal =
+      job =>
+      (...args) =>
+        left-- > 0 ? job(...args) : Promise.reject(new Error('Killed'));
+    const dying = await openPlanner({
+      db: {...db, batch: mortal(db.batch)},
+      storage: {...storage, setItem: mortal(storage.setItem)},
+    });
+    await importInto(dying, text);
+
+    await applyStagedSettings(old.services);
+    const reopened = await openPlanner({db, storage});
+    expect([
+      await titlesOn(reopened),
+      reopened.store.getState().settings.prayerMin,
+    ]).toEqual(allowed === 0 ? [['Old'], 15] : [['Prüfung'], 25]);
+    expect(await db.query('SELECT key FROM meta')).toEqual([]);
+  },
+);
+
+test('a newer database with damaged settings can still be exported', async () => {
+  const {db, storage, services} = await withOneTask();
+  await db.batch([
+    ['ALTER TABLE task ADD later TEXT'],
+    ['PRAGMA user_version = 99'],
+  ]);
+  await storage.setItem(SETTINGS_KEY, '{"place');
+  const fresh = await openPlanner();
+  await importInto(fresh, writeBackup(await rescueBackup(db, services)));
+  expect(await titlesOn(fresh)).toEqual(['Prüfung']);
+});
+
+describe('reading a file', () => {
+  let text;
+  beforeAll(async () => {
+    text = await exportOf(await withOneTask());
+  });
+  const edited = change => () => {
+    const json = JSON.parse(text);
+    change(json);
+    return JSON.stringify(json, null, 2);
+  };
+
+  test('a byte-order mark and CRLF change nothing', () => {
+    const {backup} = readBackup(`\ufeff${text.replace(/\n/g, '\r\n')}`);
+    expect(backup).toEqual(JSON.parse(text));
+    expect(backup.data.task).toHaveLength(1);
+  });
+
+  test.each([
+    ['is empty', () => ' \n'],
+    ['not a backup', () => 'title,date\n'],
+    ['not a backup', () => 'null'],
+    ['cut off', () => text.slice(0, -200)],
+    ['text encoding', () => Buffer.from(text, 'latin1').toString()],
+    ['text encoding', () => Buffer.from(text, 'utf16le').toString()],
+    ['newer version', edited(json => (json.schemaVersion = 2))],
+    ['“data.task” is missing', edited(json => delete json.data.task)],
+    ['“data.extra”', edited(json => (json.data.extra = []))],
+    ['“settings.method”', edited(json => (json.settings.method = 'x'))],
+    [
+      '“Prüfung” (entry 1 under Tasks) has no valid value for “date”',
+      edited(json => (json.data.task[0].date = '2027-02-30')),
+    ],
+    ['same id', edited(json => json.data.task.push(json.data.task[0]))],
+    ['a project that is missing', edited(json => (json.data.project = []))],
+  ])('names the cause: %s', async (cause, file) => {
+    const {problem} = readBackup(file());
+    await i18n.changeLanguage('de');
+    const german = describeBackupProblem(problem);
+    await i18n.changeLanguage('en');
+    expect(describeBackupProblem(problem)).toContain(cause);
+    expect(german).not.toBe(describeBackupProblem(problem));
+  });
+
+  test('a file that is cut anywhere is refused', () => {
+    for (let length = 0; length < text.trimEnd().length; length++) {
+      expect(readBackup(text.slice(0, length)).problem).toBeDefined();
+    }
+  });
+});
