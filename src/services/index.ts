@@ -4,6 +4,7 @@ import type {CoreServices} from './core';
 import {openDatabase} from './db/drivers/openDatabase';
 import {openRepository} from './db/repository';
 import {systemServices} from './device/system';
+import {openDrafts} from './drafts';
 import {createReminderServices} from './reminders/reminderServices';
 import {createCloudServices} from './sync/cloudServices';
 
@@ -20,6 +21,7 @@ export async function openServices(onWait?: () => void) {
   const core: CoreServices = {...system, repository};
   return {
     ...core,
+    drafts: await openDrafts(core.storage),
     ...createBillingServices(core),
     ...createCloudServices(core),
     ...createReminderServices(core),

@@ -1,5 +1,6 @@
 import type {Instant, IsoDate, Prayer} from '../../model/basics';
-import type {ChecklistItem, Recurrence, Task} from '../../model/task';
+import type {TaskDraft} from '../../model/editorState';
+import type {Recurrence, Task} from '../../model/task';
 import {differences, pick} from '../fields';
 import {windowAt, type Almanac} from '../prayer/prayerDay';
 import type {TaskView} from '../schedule/recurrence';
@@ -24,13 +25,7 @@ export const EDITED_FIELDS = [
 ] as const;
 
 export type TaskFields = Pick<Task, (typeof EDITED_FIELDS)[number]>;
-export type DraftItem = Pick<ChecklistItem, 'id' | 'text' | 'done'>;
-
-/** What the user can change about a task. */
-export interface TaskDraft extends TaskFields {
-  recurrence: Recurrence;
-  checklist: DraftItem[];
-}
+export type DraftItem = TaskDraft['checklist'][number];
 
 /** The moment of an edit. `now` is a whole minute. */
 export interface EditContext {

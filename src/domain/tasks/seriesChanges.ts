@@ -1,5 +1,6 @@
 import type {IsoDate} from '../../model/basics';
 import {create, patch, remove, type Change} from '../../model/change';
+import type {TaskDraft} from '../../model/editorState';
 import type {Task, TimeEntry} from '../../model/task';
 import {differences, pick} from '../fields';
 import {
@@ -9,7 +10,7 @@ import {
   type TaskView,
 } from '../schedule/recurrence';
 import {addDays, dateRange} from '../time/dates';
-import {EDITED_FIELDS, type DraftItem, type TaskDraft} from './draft';
+import {EDITED_FIELDS, type DraftItem} from './draft';
 import {
   changeTask,
   deleteTask,

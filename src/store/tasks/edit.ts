@@ -1,9 +1,5 @@
 import type {TaskView} from '../../domain/schedule/recurrence';
-import {
-  applyDraft,
-  rebaseDraft,
-  type TaskDraft,
-} from '../../domain/tasks/draft';
+import {applyDraft, rebaseDraft} from '../../domain/tasks/draft';
 import {
   deleteFollowing,
   saveFollowing,
@@ -11,6 +7,7 @@ import {
   startSeries,
 } from '../../domain/tasks/seriesChanges';
 import {deleteTask} from '../../domain/tasks/taskChanges';
+import type {TaskDraft} from '../../model/editorState';
 import {findTask} from '../../services/db/dayQueries';
 import type {Reader} from '../../services/db/reader';
 import {loadEntriesOf, loadSeries} from '../../services/db/taskQueries';

@@ -1,5 +1,6 @@
 import {planDay} from '../../domain/schedule/planDays';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
+import {BERLIN} from '../../domain/testing/builders';
 import {findTask, loadDayRows} from '../../services/db/dayQueries';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
 import {openRepository} from '../../services/db/repository';
@@ -10,12 +11,7 @@ import {updateSettings} from '../settings';
 import {startPlanner} from '../startPlanner';
 import {saveTask} from '../tasks/edit';
 
-export const BERLIN = {
-  lat: 52.52,
-  lng: 13.405,
-  cityLabel: 'Berlin',
-  timeZone: 'Europe/Berlin',
-};
+export {BERLIN};
 
 export function memoryStorage() {
   const items = new Map();

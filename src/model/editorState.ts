@@ -1,0 +1,45 @@
+import {z} from 'zod';
+import {idSchema} from './basics';
+import {taskSchema} from './task';
+
+/** A task's fields while they are typed: texts may be empty or too long. */
+const draftSchema = taskSchema
+  .pick({
+    date: true,
+    anchorPrayer: true,
+    anchorMode: true,
+    offsetMin: true,
+    fixedTime: true,
+    durationMin: true,
+    priority: true,
+    recurrence: true,
+    projectId: true,
+    assigneeId: true,
+  })
+  .extend({
+    title: z.string(),
+    notes: z.string(),
+    checklist: z.array(
+      z.object({id: z.string(), text: z.string(), done: z.boolean()}),
+    ),
+  });
+export type TaskDraft = z.infer<typeof draftSchema>;
+
+/** All that the editor holds. It is stored as it changes, to survive a kill. */
+export const editorStateSchema = z.object({
+  id: idSchema,
+  isNew: z.boolean(),
+  opened: draftSchema,
+  /** Its title is the typed text, short syntax included. */
+  draft: draftSchema,
+  /** Parts of the title that are not to be read as syntax. */
+  ignored: z.array(z.string()),
+  /** The text in the checklist's "Add item" field. */
+  nextItem: z.string(),
+  /** Typed numbers that are out of range. */
+  invalid: z.object({
+    offsetMin: z.string().nullable(),
+    durationMin: z.string().nullable(),
+  }),
+});
+export type EditorState = z.infer<typeof editorStateSchema>;
