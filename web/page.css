@@ -35,3 +35,8 @@ body,
 #root {
   display: flex;
 }
+
+/* Fields of several lines grow with their text, as they do on the phones. */
+textarea {
+  field-sizing: content;
+}

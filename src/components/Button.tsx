@@ -9,6 +9,8 @@ interface ButtonProps {
   onPress(): void;
   look?: keyof typeof TONES;
   icon?: Glyph;
+  /** What a screen reader says, if not the label. */
+  spoken?: string;
   busy?: boolean;
   disabled?: boolean;
 }
@@ -25,6 +27,7 @@ export function Button({
   onPress,
   look = 'filled',
   icon,
+  spoken,
   busy,
   disabled,
 }: ButtonProps) {
@@ -35,7 +38,7 @@ export function Button({
     <Touch
       onPress={onPress}
       disabled={disabled || busy}
-      aria-label={label}
+      aria-label={spoken ?? label}
       aria-busy={busy}
       style={[styles.button, styles[look]]}>
       {busy ? (

@@ -39,7 +39,7 @@ export function Stepper(props: StepperProps) {
     invalidText,
   } = props;
   const {t} = useTranslation();
-  const styles = useStyles();
+  const styles = useStepperStyles();
   const [typed, setTyped] = useState<string | null>(null);
   const isValid = (text: string) =>
     /^\s*[-+]?\d+\s*$/.test(text) && +text >= min && +text <= max;
@@ -100,7 +100,7 @@ export function Stepper(props: StepperProps) {
   );
 }
 
-const useStyles = themedStyles(color => ({
+export const useStepperStyles = themedStyles(color => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -110,6 +110,7 @@ const useStyles = themedStyles(color => ({
     backgroundColor: color.surface,
   },
   invalid: {borderColor: color.error},
+  middle: {flex: 1, alignItems: 'center'},
   input: {
     flex: 1,
     minWidth: 0,

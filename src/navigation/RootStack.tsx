@@ -9,6 +9,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StackParams} from '../hooks/useAppNavigation';
+import {useServices} from '../hooks/useStore';
+import {NEW_TASK} from '../services/drafts';
 import {serveScreenRequests} from '../services/screenRequests';
 import {darkPalette, usePalette} from '../theme';
 import {HomeTabs} from './HomeTabs';
@@ -19,6 +21,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootStack() {
   const {t} = useTranslation();
+  const {drafts} = useServices();
   const palette = usePalette();
   const navigation = useNavigationContainerRef<StackParams>();
   const [ready, setReady] = useState(false);
@@ -26,6 +29,15 @@ export function RootStack() {
     const base = palette === darkPalette ? DarkTheme : DefaultTheme;
     return {...base, colors: {...base.colors, background: palette.background}};
   }, [palette]);
+
+  /** Reopens the editor if the app was killed with something typed in it. */
+  function onReady() {
+    const key = drafts.latestKey();
+    if (key && navigation.getCurrentRoute()?.name === 'Today') {
+      navigation.navigate('TaskEditor', key === NEW_TASK ? {} : {taskId: key});
+    }
+    setReady(true);
+  }
 
   useEffect(() => {
     if (ready) {
@@ -53,7 +65,7 @@ export function RootStack() {
       theme={theme}
       linking={linking}
       documentTitle={{formatter: () => t('appName')}}
-      onReady={() => setReady(true)}>
+      onReady={onReady}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Home" component={HomeTabs} />
         {Object.entries(STACK_ROUTES).map(([name, {screen}]) => (

@@ -70,6 +70,15 @@ export const common = defineMessages(
       tooLong: 'Use at most {{limit}} characters. This has {{length}}.',
       wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
     },
+    naming: {
+      name: 'Name',
+      required: 'Enter a name.',
+      discardQuestion: 'Discard what you typed?',
+      discard: 'Discard',
+      keepEditing: 'Keep editing',
+      deleteQuestion: 'Delete “{{name}}”?',
+      deleteSpoken: 'Delete {{name}}',
+    },
     task: {
       complete: 'Done: {{title}}',
       moved: 'Moved to {{when}}',
@@ -155,6 +164,15 @@ export const common = defineMessages(
       loadFailed: 'Das ließ sich nicht laden. Deine Daten sind unberührt.',
       tooLong: 'Höchstens {{limit}} Zeichen sind möglich. Das sind {{length}}.',
       wholeNumber: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
+    },
+    naming: {
+      name: 'Name',
+      required: 'Gib einen Namen ein.',
+      discardQuestion: 'Eingabe verwerfen?',
+      discard: 'Verwerfen',
+      keepEditing: 'Weiter bearbeiten',
+      deleteQuestion: '„{{name}}“ löschen?',
+      deleteSpoken: '{{name}} löschen',
     },
     task: {
       complete: 'Erledigt: {{title}}',

@@ -21,6 +21,7 @@ import {selectNow, selectToday} from '../../store/selectors';
 import {space} from '../../theme';
 import {CarriedOver} from './CarriedOver';
 import {DayBlocks} from './DayBlocks';
+import {DayEnd} from './DayEnd';
 import {TaskOptions} from './TaskOptions';
 import {STRIP_OVERLAP} from './TodayHero';
 
@@ -97,6 +98,7 @@ export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
           {t('today.firstTask')}
         </AppText>
       )}
+      {layout && <DayEnd day={day} />}
       {chosen?.kind === 'task' && (
         <TaskOptions
           item={chosen}

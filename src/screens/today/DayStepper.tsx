@@ -6,8 +6,8 @@ import {IconButton} from '../../components/IconButton';
 import {PickerSheet} from '../../components/PickerSheet';
 import {Touch} from '../../components/Touch';
 import {addDays} from '../../domain/time/dates';
-import {hijriDate} from '../../domain/time/hijri';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useHijriName} from '../../hooks/useHijriName';
+import {useFormat} from '../../hooks/useStore';
 import type {IsoDate} from '../../model/basics';
 
 interface DayStepperProps {
@@ -19,15 +19,7 @@ export function DayStepper({date, onChange}: DayStepperProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
-  const hijri = hijriDate(
-    date,
-    useAppSelector(state => state.settings.hijriShift),
-  );
-  const month = hijri && t('hijri.months').split(',')[hijri.month];
-  const names = [
-    format.date(date),
-    hijri && t('hijri.date', {...hijri, month}),
-  ];
+  const names = [format.date(date), useHijriName(date)];
 
   return (
     <View style={styles.row}>

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {IconButton} from '../../../components/IconButton';
+import {Labelled} from '../../../components/Labelled';
+import {PickerSheet} from '../../../components/PickerSheet';
+import {useStepperStyles} from '../../../components/Stepper';
+import {Touch} from '../../../components/Touch';
+import {STEP_MIN} from '../../../domain/tasks/remedies';
+import {clockToMinutes, minutesToClock} from '../../../domain/time/dates';
+import {useFormat} from '../../../hooks/useStore';
+import type {ClockTime} from '../../../model/basics';
+
+interface TimeFieldProps {
+  time: ClockTime;
+  onChange(time: ClockTime): void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function TimeField({time, onChange, style}: TimeFieldProps) {
+  const {t} = useTranslation();
+  const styles = useStepperStyles();
+  const shown = useFormat().clock(time);
+  const [picking, setPicking] = useState(false);
+  const label = t('editor.time');
+  const stepBy = (minutes: number) =>
+    onChange(minutesToClock(clockToMinutes(time) + minutes));
+
+  return (
+    <Labelled label={label} style={style}>
+      <View style={styles.box}>
+        <IconButton
+          icon="minus"
+          size={20}
+          tone="primary"
+          label={t('common.less', {label})}
+          onPress={() => stepBy(-STEP_MIN)}
+        />
+        <Touch
+          aria-label={`${label} ${shown}`}
+          onPress={() => setPicking(true)}
+          style={styles.middle}>
+          <AppText variant="strong" tone="heading">
+            {shown}
+          </AppText>
+        </Touch>
+        <IconButton
+          icon="plus"
+          size={20}
+          tone="primary"
+          label={t('common.more', {label})}
+          onPress={() => stepBy(STEP_MIN)}
+        />
+      </View>
+      {picking && (
+        <PickerSheet
+          mode="time"
+          title={label}
+          value={time}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Labelled>
+  );
+}
