@@ -1,3 +1,0 @@
-import {defineMessages} from '../defineMessages';
-
-export const organize = defineMessages({}, {});

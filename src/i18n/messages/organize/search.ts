@@ -1,0 +1,61 @@
+import {defineMessages} from '../../defineMessages';
+
+export const search = defineMessages(
+  {
+    search: {
+      field: 'Search tasks',
+      placeholder: 'Title, notes or checklist',
+      clearText: 'Clear the search',
+      statusLabel: 'Status',
+      status: {all: 'All', open: 'Open', done: 'Done'},
+      project: 'Project',
+      priority: 'Priority',
+      clear: 'Clear',
+      clearFilter: 'Clear filter',
+      more: 'Show more',
+      restore: 'Restore',
+      restoreSpoken: 'Restore {{title}}',
+      restored: 'Open again: {{title}}',
+      noTasksTitle: 'No tasks yet',
+      noTasksText:
+        'Every task that you plan can be found here, also after it is done.',
+      noMatchTitle: 'Nothing found',
+      noMatchText: 'Try fewer words, or only the start of a word.',
+      noMatchFiltered: 'The filter may hide what you are looking for.',
+      saved: 'Saved filters',
+      saveFilter: 'Save filter',
+      editFilter: 'Edit filter',
+      deleteFilter: 'Delete filter',
+      lockedSpoken: '{{name}}, read-only',
+    },
+  },
+  {
+    search: {
+      field: 'Aufgaben durchsuchen',
+      placeholder: 'Titel, Notiz, Checkliste',
+      clearText: 'Suche leeren',
+      statusLabel: 'Status',
+      status: {all: 'Alle', open: 'Offen', done: 'Erledigt'},
+      project: 'Projekt',
+      priority: 'Priorität',
+      clear: 'Aufheben',
+      clearFilter: 'Filter aufheben',
+      more: 'Mehr anzeigen',
+      restore: 'Zurückholen',
+      restoreSpoken: '{{title}} zurückholen',
+      restored: 'Wieder offen: {{title}}',
+      noTasksTitle: 'Noch keine Aufgaben',
+      noTasksText:
+        'Hier findest du jede Aufgabe, die du planst, auch wenn sie erledigt ist.',
+      noMatchTitle: 'Nichts gefunden',
+      noMatchText:
+        'Versuche es mit weniger Wörtern oder nur mit einem Wortanfang.',
+      noMatchFiltered: 'Vielleicht verbirgt der Filter, was du suchst.',
+      saved: 'Gespeicherte Filter',
+      saveFilter: 'Filter speichern',
+      editFilter: 'Filter bearbeiten',
+      deleteFilter: 'Filter löschen',
+      lockedSpoken: '{{name}}, nur lesbar',
+    },
+  },
+);

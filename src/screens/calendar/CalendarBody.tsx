@@ -1,0 +1,56 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Pending} from '../../components/Pending';
+import {calendarDays} from '../../domain/calendar/calendarDays';
+import type {CalendarView} from '../../domain/calendar/periods';
+import type {PlanContext} from '../../domain/schedule/planDays';
+import {addDays} from '../../domain/time/dates';
+import {useDayRows} from '../../hooks/useDayRows';
+import {useProjects} from '../../hooks/useProjects';
+import type {IsoDate} from '../../model/basics';
+import {space} from '../../theme';
+import {MonthGrid} from './MonthGrid';
+import {TimeGrid} from './TimeGrid';
+
+interface CalendarBodyProps {
+  view: CalendarView;
+  from: IsoDate;
+  to: IsoDate;
+  date: IsoDate;
+  /** The calendar date, also before Fajr. */
+  today: IsoDate;
+  context: PlanContext;
+  onDate(date: IsoDate): void;
+}
+
+export function CalendarBody({
+  view,
+  from,
+  to,
+  date,
+  context,
+  ...rest
+}: CalendarBodyProps) {
+  const live = useDayRows(addDays(from, -1), to);
+  const {byId: projects} = useProjects();
+  const rows = live.data;
+  const days = useMemo(
+    () => rows && calendarDays(rows, from, to, context),
+    [rows, from, to, context],
+  );
+  return (
+    <>
+      <View style={styles.pending}>
+        <Pending live={live} />
+      </View>
+      {days &&
+        (view === 'month' ? (
+          <MonthGrid {...rest} days={days} date={date} projects={projects} />
+        ) : (
+          <TimeGrid {...rest} days={days} projects={projects} />
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({pending: {marginHorizontal: space.md}});

@@ -1,0 +1,118 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
+import {Pending} from '../../components/Pending';
+import {Screen} from '../../components/Screen';
+import {FREE_LIMIT} from '../../domain/access';
+import {projectRights} from '../../domain/projectRights';
+import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useProjects} from '../../hooks/useProjects';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {deleteProject, setArchived} from '../../store/projects';
+import {selectAccess} from '../../store/selectors';
+import {showToast} from '../../store/toastSlice';
+import {SharingSection} from '../sharing/SharingSection';
+import {Milestones} from './Milestones';
+import {ProjectOptions} from './ProjectOptions';
+import {ProjectTasks} from './ProjectTasks';
+
+export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const access = useAppSelector(selectAccess);
+  const {live, projects, byId} = useProjects();
+  const [choosing, setChoosing] = useState(false);
+  const {projectId} = route.params;
+  const project = byId.get(projectId);
+
+  const toList = () => navigation.popTo('Home', {screen: 'Projects'});
+  const toPaywall = () => navigation.navigate('Paywall', {feature: 'projects'});
+
+  async function archive(archived: boolean) {
+    if ((await dispatch(setArchived(projectId, archived))) === 'refused') {
+      toPaywall();
+    }
+  }
+
+  async function discard() {
+    toList();
+    if ((await dispatch(deleteProject(projectId))) === 'saved') {
+      dispatch(showToast({text: t('projects.deleted')}));
+    }
+  }
+
+  if (!project) {
+    return (
+      <Screen title={t('projects.one')}>
+        <Pending live={live} />
+        {live.data && (
+          <EmptyState
+            icon="folder-off-outline"
+            title={t('projects.goneTitle')}
+            text={t('projects.goneText')}>
+            <Button label={t('projects.toList')} onPress={toList} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  const rights = projectRights(project, projects, access);
+  const unarchive = {
+    label: t('projects.unarchive'),
+    onPress: () => archive(false),
+  };
+  return (
+    <Screen
+      title={project.name}
+      actions={
+        rights.owns && (
+          <IconButton
+            icon="dots-vertical"
+            label={t('projects.options')}
+            onPress={() => setChoosing(true)}
+          />
+        )
+      }
+      footer={
+        rights.mayAddTasks && (
+          <Button
+            icon="plus"
+            label={t('projects.addTask')}
+            onPress={() => navigation.navigate('TaskEditor', {projectId})}
+          />
+        )
+      }>
+      {rights.locked && (
+        <Banner
+          kind="warning"
+          text={t('projects.lockedText', {limit: FREE_LIMIT})}
+          action={{label: t('projects.seePremium'), onPress: toPaywall}}
+        />
+      )}
+      {project.archived && (
+        <Banner
+          text={t('projects.archivedText')}
+          action={rights.owns ? unarchive : undefined}
+        />
+      )}
+      <ProjectTasks projectId={projectId} status="open" />
+      <Milestones project={project} rights={rights} />
+      <SharingSection project={project} />
+      <ProjectTasks projectId={projectId} status="done" />
+      {choosing && (
+        <ProjectOptions
+          project={project}
+          mayRename={rights.mayRename}
+          onArchive={archive}
+          onDelete={discard}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

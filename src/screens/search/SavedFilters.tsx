@@ -1,0 +1,130 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip, ChipRow} from '../../components/Chip';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {NameSheet} from '../../components/NameSheet';
+import {Pending} from '../../components/Pending';
+import {filterAllowance} from '../../domain/access';
+import {
+  NO_FILTER,
+  sameFilter,
+  type TaskFilter,
+} from '../../domain/search/filter';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useLiveRows} from '../../hooks/useLiveQuery';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {nameSchema, type SavedFilter} from '../../model/project';
+import {deleteFilter, renameFilter, saveFilter} from '../../store/filters';
+import {selectAccess} from '../../store/selectors';
+
+interface SavedFiltersProps {
+  filter: TaskFilter;
+  onChange(filter: TaskFilter): void;
+}
+
+export function SavedFilters({filter, onChange}: SavedFiltersProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const access = useAppSelector(selectAccess);
+  const [editing, setEditing] = useState<SavedFilter | 'new' | null>(null);
+  const live = useLiveRows('filters', ['savedFilter'], async read => ({
+    savedFilter: await read.all('savedFilter'),
+  }));
+  const saved = (live.data?.savedFilter ?? []).filter(each => !each.deleted);
+  const {mayAdd, lockedIds} = filterAllowance(saved, access);
+  const applied = saved.find(each => sameFilter(each, filter));
+  const unsaved = !applied && !sameFilter(filter, NO_FILTER);
+  const edited = editing === 'new' ? null : editing;
+
+  const close = () => setEditing(null);
+  const toPaywall = () => navigation.navigate('Paywall', {feature: 'filters'});
+
+  async function save(name: string) {
+    const outcome = await dispatch(
+      edited ? renameFilter(edited.id, name) : saveFilter(name, filter),
+    );
+    if (outcome === 'refused') {
+      toPaywall();
+    }
+    return outcome !== 'failed';
+  }
+
+  const removal = edited && {
+    question: t('naming.deleteQuestion', {name: edited.name}),
+    onConfirm: () => dispatch(deleteFilter(edited.id)),
+  };
+  const readOnly = edited && lockedIds.has(edited.id);
+
+  return (
+    <>
+      {live.failed && <Pending live={live} />}
+      <ChipRow label={t('search.saved')}>
+        {saved.map(each => {
+          const locked = lockedIds.has(each.id);
+          const selected = sameFilter(each, filter);
+          return (
+            <Chip
+              key={each.id}
+              icon={locked ? 'lock-outline' : 'bookmark-outline'}
+              label={each.name}
+              spoken={
+                locked ? t('search.lockedSpoken', {name: each.name}) : undefined
+              }
+              selected={selected}
+              onPress={() => onChange(selected ? NO_FILTER : each)}
+            />
+          );
+        })}
+        {applied && (
+          <Chip
+            look="action"
+            icon="pencil-outline"
+            label={t(
+              lockedIds.has(applied.id)
+                ? 'search.deleteFilter'
+                : 'search.editFilter',
+            )}
+            onPress={() => setEditing(applied)}
+          />
+        )}
+        {unsaved && (
+          <Chip
+            look="action"
+            icon="bookmark-plus-outline"
+            label={t('search.saveFilter')}
+            onPress={() => (mayAdd ? setEditing('new') : toPaywall())}
+          />
+        )}
+        {unsaved && (
+          <Chip
+            icon="close"
+            label={t('search.clear')}
+            spoken={t('search.clearFilter')}
+            onPress={() => onChange(NO_FILTER)}
+          />
+        )}
+      </ChipRow>
+      {editing && !readOnly && (
+        <NameSheet
+          title={t(edited ? 'search.editFilter' : 'search.saveFilter')}
+          label={t('naming.name')}
+          initial={edited?.name}
+          schema={nameSchema}
+          onSave={save}
+          removal={removal ?? undefined}
+          onClose={close}
+        />
+      )}
+      {removal && readOnly && (
+        <ConfirmSheet
+          danger
+          title={removal.question}
+          confirmLabel={t('common.delete')}
+          onConfirm={removal.onConfirm}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
