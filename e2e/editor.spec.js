@@ -98,13 +98,13 @@ test('a task with a date, a project and a priority takes five taps without it', 
 test('a recognised part turns back into text, and a saved title stays text', async ({
   page,
 }) => {
-  await startTask(page, 'Pack for tomorrow');
-  await page.getByRole('button', {name: /^Keep “.*tomorrow” as text/}).click();
+  await startTask(page, 'Watch See You Tomorrow');
+  await page.getByRole('button', {name: 'Keep “Tomorrow” as text'}).click();
   await button(page, 'Save').click();
-  await row(page, 'Pack for tomorrow').click();
+  await row(page, 'Watch See You Tomorrow').click();
   await expect(chip(page, 'Today')).toBeChecked();
   await button(page, 'Back').click();
-  await expect(row(page, 'Pack for tomorrow')).toBeVisible();
+  await expect(row(page, 'Watch See You Tomorrow')).toBeVisible();
 });
 
 test('an overrun is named, a remedy mends it, and saving stays allowed', async ({

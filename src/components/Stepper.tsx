@@ -2,6 +2,7 @@ import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
 import {TOUCH, radius, sora, themedStyles} from '../theme';
+import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Labelled} from './Labelled';
 
@@ -74,19 +75,30 @@ export function Stepper(props: StepperProps) {
           disabled={value <= min}
           onPress={() => stepTo(Math.ceil(value / step) - 1)}
         />
-        <TextInput
-          ref={props.inputRef}
-          aria-label={label}
-          aria-invalid={invalid}
-          // Phones' number pads have no minus sign.
-          inputMode={min < 0 ? 'text' : 'numeric'}
-          selectTextOnFocus
-          value={text ?? display(value)}
-          onFocus={() => setTyped(invalidText ?? String(value))}
-          onBlur={() => setTyped(null)}
-          onChangeText={type}
-          style={styles.input}
-        />
+        <View style={styles.middle}>
+          <TextInput
+            ref={props.inputRef}
+            aria-label={label}
+            aria-invalid={invalid}
+            accessibilityHint={display(value)}
+            // Phones' number pads have no minus sign.
+            inputMode={min < 0 ? 'text' : 'numeric'}
+            selectTextOnFocus
+            value={text ?? String(value)}
+            onFocus={() => setTyped(invalidText ?? String(value))}
+            onBlur={() => setTyped(null)}
+            onChangeText={type}
+            style={styles.input}
+          />
+          {/* It covers the number: swapping the text would undo its selection. */}
+          {text === null && (
+            <View aria-hidden style={styles.cover}>
+              <AppText variant="strong" tone="heading" numberOfLines={1}>
+                {display(value)}
+              </AppText>
+            </View>
+          )}
+        </View>
         <IconButton
           icon="plus"
           size={20}
@@ -111,9 +123,16 @@ export const useStepperStyles = themedStyles(color => ({
   },
   invalid: {borderColor: color.error},
   middle: {flex: 1, alignItems: 'center'},
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: color.surface,
+  },
   input: {
-    flex: 1,
-    minWidth: 0,
+    width: '100%',
     minHeight: TOUCH,
     padding: 0,
     textAlign: 'center',

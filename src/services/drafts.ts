@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {editorStateSchema, type EditorState} from '../model/editorState';
 import type {KeyValueStore} from './core';
+import {latestOnly} from './latestOnly';
 
 const STORAGE_KEY = 'drafts';
 /** A new task's draft stands under this key, an edit's under the task's id. */
@@ -19,22 +20,9 @@ function parse(text: string | null) {
 /** The editor's unsaved work, stored as it is typed. */
 export async function openDrafts(storage: KeyValueStore) {
   const drafts = new Map(parse(await storage.getItem(STORAGE_KEY)));
-  let writing = Promise.resolve();
-  let queued = false;
-
-  // Keystrokes that arrive during a write share the next one. If it fails, the
-  // form still has the text, and Save reports its own failure.
-  function persist() {
-    if (!queued) {
-      queued = true;
-      writing = writing
-        .then(() => {
-          queued = false;
-          return storage.setItem(STORAGE_KEY, JSON.stringify([...drafts]));
-        })
-        .catch(() => undefined);
-    }
-  }
+  const store = latestOnly(() =>
+    storage.setItem(STORAGE_KEY, JSON.stringify([...drafts])),
+  );
 
   return {
     get: (key: string) => drafts.get(key),
@@ -45,7 +33,8 @@ export async function openDrafts(storage: KeyValueStore) {
         drafts.set(key, state);
       }
       if (state || existed) {
-        persist();
+        // If this fails the form still has the text, and Save has its own error.
+        store().catch(() => undefined);
       }
     },
   };

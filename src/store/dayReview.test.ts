@@ -1,7 +1,7 @@
 import {REVIEW_TEXT_LIMIT, dayReviewSchema} from '../model/worship';
 import {loadReviewsBefore} from '../services/db/worshipQueries';
 import {saveReviewText} from './dayReview';
-import {latestOnly} from './latestOnly';
+import {latestOnly} from '../services/latestOnly';
 import {openPlanner} from './testing/openPlanner';
 
 test('past reviews are the earlier days that have text, newest first', async () => {

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {useAppDispatch, useServices} from '../../hooks/useStore';
 import {showToast} from '../../store/toastSlice';
-import {useSending} from '../mosque/useRequest';
+import {useSending} from '../../hooks/useRequest';
 import {CloudFailure} from './CloudFailure';
 import {PasswordField} from './PasswordField';
 

@@ -6,7 +6,7 @@ import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {useAppSelector, useServices} from '../../hooks/useStore';
 import {readServerAddress} from '../../services/api/serverAddress';
-import {useSending} from '../mosque/useRequest';
+import {useSending} from '../../hooks/useRequest';
 
 interface ServerSheetProps {
   suggested?: string;

@@ -8,7 +8,7 @@ import {Segmented} from '../../components/Segmented';
 import {TextField} from '../../components/TextField';
 import {useAppSelector} from '../../hooks/useStore';
 import {PASSWORD_LENGTH, type Session} from '../../model/api/accounts';
-import {useSending} from '../mosque/useRequest';
+import {useSending} from '../../hooks/useRequest';
 import {CloudFailure} from './CloudFailure';
 import {PasswordField} from './PasswordField';
 import {useSignInForm, type SignInMode} from './useSignInForm';

@@ -4,7 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {useServices} from '../../hooks/useStore';
-import {useSending} from '../mosque/useRequest';
+import {useSending} from '../../hooks/useRequest';
 import {CloudFailure} from './CloudFailure';
 
 /**

@@ -22,7 +22,7 @@ import {TitleField} from './fields/TitleField';
 import {PreviewCard} from './preview/PreviewCard';
 import {TaskMenu, useScopeOptions} from './TaskMenu';
 import {useEditorState} from './useEditorState';
-import {useLeaveGuard} from './useLeaveGuard';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import type {Opening} from './useOpening';
 import {usePlanned} from './usePlanned';
 import {useSaving} from './useSaving';

@@ -8,7 +8,7 @@ import {useAppDispatch, useServices} from '../../hooks/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';
 import {askForNotifications} from '../../store/reminders/permission';
 import {CloudFailure} from '../account/CloudFailure';
-import {useRequest, useSending} from '../mosque/useRequest';
+import {useRequest, useSending} from '../../hooks/useRequest';
 
 interface InvitationProps {
   token: string;

@@ -11,7 +11,7 @@ import {useAppSelector, useServices} from '../../hooks/useStore';
 import {addressSchema} from '../../model/api/accounts';
 import {selectUserId} from '../../store/selectors';
 import {FailureBanner, RequestState} from './RequestState';
-import {useRequest, useSending} from './useRequest';
+import {useRequest, useSending} from '../../hooks/useRequest';
 
 export function AdminList({mosqueId: id}: {mosqueId: string}) {
   const {t} = useTranslation();

@@ -8,7 +8,7 @@ import {AdminList} from './AdminList';
 import {AdminOnly} from './AdminOnly';
 import {MosqueForm} from './MosqueForm';
 import {RequestState} from './RequestState';
-import {useRequest} from './useRequest';
+import {useRequest} from '../../hooks/useRequest';
 
 function Details({id}: {id: string}) {
   const {t} = useTranslation();

@@ -10,7 +10,7 @@ import {mosqueDraftSchema} from '../../model/api/mosques';
 import {mosqueSchema, type Mosque} from '../../model/mosque';
 import {PlaceChooser} from '../setup/PlaceChooser';
 import {FailureBanner} from './RequestState';
-import {useSending} from './useRequest';
+import {useSending} from '../../hooks/useRequest';
 
 interface MosqueFormProps {
   /** Without one, the form creates a mosque. */

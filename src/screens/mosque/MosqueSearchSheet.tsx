@@ -10,7 +10,7 @@ import type {Mosque} from '../../model/mosque';
 import type {Place} from '../../model/settings';
 import {RequestState} from './RequestState';
 import {useMosqueDetail} from './useMosqueDetail';
-import {useRequest} from './useRequest';
+import {useRequest} from '../../hooks/useRequest';
 
 interface MosqueSearchSheetProps {
   place: Place;

@@ -12,7 +12,7 @@ import {useServices} from '../../hooks/useStore';
 import {AdminOnly} from './AdminOnly';
 import {RequestState} from './RequestState';
 import {useMosqueDetail} from './useMosqueDetail';
-import {useRequest} from './useRequest';
+import {useRequest} from '../../hooks/useRequest';
 
 function MosqueList() {
   const {t} = useTranslation();

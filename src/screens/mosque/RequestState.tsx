@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 import {Pending} from '../../components/Pending';
 import type {Failure} from '../../services/api/apiError';
 import {CloudFailure} from '../account/CloudFailure';
-import type {Answer} from './useRequest';
+import type {Answer} from '../../hooks/useRequest';
 
 interface FailureBannerProps {
   failure?: Failure;

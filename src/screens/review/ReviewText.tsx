@@ -6,7 +6,7 @@ import {useAppDispatch, useFormat} from '../../hooks/useStore';
 import type {IsoDate} from '../../model/basics';
 import {REVIEW_TEXT_LIMIT} from '../../model/worship';
 import {saveReviewText, type ReviewField} from '../../store/dayReview';
-import {latestOnly} from '../../store/latestOnly';
+import {latestOnly} from '../../services/latestOnly';
 
 interface ReviewTextProps {
   date: IsoDate;

@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {updateSettings} from '../../store/settings';
 import {radius, space, themedStyles} from '../../theme';
+import {ImportBackupButton} from '../settings/ImportBackupButton';
 import {LanguageField} from './LanguageField';
 import {TimesForm} from './TimesForm';
 
@@ -35,6 +36,7 @@ export function WelcomeScreen() {
       </View>
       <LanguageField />
       <TimesForm />
+      {!located && <ImportBackupButton look="plain" />}
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import {askForNotifications} from '../../store/reminders/permission';
 import {selectAccess} from '../../store/selectors';
 import {CloudFailure} from '../account/CloudFailure';
 import {Handout} from '../account/Handout';
-import {useSending} from '../mosque/useRequest';
+import {useSending} from '../../hooks/useRequest';
 
 interface InviteButtonProps {
   project: Project;

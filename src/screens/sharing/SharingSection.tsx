@@ -12,7 +12,7 @@ import type {Row} from '../../model/entities';
 import type {Member} from '../../model/project';
 import {selectAccess} from '../../store/selectors';
 import {CloudFailure} from '../account/CloudFailure';
-import {useSending} from '../mosque/useRequest';
+import {useSending} from '../../hooks/useRequest';
 import {InviteButton} from './InviteButton';
 import {MemberRow} from './MemberRow';
 import {useMembers} from './useMembers';

@@ -10,6 +10,7 @@ import {freeMinutes, type Block} from '../../domain/schedule/layOutDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCompact} from '../../hooks/useCompact';
 import {useFormat} from '../../hooks/useStore';
+import {congregationWords} from '../../i18n/congregation';
 import type {Instant} from '../../model/basics';
 import type {PrayerMark} from '../../model/worship';
 import {space} from '../../theme';
@@ -26,7 +27,7 @@ export function BlockHead({day, block, mark, now}: BlockHeadProps) {
   const format = useFormat();
   const compact = useCompact();
   const navigation = useAppNavigation();
-  const {date, prayer, adhan, jamaa, iqama, estimated, end} = block.window;
+  const {date, prayer, adhan, estimated, end} = block.window;
   const name = t(`prayer.${prayer}`);
   const time = (instant: Instant) => format.time(instant, day.timeZone);
 
@@ -44,11 +45,7 @@ export function BlockHead({day, block, mark, now}: BlockHeadProps) {
 
   const facts = [
     estimated && t('today.estimated'),
-    prayer === 'dhuhr' &&
-      day.jumuah.length > 0 &&
-      `${t('jumuah')} ${day.jumuah.map(time).join(', ')}`,
-    jamaa && t('today.jamaa', {time: time(jamaa)}),
-    iqama && t('today.iqama', {time: time(iqama)}),
+    ...congregationWords(day, prayer, time),
     load(),
   ].filter(Boolean);
 

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {CompanionLink} from '../../services/companion/companionLink';
 import {readClock} from '../clock';
 import {servicesOf, watchState, type AppState, type AppStore} from '../index';
-import {latestOnly} from '../latestOnly';
+import {latestOnly} from '../../services/latestOnly';
 import {selectFormat, selectPlanContext, selectToday} from '../selectors';
 import {applyTick} from './applyTick';
 import {loadSnapshot} from './snapshot';

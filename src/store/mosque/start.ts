@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from '../../domain/time/dates';
 import {servicesOf, watchState, type AppStore} from '../index';
-import {latestOnly} from '../latestOnly';
+import {latestOnly} from '../../services/latestOnly';
 import {selectNow} from '../selectors';
 import {refreshMosque} from './cache';
 

@@ -2,7 +2,7 @@ import {planReminders} from '../../domain/reminders/planReminders';
 import {loadRunningPauses} from '../../services/db/worshipQueries';
 import type {Notifier} from '../../services/reminders/notifierTypes';
 import type {AppThunk} from '../index';
-import {latestOnly} from '../latestOnly';
+import {latestOnly} from '../../services/latestOnly';
 import {selectAlmanac} from '../selectors';
 import {noticeOf} from './notices';
 import {readPermission} from './permission';

@@ -7,7 +7,7 @@ import type {MonthCheck} from '../../../domain/timetable/monthEdit';
 import {useFormat} from '../../../hooks/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {FailureBanner} from '../RequestState';
-import {useSending} from '../useRequest';
+import {useSending} from '../../../hooks/useRequest';
 import {ProblemList} from './ProblemList';
 
 interface PublishSheetProps {

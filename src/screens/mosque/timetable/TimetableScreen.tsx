@@ -17,7 +17,7 @@ import {openMonth} from '../../../store/mosque/timetable';
 import {selectToday} from '../../../store/selectors';
 import {AdminOnly} from '../AdminOnly';
 import {RequestState} from '../RequestState';
-import {useRequest} from '../useRequest';
+import {useRequest} from '../../../hooks/useRequest';
 import type {Source} from './ImportSheet';
 import {MonthEditor} from './MonthEditor';
 

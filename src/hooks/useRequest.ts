@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {failureOf, type Failure} from '../../services/api/apiError';
+import {failureOf, type Failure} from '../services/api/apiError';
 
 export interface Answer<T> {
   data?: T;

@@ -3,7 +3,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppNavigation} from './useAppNavigation';
 
 /** Holds back any way out of a screen with changes, until the user answers. */
 export function useLeaveGuard(dirty: boolean) {
