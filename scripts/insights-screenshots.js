@@ -1,0 +1,72 @@
+// Takes the pictures in docs/insights.md from the demo.
+const {chromium} = require('@playwright/test');
+const {launchOptions} = require('../e2e/support/chromium');
+const {startDemo} = require('../e2e/support/demo');
+
+const NOW = new Date('2027-01-06T17:41:00+01:00');
+const LIGHT = {viewport: {width: 390, height: 844}, locale: 'en-GB'};
+const DARK = {
+  viewport: {width: 320, height: 692},
+  locale: 'de-DE',
+  colorScheme: 'dark',
+};
+
+const tap = (role, name) => page =>
+  page.getByRole(role, {name}).first().click();
+const scrollTo = name => page =>
+  page.getByRole('heading', {name}).evaluate(heading => {
+    heading.style.scrollMarginTop = '24px';
+    heading.scrollIntoView();
+  });
+
+/** Each picture's file name, screen, path and the steps that lead to it. */
+const PICTURES = [
+  ['overview', LIGHT, '/insights'],
+  ['charts', LIGHT, '/insights', scrollTo('By hour')],
+  ['plan', LIGHT, '/insights', scrollTo('Weekly goal')],
+  [
+    'list',
+    LIGHT,
+    '/insights',
+    tap('radio', 'Time tracked'),
+    tap('button', /^Dhuhr: \d+ h/),
+  ],
+  [
+    'german',
+    DARK,
+    '/insights',
+    tap('radio', '12 Wochen'),
+    scrollTo('Nach Gebet'),
+  ],
+  ['example', LIGHT, '/insights?premium=false'],
+  ['time', LIGHT, '/time'],
+  ['paywall', LIGHT, '/premium?premium=false'],
+];
+
+async function main() {
+  const demo = await startDemo();
+  const browser = await chromium.launch(launchOptions);
+  try {
+    for (const [name, screen, path, ...steps] of PICTURES) {
+      const page = await browser.newPage({
+        ...screen,
+        deviceScaleFactor: 1.5,
+        timezoneId: 'Europe/Berlin',
+      });
+      await page.clock.install({time: NOW});
+      await page.goto(demo.url + path);
+      await page.getByRole('heading', {level: 1}).last().waitFor();
+      for (const step of steps) {
+        await step(page);
+      }
+      await page.waitForTimeout(1000);
+      await page.screenshot({path: `docs/images/insights-${name}.png`});
+      await page.close();
+    }
+  } finally {
+    await browser.close();
+    demo.stop();
+  }
+}
+
+main();
