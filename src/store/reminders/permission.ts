@@ -1,4 +1,5 @@
 import type {Settings} from '../../model/settings';
+import type {KeyValueStore} from '../../services/core';
 import type {NoticePermission} from '../../services/reminders/notifierTypes';
 import type {AppThunk} from '../index';
 import {updateSettings} from '../settings';
@@ -6,13 +7,17 @@ import {permissionRead} from './slice';
 
 const ANSWERED_KEY = 'notificationsAnswered';
 
+/** If this fails, the app merely offers the question once more. */
+const noteAnswered = (storage: KeyValueStore) =>
+  storage.setItem(ANSWERED_KEY, 'yes').catch(() => undefined);
+
 export const readPermission =
   (): AppThunk<Promise<NoticePermission>> =>
   async (dispatch, _getState, {notifier, storage}) => {
     const permission = {...(await notifier.permission())};
     const answered = await storage.getItem(ANSWERED_KEY);
     if (!answered && permission.status === 'granted') {
-      await storage.setItem(ANSWERED_KEY, 'yes');
+      await noteAnswered(storage);
     }
     // Android reports a refusal before it has asked.
     if (!answered && permission.status === 'denied' && notifier.openSettings) {
@@ -28,7 +33,7 @@ export const askForNotifications =
   async (dispatch, getState, {notifier, storage}) => {
     if (getState().reminders.permission?.status === 'unasked') {
       await notifier.ask();
-      await storage.setItem(ANSWERED_KEY, 'yes');
+      await noteAnswered(storage);
       await dispatch(readPermission());
     }
   };
