@@ -1,0 +1,20 @@
+const {expect, button} = require('./app');
+
+async function startTimer(page, title) {
+  await button(page, `Options for ${title}`).click();
+  await button(page, 'Start timer').click();
+  await expect(button(page, `Timer running: ${title}`)).toBeVisible();
+}
+
+async function stopTimer(page) {
+  await button(page, 'Stop timer').click();
+  await expect(button(page, 'Stop timer')).toBeHidden();
+}
+
+async function tick(page, title) {
+  const box = page.getByRole('checkbox', {name: `Done: ${title}`});
+  await box.click();
+  await button(page, 'Undo').waitFor();
+}
+
+module.exports = {startTimer, stopTimer, tick};
