@@ -5,7 +5,7 @@ import {METRICS, type Ledger} from './ledger';
 import type {Period} from './period';
 import {piecesIn} from './report';
 
-export const CSV_COLUMNS = [
+const CSV_COLUMNS = [
   'day',
   'weekday',
   'prayer',

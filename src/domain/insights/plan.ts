@@ -4,14 +4,7 @@ import {instantOf} from '../time/zones';
 import type {PlannedTiming, TaskFact} from './facts';
 import {slotAt, type Slot, type Timeline} from './timeline';
 
-export const OUTCOMES = [
-  'inWindow',
-  'earlier',
-  'laterThatDay',
-  'laterDay',
-  'open',
-] as const;
-export type Outcome = (typeof OUTCOMES)[number];
+type Outcome = 'inWindow' | 'earlier' | 'laterThatDay' | 'laterDay' | 'open';
 
 type Window = Pick<Slot, 'date' | 'prayer'>;
 

@@ -23,7 +23,7 @@ export interface Totals extends PerMetric<Tally> {
   percentOfPlan: number | null;
 }
 
-export interface Week extends Period, PerMetric<number> {}
+interface Week extends Period, PerMetric<number> {}
 
 export interface Report extends Totals {
   period: Period;

@@ -20,7 +20,7 @@ export const projectIdOf = (area: AreaName) => `sample-${area}`;
 type Outline = Pick<Task, 'id' | 'title' | 'date' | 'anchorPrayer'> &
   Partial<Task>;
 
-export function sampleTask({almanac, now}: Scene, outline: Outline): Task {
+function sampleTask({almanac, now}: Scene, outline: Outline): Task {
   const {fajr} = almanac(outline.date).windows;
   return {
     notes: '',

@@ -8,7 +8,7 @@ export type Chore = readonly [en: string, de: string, minutes: number];
 export const say = (phrase: Phrase | Chore, locale: Locale) =>
   phrase[locale === 'en' ? 0 : 1];
 
-export interface Area {
+interface Area {
   /** Null for the tasks that have no project. */
   project: {name: Phrase; color: string} | null;
   /** How much of each window, Fajr to Isha, goes to this area. */
