@@ -2,7 +2,17 @@ const reactNative = require('@react-native/eslint-config/flat');
 const globals = require('globals');
 
 module.exports = [
-  {ignores: ['dist', 'android', 'ios', 'test-results', 'playwright-report']},
+  {
+    ignores: [
+      'dist',
+      'build',
+      '*.config.json',
+      'android',
+      'ios',
+      'test-results',
+      'playwright-report',
+    ],
+  },
   ...reactNative,
   {
     rules: {

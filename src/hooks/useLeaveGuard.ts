@@ -29,6 +29,10 @@ export function useLeaveGuard(dirty: boolean) {
       held.current = null;
       setAsking(false);
     },
+    /** Lets the screen be removed without the question. */
+    release() {
+      released.current = true;
+    },
     leave() {
       released.current = true;
       if (held.current) {

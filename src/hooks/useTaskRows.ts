@@ -78,5 +78,3 @@ export function useTaskRows() {
     };
   };
 }
-
-export type TaskRowProps = ReturnType<typeof useTaskRows>;

@@ -35,8 +35,6 @@ type DateStyle = keyof typeof DATE_STYLES;
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 const HOME_TAGS = {en: 'en-GB', de: 'de-DE'};
 
-export type Format = ReturnType<typeof createFormat>;
-
 /** Formats in the user's language, with times in the place's zone. */
 export function createFormat(locale: Locale, region: Region, timeZone: string) {
   const regional = new RegExp(`^${locale}-[A-Z]{2}$`).test(region.languageTag);

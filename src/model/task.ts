@@ -91,7 +91,6 @@ export const pastPlanSchema = z.object({
   taskId: idSchema,
   ...timingSchema.shape,
 });
-export type PastPlan = z.infer<typeof pastPlanSchema>;
 
 export const timeEntrySchema = z.object({
   id: idSchema,

@@ -58,7 +58,6 @@ export const pauseSchema = z.object({
   startDate: dateSchema,
   endDate: dateSchema.nullable(),
 });
-export type Pause = z.infer<typeof pauseSchema>;
 
 export const REVIEW_TEXT_LIMIT = 20_000;
 

@@ -7,7 +7,12 @@ import {countOpenTasks} from '../services/db/searchQueries';
 import {deleteFilter, renameFilter, saveFilter} from './filters';
 import {addMilestone, deleteMilestone, editMilestone} from './milestones';
 import {premiumChanged} from './premium/slice';
-import {createProject, deleteProject, editProject, setArchived} from './projects';
+import {
+  createProject,
+  deleteProject,
+  editProject,
+  setArchived,
+} from './projects';
 import {selectAccess} from './selectors';
 import {removeTask} from './tasks/edit';
 import {tickTask} from './tasks/status';
@@ -92,8 +97,12 @@ describe('the free limits', () => {
     await dispatch(addMilestone(milestone));
     await dispatch(editMilestone(milestone, {done: true}));
     setPremium(false);
-    expect(await dispatch(editMilestone(milestone, {title: 'X'}))).toBe('refused');
-    expect(await all('milestone')).toMatchObject([{title: 'Launch', done: true}]);
+    expect(await dispatch(editMilestone(milestone, {title: 'X'}))).toBe(
+      'refused',
+    );
+    expect(await all('milestone')).toMatchObject([
+      {title: 'Launch', done: true},
+    ]);
     await dispatch(deleteMilestone(milestone));
     expect(await all('milestone')).toEqual([]);
   });
@@ -102,7 +111,9 @@ describe('the free limits', () => {
 it('leaves a shared project to its owner', async () => {
   const {dispatch, store, ids, all} = await open(4);
   const id = ids[3];
-  await dispatch(write([patch('project', id, {shared: true, ownerId: 'other'})]));
+  await dispatch(
+    write([patch('project', id, {shared: true, ownerId: 'other'})]),
+  );
   const before = await all('project');
   for (const action of [
     editProject(id, 'Mine', '#000000'),

@@ -13,7 +13,7 @@ export function oneOf(list: string): string {
 }
 
 /** "Friday's", "2:255" and "asr.pdf" go on; "Friday," and "Asr." do not. */
-export const WORD_END = re`(?=$|[ ,;!?)\]]|[.:](?!\w))(?!,\d)`;
+const WORD_END = re`(?=$|[ ,;!?)\]]|[.:](?!\w))(?!,\d)`;
 
 export function rule(source: string, read: Rule['read']): Rule {
   return {pattern: new RegExp(`(?:${source})${WORD_END}`, 'y'), read};

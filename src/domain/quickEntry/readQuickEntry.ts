@@ -2,12 +2,7 @@ import {findPhrases, type Phrase} from './findPhrases';
 import {reconcile} from './reconcile';
 import type {QuickEntry, QuickEntryContext, QuickPart} from './types';
 
-export type {
-  QuickEntry,
-  QuickEntryContext,
-  QuickFields,
-  QuickPart,
-} from './types';
+export type {QuickEntry, QuickEntryContext, QuickPart} from './types';
 
 const SEPARATORS = ',;:-–—';
 

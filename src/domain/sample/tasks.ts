@@ -1,3 +1,5 @@
+import {pick} from '../fields';
+import {EDITED_FIELDS, blankDraft, newTask} from '../tasks/draft';
 import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
 import type {ChecklistItem, Task} from '../../model/task';
 import {windowAfter} from '../prayer/prayerDay';
@@ -22,27 +24,12 @@ type Outline = Pick<Task, 'id' | 'title' | 'date' | 'anchorPrayer'> &
 
 function sampleTask({almanac, now}: Scene, outline: Outline): Task {
   const {fajr} = almanac(outline.date).windows;
-  return {
-    notes: '',
-    anchorMode: 'window',
-    offsetMin: 0,
-    fixedTime: null,
-    durationMin: 30,
-    priority: 'none',
-    recurrence: 'none',
-    projectId: null,
-    assigneeId: null,
-    status: 'open',
-    completedAt: null,
-    completedBy: null,
-    createdAt: Math.min(now, fajr.adhan - 9 * HOUR),
-    notBefore: null,
-    seriesId: null,
-    occurrenceDate: null,
-    untilDate: null,
-    carriesOver: true,
-    ...outline,
-  };
+  const createdAt = Math.min(now, fajr.adhan - 9 * HOUR);
+  const blank = pick(
+    blankDraft(outline.date, outline.anchorPrayer),
+    EDITED_FIELDS,
+  );
+  return {...newTask(outline.id, blank, createdAt), ...outline};
 }
 
 export function randomTask(scene: Scene, id: string, date: IsoDate): Task {

@@ -46,7 +46,7 @@ const WORK: Area = {
 };
 
 const HOME: Area = {
-  project: {name: ['Home', 'Zuhause'], color: '#D97706'},
+  project: {name: ['Home', 'Zuhause'], color: '#C2570C'},
   weights: [1, 1, 3, 5, 3],
   chores: [
     ['Buy groceries', 'Einkaufen gehen', 40],

@@ -74,7 +74,11 @@ export function homeWindow(
 }
 
 /** A new, open one-off task. */
-function newTask(id: string, fields: TaskFields, createdAt: Instant): Task {
+export function newTask(
+  id: string,
+  fields: TaskFields,
+  createdAt: Instant,
+): Task {
   return {
     ...fields,
     id,

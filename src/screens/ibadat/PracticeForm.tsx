@@ -15,6 +15,7 @@ import {TextField} from '../../components/TextField';
 import {differences, pick} from '../../domain/fields';
 import {MINUTE} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {
   useAppDispatch,
   useAppSelector,
@@ -63,15 +64,12 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
   const [invalidOffset, setInvalidOffset] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const finished = useRef(false);
   const change = (fields: Partial<PracticeDraft>) =>
     setDraft({...draft, ...fields});
 
-  usePreventRemove(
+  const guard = useLeaveGuard(
     Object.keys(differences(opened, draft)).length > 0,
-    ({data: {action}}) =>
-      finished.current ? navigation.dispatch(action) : setLeaving(action),
   );
 
   const {length} = draft.name.trim();
@@ -91,13 +89,13 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
           : addPractice(newId, {...draft, name}),
       );
       if (finished.current) {
-        navigation.goBack();
+        guard.leave();
       }
     }
   }
 
   function remove(id: string) {
-    finished.current = true;
+    guard.release();
     navigation.popTo('Home', undefined, {merge: true});
     dispatch(deletePractice(id));
   }
@@ -175,14 +173,14 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
           onClose={() => setDeleting(false)}
         />
       )}
-      {leaving && (
+      {guard.asking && (
         <ConfirmSheet
           danger
           title={t('practiceForm.discardTitle')}
           confirmLabel={t('practiceForm.discard')}
           cancelLabel={t('practiceForm.keepEditing')}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
+          onConfirm={guard.leave}
+          onClose={guard.stay}
         />
       )}
     </Screen>

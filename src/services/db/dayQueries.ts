@@ -84,7 +84,7 @@ export function loadRules(read: Reader, seriesId: string) {
   );
 }
 
-export async function loadTaskView(read: Reader, task: Row<'task'>) {
+async function loadTaskView(read: Reader, task: Row<'task'>) {
   const {checklistItem} = await withChecklists(read, [task]);
   const checklist = checklistsByTask(checklistItem).get(task.id) ?? [];
   return {task, checklist, stored: true} satisfies TaskView;

@@ -2,7 +2,7 @@ import {openNodeDatabase} from '../nodeDatabase';
 import {createSqliteModule} from './sqliteModule';
 
 /** The phone's driver and its library's real JavaScript, over the stand-in. */
-export function openPhoneDatabase(platform = 'android', file = ':memory:') {
+function openPhoneDatabase(platform = 'android', file = ':memory:') {
   const NativeModules = {SQLite: createSqliteModule({platform, file})};
   let driver;
   // The library remembers its open databases, so each gets its own copy.
