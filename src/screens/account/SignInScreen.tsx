@@ -4,6 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCompact} from '../../hooks/useCompact';
 import {useAppSelector, useServices} from '../../hooks/useStore';
 import {Handout} from './Handout';
 import {SignInForm, type SignedIn} from './SignInForm';
@@ -12,6 +13,7 @@ import {usePlannerSync} from './usePlannerSync';
 /** Goes back once the user is signed in and has seen all that they must. */
 export function SignInScreen() {
   const {t} = useTranslation();
+  const compact = useCompact();
   const navigation = useAppNavigation();
   const {cloud} = useServices();
   const signedIn = useAppSelector(state => state.account.userId !== null);
@@ -31,8 +33,8 @@ export function SignInScreen() {
   }, [finished, navigation]);
 
   async function enter({session, syncsPlanner}: SignedIn) {
-    await cloud.enter(session);
-    setCode(session.recoveryCode);
+    // The code is given once, so it shows even if the session cannot be stored.
+    await cloud.enter(session).finally(() => setCode(session.recoveryCode));
     await planner.choose(syncsPlanner);
   }
 
@@ -51,7 +53,7 @@ export function SignInScreen() {
           <AppText>{t('account.code.text')}</AppText>
           <Handout
             text={code}
-            variant="subheading"
+            variant={compact ? 'label' : 'subheading'}
             shareLabel={t('account.code.share')}
             copyLabel={t('account.code.copy')}
           />

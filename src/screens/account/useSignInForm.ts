@@ -24,7 +24,9 @@ export function useSignInForm(mode: SignInMode) {
   const [checkedMode, setCheckedMode] = useState<SignInMode>();
   const issues = ACCOUNT_ROUTES[mode].body.safeParse(typed).error?.issues ?? [];
   const errors = {
-    name: t('account.error.name', {limit: NAME_LIMIT}),
+    name: typed.name.trim()
+      ? t('account.error.name', {limit: NAME_LIMIT})
+      : t('naming.required'),
     email: t('account.error.email'),
     recoveryCode: t('account.error.recoveryCode'),
     password:

@@ -14,6 +14,10 @@ export function BadgesScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const live = usePractices();
+  const toIbadat = {
+    label: t('badges.toIbadat'),
+    onPress: () => navigation.popTo('Home', {screen: 'Ibadat'}),
+  };
   return (
     <Screen title={t('more.Badges')}>
       {live.data?.length === 0 ? (
@@ -21,10 +25,7 @@ export function BadgesScreen() {
           icon="medal-outline"
           title={t('badges.emptyTitle')}
           text={t('badges.intro')}>
-          <Button
-            label={t('badges.toIbadat')}
-            onPress={() => navigation.popTo('Home', {screen: 'Ibadat'})}
-          />
+          <Button {...toIbadat} />
         </EmptyState>
       ) : (
         <AppText variant="small" tone="muted">
@@ -39,6 +40,7 @@ export function BadgesScreen() {
           </Section>
         </Card>
       ))}
+      {live.data?.length ? <Button look="plain" {...toIbadat} /> : null}
     </Screen>
   );
 }

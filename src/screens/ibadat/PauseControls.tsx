@@ -47,7 +47,7 @@ function PauseSheet({onClose}: PauseSheetProps) {
   const [since, setSince] = useState(today);
   return (
     <Sheet title={t('pause.title')} onClose={onClose}>
-      <AppText variant="label">{t('pause.text')}</AppText>
+      <AppText>{t('pause.text')}</AppText>
       <Labelled label={t('pause.since')}>
         <ChipRow scrolls label={t('pause.since')}>
           {dateRange(firstOpenDate(today), today)

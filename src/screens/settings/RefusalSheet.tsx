@@ -13,7 +13,7 @@ export function RefusalSheet({cause, onClose}: RefusalSheetProps) {
   return (
     <Sheet title={t('backup.refused')} onClose={onClose}>
       <Banner kind="error" text={cause} />
-      <AppText variant="label">{t('backup.unchanged')}</AppText>
+      <AppText>{t('backup.unchanged')}</AppText>
     </Sheet>
   );
 }

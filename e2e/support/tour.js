@@ -1,0 +1,242 @@
+const {randomUUID} = require('node:crypto');
+const {i18n} = require('../../src/i18n');
+const {expect, NOON, block, button} = require('./app');
+const {buyPremium} = require('./premium');
+const {stepsOn} = require('./tourSteps');
+
+/** Together they show every screen. `look` waits for the text of its second argument. */
+const TOURS = {
+  async 'a new user'({page, look, tap, tab, back, more, sheet, chooseBerlin}) {
+    await page.goto('/');
+    await look('welcome', 'setup.useGps');
+    await sheet('setup.typeCoordinates');
+    await chooseBerlin();
+    await look('welcome, with a place', 'setup.preview');
+    await sheet('setup.method');
+    await tap('setup.start');
+    await look('empty Today', 'today.firstTask');
+    await tab('Ibadat');
+    await look('empty Ibadat', 'ibadat.emptyTitle');
+    await tab('Projects');
+    await look('no projects', 'projects.emptyTitle');
+    await tab('Insights');
+    await look('example insights', 'insights.byPrayer');
+    await tap('insights.example.unlock');
+    await look('paywall', 'paywall.plan.yearly');
+    await back();
+    await more('Calendar');
+    await look('locked calendar', 'calendar.needs.premium.title');
+    await back();
+    await look('More', 'more.Badges');
+    await page.route('**/sqliteWorker*', route => route.abort());
+    await page.reload();
+    await look('a failed start', 'recovery.failed.title');
+  },
+
+  async 'planning a day'({page, t, look, tap, type, back, close, ...steps}) {
+    await steps.openSample();
+    await look('Today', 'today.carried');
+    await steps.sheet('markSheet.label', {
+      prayer: 'Dhuhr',
+      status: t('markSheet.open'),
+    });
+    await steps.sheet('task.options', {title: ''});
+    await tap('today.add', 'button', {prayer: 'Dhuhr'});
+    await type('editor.title', 'Quartalsbericht 90 min');
+    await look('new task');
+    await steps.sheet('editor.otherDate');
+    await tap('editor.modes.fixed', 'radio');
+    await look('fixed time');
+    await steps.sheet('common.back');
+    await button(page, t('common.save')).click();
+    await block(page, 'Dhuhr')
+      .getByText('Quartalsbericht', {exact: true})
+      .click();
+    await look('stored task', 'editor.editTitle');
+    await steps.sheet('editor.menu');
+    await tap('time.start');
+    await back();
+    await tap('today.changePlace', 'button', {place: 'Berlin'});
+    await look('prayer times', 'setup.method');
+    await back();
+    await steps.more('Time');
+    await look('time tracking', 'time.goal');
+    await steps.sheet('time.add');
+  },
+
+  async Premium({page, t, look, tap, tab, back, close, more, sheet, ...steps}) {
+    await steps.openSample();
+    await buyPremium(page);
+    await tab('Insights');
+    await look('insights', 'insights.byPrayer');
+    await steps.control('button', 'Fajr').click();
+    await look('tasks behind a bar');
+    await close();
+    await tap('insights.metric.minutes', 'radio');
+    await look('insights on time', 'insights.tapHint.minutes');
+    await more('Calendar');
+    for (const view of ['days', 'week', 'month']) {
+      await tap(`calendar.views.${view}`, 'radio');
+      await look(`calendar: ${view}`);
+    }
+    await back();
+    await tap('more.Search');
+    await look('search', 'search.more');
+    await sheet('search.priority');
+  },
+
+  async 'worship and settings'({
+    t,
+    look,
+    tap,
+    tab,
+    back,
+    close,
+    more,
+    sheet,
+    ...steps
+  }) {
+    await steps.openSample();
+    await tab('Ibadat');
+    await look('Ibadat', 'ibadat.starter.witr');
+    await sheet('pause.title');
+    await steps.control('button', t('ibadat.starter.witr')).click();
+    await look('practice', 'ibadat.history');
+    await tap('practiceForm.editTitle');
+    await look('practice editor', 'practiceForm.prayer');
+    await back();
+    await back();
+    await more('Review');
+    await look('review', 'review.past');
+    await back();
+    await tap('more.Badges');
+    await look('badges', 'badges.unit');
+    await back();
+    await tap('more.Settings');
+    await look('settings', 'settings.about');
+    await sheet('settings.adjustments');
+    await sheet('account.server.title');
+    await steps.chooseBackup();
+    await look('import');
+    await close();
+    await steps.chooseBackup('{');
+    await look('refused import');
+  },
+
+  async 'a shared project'({
+    page,
+    locale,
+    t,
+    look,
+    tap,
+    type,
+    tab,
+    back,
+    close,
+    sheet,
+    ...steps
+  }) {
+    await steps.openSample();
+    await buyPremium(page);
+    await tab('Projects');
+    await look('projects');
+    await steps.control('button', locale === 'en' ? 'Work' : 'Arbeit').click();
+    await look('project', 'milestones.title');
+    await sheet('projects.options');
+    await sheet('milestones.add');
+    await back();
+    await tap('projects.new');
+    await type('naming.name', 'Iftar');
+    await look('new project');
+    await tap('common.save');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await steps.control('button', 'Iftar').click();
+    await tap('sharing.share');
+    await tap('account.submit.signIn');
+    await look('sign-in, with errors', 'account.error.email');
+    await steps.signUp();
+    await look('recovery code', 'account.code.saved');
+    await tap('account.code.saved');
+    await tap('sharing.share');
+    const link = await page.getByText(/\/join\/\w+$/).textContent();
+    await look('invite link');
+    await close();
+    await look('shared project', 'sharing.owner');
+    await page.goto(link);
+    await look('invitation', 'join.open');
+    await page.goto('/settings');
+    await look('settings, signed in', 'account.signOut.title');
+    await sheet('account.remove.title');
+  },
+
+  async 'a mosque’s admin'({
+    page,
+    look,
+    tap,
+    type,
+    back,
+    close,
+    sheet,
+    ...steps
+  }) {
+    await page.goto('/');
+    await steps.chooseBerlin();
+    await tap('setup.start');
+    await steps.more('Settings');
+    await tap('mosqueAdmin.open');
+    await tap('mosqueAdmin.signIn');
+    await steps.signUp();
+    await tap('account.code.saved');
+    await tap('mosqueAdmin.add');
+    const name = `Islamisches Kulturzentrum ${randomUUID().slice(0, 8)}`;
+    await type('mosqueAdmin.name', name);
+    await steps.chooseBerlin();
+    await look('new mosque');
+    await tap('mosqueAdmin.create');
+    await tap('timetable.calculate');
+    await tap('timetable.fillAdhans');
+    await look('timetable', 'timetable.review');
+    await sheet('timetable.byRule');
+    await sheet('timetable.import');
+    await page.getByRole('button', {name: /\b6\.? Jan/}).click();
+    await look('a day’s times');
+    await close();
+    await tap('timetable.review');
+    await look('publishing');
+    await tap('timetable.publish');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await back();
+    await look('your mosques', 'mosqueAdmin.details');
+    await tap('mosqueAdmin.details');
+    await look('mosque details', 'mosqueAdmin.admins');
+    await page.goto('/');
+    await tap('today.changePlace', 'button', {place: 'Berlin'});
+    await tap('mosque.find');
+    await type('mosque.searchLabel', name);
+    await steps.control('button', name).waitFor();
+    await look('mosque search');
+    await steps.control('button', name).click();
+    await back();
+    await look('Today, by the mosque', 'source.mosque');
+  },
+};
+
+/** Walks through a tour's screens, and awaits `visit(name)` on each. */
+async function walk(tour, page, locale, visit) {
+  async function look(name, shownKey) {
+    if (shownKey) {
+      const text = page.getByText(i18n.t(shownKey, {lng: locale}));
+      await expect(text.filter({visible: true}).first()).toBeVisible();
+    }
+    await expect(
+      page.getByRole('progressbar', {
+        name: i18n.t('common.loading', {lng: locale}),
+      }),
+    ).toHaveCount(0);
+    await visit(name);
+  }
+  await page.clock.install({time: new Date(NOON)});
+  await TOURS[tour](stepsOn(page, locale, look));
+}
+
+module.exports = {TOUR_NAMES: Object.keys(TOURS), walk};
