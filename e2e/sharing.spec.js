@@ -158,3 +158,27 @@ test('sharing needs Premium', async ({page}) => {
   await button(page, 'Share').click();
   await expect(button(page, 'Get Premium')).toBeVisible();
 });
+
+test('a member reads the milestones, and only the owner deletes the project', async ({
+  page,
+  newDevice,
+}) => {
+  const link = await share(page);
+  await button(page, 'Add a milestone').click();
+  await field(page, 'Name').fill('Hall booked');
+  await field(page, 'Name').press('Enter');
+  const guest = await newDevice();
+  await openInvite(guest, link, 'Guest');
+  await button(guest, 'Join').click();
+  await expect(guest.getByText('Hall booked')).toBeVisible();
+  await expect(button(guest, 'Project options')).toBeHidden();
+
+  await button(page, 'Project options').click();
+  await button(page, 'Delete project').click();
+  await button(page, 'Delete project').click();
+  await expect(guest.getByText('This project is not here')).toBeVisible();
+  await openTab(page, 'Today');
+  await expect(
+    page.getByRole('checkbox', {name: 'Done: Buy dates'}),
+  ).toBeVisible();
+});

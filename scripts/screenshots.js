@@ -1,9 +1,9 @@
-// Takes the pictures in docs/insights.md from the demo.
+// Takes the pictures in docs/ from the demo.
 const {chromium} = require('@playwright/test');
 const {launchOptions} = require('../e2e/support/chromium');
 const {startDemo} = require('../e2e/support/demo');
 
-const NOW = new Date('2027-01-06T17:41:00+01:00');
+const NOW = new Date('2027-01-06T12:41:00+01:00');
 const LIGHT = {viewport: {width: 390, height: 844}, locale: 'en-GB'};
 const DARK = {
   viewport: {width: 320, height: 692},
@@ -13,6 +13,8 @@ const DARK = {
 
 const tap = (role, name) => page =>
   page.getByRole(role, {name}).first().click();
+const fill = (name, text) => page =>
+  page.getByRole('textbox', {name}).fill(text);
 const scrollTo = name => page =>
   page.getByRole('heading', {name}).evaluate(heading => {
     heading.style.scrollMarginTop = '24px';
@@ -21,26 +23,54 @@ const scrollTo = name => page =>
 
 /** Each picture's file name, screen, path and the steps that lead to it. */
 const PICTURES = [
-  ['overview', LIGHT, '/insights'],
-  ['charts', LIGHT, '/insights', scrollTo('By hour')],
-  ['plan', LIGHT, '/insights', scrollTo('Weekly goal')],
+  ['today', LIGHT, '/'],
   [
-    'list',
+    'editor',
+    LIGHT,
+    '/task',
+    fill(
+      'Title',
+      'Draft the quarterly report tomorrow 45 min after Dhuhr for 1h',
+    ),
+    tap('checkbox', /^1 h$/),
+  ],
+  [
+    'editor-syntax',
+    LIGHT,
+    '/task',
+    fill(
+      'Title',
+      'Call the bank 30 min after Asr for 20 min tomorrow #Work !high',
+    ),
+  ],
+  [
+    'editor-german',
+    DARK,
+    '/task',
+    fill('Titel', 'Einkaufen'),
+    fill('Punkt hinzufügen', '- [x] Datteln\n- Milch\n- Fladenbrot'),
+    tap('textbox', 'Notizen'),
+  ],
+  ['insights-overview', LIGHT, '/insights'],
+  ['insights-charts', LIGHT, '/insights', scrollTo('By hour')],
+  ['insights-plan', LIGHT, '/insights', scrollTo('Weekly goal')],
+  [
+    'insights-list',
     LIGHT,
     '/insights',
     tap('radio', 'Time tracked'),
     tap('button', /^Dhuhr: \d+ h/),
   ],
   [
-    'german',
+    'insights-german',
     DARK,
     '/insights',
     tap('radio', '12 Wochen'),
     scrollTo('Nach Gebet'),
   ],
-  ['example', LIGHT, '/insights?premium=false'],
-  ['time', LIGHT, '/time'],
-  ['paywall', LIGHT, '/premium?premium=false'],
+  ['insights-example', LIGHT, '/insights?premium=false'],
+  ['insights-time', LIGHT, '/time'],
+  ['insights-paywall', LIGHT, '/premium?premium=false'],
 ];
 
 async function main() {
@@ -55,12 +85,12 @@ async function main() {
       });
       await page.clock.install({time: NOW});
       await page.goto(demo.url + path);
-      await page.getByRole('heading', {level: 1}).last().waitFor();
+      await page.getByRole('heading').last().waitFor();
       for (const step of steps) {
         await step(page);
       }
       await page.waitForTimeout(1000);
-      await page.screenshot({path: `docs/images/insights-${name}.png`});
+      await page.screenshot({path: `docs/images/${name}.png`});
       await page.close();
     }
   } finally {
