@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   number: {marginBottom: -space.xs},
-  date: {textAlign: 'center'},
+  date: {textAlign: 'center', paddingHorizontal: space.xs},
 });

@@ -61,7 +61,7 @@ export function MosqueSearchSheet({
           key={mosque.id}
           icon="mosque"
           label={mosque.name}
-          detail={`${detailOf(mosque)} · ${Math.ceil(km) || 1} km`}
+          detail={`${detailOf(mosque)} · ${Math.ceil(km) || 1}\u00a0km`}
           onPress={() => {
             onClose();
             onChoose(mosque);
