@@ -91,7 +91,7 @@ const useStyles = themedStyles(color => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
   rootBar: {minHeight: 64, paddingLeft: space.md, paddingRight: space.sm},
   content: {

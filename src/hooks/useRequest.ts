@@ -1,5 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
-import {failureOf, type Failure} from '../services/api/apiError';
+import {ApiError, failureOf, type Failure} from '../services/api/apiError';
+import {saveFailed} from '../store/write';
+import {useAppDispatch} from './useStore';
 
 export interface Answer<T> {
   data?: T;
@@ -34,6 +36,7 @@ export function useRequest<T>(ask: () => Promise<T>): Answer<T> {
 
 /** Runs one change at a time, and holds why the last one failed. */
 export function useSending() {
+  const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure>();
 
@@ -41,7 +44,12 @@ export function useSending() {
     if (!busy) {
       setBusy(true);
       setFailure(undefined);
-      await change().catch(error => setFailure(failureOf(error)));
+      await change().catch(error =>
+        // Anything else is the device's own storage, not the server.
+        error instanceof ApiError
+          ? setFailure(error.failure)
+          : dispatch(saveFailed()),
+      );
       setBusy(false);
     }
   }

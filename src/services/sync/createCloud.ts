@@ -107,8 +107,9 @@ export function createCloud(core: CoreServices, options: CloudOptions) {
 
   async function endSession(expired: Account | null) {
     await activate({...remembered, account: null, expired}, undefined);
-    await storage.setItem(KEY, JSON.stringify(remembered));
+    // The token goes first, so that a full store cannot leave it behind.
     await keychain.removeItem(TOKEN_KEY);
+    await storage.setItem(KEY, JSON.stringify(remembered));
   }
 
   async function syncOrThrow() {
