@@ -147,6 +147,35 @@ test('a row moves to another prayer and to tomorrow', async ({page}) => {
   await expect(tick(block(page, 'Isha'), 'Groceries')).toBeVisible();
 });
 
+test('a ticked carried task stays in sight, and a daily task can be skipped', async ({
+  page,
+}) => {
+  await onboard(page, {at: '2027-01-11T09:00+01:00'});
+  await addTask(page, 'Mail');
+  await addTask(page, 'Walk every day');
+  await resumeAt(page, '2027-01-12T09:00+01:00');
+  await tick(block(page, 'Carried over'), 'Mail').click();
+  await button(page, 'Options for Walk').click();
+  await expect(button(page, 'Move to tomorrow')).toHaveCount(0);
+  await button(page, 'Skip this time').click();
+  await reload(page);
+  await expect(tick(block(page, 'Carried over'), 'Mail')).toBeChecked();
+  await expect(tick(page, 'Walk')).toHaveCount(0);
+});
+
+test('resuming shows the running block, and a new day its top', async ({
+  page,
+}) => {
+  await onboard(page, {at: '2027-01-11T07:00+01:00'});
+  for (const title of ['One', 'Two', 'Three', 'Four']) {
+    await addTask(page, title, 'Fajr');
+  }
+  await resumeAt(page, '2027-01-11T19:00+01:00');
+  await expect(page.getByRole('img', {name: /^Now/})).toBeInViewport();
+  await resumeAt(page, '2027-01-12T07:00+01:00');
+  await expect(page.getByRole('timer')).toBeInViewport();
+});
+
 test('each second changes the countdown and nothing else', async ({page}) => {
   await onboard(page);
   await addTask(page, 'Groceries');

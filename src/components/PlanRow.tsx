@@ -2,7 +2,14 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCompact} from '../hooks/useCompact';
-import {radius, softShadow, space, themedStyles, usePalette} from '../theme';
+import {
+  lazyRow,
+  radius,
+  softShadow,
+  space,
+  themedStyles,
+  usePalette,
+} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -106,6 +113,7 @@ const useStyles = themedStyles(color => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: space.xs,
+    ...lazyRow(60),
     borderRadius: radius.md,
   },
   open: {backgroundColor: color.surface, ...softShadow(color)},

@@ -20,6 +20,7 @@ interface ScreenFrameProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a long list. */
   scrolls?: boolean;
+  onScroll?(): void;
   children: ReactNode;
 }
 
@@ -30,13 +31,14 @@ export function Screen({
   actions,
   footer,
   scrolls = true,
+  onScroll,
   children,
 }: ScreenFrameProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const scrolling = useFocusInView();
+  const scrolling = useFocusInView(onScroll);
   const root = tab || first;
   const bottom = tab ? 0 : insets.bottom;
   const leave = () =>

@@ -2,10 +2,11 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRunningEntry} from '../hooks/useRunningEntry';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {hideToast} from '../store/toastSlice';
 import {write} from '../store/write';
-import {radius, softShadow, space, themedStyles} from '../theme';
+import {TOUCH, radius, softShadow, space, themedStyles} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Touch} from './Touch';
@@ -24,6 +25,7 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const {running} = useRunningEntry();
   const toast = useAppSelector(({toast: {current, openSheets}}) =>
     openSheets > 0 === inSheet && (!inSheet || current?.isError)
       ? current
@@ -51,7 +53,10 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
         styles.toast,
         inSheet
           ? styles.inSheet
-          : [styles.floating, {bottom: insets.bottom + LIFT}],
+          : [
+              styles.floating,
+              {bottom: insets.bottom + LIFT + (running ? TOUCH : 0)},
+            ],
       ]}>
       <AppText
         role={isError ? 'alert' : 'status'}

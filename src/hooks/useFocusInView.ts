@@ -12,7 +12,7 @@ import {space} from '../theme';
  * Props for a scroll view that keep its focused field in sight when the
  * keyboard shrinks the view or the content grows. Browsers do this themselves.
  */
-export function useFocusInView() {
+export function useFocusInView(onScroll?: () => void) {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
 
@@ -43,6 +43,7 @@ export function useFocusInView() {
     scrollEventThrottle: 50,
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
       offset.current = event.nativeEvent.contentOffset.y;
+      onScroll?.();
     },
   };
 }

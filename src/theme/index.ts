@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {lightPalette, type Palette} from './palette';
 
 export * from './palette';
@@ -12,6 +12,15 @@ export const usePalette = () => useContext(PaletteContext);
 export const softShadow = (color: Palette) => ({
   boxShadow: `0 1px 5px ${color.shadow}`,
 });
+
+/** Lets a browser skip the layout of a row that is out of sight. */
+export const lazyRow = (usualHeight: number): object =>
+  Platform.OS === 'web'
+    ? {
+        contentVisibility: 'auto',
+        containIntrinsicHeight: `auto ${usualHeight}px`,
+      }
+    : {};
 
 /** Makes a hook that gives a style sheet, built once for each theme. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(

@@ -52,23 +52,24 @@ export function planDay(
   return layOutDay(layoutInput(rows, date, context));
 }
 
-/** The open tasks of earlier days among the rows, newest first. */
+/** Earlier days' tasks that are open or were done `since`, newest first. */
 export function carriedOver(
   rows: Rows<'task' | 'checklistItem'>,
   today: IsoDate,
   userId: string | null,
+  since = Infinity,
 ): TaskView[] {
   const carried = rows.task.filter(
     task =>
       !task.deleted &&
       task.carriesOver &&
-      task.status === 'open' &&
+      (task.status === 'open' || (task.completedAt ?? 0) >= since) &&
       task.date < today &&
       isMine(task, userId),
   );
   const checklists = checklistsByTask(rows.checklistItem);
   return carried
-    .sort((a, b) => (a.date === b.date ? 0 : a.date < b.date ? 1 : -1))
+    .sort((a, b) => (a.date + a.id < b.date + b.id ? 1 : -1))
     .map(task => ({
       task,
       checklist: checklists.get(task.id) ?? [],

@@ -73,13 +73,13 @@ export function changeFields(
   context: QuickEntryContext,
 ): EditorState {
   const reading = readEditor(state, context);
-  const invalid = {
-    offsetMin:
-      'offsetMin' in change || 'anchorMode' in change
-        ? null
-        : state.invalid.offsetMin,
-    durationMin: 'durationMin' in change ? null : state.invalid.durationMin,
-  };
+  let {invalid} = state;
+  if ('offsetMin' in change || 'anchorMode' in change) {
+    invalid = {...invalid, offsetMin: null};
+  }
+  if ('durationMin' in change) {
+    invalid = {...invalid, durationMin: null};
+  }
   const leavesProject =
     'projectId' in change && change.projectId !== reading.draft.projectId;
   const fields = {...(leavesProject && {assigneeId: null}), ...change};

@@ -116,13 +116,13 @@ export function remediesFor(
     )
     .map(minutes => minutes - (minutes % STEP_MIN))
     .filter(
-      minutes =>
-        minutes >= TASK_LIMITS.minDuration && minutes < task.durationMin,
+      minutes => minutes >= task.durationMin / 2 && minutes < task.durationMin,
     )
     .sort((a, b) => b - a);
 
   const windows = [window];
-  while (windows.length <= WINDOWS_TRIED) {
+  // An appointment's time is given, so another window is no remedy for it.
+  while (task.anchorMode !== 'fixed' && windows.length <= WINDOWS_TRIED) {
     windows.push(windowAfter(around.almanac, windows.at(-1) ?? window));
   }
 

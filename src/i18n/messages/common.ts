@@ -111,7 +111,7 @@ export const common = defineMessages(
     markSheet: {
       title: 'Wie war {{prayer}}?',
       open: 'Eintragen',
-      upcoming: 'Später',
+      upcoming: 'Steht an',
       label: 'Status von {{prayer}}: {{status}}',
     },
     priority: {
@@ -179,7 +179,7 @@ export const common = defineMessages(
       moved: 'Verschoben: {{when}}',
       deleted: 'Aufgabe gelöscht',
       gone: 'Diese Aufgabe gibt es nicht mehr.',
-      repeats: 'Wiederholt sich',
+      repeats: 'Serie',
       overruns: 'Reicht {{duration}} in {{prayer}} hinein',
       overlaps: 'Überschneidet „{{title}}“ um {{duration}}',
       overlapsPrayer: 'Überschneidet das {{prayer}}-Gebet um {{duration}}',

@@ -19,6 +19,7 @@ import {ProjectField} from './fields/ProjectField';
 import {RepeatField} from './fields/RepeatField';
 import {TimingFields} from './fields/TimingFields';
 import {TitleField} from './fields/TitleField';
+import {FinishedNote} from './FinishedNote';
 import {PreviewCard} from './preview/PreviewCard';
 import {TaskMenu, useScopeOptions} from './TaskMenu';
 import {useEditorState} from './useEditorState';
@@ -45,6 +46,7 @@ export function TaskForm({opening, context}: TaskFormProps) {
   const planned = usePlanned(id, stored, draft, context);
   const guard = useLeaveGuard(editor.dirty);
   const scopeOptions = useScopeOptions();
+  const [scrolled, setScrolled] = useState(false);
   const [restored, setRestored] = useState(opening.restored);
 
   function close() {
@@ -84,9 +86,12 @@ export function TaskForm({opening, context}: TaskFormProps) {
     <Screen
       title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
       actions={stored && <TaskMenu task={stored} onDeleted={close} />}
+      onScroll={() => setScrolled(true)}
       footer={footer}>
       {restored && <Banner text={t('editor.restored')} />}
-      {stored?.status === 'done' && <Banner text={t('editor.finished')} />}
+      {stored?.completedAt ? (
+        <FinishedNote id={id} at={stored.completedAt} />
+      ) : null}
       <TitleField
         editor={editor}
         inputRef={inputs.title}
@@ -125,6 +130,7 @@ export function TaskForm({opening, context}: TaskFormProps) {
       <Checklist
         key={id}
         items={draft.checklist}
+        wanted={scrolled || checked}
         nextItem={state.nextItem}
         faultRef={inputs.checklist}
         update={actions.update}

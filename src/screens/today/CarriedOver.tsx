@@ -11,19 +11,21 @@ import {useDayName} from '../../hooks/useDayName';
 import {useLiveRows} from '../../hooks/useLiveQuery';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';
-import type {IsoDate} from '../../model/basics';
-import {loadCarried} from '../../services/db/dayQueries';
+import type {Instant, IsoDate} from '../../model/basics';
+import {loadCarried, loadCaughtUp} from '../../services/db/dayQueries';
 import {selectUserId} from '../../store/selectors';
 import {replanForToday} from '../../store/tasks/move';
 
 interface CarriedOverProps {
   today: IsoDate;
+  /** Tasks ticked since then stay in the group. */
+  since: Instant;
 }
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
 
-export function CarriedOver({today}: CarriedOverProps) {
+export function CarriedOver({today, since}: CarriedOverProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const dayName = useDayName();
@@ -31,11 +33,19 @@ export function CarriedOver({today}: CarriedOverProps) {
   const userId = useAppSelector(selectUserId);
   const [shown, setShown] = useState(FIRST_SHOWN);
   const live = useLiveRows(
-    `${today}/${shown}/${userId}`,
+    `${today}/${since}/${shown}/${userId}`,
     ['task', 'checklistItem'],
-    read => loadCarried(read, today, userId, shown + 1),
+    async read => {
+      const open = await loadCarried(read, today, userId, shown + 1);
+      const done = await loadCaughtUp(read, today, since);
+      return {
+        task: [...open.task, ...done.task],
+        checklistItem: [...open.checklistItem, ...done.checklistItem],
+      };
+    },
   );
-  const views = live.data ? carriedOver(live.data, today, userId) : [];
+  const views = live.data ? carriedOver(live.data, today, userId, since) : [];
+  const folded = views.filter(view => view.task.status === 'open').slice(shown);
   if (views.length === 0) {
     return live.failed ? <Pending live={live} /> : null;
   }
@@ -43,21 +53,25 @@ export function CarriedOver({today}: CarriedOverProps) {
   return (
     <View role="group" aria-label={t('today.carried')}>
       <Section title={t('today.carried')}>
-        {views.slice(0, shown).map(view => (
-          <PlanRow
-            key={view.task.id}
-            {...taskRow(view, dayName(view.task.date))}
-            action={
-              <Chip
-                look="action"
-                label={t('today.replan')}
-                spoken={t('today.replanSpoken', {title: view.task.title})}
-                onPress={() => dispatch(replanForToday(view.task.id))}
-              />
-            }
-          />
-        ))}
-        {views.length > shown && (
+        {views
+          .filter(view => !folded.includes(view))
+          .map(view => (
+            <PlanRow
+              key={view.task.id}
+              {...taskRow(view, dayName(view.task.date))}
+              action={
+                view.task.status === 'open' && (
+                  <Chip
+                    look="action"
+                    label={t('today.replan')}
+                    spoken={t('today.replanSpoken', {title: view.task.title})}
+                    onPress={() => dispatch(replanForToday(view.task.id))}
+                  />
+                )
+              }
+            />
+          ))}
+        {folded.length > 0 && (
           <Button
             look="plain"
             label={t('today.showAll')}

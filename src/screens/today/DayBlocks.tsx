@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PlanRow} from '../../components/PlanRow';
@@ -10,7 +11,7 @@ import type {
 import {markOf, type DayRows} from '../../domain/schedule/planDays';
 import {useAppSelector, useFormat} from '../../hooks/useStore';
 import {useClashWords, useTaskRows} from '../../hooks/useTaskRows';
-import {PRAYERS, type Prayer} from '../../model/basics';
+import {PRAYERS, type PerPrayer} from '../../model/basics';
 import {selectNow} from '../../store/selectors';
 import {space} from '../../theme';
 import {BlockHead} from './BlockHead';
@@ -21,11 +22,15 @@ interface DayBlocksProps {
   layout: DayLayout;
   rows: DayRows;
   onOptions(taskId: string): void;
-  /** Told where each block starts, for scrolling to it. */
-  onPlaced(prayer: Prayer, y: number): void;
+  blockRefs: PerPrayer<Ref<View>>;
 }
 
-export function DayBlocks({layout, rows, onOptions, onPlaced}: DayBlocksProps) {
+export function DayBlocks({
+  layout,
+  rows,
+  onOptions,
+  blockRefs,
+}: DayBlocksProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useAppSelector(selectNow);
@@ -75,7 +80,7 @@ export function DayBlocks({layout, rows, onOptions, onPlaced}: DayBlocksProps) {
           key={prayer}
           role="group"
           aria-label={t(`prayer.${prayer}`)}
-          onLayout={event => onPlaced(prayer, event.nativeEvent.layout.y)}
+          ref={blockRefs[prayer]}
           style={styles.block}>
           <BlockHead
             day={day}

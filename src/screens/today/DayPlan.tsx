@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -24,15 +24,16 @@ import {DayBlocks} from './DayBlocks';
 import {DayEnd} from './DayEnd';
 import {TaskOptions} from './TaskOptions';
 import {STRIP_OVERLAP} from './TodayHero';
+import {useRunningBlockInSight, type BlockScrolling} from './useBlockScrolling';
 
 interface DayPlanProps {
   date: IsoDate;
   context: PlanContext;
   onDate(date: IsoDate): void;
-  scrollTo(y: number): void;
+  scrolling: BlockScrolling;
 }
 
-export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
+export function DayPlan({date, context, onDate, scrolling}: DayPlanProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useAppSelector(selectNow);
@@ -44,7 +45,7 @@ export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
     [rows, date, context],
   );
   const [optionsFor, setOptionsFor] = useState<string | null>(null);
-  const tops = useRef({plan: 0, ...perPrayer(() => 0)}).current;
+  useRunningBlockInSight(scrolling, live.current && date === today);
 
   const day = context.almanac(date);
   const next = nextPrayer(context.almanac, now);
@@ -53,14 +54,12 @@ export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
   const chosen = items.find(item => item.id === optionsFor);
 
   return (
-    <View
-      onLayout={event => (tops.plan = event.nativeEvent.layout.y)}
-      style={styles.plan}>
+    <View style={styles.plan}>
       <PrayerStrip
         day={day}
         outlined={next.date === date ? next.prayer : null}
         marks={rows && perPrayer(prayer => markOf(rows, date, prayer))}
-        onPress={prayer => scrollTo(tops.plan + tops[prayer])}
+        onPress={scrolling.showBlock}
       />
       {date !== today && (
         <View style={styles.centred}>
@@ -83,14 +82,16 @@ export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
           }}
         />
       )}
-      {date === today && <CarriedOver today={today} />}
+      {date === today && (
+        <CarriedOver today={today} since={day.windows.fajr.adhan} />
+      )}
       <Pending live={live} />
       {layout && rows && (
         <DayBlocks
           layout={layout}
           rows={rows}
           onOptions={setOptionsFor}
-          onPlaced={(prayer, y) => (tops[prayer] = y)}
+          blockRefs={scrolling.blocks}
         />
       )}
       {live.current && items.length === 0 && date >= today && (
@@ -99,9 +100,10 @@ export function DayPlan({date, context, onDate, scrollTo}: DayPlanProps) {
         </AppText>
       )}
       {layout && <DayEnd day={day} />}
-      {chosen?.kind === 'task' && (
+      {chosen?.kind === 'task' && rows && (
         <TaskOptions
           item={chosen}
+          rules={rows.task}
           day={day}
           onClose={() => setOptionsFor(null)}
         />

@@ -6,25 +6,37 @@ import {Sheet} from '../../components/Sheet';
 import {TimerOption} from '../../components/TimerOption';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import type {PlacedTask} from '../../domain/schedule/layOutDay';
+import {isRule, occursOn} from '../../domain/schedule/recurrence';
 import type {TaskFields} from '../../domain/tasks/draft';
 import {addDays} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {Row} from '../../model/entities';
 import {selectToday} from '../../store/selectors';
-import {moveTask} from '../../store/tasks/move';
+import {moveTask, skipOccurrence} from '../../store/tasks/move';
 
 interface TaskOptionsProps {
   item: PlacedTask;
   day: PrayerDay;
+  /** Rows among which its series' rules are. */
+  rules: readonly Row<'task'>[];
   onClose(): void;
 }
 
-export function TaskOptions({item, day, onClose}: TaskOptionsProps) {
+export function TaskOptions({item, day, rules, onClose}: TaskOptionsProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isToday = useAppSelector(selectToday) === day.date;
-  const {id, title, date, anchorMode, status} = item.view.task;
+  const {id, title, date, anchorMode, status, seriesId} = item.view.task;
+  const tomorrow = addDays(date, 1);
+  const recursTomorrow = rules.some(
+    rule =>
+      isRule(rule) &&
+      !rule.deleted &&
+      rule.seriesId === seriesId &&
+      occursOn(rule, tomorrow),
+  );
 
   function move(to: Partial<TaskFields>) {
     onClose();
@@ -52,11 +64,25 @@ export function TaskOptions({item, day, onClose}: TaskOptionsProps) {
               }
             />
           </Labelled>
-          <OptionRow
-            icon="calendar-arrow-right"
-            label={t(isToday ? 'today.moveToTomorrow' : 'today.moveToNextDay')}
-            onPress={() => move({date: addDays(date, 1)})}
-          />
+          {!recursTomorrow && (
+            <OptionRow
+              icon="calendar-arrow-right"
+              label={t(
+                isToday ? 'today.moveToTomorrow' : 'today.moveToNextDay',
+              )}
+              onPress={() => move({date: tomorrow})}
+            />
+          )}
+          {seriesId && (
+            <OptionRow
+              icon="calendar-remove-outline"
+              label={t('today.skip')}
+              onPress={() => {
+                onClose();
+                dispatch(skipOccurrence(id));
+              }}
+            />
+          )}
           <TimerOption taskId={id} onDone={onClose} />
         </>
       )}

@@ -8,6 +8,7 @@ import {Touch} from '../../components/Touch';
 import {nextPrayer, type Almanac} from '../../domain/prayer/prayerDay';
 import {zoneOffset} from '../../domain/time/zones';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useDayName} from '../../hooks/useDayName';
 import {useAppSelector, useFormat} from '../../hooks/useStore';
 import type {IsoDate} from '../../model/basics';
 import {selectAlmanac, selectNow, selectSettings} from '../../store/selectors';
@@ -23,12 +24,14 @@ interface TodayHeroProps {
 /** How far the prayer strip reaches up into the header. */
 export const STRIP_OVERLAP = 36;
 
-function NextPrayer({almanac}: {almanac: Almanac}) {
+function NextPrayer({almanac, date}: {almanac: Almanac; date: IsoDate}) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const {mosque} = useAppSelector(selectSettings);
   const next = nextPrayer(almanac, useAppSelector(selectNow));
+  const dayName = useDayName();
+  const otherDay = next.date !== date && dayName(next.date);
   const {source} = almanac(next.date);
   const call =
     (['iqama', 'jamaa'] as const).find(each => next[each]) ?? 'adhan';
@@ -38,7 +41,9 @@ function NextPrayer({almanac}: {almanac: Almanac}) {
     <>
       <Countdown next={next} />
       <AppText variant="small" tone="onHero" style={styles.call}>
-        {[t(`today.${call}`, {time}), from].filter(Boolean).join(' · ')}
+        {[otherDay, t(`today.${call}`, {time}), from]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
     </>
   );
@@ -96,7 +101,7 @@ export function TodayHero({date, onDate}: TodayHeroProps) {
         </View>
       </View>
       <DayStepper date={date} onChange={onDate} />
-      {almanac && <NextPrayer almanac={almanac} />}
+      {almanac && <NextPrayer almanac={almanac} date={date} />}
       {otherZone && (
         <AppText variant="small" tone="onHero" style={styles.call}>
           {t('today.zone', {zone: zone?.split('/').at(-1)?.replace(/_/g, ' ')})}

@@ -1,5 +1,5 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, View} from 'react-native';
@@ -12,6 +12,7 @@ import {selectPlanContext, selectToday} from '../../store/selectors';
 import {space, themedStyles} from '../../theme';
 import {DayPlan} from './DayPlan';
 import {TodayHero} from './TodayHero';
+import {useBlockScrolling} from './useBlockScrolling';
 
 function LightStatusBar() {
   return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
@@ -31,8 +32,7 @@ export function TodayScreen({
   const showDate = (shown: IsoDate) =>
     navigation.setParams({date: shown === today ? undefined : shown});
 
-  const scroller = useRef<ScrollView>(null);
-  useScrollToTop(scroller);
+  const scrolling = useBlockScrolling();
 
   // A new day brings the screen back to today.
   const lastToday = useRef(today);
@@ -47,28 +47,30 @@ export function TodayScreen({
     <View role="main" style={[styles.screen, {paddingTop: insets.top}]}>
       <LightStatusBar />
       <ScrollView
-        ref={scroller}
+        ref={scrolling.scroller}
         style={styles.scroller}
         contentContainerStyle={styles.content}>
-        <TodayHero date={date} onDate={showDate} />
-        {context ? (
-          <DayPlan
-            date={date}
-            context={context}
-            onDate={showDate}
-            scrollTo={y => scroller.current?.scrollTo({y})}
-          />
-        ) : (
-          <View style={styles.setup}>
-            <Banner
-              text={t('today.setupBanner')}
-              action={{
-                label: t('today.noPlace'),
-                onPress: () => stack.navigate('TimesSetup'),
-              }}
+        <View ref={scrolling.content} collapsable={false}>
+          <TodayHero date={date} onDate={showDate} />
+          {context ? (
+            <DayPlan
+              date={date}
+              context={context}
+              onDate={showDate}
+              scrolling={scrolling}
             />
-          </View>
-        )}
+          ) : (
+            <View style={styles.setup}>
+              <Banner
+                text={t('today.setupBanner')}
+                action={{
+                  label: t('today.noPlace'),
+                  onPress: () => stack.navigate('TimesSetup'),
+                }}
+              />
+            </View>
+          )}
+        </View>
       </ScrollView>
     </View>
   );

@@ -8,7 +8,7 @@ import {
 } from '../../domain/schedule/recurrence';
 import type {DayRows} from '../../domain/schedule/planDays';
 import {addDays} from '../../domain/time/dates';
-import type {IsoDate} from '../../model/basics';
+import type {Instant, IsoDate} from '../../model/basics';
 import type {Row, Rows} from '../../model/entities';
 import type {Reader} from './reader';
 
@@ -70,6 +70,20 @@ export async function loadCarried(
       ${userId ? 'AND (assigneeId IS NULL OR assigneeId = ?)' : ''}
       ORDER BY date DESC LIMIT ${limit}`,
     userId ? [today, userId] : [today],
+  );
+  return withChecklists(read, tasks);
+}
+
+/** The tasks of earlier days that were done since an instant. */
+export async function loadCaughtUp(
+  read: Reader,
+  today: IsoDate,
+  since: Instant,
+) {
+  const tasks = await read.select(
+    'task',
+    'INDEXED BY taskByCompletion WHERE completedAt >= ? AND date < ?',
+    [since, today],
   );
   return withChecklists(read, tasks);
 }

@@ -7,7 +7,7 @@ import {
   type TaskFields,
 } from '../../domain/tasks/draft';
 import {placeToday} from '../../domain/tasks/preview';
-import {updateTask} from '../../domain/tasks/taskChanges';
+import {changeTask, updateTask} from '../../domain/tasks/taskChanges';
 import {i18n} from '../../i18n';
 import {patch} from '../../model/change';
 import type {Task} from '../../model/task';
@@ -16,6 +16,7 @@ import type {Reader} from '../../services/db/reader';
 import type {AppThunk} from '../index';
 import {selectFormat, selectSettings, selectUserId} from '../selectors';
 import {showToast} from '../toastSlice';
+import {stopTimerOn} from '../tracking/stopTimer';
 import {write} from '../write';
 import {editContext} from './edit';
 
@@ -68,5 +69,26 @@ export const replanForToday =
           layoutInput(rows, context.today, plan),
           context,
         );
+      }),
+    );
+
+/** Takes one occurrence out of its series, and offers to undo that. */
+export const skipOccurrence =
+  (id: string): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {now}) =>
+    dispatch(
+      write(async read => {
+        const view = await findTask(read, id);
+        if (!view) {
+          return [];
+        }
+        const text = i18n.t('today.skipped', {title: view.task.title});
+        dispatch(
+          showToast({text, undo: [patch('task', id, {deleted: false})]}),
+        );
+        return [
+          ...(await stopTimerOn(read, id, now())),
+          ...changeTask(view, {deleted: true}),
+        ];
       }),
     );

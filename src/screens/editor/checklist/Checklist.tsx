@@ -15,7 +15,7 @@ import {Labelled} from '../../../components/Labelled';
 import type {DraftItem} from '../../../domain/tasks/draft';
 import {isItemTooLong} from '../../../domain/tasks/editorState';
 import {TASK_LIMITS} from '../../../model/task';
-import {usePalette} from '../../../theme';
+import {TOUCH, usePalette} from '../../../theme';
 import type {EditorActions} from '../useEditorState';
 import {ChecklistRow, useRowStyles} from './ChecklistRow';
 import {useChecklist} from './useChecklist';
@@ -23,26 +23,34 @@ import {useChecklist} from './useChecklist';
 interface ChecklistProps {
   items: DraftItem[];
   nextItem: string;
+  /** True once the user may be heading for the end of the list. */
+  wanted: boolean;
   /** Gets the first field with an error. */
   faultRef: RefObject<TextInput | null>;
   update: EditorActions['update'];
 }
 
-const ROWS_PER_STEP = 12;
+const FIRST_ROWS = 8;
+const ROWS_PER_STEP = 24;
 
-/** The list starts below the fold, so its rows follow the first paint in steps. */
-function useRowsDrawn(total: number): number {
-  const [drawn, setDrawn] = useState(total === 0 ? Infinity : 0);
+/** A long list reaches far below the fold, so its rest is drawn when wanted. */
+function useRowsDrawn(total: number, wanted: boolean): number {
+  const [drawn, setDrawn] = useState(
+    total > FIRST_ROWS ? FIRST_ROWS : Infinity,
+  );
   useEffect(() => {
-    const next = drawn + ROWS_PER_STEP;
-    startTransition(() => setDrawn(next < total ? next : Infinity));
-  }, [drawn, total]);
+    if (wanted) {
+      const next = drawn + ROWS_PER_STEP;
+      startTransition(() => setDrawn(next < total ? next : Infinity));
+    }
+  }, [drawn, total, wanted]);
   return drawn;
 }
 
 export const Checklist = memo(function Items({
   items,
   nextItem,
+  wanted,
   faultRef,
   update,
 }: ChecklistProps) {
@@ -51,7 +59,10 @@ export const Checklist = memo(function Items({
   const palette = usePalette();
   const {actions, activeId, addedId, menuFor, removed, nextInput} =
     useChecklist(items, update);
-  const drawn = useRowsDrawn(items.length);
+  const drawn = useRowsDrawn(
+    items.length,
+    wanted || activeId !== null || nextItem !== '',
+  );
   const progress = {
     done: items.filter(item => item.done).length,
     total: items.length,
@@ -106,6 +117,9 @@ export const Checklist = memo(function Items({
           : t('checklist.title')}
       </AppText>
       {rows}
+      {drawn < items.length && (
+        <View style={{height: (items.length - drawn) * TOUCH}} />
+      )}
       <View style={styles.row}>
         <View style={styles.control}>
           <Icon name="plus" tone="primary" />

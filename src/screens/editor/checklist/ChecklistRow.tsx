@@ -13,7 +13,14 @@ import {Touch} from '../../../components/Touch';
 import type {DraftItem} from '../../../domain/tasks/draft';
 import {isItemTooLong} from '../../../domain/tasks/editorState';
 import {TASK_LIMITS} from '../../../model/task';
-import {TOUCH, radius, softShadow, sora, themedStyles} from '../../../theme';
+import {
+  TOUCH,
+  lazyRow,
+  radius,
+  softShadow,
+  sora,
+  themedStyles,
+} from '../../../theme';
 import type {ItemActions} from './useChecklist';
 
 interface ChecklistRowProps {
@@ -142,6 +149,7 @@ export const useRowStyles = themedStyles(color => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     marginHorizontal: -10,
+    ...lazyRow(TOUCH),
     borderRadius: radius.sm,
   },
   lifted: {zIndex: 1, backgroundColor: color.tint, ...softShadow(color)},
@@ -162,6 +170,7 @@ export const useRowStyles = themedStyles(color => ({
     fontSize: 15,
     color: color.text,
     outlineColor: color.primary,
+    outlineOffset: -2,
   },
   done: {color: color.muted, textDecorationLine: 'line-through'},
 }));

@@ -89,7 +89,9 @@ export const TimingFields = memo(function Fields({
   const minutesField = (field: keyof typeof invalid) => ({
     value: task[field],
     step: STEP_MIN,
-    display: (minutes: number) => t('unit.minutes', {minutes}),
+    // Hours and minutes together would not fit between the buttons.
+    display: (minutes: number) =>
+      minutes % 60 ? t('unit.minutes', {minutes}) : format.duration(minutes),
     onChange: (minutes: number) => change({[field]: minutes}),
     invalidText: invalid[field],
     onInvalid: (text: string | null) => actions.setInvalid(field, text),
