@@ -9,6 +9,7 @@ const UNCOMPILED = [
   'react-redux',
   'standard-navigation',
   'cookie',
+  'uuid',
 ];
 
 const common = {

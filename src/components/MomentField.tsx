@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {clockAt, dateAt, instantOf} from '../domain/time/zones';
-import {useFormat} from '../hooks/useStore';
+import {useAppSelector, useFormat} from '../hooks/useStore';
 import type {Instant} from '../model/basics';
+import {selectZoneAt} from '../store/selectors';
 import {Chip, ChipRow} from './Chip';
 import {Labelled} from './Labelled';
 import {PickerSheet} from './PickerSheet';
@@ -15,11 +16,11 @@ interface MomentFieldProps {
 
 const GLYPHS = {date: 'calendar', time: 'clock-outline'} as const;
 
-/** A calendar date and a time, on the place's clocks. */
+/** A calendar date and a time, on the clocks of where the user then was. */
 export function MomentField({label, value, onChange}: MomentFieldProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {timeZone} = format;
+  const timeZone = useAppSelector(selectZoneAt)(value);
   const [picking, setPicking] = useState<'date' | 'time' | null>(null);
   const parts = {date: dateAt(value, timeZone), time: clockAt(value, timeZone)};
   const texts = {date: format.date(parts.date), time: format.clock(parts.time)};

@@ -4,7 +4,7 @@ import {shallowEqual} from 'react-redux';
 import {withChanges} from '../domain/stamps';
 import type {Kind, Rows} from '../model/entities';
 import type {Reader} from '../services/db/reader';
-import {servicesOf} from '../store';
+import {servicesOf, type AppStore} from '../store';
 import {useAppSelector, useAppStore} from './useStore';
 
 export interface Live<T> {
@@ -20,7 +20,17 @@ interface Result<T> {
   data?: T;
   /** How many writes the result includes. */
   writes: number;
+  /** The revision of its kinds at which it was read. */
+  revision: number;
   failed: boolean;
+}
+
+/** The latest result of one query, from which its next user starts. */
+export type SharedResult<T> = WeakMap<AppStore, Result<T>>;
+
+function revisionOf(store: AppStore, kinds: readonly Kind[]): number {
+  const {revisions} = store.getState().writes;
+  return kinds.reduce((sum, kind) => sum + (revisions[kind] ?? 0), 0);
 }
 
 /**
@@ -31,24 +41,29 @@ export function useLiveQuery<T>(
   key: string,
   kinds: readonly Kind[],
   load: (read: Reader) => Promise<T>,
+  shared?: SharedResult<T>,
 ): Live<T> & {writes: number} {
   const store = useAppStore();
   const navigation = useContext(NavigationContext);
-  const [result, setResult] = useState<Result<T>>({writes: 0, failed: false});
+  const [result, setResult] = useState<Result<T>>(() => {
+    const known = shared?.get(store);
+    const upToDate =
+      known?.key === key && known.revision === revisionOf(store, kinds);
+    return upToDate ? known : {writes: 0, revision: -1, failed: false};
+  });
   const [attempt, setAttempt] = useState(0);
-  const latest = useRef({kinds, load});
-  latest.current = {kinds, load};
+  const latest = useRef({kinds, load, shared, result});
+  latest.current = {kinds, load, shared, result};
 
   useEffect(() => {
     const query = latest.current;
-    const revision = () =>
-      query.kinds.reduce(
-        (sum, kind) => sum + (store.getState().writes.revisions[kind] ?? 0),
-        0,
-      );
+    const revision = () => revisionOf(store, query.kinds);
     let active = true;
     let queued = false;
-    let seen = -1;
+    let seen =
+      query.result.key === key && !query.result.failed
+        ? query.result.revision
+        : -1;
 
     async function run(read: Reader) {
       queued = false;
@@ -56,7 +71,9 @@ export function useLiveQuery<T>(
       if (active) {
         const writes = store.getState().writes.count;
         const data = await query.load(read);
-        return active && setResult({key, data, writes, failed: false});
+        const loaded = {key, data, writes, revision: seen, failed: false};
+        query.shared?.set(store, loaded);
+        return active && setResult(loaded);
       }
     }
 
@@ -99,8 +116,9 @@ export function useLiveRows<K extends Kind>(
   key: string,
   kinds: readonly K[],
   load: (read: Reader) => Promise<Rows<K>>,
+  shared?: SharedResult<Rows<K>>,
 ): Live<Rows<K>> {
-  const live = useLiveQuery(key, kinds, load);
+  const live = useLiveQuery(key, kinds, load, shared);
   const {data: loaded, writes} = live;
   const newer = useAppSelector(
     state =>

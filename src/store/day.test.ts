@@ -3,7 +3,13 @@ import {itemsOf} from '../domain/schedule/layOutDay';
 import {mosqueDay} from '../domain/testing/builders';
 import {create} from '../model/change';
 import {markPrayer} from './prayerLog';
-import {selectAlmanac, selectFormat, selectNow, selectToday} from './selectors';
+import {
+  selectAlmanac,
+  selectFormat,
+  selectNow,
+  selectToday,
+  selectZoneAt,
+} from './selectors';
 import {updateSettings} from './settings';
 import {openPlanner} from './testing/openPlanner';
 import {loadTimes} from './times';
@@ -87,6 +93,11 @@ test('a new place changes today at once, in its own zone, and no past day', asyn
   const {almanac, next, time} = look(planner);
   expect(time(next.adhan)).toBe('13:14');
   expect(almanac('2027-01-12')).toEqual(past);
+  const zoneAt = selectZoneAt(planner.store.getState());
+  expect([past.windows.asr.adhan, next.adhan].map(zoneAt)).toEqual([
+    'Europe/Berlin',
+    'Europe/Istanbul',
+  ]);
   expect(await planner.read(read => read.all('prayerLog'))).toMatchObject([
     {status: 'jamaa'},
   ]);

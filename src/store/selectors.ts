@@ -5,7 +5,7 @@ import {createAlmanac, dayAt} from '../domain/prayer/prayerDay';
 import type {PlanContext} from '../domain/schedule/planDays';
 import {dateAt} from '../domain/time/zones';
 import {createFormat} from '../i18n/format';
-import type {IsoDate} from '../model/basics';
+import type {Instant, IsoDate} from '../model/basics';
 import type {AppState} from './index';
 
 export const selectSettings = (state: AppState) => state.settings;
@@ -56,4 +56,14 @@ export const selectFormat = createSelector(
     selectTimeZone,
   ],
   createFormat,
+);
+
+/** Gives the zone that the user lived in at an instant. */
+export const selectZoneAt = createSelector(
+  [(state: AppState) => state.times.periods, selectTimeZone],
+  (periods, current) => {
+    const eras = erasOf(periods, []);
+    return (instant: Instant) =>
+      eras.slice(0, -1).find(era => instant < era.to)?.timeZone ?? current;
+  },
 );

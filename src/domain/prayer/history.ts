@@ -13,6 +13,7 @@ export function basisOf(settings: Settings): TimesBasis | null {
 export interface Era {
   from: Instant;
   to: Instant;
+  timeZone: string;
   almanac: Almanac;
 }
 
@@ -25,6 +26,7 @@ export function erasOf(
   return sorted.map((period, index) => ({
     from: index === 0 ? -Infinity : period.since,
     to: sorted[index + 1]?.since ?? Infinity,
+    timeZone: period.basis.place.timeZone,
     almanac: createAlmanac(period.basis, mosqueDays),
   }));
 }

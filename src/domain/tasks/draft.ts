@@ -1,9 +1,10 @@
 import type {Instant, IsoDate, Prayer} from '../../model/basics';
 import type {TaskDraft} from '../../model/editorState';
-import type {Recurrence, Task} from '../../model/task';
+import type {Recurrence, Task, Timing} from '../../model/task';
 import {differences, pick} from '../fields';
-import {windowAt, type Almanac} from '../prayer/prayerDay';
+import {dayAt, windowAt, type Almanac} from '../prayer/prayerDay';
 import type {TaskView} from '../schedule/recurrence';
+import {MINUTE, addDays} from '../time/dates';
 import {instantOf} from '../time/zones';
 
 export const TIMING_FIELDS = [
@@ -71,6 +72,30 @@ export function homeWindow(
   return timing.anchorMode === 'fixed' && timing.fixedTime
     ? windowAt(almanac, instantOf(timing.date, timing.fixedTime, day.timeZone))
     : day.windows[timing.anchorPrayer];
+}
+
+/** The first date, from the task's own on, on which it is not yet over. */
+export function nextDateAhead(
+  timing: Timing,
+  {now, almanac}: EditContext,
+): IsoDate {
+  const endOn = (date: IsoDate) => {
+    const {timeZone, windows} = almanac(date);
+    const {adhan, end} = windows[timing.anchorPrayer];
+    const start =
+      timing.anchorMode === 'fixed' && timing.fixedTime
+        ? instantOf(date, timing.fixedTime, timeZone)
+        : adhan + timing.offsetMin * MINUTE;
+    return timing.anchorMode === 'window'
+      ? end
+      : start + timing.durationMin * MINUTE;
+  };
+  const eve = addDays(dayAt(almanac, now).date, -1);
+  let date = timing.date < eve ? eve : timing.date;
+  while (endOn(date) <= now) {
+    date = addDays(date, 1);
+  }
+  return date;
 }
 
 /** A new, open one-off task. */

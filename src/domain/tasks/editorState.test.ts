@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {berlinAlmanac} from '../testing/builders';
 import {dropIndex, moveItem, readItems} from './checklist';
 import {blankDraft} from './draft';
 import {
@@ -27,6 +28,22 @@ test('a field set by hand wins over the syntax, whose other parts stay', () => {
     parts: [],
     draft: {title: 'Call', anchorPrayer: 'asr', date: '2027-01-09'},
   });
+});
+
+test.each([
+  ['Suhoor at 3am', '2027-01-06T21:00+01:00', '2027-01-07'],
+  ['Tahajjud at 2am', '2027-01-07T00:20+01:00', '2027-01-07'],
+  ['Gym after Fajr', '2027-01-07T00:20+01:00', '2027-01-07'],
+  ['Witr after Isha', '2027-01-07T00:20+01:00', '2027-01-06'],
+  ['Gym today after Fajr', '2027-01-06T21:00+01:00', '2027-01-06'],
+])('"%s" typed at %s is for %s, unless a date is tapped', (title, at, date) => {
+  const late = {
+    ...context,
+    moment: {now: Date.parse(at), almanac: berlinAlmanac()},
+  };
+  expect(readEditor(typed(title), late).draft.date).toBe(date);
+  const tapped = changeFields(typed(title), {date: context.today}, late);
+  expect(readEditor(tapped, late).draft.date).toBe(context.today);
 });
 
 test('a saved title is never read again', () => {

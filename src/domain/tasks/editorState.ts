@@ -11,6 +11,7 @@ import {
   type QuickEntryContext,
   type QuickPart,
 } from '../quickEntry/readQuickEntry';
+import {nextDateAhead, type EditContext} from './draft';
 
 /** Far past the title's limit, even with every part of the syntax. */
 const LONGEST_READ = 1000;
@@ -24,6 +25,8 @@ export function openEditor(
   return {id, isNew, opened, draft: opened, ignored: [], nextItem: '', invalid};
 }
 
+type ReadingContext = QuickEntryContext & {moment?: EditContext};
+
 /** The draft with the title's short syntax applied. */
 export interface Reading {
   draft: TaskDraft;
@@ -33,7 +36,7 @@ export interface Reading {
 /** Only a new task's title is read: a saved one is text for good. */
 export function readEditor(
   {draft, isNew, ignored}: EditorState,
-  context: QuickEntryContext,
+  context: ReadingContext,
 ): Reading {
   if (!isNew || draft.title.length > LONGEST_READ) {
     return {draft, parts: []};
@@ -42,13 +45,21 @@ export function readEditor(
     ...context,
     ignore: ignored,
   });
-  return {draft: {...draft, ...fields}, parts};
+  const read = {...draft, ...fields};
+  // "Suhoor at 3am", typed in the evening, means the coming night.
+  const dateIsOpen =
+    fields.anchorMode && !fields.date && draft.date === context.today;
+  const date =
+    dateIsOpen && context.moment
+      ? nextDateAhead(read, context.moment)
+      : read.date;
+  return {draft: {...read, date}, parts};
 }
 
 /** Marks all of the title as text, so that only what is added is read. */
 export function keepTitleAsText(
   state: EditorState,
-  context: QuickEntryContext,
+  context: ReadingContext,
 ): EditorState {
   const found = readEditor(state, context).parts.map(part => part.text);
   const fresh = found.filter(text => !state.ignored.includes(text));
@@ -70,7 +81,7 @@ const fieldsOf = (parts: readonly QuickPart[]) =>
 export function changeFields(
   state: EditorState,
   change: Partial<TaskDraft>,
-  context: QuickEntryContext,
+  context: ReadingContext,
 ): EditorState {
   const reading = readEditor(state, context);
   let {invalid} = state;
@@ -83,7 +94,8 @@ export function changeFields(
   const leavesProject =
     'projectId' in change && change.projectId !== reading.draft.projectId;
   const fields = {...(leavesProject && {assigneeId: null}), ...change};
-  return fieldsOf(reading.parts).some(field => field in change)
+  const implied = reading.draft.date === state.draft.date ? [] : ['date'];
+  return [...fieldsOf(reading.parts), ...implied].some(field => field in change)
     ? keepTitleAsText(
         {...state, invalid, draft: {...reading.draft, ...fields}},
         context,
@@ -104,7 +116,7 @@ export const REUSED_FIELDS = [
 export function reuseTask(
   state: EditorState,
   earlier: Task,
-  context: QuickEntryContext,
+  context: ReadingContext,
 ): EditorState {
   const {parts} = readEditor(state, context);
   const typed = Object.assign({}, ...parts.map(part => part.fields));

@@ -59,6 +59,7 @@ export const editor = defineMessages(
       shorten: 'Shorten to {{duration}}',
       window: 'Move to {{prayer}}, {{time}}',
       windowOn: 'Move to {{prayer}}, {{day}}',
+      day: 'Move to: {{day}}',
       forecast: 'Overruns {{prayer}} from {{date}}',
       timeline:
         'The {{prayer}} window, {{from}} to {{to}}, with this task and {{others}} more',
@@ -131,6 +132,7 @@ export const editor = defineMessages(
       shorten: 'Auf {{duration}} kürzen',
       window: 'Nach {{prayer}}, {{time}}',
       windowOn: 'Nach {{prayer}}, {{day}}',
+      day: 'Verschieben: {{day}}',
       forecast: 'Reicht ab {{date}} in {{prayer}} hinein',
       timeline:
         'Das {{prayer}}-Fenster von {{from}} bis {{to}}, mit dieser Aufgabe und {{others}} weiteren',

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -7,8 +7,8 @@ import {ChoiceSheet} from '../../components/ChoiceSheet';
 import {Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import type {PlanContext} from '../../domain/schedule/planDays';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {findTask} from '../../services/db/dayQueries';
+import {useAppDispatch} from '../../hooks/useStore';
+import {hideToast} from '../../store/toastSlice';
 import {space} from '../../theme';
 import {AssigneeField} from './AssigneeField';
 import {Checklist} from './checklist/Checklist';
@@ -24,7 +24,7 @@ import {PreviewCard} from './preview/PreviewCard';
 import {TaskMenu, useScopeOptions} from './TaskMenu';
 import {useEditorState} from './useEditorState';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import type {Opening} from './useOpening';
+import {useStoredTask, type Opening} from './useOpening';
 import {usePlanned} from './usePlanned';
 import {useSaving} from './useSaving';
 import {UsualDuration} from './UsualDuration';
@@ -40,14 +40,18 @@ export function TaskForm({opening, context}: TaskFormProps) {
   const {state, draft, actions} = editor;
   const {change} = actions;
   const {id, isNew} = state;
-  const stored = useLiveQuery(id, ['task'], async read =>
-    isNew ? null : findTask(read, id),
-  ).data?.task;
+  const stored = useStoredTask(opening.task);
   const planned = usePlanned(id, stored, draft, context);
   const guard = useLeaveGuard(editor.dirty);
   const scopeOptions = useScopeOptions();
   const [scrolled, setScrolled] = useState(false);
   const [restored, setRestored] = useState(opening.restored);
+
+  // A toast from the screen before would cover the form.
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(hideToast());
+  }, [dispatch]);
 
   function close() {
     editor.forgetDraft();

@@ -1,5 +1,4 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import type {QuickEntryContext} from '../../domain/quickEntry/readQuickEntry';
 import {
   changeFields,
   hasChanges,
@@ -11,7 +10,12 @@ import {useProjects} from '../../hooks/useProjects';
 import {useAppSelector, useServices} from '../../hooks/useStore';
 import type {EditorState, TaskDraft} from '../../model/editorState';
 import type {Task} from '../../model/task';
-import {selectNow, selectTimeZone, selectToday} from '../../store/selectors';
+import {
+  selectAlmanac,
+  selectNow,
+  selectTimeZone,
+  selectToday,
+} from '../../store/selectors';
 import type {Opening} from './useOpening';
 
 export type ChangeFields = (change: Partial<TaskDraft>) => void;
@@ -38,7 +42,10 @@ export function useEditorState(opening: Opening) {
     ),
   });
   const locale = useAppSelector(app => app.settings.locale);
-  const context: QuickEntryContext = {...days, locale, projects: usable};
+  const almanac = useAppSelector(selectAlmanac);
+  const now = useAppSelector(selectNow);
+  const moment = almanac ? {almanac, now} : undefined;
+  const context = {...days, locale, projects: usable, moment};
   const latest = useRef(context);
   latest.current = context;
 

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {windowAt} from '../../domain/prayer/prayerDay';
 import {ruleOn, type TaskView} from '../../domain/schedule/recurrence';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
@@ -8,7 +9,7 @@ import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppStore} from '../../hooks/useStore';
 import {dateSchema, prayerSchema} from '../../model/basics';
 import type {EditorState} from '../../model/editorState';
-import type {Recurrence} from '../../model/task';
+import type {Recurrence, Task} from '../../model/task';
 import {findTask, loadRules} from '../../services/db/dayQueries';
 import type {Reader} from '../../services/db/reader';
 import {NEW_TASK} from '../../services/drafts';
@@ -22,6 +23,8 @@ export interface Opening {
   draftKey: string;
   /** Whether `state` is unsaved work from before. */
   restored: boolean;
+  /** The task that is being edited, as it was found. */
+  task?: Task;
 }
 
 interface Found {
@@ -81,17 +84,18 @@ function openingOf(
 ): Opening | null {
   const {drafts, newId} = servicesOf(store);
   const draftKey = params.taskId ?? NEW_TASK;
+  const task = params.taskId ? found?.view.task : undefined;
   const unsaved = drafts.get(draftKey);
   if (unsaved) {
     // Work on a task that has since been deleted goes on as a new task.
     const orphan = params.taskId && !found && {id: newId(), isNew: true};
-    return {draftKey, restored: true, state: {...unsaved, ...orphan}};
+    return {draftKey, task, restored: true, state: {...unsaved, ...orphan}};
   }
   const state = params.taskId
     ? found &&
       openEditor(params.taskId, false, draftOf(found.view, found.recurrence))
     : newTaskState(store, params, found);
-  return state && {draftKey, restored: false, state};
+  return state && {draftKey, task, restored: false, state};
 }
 
 /** Undefined while the task loads, and null if it no longer exists. */
@@ -112,4 +116,13 @@ export function useOpening(params: EditorParams) {
     [store, key, found],
   );
   return {opening, live};
+}
+
+/** Follows the task while it is edited, and keeps its identity until it changes. */
+export function useStoredTask(opened: Task | undefined): Task | undefined {
+  const {data} = useLiveQuery(opened?.id ?? NEW_TASK, ['task'], async read => {
+    const latest = opened && (await findTask(read, opened.id))?.task;
+    return latest && !shallowEqual(latest, opened) ? latest : opened;
+  });
+  return data ?? opened;
 }

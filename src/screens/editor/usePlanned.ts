@@ -4,8 +4,7 @@ import type {LayoutInput} from '../../domain/schedule/layOutDay';
 import {layoutInput, type PlanContext} from '../../domain/schedule/planDays';
 import {TIMING_FIELDS, applyDraft, blankDraft} from '../../domain/tasks/draft';
 import {outlookOf, type Surroundings} from '../../domain/tasks/remedies';
-import {addDays} from '../../domain/time/dates';
-import {useDayRows} from '../../hooks/useDayRows';
+import {useRowsAround} from '../../hooks/useDayRows';
 import {useAppSelector, useServices} from '../../hooks/useStore';
 import type {IsoDate} from '../../model/basics';
 import type {TaskDraft} from '../../model/editorState';
@@ -23,7 +22,7 @@ export function usePlanned(
 ) {
   const services = useServices();
   const now = useAppSelector(selectNow);
-  const rows = useDayRows(addDays(draft.date, -1), addDays(draft.date, 1)).data;
+  const rows = useRowsAround(draft.date).data;
 
   const around = useMemo((): Surroundings | undefined => {
     const inputs = new Map<IsoDate, LayoutInput>();

@@ -24,7 +24,7 @@ export function PrayerMarks({date}: PrayerMarksProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const day = useAppSelector(selectAlmanac)?.(date);
-  const live = useDayRows(date);
+  const live = useDayRows(date, date);
   const rows = live.data;
   if (!day) {
     return (

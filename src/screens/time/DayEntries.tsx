@@ -6,7 +6,8 @@ import {TaskLine} from '../../components/TaskLine';
 import type {Span} from '../../domain/schedule/spans';
 import {isForgotten, minutesWithin} from '../../domain/tracking/entries';
 import {useDayName} from '../../hooks/useDayName';
-import {useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {selectZoneAt} from '../../store/selectors';
 import type {Instant, IsoDate} from '../../model/basics';
 import type {TitledEntry} from '../../services/db/timeQueries';
 
@@ -30,6 +31,8 @@ export function DayEntries({
 }: DayEntriesProps) {
   const {t} = useTranslation();
   const format = useFormat();
+  const zoneAt = useAppSelector(selectZoneAt);
+  const timeOf = (instant: number) => format.time(instant, zoneAt(instant));
   const dayName = useDayName();
   const minutesOf = (some: TitledEntry[]) => minutesWithin(some, span, now);
   const own = entries.filter(
@@ -44,7 +47,7 @@ export function DayEntries({
   const endOf = (entry: TitledEntry) =>
     entry.end === null
       ? t(isForgotten(entry, now) ? 'time.endMissing' : 'time.running')
-      : format.time(entry.end);
+      : timeOf(entry.end);
   return (
     <Section
       title={dayName(date)}
@@ -59,7 +62,7 @@ export function DayEntries({
             key={entry.id}
             title={entry.title}
             detail={t('insights.between', {
-              from: format.time(entry.start),
+              from: timeOf(entry.start),
               to: endOf(entry),
             })}
             figure={format.duration(minutesOf([entry]))}

@@ -14,7 +14,7 @@ import {
   type PlanContext,
 } from '../../domain/schedule/planDays';
 import {dateAt} from '../../domain/time/zones';
-import {useDayRows} from '../../hooks/useDayRows';
+import {useRowsAround} from '../../hooks/useDayRows';
 import {useAppSelector, useFormat} from '../../hooks/useStore';
 import {perPrayer, type IsoDate} from '../../model/basics';
 import {selectNow, selectToday} from '../../store/selectors';
@@ -38,7 +38,7 @@ export function DayPlan({date, context, onDate, scrolling}: DayPlanProps) {
   const format = useFormat();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
-  const live = useDayRows(date);
+  const live = useRowsAround(date);
   const rows = live.data;
   const layout = useMemo(
     () => rows && planDay(rows, date, context),

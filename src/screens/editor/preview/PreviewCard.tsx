@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {followingPrayer} from '../../../domain/prayer/prayerDay';
+import {nextDateAhead} from '../../../domain/tasks/draft';
 import {remediesFor, type Remedy} from '../../../domain/tasks/remedies';
 import {useDayName} from '../../../hooks/useDayName';
 import {useFormat} from '../../../hooks/useStore';
@@ -57,6 +58,8 @@ export const PreviewCard = memo(function Answer({
   const past =
     task.status === 'open' && recurrence === 'none' && item.end <= around.now;
 
+  const ahead = past ? nextDateAhead(task, around) : task.date;
+
   function nameOf(remedy: Remedy) {
     const words = {
       time: format.time(remedy.item.start, timeZone),
@@ -102,8 +105,15 @@ export const PreviewCard = memo(function Answer({
           <Forecast planned={planned} recurrence={recurrence} />
         )}
       </View>
-      {remedies.length > 0 && (
+      {(remedies.length > 0 || ahead !== task.date) && (
         <ChipRow>
+          {ahead !== task.date && (
+            <Chip
+              look="action"
+              label={t('preview.day', {day: dayName(ahead)})}
+              onPress={() => onChange({date: ahead})}
+            />
+          )}
           {remedies.map(remedy => (
             <Chip
               key={remedy.kind}
