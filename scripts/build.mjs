@@ -1,4 +1,6 @@
 // Builds the browser app into dist/web and the command into dist/server.
+import {readFileSync, readdirSync, writeFileSync} from 'node:fs';
+import {gzipSync} from 'node:zlib';
 import {build as bundle} from 'esbuild';
 import {build as buildSite} from 'vite';
 
@@ -13,3 +15,9 @@ await Promise.all([
     format: 'esm',
   }),
 ]);
+
+// The server sends these to browsers that take them.
+for (const name of readdirSync('dist/web/assets')) {
+  const file = `dist/web/assets/${name}`;
+  writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+}

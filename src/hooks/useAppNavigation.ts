@@ -24,7 +24,7 @@ export interface EditorParams {
   projectId?: string;
 }
 
-export interface Routes {
+export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   TimesSetup: undefined;
   TaskEditor: EditorParams | undefined;
@@ -37,11 +37,17 @@ export interface Routes {
   Paywall: {feature?: PremiumFeature} | undefined;
   ProjectDetail: {projectId: string};
   SignIn: undefined;
-}
+  Join: {token: string; server?: string};
+  MyMosques: undefined;
+  /** Without `mosqueId` it creates a mosque. */
+  MosqueDetails: {mosqueId?: string} | undefined;
+  Timetable: {mosqueId?: string; month?: string} | undefined;
+  Practice: {practiceId: string};
+  /** Without `practiceId` it makes a practice. */
+  PracticeEditor: {practiceId?: string} | undefined;
+};
 
-export type StackParams = {[Name in keyof Routes]: Routes[Name]};
-
-export interface ScreenProps<Name extends keyof Routes> {
+export interface ScreenProps<Name extends keyof StackParams> {
   route: RouteProp<StackParams, Name>;
 }
 

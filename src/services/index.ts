@@ -1,11 +1,11 @@
-import {createBillingServices} from './billing/billingServices';
-import {createCompanionServices} from './companion/companionServices';
+import {createLocalBilling} from './billing/localBilling';
+import {openCompanionLink} from './companion/companion';
 import type {CoreServices} from './core';
 import {openDatabase} from './db/drivers/openDatabase';
 import {openRepository} from './db/repository';
 import {systemServices} from './device/system';
 import {openDrafts} from './drafts';
-import {createReminderServices} from './reminders/reminderServices';
+import {createNotifier} from './reminders/notifier';
 import {createCloudServices} from './sync/cloudServices';
 
 export type Services = Awaited<ReturnType<typeof openServices>>;
@@ -22,9 +22,9 @@ export async function openServices(onWait?: () => void) {
   return {
     ...core,
     drafts: await openDrafts(core.storage),
-    ...createBillingServices(core),
+    billing: createLocalBilling(core.storage),
     ...createCloudServices(core),
-    ...createReminderServices(core),
-    ...createCompanionServices(core),
+    notifier: createNotifier(),
+    companion: openCompanionLink(),
   };
 }

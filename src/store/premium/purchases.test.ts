@@ -1,11 +1,14 @@
-import {createBillingServices} from '../../services/billing/billingServices';
+import {createLocalBilling} from '../../services/billing/localBilling';
 import {SLOW_MS} from '../../services/billing/localBilling';
 import {memoryStorage, openPlanner} from '../testing/openPlanner';
 import {buyPremium, endPremium, restorePurchases} from './purchases';
 import {startPremium} from './start';
 
 async function open(storage = memoryStorage()) {
-  const planner = await openPlanner({storage, extend: createBillingServices});
+  const planner = await openPlanner({
+    storage,
+    extend: () => ({billing: createLocalBilling(storage)}),
+  });
   await startPremium(planner.store);
   const premium = () => planner.store.getState().premium;
   return {...planner, billing: planner.services.billing, premium};

@@ -1,5 +1,5 @@
 import {i18n} from '../../i18n';
-import {createBillingServices} from '../../services/billing/billingServices';
+import {createLocalBilling} from '../../services/billing/localBilling';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
 import {finishImport} from '../backup/start';
 import {loadSettings} from '../settings';
@@ -47,7 +47,10 @@ export async function openBreakable() {
     permission: async () => ({status, exact: true}),
     ask: async () => (status = 'granted'),
   };
-  const extend = core => ({...createBillingServices(core), notifier});
+  const extend = core => ({
+    billing: createLocalBilling(core.storage),
+    notifier,
+  });
   const planner = await openPlanner({db, storage, extend});
 
   async function capDatabase(sparePages) {
