@@ -51,6 +51,7 @@ async function connect(onClose: () => void): Promise<Database> {
     await close();
     throw error;
   }
+  const touching = keepFilesAlive();
   return {
     fullText: 'fts5',
     query: (sql, params) => ask({query: [sql, params]}),
@@ -59,6 +60,15 @@ async function connect(onClose: () => void): Promise<Database> {
     },
     close,
   };
+}
+
+const TOUCH_EVERY = 120_000;
+
+/** Chromium drops a private window's files after ten minutes without a look. */
+function keepFilesAlive() {
+  const look = async () =>
+    (await navigator.storage.getDirectory()).keys().next();
+  return setInterval(() => look().catch(() => undefined), TOUCH_EVERY);
 }
 
 let locked: Promise<void> | undefined;
