@@ -89,7 +89,7 @@ export function ChipRow({children, label, scrolls}: ChipRowProps) {
 }
 
 const useStyles = themedStyles(color => ({
-  target: {maxWidth: '100%'},
+  target: {maxWidth: '100%', paddingVertical: 2},
   chip: {
     minHeight: 34,
     flexDirection: 'row',

@@ -1,7 +1,3 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';

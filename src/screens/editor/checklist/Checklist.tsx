@@ -124,7 +124,7 @@ export const Checklist = memo(function Items({
         <View style={styles.control}>
           <Icon name="plus" tone="primary" />
         </View>
-        <Labelled error={tooMany || tooLong || null} style={styles.field}>
+        <Labelled error={tooMany || tooLong || null} style={styles.lastField}>
           <TextInput
             ref={input => {
               nextInput.current = input;

@@ -160,10 +160,11 @@ export const useRowStyles = themedStyles(color => ({
     justifyContent: 'center',
   },
   field: {flex: 1},
+  lastField: {flex: 1, marginRight: 10},
   input: {
     minHeight: TOUCH,
     maxHeight: 240,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     paddingTop: 12,
     paddingBottom: 10,
     fontFamily: sora.regular,

@@ -51,7 +51,6 @@ async function connect(onClose: () => void): Promise<Database> {
     await close();
     throw error;
   }
-  const touching = keepFilesAlive();
   return {
     fullText: 'fts5',
     query: (sql, params) => ask({query: [sql, params]}),
@@ -68,7 +67,7 @@ const TOUCH_EVERY = 120_000;
 function keepFilesAlive() {
   const look = async () =>
     (await navigator.storage.getDirectory()).keys().next();
-  return setInterval(() => look().catch(() => undefined), TOUCH_EVERY);
+  setInterval(() => look().catch(() => undefined), TOUCH_EVERY);
 }
 
 let locked: Promise<void> | undefined;
@@ -85,7 +84,7 @@ export async function openDatabase(onWait?: () => void): Promise<Database> {
   await navigator.storage.getDirectory().catch(error => {
     throw new NoStorageError(String(error));
   });
-  await (locked ??= takeLock(onWait));
+  await (locked ??= takeLock(onWait).then(keepFilesAlive));
   navigator.storage.persist().catch(() => false);
   return (connection ??= connect(() => (connection = undefined)));
 }
