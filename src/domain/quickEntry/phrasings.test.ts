@@ -162,6 +162,10 @@ const READ = {
     ['Tax «!1»', {priority: 'high'}],
   ],
   de: [
+    ['Abgabe «nächsten Montag» «9h»', on('01-11'), at('09:00')],
+    ['Lernen «morgen» «2h»', on('01-07'), lasts(120)],
+    ['Team-Meeting «morgen» «10-11:30»', on('01-07'), at('10:00'), lasts(90)],
+    ['Halaqa «freitagabends»', weekly, on('01-08'), inWindow('maghrib')],
     ['Lesen «nach dem Morgengebet»', inWindow('fajr')],
     ['Lesen «direkt nach dem Asr-Gebet»', inWindow('asr')],
     ['Lesen «nach dem Ischa Gebet»', inWindow('isha')],

@@ -148,7 +148,7 @@ const readRange: Rule['read'] = (groups, scene) => {
   if (isListed) {
     return isMarked || hasColons ? AS_TEXT : null;
   }
-  if (!isMarked && !hasColons && !lead) {
+  if (!isMarked && !lead && !/:\d\d$/.test(scene.typed) && !hasColons) {
     return null;
   }
   const isOpen = isTwelveHour(hour, mark);
@@ -225,6 +225,12 @@ export const CLOCK_RULES: readonly Rule[] = [
         dayPart: partOf(part),
       });
     },
+  ),
+  // In German "Montag 9h" is an hour of the day; few tasks last that long.
+  rule('([7-9]|1\\d|2[0-3]) ?h', ([hour], {context}) =>
+    context.locale === 'de'
+      ? fixedAt(Number(hour) * 60, {needs: 'date'})
+      : null,
   ),
   rule('(?:at|um) (?:12 )?(?:noon|midday|(midnight|mitternacht))', ([night]) =>
     night ? fixedAt(0, {dayPart: 'night'}) : fixedAt(HALF_DAY),

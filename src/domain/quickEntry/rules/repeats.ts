@@ -56,6 +56,9 @@ export const REPEAT_RULES: readonly Rule[] = [
         : onWeekday(name, part, name.length < 6 ? 'edge' : undefined),
   ),
   rule(`(${WEEKDAY_DE})s${OF_DAY}`, ([name, part]) => onWeekday(name, part)),
+  rule(`(${WEEKDAY_DE})(${DAY_PART})s`, ([name, part]) =>
+    onWeekday(name, part),
+  ),
   rule(`(on )?(${WEEKDAY_EN})s`, ([on, name], {before}) =>
     /(?:^| )(?:for|of|about|the|hate|love|except) $/.test(before)
       ? AS_TEXT
