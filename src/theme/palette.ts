@@ -83,5 +83,5 @@ export const PROJECT_COLORS = {
   red: '#DC2626',
   slate: '#64748B',
 } as const;
-export const NO_PROJECT_COLOR = lightPalette.primary;
+export const NO_PROJECT_COLOR = lightPalette.muted;
 export const ON_PROJECT = '#FFFFFF';

@@ -1,6 +1,6 @@
 import type {Instant, IsoDate} from '../../model/basics';
 import type {TimeEntry} from '../../model/task';
-import {almanacThrough, erasOf} from '../prayer/history';
+import {erasOf} from '../prayer/history';
 import {dayAt} from '../prayer/prayerDay';
 import {overlapOf} from '../schedule/spans';
 import {MINUTE} from '../time/dates';
@@ -84,7 +84,6 @@ export function buildLedger(facts: Facts, now: Instant): Ledger | null {
   if (!current) {
     return null;
   }
-  const almanac = almanacThrough(eras, current.almanac);
   const timeline = buildTimeline(eras, spanAround(facts.reach));
   const mine = facts.tasks.filter(task => !task.tickedByOther);
   const planned = new Map(
@@ -102,7 +101,7 @@ export function buildLedger(facts: Facts, now: Instant): Ledger | null {
     },
     commitments: commitmentsOf(planned, facts.pastPlan, {
       timeline,
-      almanac,
+      eras,
       now,
     }),
     marks,

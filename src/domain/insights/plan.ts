@@ -1,5 +1,5 @@
 import {PRAYERS, type Instant} from '../../model/basics';
-import type {Almanac} from '../prayer/prayerDay';
+import type {Era} from '../prayer/history';
 import {instantOf} from '../time/zones';
 import type {PlannedTiming, TaskFact} from './facts';
 import {slotAt, type Slot, type Timeline} from './timeline';
@@ -25,7 +25,7 @@ export function compareWindows(a: Window, b: Window): number {
 
 interface PlanSetting {
   timeline: Timeline;
-  almanac: Almanac;
+  eras: readonly Era[];
   now: Instant;
 }
 
@@ -34,8 +34,10 @@ function plannedWindow(timing: PlannedTiming, setting: PlanSetting) {
   if (anchorMode !== 'fixed' || fixedTime === null) {
     return {date, prayer: anchorPrayer};
   }
-  const start = instantOf(date, fixedTime, setting.almanac(date).timeZone);
-  return slotAt(setting.timeline, start);
+  // On the day of a journey, the morning's appointments keep the old zone.
+  const startIn = (era: Era) => instantOf(date, fixedTime, era.timeZone);
+  const era = setting.eras.find(each => startIn(each) < each.to);
+  return era && slotAt(setting.timeline, startIn(era));
 }
 
 /** Where an instant falls, seen from a window that is on the timeline. */
@@ -124,7 +126,11 @@ export function percentOf(part: number, whole: number): number {
   return Math.min(99, Math.max(1, Math.round((100 * part) / whole)));
 }
 
-/** The share of the plan that was done by the end of its day. */
-export function percentOfPlan({planned, laterDay, open}: PlanTally) {
-  return planned === 0 ? null : percentOf(planned - laterDay - open, planned);
+export const doneByDayEnd = ({planned, laterDay, open}: PlanTally) =>
+  planned - laterDay - open;
+
+export function percentOfPlan(tally: PlanTally) {
+  return tally.planned === 0
+    ? null
+    : percentOf(doneByDayEnd(tally), tally.planned);
 }

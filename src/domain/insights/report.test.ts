@@ -226,3 +226,16 @@ test('a project filter narrows ticks, minutes and the plan', () => {
     [1, 0, 1],
   ]);
 });
+
+test('an appointment before a journey stays in its window', () => {
+  const now = Date.parse('2027-01-06T15:00Z');
+  const jakarta = basisAt(-6.21, 106.85, 'Asia/Jakarta');
+  const {commitments} = ledgerOf(periodAt('2027-01-06', 4, 0), now, {
+    tasks: [fact('standup', {anchorMode: 'fixed', fixedTime: '09:30'})],
+    placePeriod: [
+      {id: 'home', since: 0, basis: BERLIN},
+      {id: 'away', since: Date.parse('2027-01-06T12:00Z'), basis: jakarta},
+    ],
+  });
+  expect(commitments).toMatchObject([{date: '2027-01-06', prayer: 'fajr'}]);
+});

@@ -68,6 +68,8 @@ export const report = defineMessages(
       minutes: 'Time tracked each week.',
       goal: 'Your goal of {{goal}} was reached in {{reached}} of {{weeks}} weeks.',
       running: 'The last is still running.',
+      unaligned:
+        'These are calendar weeks, so their sum differs from the period’s.',
       soFar: 'so far',
       reached: 'Goal reached',
     },
@@ -120,7 +122,8 @@ export const report = defineMessages(
       after: 'After {{prayer}}',
       earlierHour: 'Earlier hour',
       laterHour: 'Later hour',
-      planTotal: '{{tasks}} · {{duration}} · {{inWindow}} in the window',
+      planTotal:
+        '{{tasks}} · {{duration}} · {{onDay}} done by the end of their day, {{inWindow}} in the window',
       planned: '{{duration}} planned',
       more: 'Show more ({{left}} left)',
       empty: {
@@ -202,7 +205,7 @@ export const report = defineMessages(
       done_other: 'erledigt',
       minutes: 'erfasst',
       plan: 'des Plans',
-      from: 'von {{figure}}',
+      from: 'zuvor {{figure}}',
       same: 'wie zuvor',
       spokenPlan: 'Plan bis zum Tagesende erledigt',
     },
@@ -238,6 +241,8 @@ export const report = defineMessages(
       minutes: 'Erfasste Zeit je Woche.',
       goal: 'Dein Ziel von {{goal}} hast du in {{reached}} von {{weeks}} Wochen erreicht.',
       running: 'Die letzte läuft noch.',
+      unaligned:
+        'Es sind Kalenderwochen, ihre Summe weicht also vom Zeitraum ab.',
       soFar: 'bisher',
       reached: 'Ziel erreicht',
     },
@@ -289,7 +294,8 @@ export const report = defineMessages(
       after: 'Nach {{prayer}}',
       earlierHour: 'Frühere Stunde',
       laterHour: 'Spätere Stunde',
-      planTotal: '{{tasks}} · {{duration}} · {{inWindow}} im Zeitfenster',
+      planTotal:
+        '{{tasks}} · {{duration}} · {{onDay}} bis zum Tagesende erledigt, {{inWindow}} im Zeitfenster',
       planned: '{{duration}} geplant',
       more: 'Mehr anzeigen (noch {{left}})',
       empty: {

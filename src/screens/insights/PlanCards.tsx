@@ -57,6 +57,10 @@ export function PlannedTimeCard({
 }: CardProps) {
   const {t} = useTranslation();
   const figures = useFigures();
+  const shortly = (value: number) =>
+    value < 60
+      ? figures.exact('minutes', value)
+      : figures.brief('minutes', value, 100);
   const whole = Math.max(
     ...PRAYERS.flatMap(prayer => [
       plans[prayer].minutes,
@@ -77,8 +81,8 @@ export function PlannedTimeCard({
           plans[prayer].minutes,
         ];
         const figure = t('insights.time.share', {
-          tracked: figures.brief('minutes', tracked, 100),
-          planned: figures.brief('minutes', planned, 100),
+          tracked: shortly(tracked),
+          planned: shortly(planned),
         });
         return (
           <PrayerRow

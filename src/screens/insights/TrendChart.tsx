@@ -18,7 +18,7 @@ interface TrendChartProps extends ChartProps {
 const AXIS_LABELS = 4;
 
 export function TrendChart({
-  report: {weeks},
+  report: {weeks, period},
   metric,
   goalMin,
   onDrill,
@@ -63,6 +63,7 @@ export function TrendChart({
         })
       : t(`insights.trend.${metric}`),
     running && t('insights.trend.running'),
+    weeks[0]?.from !== period.from && t('insights.trend.unaligned'),
   ];
   const title = t(
     goal > 0 ? 'insights.trend.goalTitle' : 'insights.trend.title',

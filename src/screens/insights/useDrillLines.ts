@@ -6,7 +6,7 @@ import {
 } from '../../domain/insights/drillDown';
 import type {TaskFact} from '../../domain/insights/facts';
 import type {Ledger, Piece} from '../../domain/insights/ledger';
-import {tallyPlan} from '../../domain/insights/plan';
+import {doneByDayEnd, tallyPlan} from '../../domain/insights/plan';
 import {sumOf} from '../../domain/insights/tally';
 import {useDayName} from '../../hooks/useDayName';
 import {useFormat} from '../../hooks/useStore';
@@ -46,13 +46,14 @@ export function useDrillLines(
   const count = found.items.length;
 
   if (found.view === 'plan') {
-    const {minutes, inWindow} = tallyPlan(found.items);
+    const tally = tallyPlan(found.items);
     return {
       count,
       total: t('insights.drill.planTotal', {
         tasks: figures.exact('done', count),
-        duration: format.duration(minutes),
-        inWindow,
+        duration: format.duration(tally.minutes),
+        onDay: doneByDayEnd(tally),
+        inWindow: tally.inWindow,
       }),
       lines: found.items
         .slice(0, limit)

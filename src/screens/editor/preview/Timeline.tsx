@@ -14,9 +14,9 @@ import {useFormat} from '../../../hooks/useStore';
 import type {Instant} from '../../../model/basics';
 import type {Task} from '../../../model/task';
 import {
-  NO_PROJECT_COLOR,
   ON_PROJECT,
   TOUCH,
+  lightPalette,
   radius,
   space,
   themedStyles,
@@ -41,7 +41,7 @@ export function Timeline({
   task,
   outlook: {item, layout},
   now,
-  color = NO_PROJECT_COLOR,
+  color = lightPalette.primary,
   onChange,
 }: TimelineProps) {
   const {t} = useTranslation();
