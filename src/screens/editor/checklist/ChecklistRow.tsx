@@ -13,14 +13,7 @@ import {Touch} from '../../../components/Touch';
 import type {DraftItem} from '../../../domain/tasks/draft';
 import {isItemTooLong} from '../../../domain/tasks/editorState';
 import {TASK_LIMITS} from '../../../model/task';
-import {
-  TOUCH,
-  lazyRow,
-  radius,
-  softShadow,
-  sora,
-  themedStyles,
-} from '../../../theme';
+import {TOUCH, radius, softShadow, sora, themedStyles} from '../../../theme';
 import type {ItemActions} from './useChecklist';
 
 interface ChecklistRowProps {
@@ -149,7 +142,6 @@ export const useRowStyles = themedStyles(color => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     marginHorizontal: -10,
-    ...lazyRow(TOUCH),
     borderRadius: radius.sm,
   },
   lifted: {zIndex: 1, backgroundColor: color.tint, ...softShadow(color)},
