@@ -23,7 +23,7 @@ const scrollTo = name => page =>
 
 /** Each picture's file name, screen, path and the steps that lead to it. */
 const PICTURES = [
-  ['today', LIGHT, '/'],
+  ['today', LIGHT, '/', page => page.waitForTimeout(1000), tap('tab', 'Today')],
   [
     'editor',
     LIGHT,
