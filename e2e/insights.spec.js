@@ -66,7 +66,7 @@ test('a first day’s work is counted, listed and exported', async ({page}) => {
   ]);
   expect(data[0]).toMatchObject({Task: `'${title}`, Weekday: 'Wednesday'});
 
-  await page.getByRole('button', {name: /^Dhuhr: 22 min/}).click();
+  await page.getByRole('button', {name: /^Dhuhr: 22 min, \d/}).click();
   await button(page, `${title}, Today · 13:30 – 14:30, 22 min`).click();
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue(title);
   await button(page, 'Back').click();
