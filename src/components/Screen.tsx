@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAppNavigation} from '../hooks/useAppNavigation';
+import {goBackOrHome, useAppNavigation} from '../hooks/useAppNavigation';
 import {useFocusInView} from '../hooks/useFocusInView';
 import {space, themedStyles} from '../theme';
 import {AppText} from './AppText';
@@ -41,8 +41,7 @@ export function Screen({
   const scrolling = useFocusInView(onScroll);
   const root = tab || first;
   const bottom = tab ? 0 : insets.bottom;
-  const leave = () =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home');
+  const leave = () => goBackOrHome(navigation);
 
   return (
     <View

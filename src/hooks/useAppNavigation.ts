@@ -53,3 +53,12 @@ export interface ScreenProps<Name extends keyof StackParams> {
 
 export const useAppNavigation = () =>
   useNavigation() as unknown as NativeStackNavigationProp<StackParams>;
+
+/** A screen that a link opened may have nothing under it. */
+export function goBackOrHome(navigation: ReturnType<typeof useAppNavigation>) {
+  if (navigation.canGoBack()) {
+    navigation.goBack();
+  } else {
+    navigation.replace('Home');
+  }
+}

@@ -3,7 +3,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {useAppNavigation} from './useAppNavigation';
+import {goBackOrHome, useAppNavigation} from './useAppNavigation';
 
 /** Holds back any way out of a screen with changes, until the user answers. */
 export function useLeaveGuard(dirty: boolean) {
@@ -37,10 +37,8 @@ export function useLeaveGuard(dirty: boolean) {
       released.current = true;
       if (held.current) {
         navigation.dispatch(held.current);
-      } else if (navigation.canGoBack()) {
-        navigation.goBack();
       } else {
-        navigation.replace('Home');
+        goBackOrHome(navigation);
       }
     },
   };

@@ -5,7 +5,12 @@ import type {PrayerMark} from '../../model/worship';
 import type {Almanac} from '../prayer/prayerDay';
 import {addDays} from '../time/dates';
 import {layOutDay, type DayLayout, type LayoutInput} from './layOutDay';
-import {checklistsByTask, tasksBetween, type TaskView} from './recurrence';
+import {
+  checklistsByTask,
+  storedView,
+  tasksBetween,
+  type TaskView,
+} from './recurrence';
 
 export const DAY_KINDS = [
   'task',
@@ -70,11 +75,7 @@ export function carriedOver(
   const checklists = checklistsByTask(rows.checklistItem);
   return carried
     .sort((a, b) => (a.date + a.id < b.date + b.id ? 1 : -1))
-    .map(task => ({
-      task,
-      checklist: checklists.get(task.id) ?? [],
-      stored: true,
-    }));
+    .map(task => storedView(task, checklists));
 }
 
 export function prayerLogId(date: IsoDate, prayer: Prayer): string {

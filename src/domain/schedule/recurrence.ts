@@ -79,6 +79,13 @@ export function checklistsByTask(
   return lists;
 }
 
+export function storedView(
+  task: Task,
+  checklists: ReadonlyMap<string, ChecklistItem[]>,
+): TaskView {
+  return {task, checklist: checklists.get(task.id) ?? [], stored: true};
+}
+
 /**
  * Every task dated `from` to `to`, with rules expanded. The rows must include
  * the deleted and moved occurrences of those dates, which hold their slots.
@@ -93,11 +100,7 @@ export function tasksBetween(
   const live = rows.task.filter(task => !task.deleted);
   const views: TaskView[] = live
     .filter(task => !isRule(task) && task.date >= from && task.date <= to)
-    .map(task => ({
-      task,
-      checklist: checklists.get(task.id) ?? [],
-      stored: true,
-    }));
+    .map(task => storedView(task, checklists));
   const dates = dateRange(from, to);
   for (const rule of live.filter(isRule).sort(latestFirst)) {
     for (const date of dates) {

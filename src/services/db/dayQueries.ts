@@ -4,6 +4,7 @@ import {
   occurrenceOf,
   parseOccurrenceId,
   ruleOn,
+  storedView,
   type TaskView,
 } from '../../domain/schedule/recurrence';
 import type {DayRows} from '../../domain/schedule/planDays';
@@ -100,8 +101,7 @@ export function loadRules(read: Reader, seriesId: string) {
 
 async function loadTaskView(read: Reader, task: Row<'task'>) {
   const {checklistItem} = await withChecklists(read, [task]);
-  const checklist = checklistsByTask(checklistItem).get(task.id) ?? [];
-  return {task, checklist, stored: true} satisfies TaskView;
+  return storedView(task, checklistsByTask(checklistItem));
 }
 
 /** A one-off task or an occurrence, whether or not it has a row. */

@@ -1,5 +1,5 @@
 import {foldText} from '../../domain/fold';
-import {checklistsByTask} from '../../domain/schedule/recurrence';
+import {checklistsByTask, storedView} from '../../domain/schedule/recurrence';
 import type {Series} from '../../domain/tasks/seriesChanges';
 import type {IsoDate} from '../../model/basics';
 import {loadRules, withChecklists} from './dayQueries';
@@ -30,11 +30,7 @@ export async function loadSeries(
   );
   return {
     rules,
-    following: open.map(task => ({
-      task,
-      checklist: checklists.get(task.id) ?? [],
-      stored: true,
-    })),
+    following: open.map(task => storedView(task, checklists)),
     storedDates: new Set(stored.map(task => task.occurrenceDate ?? task.date)),
   };
 }
