@@ -1,0 +1,82 @@
+export const editor = {
+ "editor": {
+  "newTitle": "Neue Aufgabe",
+  "editTitle": "Aufgabe",
+  "menu": "Weitere Aktionen",
+  "title": "Titel",
+  "titlePlaceholder": "Was hast du vor?",
+  "titleRequired": "Gib der Aufgabe einen Titel.",
+  "syntaxHint": "Etwa „Bank anrufen morgen 30 Min nach Asr“",
+  "keepAsText": "„{{text}}“ als Text behalten",
+  "reuse": "Wie zuvor: {{task}}",
+  "prayer": "Gebet",
+  "mode": "Wann",
+  "modes": {
+   "offset": "Nach Gebet",
+   "window": "Im Fenster",
+   "fixed": "Feste Zeit"
+  },
+  "offset": "Minuten nach {{prayer}}",
+  "time": "Uhrzeit",
+  "duration": "Dauer",
+  "usualDurations": "Übliche Dauern",
+  "date": "Datum",
+  "otherDate": "Anderes Datum",
+  "repeat": "Wiederholen",
+  "repeats": {
+   "none": "Einmal",
+   "daily": "Täglich",
+   "weekly": "Wöchentlich"
+  },
+  "priority": "Priorität",
+  "project": "Projekt",
+  "newProject": "Neues Projekt",
+  "projectName": "Projektname",
+  "notes": "Notizen",
+  "saveAndAdd": "Speichern und noch eine anlegen",
+  "another": "Noch eine",
+  "planned": "Gespeichert ({{day}}): {{title}}",
+  "restored": "Deine ungespeicherten Änderungen sind wieder da.",
+  "finished": "Erledigt: {{day}}, {{time}}",
+  "markDone": "Als erledigt markieren",
+  "reopen": "Wieder öffnen",
+  "leaveTitle": "Änderungen speichern?",
+  "discard": "Änderungen verwerfen",
+  "keepEditing": "Weiter bearbeiten",
+  "deleteTitle": "„{{title}}“ löschen?",
+  "deleteText": "Checkliste, Notizen und erfasste Zeit gehen mit. Das lässt sich nicht rückgängig machen.",
+  "scopeTitle": "Diese Aufgabe wiederholt sich",
+  "scopeSave": "Welche sollen sich ändern? Erledigte bleiben, wie sie sind.",
+  "scopeDelete": "Diese Aufgabe wiederholt sich. Erledigte bleiben erhalten.",
+  "scopes": {
+   "one": "Nur diese",
+   "following": "Diese und folgende"
+  }
+ },
+ "preview": {
+  "label": "Vorschau",
+  "fits": "Passt vor {{prayer}}",
+  "displaces": "Schiebt „{{title}}“ in {{prayer}} hinein",
+  "past": "Diese Zeit ist vorbei",
+  "start": "Um {{time}} beginnen",
+  "shorten": "Auf {{duration}} kürzen",
+  "window": "Nach {{prayer}}, {{time}}",
+  "windowOn": "Nach {{prayer}}, {{day}}",
+  "day": "Verschieben: {{day}}",
+  "forecast": "Reicht ab {{date}} in {{prayer}} hinein",
+  "timeline": "Das {{prayer}}-Fenster von {{from}} bis {{to}}, mit dieser Aufgabe und {{others}} weiteren"
+ },
+ "checklist": {
+  "title": "Checkliste",
+  "progress": "Checkliste · {{done}} von {{total}}",
+  "add": "Punkt hinzufügen",
+  "item": "Punkt {{number}}",
+  "tick": "Erledigt: {{text}}",
+  "remove": "Punkt löschen: {{text}}",
+  "arrange": "Punkt verschieben: {{text}}",
+  "up": "Nach oben",
+  "down": "Nach unten",
+  "removed": "„{{text}}“ gelöscht",
+  "tooMany": "Eine Checkliste fasst höchstens {{limit}} Punkte."
+ }
+};

@@ -1,0 +1,82 @@
+export const editor = {
+ "editor": {
+  "newTitle": "New task",
+  "editTitle": "Edit task",
+  "menu": "More actions",
+  "title": "Title",
+  "titlePlaceholder": "What do you want to do?",
+  "titleRequired": "Give the task a title.",
+  "syntaxHint": "Try “Call the bank 30 min after Asr tomorrow”",
+  "keepAsText": "Keep “{{text}}” as text",
+  "reuse": "As before: {{task}}",
+  "prayer": "Prayer",
+  "mode": "When",
+  "modes": {
+   "offset": "After prayer",
+   "window": "In the window",
+   "fixed": "Fixed time"
+  },
+  "offset": "Minutes after {{prayer}}",
+  "time": "Time",
+  "duration": "Duration",
+  "usualDurations": "Common durations",
+  "date": "Date",
+  "otherDate": "Other date",
+  "repeat": "Repeat",
+  "repeats": {
+   "none": "Once",
+   "daily": "Daily",
+   "weekly": "Weekly"
+  },
+  "priority": "Priority",
+  "project": "Project",
+  "newProject": "New project",
+  "projectName": "Project name",
+  "notes": "Notes",
+  "saveAndAdd": "Save and add another",
+  "another": "Add another",
+  "planned": "Saved for {{day}}: {{title}}",
+  "restored": "Your unsaved changes are back.",
+  "finished": "Done: {{day}}, {{time}}",
+  "markDone": "Mark as done",
+  "reopen": "Reopen",
+  "leaveTitle": "Save your changes?",
+  "discard": "Discard changes",
+  "keepEditing": "Keep editing",
+  "deleteTitle": "Delete “{{title}}”?",
+  "deleteText": "Its checklist, notes and tracked time go with it. This cannot be undone.",
+  "scopeTitle": "This task repeats",
+  "scopeSave": "Which tasks should change? Finished ones stay as they are.",
+  "scopeDelete": "This task repeats. Finished ones are kept.",
+  "scopes": {
+   "one": "Only this one",
+   "following": "This and following"
+  }
+ },
+ "preview": {
+  "label": "Preview",
+  "fits": "Fits before {{prayer}}",
+  "displaces": "Pushes “{{title}}” past {{prayer}}",
+  "past": "This time has passed",
+  "start": "Start at {{time}}",
+  "shorten": "Shorten to {{duration}}",
+  "window": "Move to {{prayer}}, {{time}}",
+  "windowOn": "Move to {{prayer}}, {{day}}",
+  "day": "Move to: {{day}}",
+  "forecast": "Overruns {{prayer}} from {{date}}",
+  "timeline": "The {{prayer}} window, {{from}} to {{to}}, with this task and {{others}} more"
+ },
+ "checklist": {
+  "title": "Checklist",
+  "progress": "Checklist · {{done}} of {{total}}",
+  "add": "Add item",
+  "item": "Item {{number}}",
+  "tick": "Done: {{text}}",
+  "remove": "Delete item: {{text}}",
+  "arrange": "Move item: {{text}}",
+  "up": "Move up",
+  "down": "Move down",
+  "removed": "Deleted “{{text}}”",
+  "tooMany": "A checklist holds at most {{limit}} items."
+ }
+};
