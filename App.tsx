@@ -6,7 +6,7 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {ToastBar} from './src/components/ToastBar';
+import {ToastBar} from './src/components/layout/ToastBar';
 import {useAppSelector} from './src/hooks/useStore';
 import {AppFrame} from './src/navigation/AppFrame';
 import {RootStack} from './src/navigation/RootStack';

@@ -9,9 +9,9 @@ import {
 } from '../src/domain/sample/generateSample';
 import {perPrayer} from '../src/model/basics';
 import {create} from '../src/model/change';
-import {loadEverything} from '../src/services/db/backupQueries';
+import {loadEverything} from '../src/services/db/queries/backupQueries';
 import {openNodeDatabase} from '../src/services/db/drivers/nodeDatabase';
-import {openRepository} from '../src/services/db/repository';
+import {openRepository} from '../src/services/db/engine/repository';
 
 const now = Date.parse('2027-01-06T12:41:00+01:00');
 const date = '2027-01-05';

@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {DAY_KINDS, type DayRows} from '../domain/schedule/planDays';
 import {addDays} from '../domain/time/dates';
 import type {IsoDate} from '../model/basics';
-import {loadDayRows} from '../services/db/dayQueries';
-import {loadTimes} from '../store/times';
+import {loadDayRows} from '../services/db/queries/dayQueries';
+import {loadTimes} from '../store/times/times';
 import {useLiveRows, type SharedResult} from './useLiveQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
 

@@ -3,7 +3,7 @@ import {useContext, useEffect, useMemo, useRef, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {withChanges} from '../domain/stamps';
 import type {Kind, Rows} from '../model/entities';
-import type {Reader} from '../services/db/reader';
+import type {Reader} from '../services/db/engine/reader';
 import {servicesOf, type AppStore} from '../store';
 import {useAppSelector, useAppStore} from './useStore';
 

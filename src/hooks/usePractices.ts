@@ -3,7 +3,7 @@ import {firstOpenDate} from '../domain/practices/days';
 import {listedPractices, type PracticeTiming} from '../domain/practices/list';
 import type {RecentHistory} from '../domain/practices/streaks';
 import type {IsoDate} from '../model/basics';
-import {loadLogRows} from '../services/db/worshipQueries';
+import {loadLogRows} from '../services/db/queries/worshipQueries';
 import {settledStreak} from '../store/practices/settledStreak';
 import {selectToday} from '../store/selectors';
 import {useLiveQuery, useLiveRows, type Live} from './useLiveQuery';

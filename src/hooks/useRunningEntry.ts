@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {isForgotten} from '../domain/tracking/entries';
-import {loadUnended} from '../services/db/timeQueries';
+import {loadUnended} from '../services/db/queries/timeQueries';
 import {selectNow} from '../store/selectors';
 import {startTimer, stopTimer} from '../store/tracking/entries';
 import {useLiveQuery} from './useLiveQuery';

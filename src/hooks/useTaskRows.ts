@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {followingPrayer} from '../domain/prayer/prayerDay';
 import type {PlacedItem} from '../domain/schedule/layOutDay';
-import type {TaskView} from '../domain/schedule/recurrence';
+import type {TaskView} from '../domain/series/recurrence';
 import {tickTask, untickTask} from '../store/tasks/status';
 import {useAppNavigation} from './useAppNavigation';
 import {useProjects} from './useProjects';

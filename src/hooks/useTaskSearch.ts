@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {TaskFilter} from '../domain/search/filter';
-import {PAGE_SIZE, searchTasks} from '../services/db/searchQueries';
+import {PAGE_SIZE, searchTasks} from '../services/db/queries/searchQueries';
 import {selectToday} from '../store/selectors';
 import {useLiveQuery} from './useLiveQuery';
 import {useAppSelector} from './useStore';

@@ -1,10 +1,10 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../components/AppText';
-import {Icon, type Glyph} from '../components/Icon';
-import {TimerBar} from '../components/TimerBar';
-import {Touch} from '../components/Touch';
+import {AppText} from '../components/basics/AppText';
+import {Icon, type Glyph} from '../components/basics/Icon';
+import {TimerBar} from '../screens/time/TimerBar';
+import {Touch} from '../components/basics/Touch';
 import type {TabParams} from '../hooks/useAppNavigation';
 import {themedStyles} from '../theme';
 

@@ -1,6 +1,6 @@
 import type {Region} from '../i18n/format';
 import type {Instant} from '../model/basics';
-import type {Repository} from './db/repository';
+import type {Repository} from './db/engine/repository';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;

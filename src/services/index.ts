@@ -2,7 +2,7 @@ import {createLocalBilling} from './billing/localBilling';
 import {openCompanionLink} from './companion/companion';
 import type {CoreServices} from './core';
 import {openDatabase} from './db/drivers/openDatabase';
-import {openRepository} from './db/repository';
+import {openRepository} from './db/engine/repository';
 import {systemServices} from './device/system';
 import {openDrafts} from './drafts';
 import {createNotifier} from './reminders/notifier';

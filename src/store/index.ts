@@ -6,13 +6,13 @@ import {
 } from '@reduxjs/toolkit';
 import type {Services} from '../services';
 import {accountSlice} from './account/slice';
-import {clockSlice} from './clockSlice';
+import {clockSlice} from './clock/slice';
 import {premiumSlice} from './premium/slice';
 import {remindersSlice} from './reminders/slice';
-import {settingsSlice} from './settingsSlice';
-import {timesSlice} from './timesSlice';
-import {toastSlice} from './toastSlice';
-import {writesSlice} from './writesSlice';
+import {settingsSlice} from './settings/slice';
+import {timesSlice} from './times/slice';
+import {toastSlice} from './toast/slice';
+import {writesSlice} from './writes/slice';
 
 const reducer = combineSlices(
   settingsSlice,

@@ -1,7 +1,7 @@
 import {openServices} from '../services';
 import {startAccount} from './account/start';
 import {finishImport} from './backup/start';
-import {keepClockRunning} from './clock';
+import {keepClockRunning} from './clock/clock';
 import {startCompanions} from './companion/start';
 import {createAppStore, type AppStore} from './index';
 import {startMosque} from './mosque/start';

@@ -1,9 +1,9 @@
 import {utcDate} from '../domain/time/dates';
-import {readClock} from './clock';
+import {readClock} from './clock/clock';
 import {servicesOf, type AppStore} from './index';
-import {loadSettings} from './settings';
-import {loadTimes} from './times';
-import {rowsStored} from './writesSlice';
+import {loadSettings} from './settings/settings';
+import {loadTimes} from './times/times';
+import {rowsStored} from './writes/slice';
 
 /** Loads what every screen needs, and follows the database from then on. */
 export async function startPlanner(store: AppStore): Promise<void> {

@@ -1,9 +1,9 @@
 import {i18n} from '../i18n';
 import type {Change} from '../model/change';
-import type {Reader} from '../services/db/reader';
+import type {Reader} from '../services/db/engine/reader';
 import type {AppThunk} from './index';
-import {showToast} from './toastSlice';
-import {writeBegan, writeFailed} from './writesSlice';
+import {showToast} from './toast/slice';
+import {writeBegan, writeFailed} from './writes/slice';
 
 export const saveFailed = () =>
   showToast({text: i18n.t('common.saveFailed'), isError: true});

@@ -6,7 +6,7 @@ import {
   type ParentKind,
 } from '../../model/backup';
 import {KINDS, type Kind} from '../../model/entities';
-import {isRule, parseOccurrenceId} from '../schedule/recurrence';
+import {isRule, parseOccurrenceId} from '../series/recurrence';
 
 const keyOf = (kind: Kind, id: string) => `${kind}/${id}`;
 

@@ -1,6 +1,6 @@
 import type {IsoDate} from '../../model/basics';
 import {generateSample} from '../sample/generateSample';
-import {isRule} from '../schedule/recurrence';
+import {isRule} from '../series/recurrence';
 import {HOUR, utcMidnight} from '../time/dates';
 import type {Facts} from './facts';
 import {buildLedger} from './ledger';

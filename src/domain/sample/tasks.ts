@@ -3,7 +3,7 @@ import {EDITED_FIELDS, blankDraft, newTask} from '../tasks/draft';
 import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
 import type {ChecklistItem, Task} from '../../model/task';
 import {windowAfter} from '../prayer/prayerDay';
-import {occurrenceOf, occursOn} from '../schedule/recurrence';
+import {occurrenceOf, occursOn} from '../series/recurrence';
 import {DAY, HOUR, MINUTE, weekdayOf} from '../time/dates';
 import {instantOf} from '../time/zones';
 import type {Scene} from './scene';

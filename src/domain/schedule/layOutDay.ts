@@ -11,7 +11,7 @@ import type {Practice} from '../../model/worship';
 import {windowIn, type PrayerDay, type PrayerWindow} from '../prayer/prayerDay';
 import {MINUTE, minutesBetween} from '../time/dates';
 import {instantOf} from '../time/zones';
-import type {TaskView} from './recurrence';
+import type {TaskView} from '../series/recurrence';
 import {gapsIn, lengthOf, overlapOf, type Span} from './spans';
 
 const JUMUAH_MIN = 45;

@@ -10,7 +10,7 @@ import {
   storedView,
   tasksBetween,
   type TaskView,
-} from './recurrence';
+} from '../series/recurrence';
 
 export const DAY_KINDS = [
   'task',

@@ -1,6 +1,6 @@
 import {PRAYERS, type IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
-import {occursOn, type TaskView} from '../schedule/recurrence';
+import {occursOn, type TaskView} from '../series/recurrence';
 import {addDays} from '../time/dates';
 
 /**

@@ -3,7 +3,7 @@ import type {TaskDraft} from '../../model/editorState';
 import type {Recurrence, Task, Timing} from '../../model/task';
 import {differences, pick} from '../fields';
 import {dayAt, windowAt, type Almanac} from '../prayer/prayerDay';
-import type {TaskView} from '../schedule/recurrence';
+import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays} from '../time/dates';
 import {instantOf} from '../time/zones';
 

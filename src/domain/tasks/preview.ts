@@ -7,7 +7,7 @@ import {
   type LayoutInput,
   type PlacedItem,
 } from '../schedule/layOutDay';
-import type {TaskView} from '../schedule/recurrence';
+import type {TaskView} from '../series/recurrence';
 import {applyDraft, type EditContext, type TaskFields} from './draft';
 
 /** A day as it would be with one task changed. */

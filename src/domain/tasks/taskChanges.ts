@@ -3,7 +3,7 @@ import {create, patch, remove, upsert, type Change} from '../../model/change';
 import type {Row} from '../../model/entities';
 import type {ChecklistItem, Task} from '../../model/task';
 import {differences, pick} from '../fields';
-import type {TaskView} from '../schedule/recurrence';
+import type {TaskView} from '../series/recurrence';
 import {TIMING_FIELDS, type DraftItem} from './draft';
 
 /** Edits a task. An occurrence gets its row, and its checklist's, first. */

@@ -1,35 +1,35 @@
 export const calendar = {
- "calendar": {
-  "view": "Ansicht",
-  "views": {
-   "days": "3 Tage",
-   "week": "Woche",
-   "month": "Monat"
+  calendar: {
+    view: 'Ansicht',
+    views: {
+      days: '3 Tage',
+      week: 'Woche',
+      month: 'Monat',
+    },
+    previous: {
+      days: 'Vorige drei Tage',
+      week: 'Vorige Woche',
+      month: 'Voriger Monat',
+    },
+    next: {
+      days: 'Nächste drei Tage',
+      week: 'Nächste Woche',
+      month: 'Nächster Monat',
+    },
+    showFrom: 'Drei Tage ab {{date}} zeigen',
+    tasks_one: '{{count}} Aufgabe',
+    tasks_other: '{{count}} Aufgaben',
+    needs: {
+      premium: {
+        title: 'Deine Woche rund um die Gebete',
+        text: 'Premium zeigt drei Tage, eine Woche oder einen Monat, mit eingezeichneten Gebetszeiten und jeder Aufgabe in ihrer Projektfarbe.',
+        action: 'Premium ansehen',
+      },
+      place: {
+        title: 'Der Kalender braucht deine Gebetszeiten',
+        text: 'Wähle zuerst eine Stadt oder nutze deinen Standort.',
+        action: 'Ort festlegen',
+      },
+    },
   },
-  "previous": {
-   "days": "Vorige drei Tage",
-   "week": "Vorige Woche",
-   "month": "Voriger Monat"
-  },
-  "next": {
-   "days": "Nächste drei Tage",
-   "week": "Nächste Woche",
-   "month": "Nächster Monat"
-  },
-  "showFrom": "Drei Tage ab {{date}} zeigen",
-  "tasks_one": "{{count}} Aufgabe",
-  "tasks_other": "{{count}} Aufgaben",
-  "needs": {
-   "premium": {
-    "title": "Deine Woche rund um die Gebete",
-    "text": "Premium zeigt drei Tage, eine Woche oder einen Monat, mit eingezeichneten Gebetszeiten und jeder Aufgabe in ihrer Projektfarbe.",
-    "action": "Premium ansehen"
-   },
-   "place": {
-    "title": "Der Kalender braucht deine Gebetszeiten",
-    "text": "Wähle zuerst eine Stadt oder nutze deinen Standort.",
-    "action": "Ort festlegen"
-   }
-  }
- }
 };

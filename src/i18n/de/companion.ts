@@ -1,9 +1,9 @@
 export const companion = {
- "companion": {
-  "openApp": "Öffne die App auf dem Handy für Gebetszeiten",
-  "waiting": "Wartet aufs Handy",
-  "allDone": "Für heute ist alles erledigt",
-  "moreOnPhone": "Alle heutigen Aufgaben findest du auf dem Handy",
-  "zone": "Ortszeit {{zone}}"
- }
+  companion: {
+    openApp: 'Öffne die App auf dem Handy für Gebetszeiten',
+    waiting: 'Wartet aufs Handy',
+    allDone: 'Für heute ist alles erledigt',
+    moreOnPhone: 'Alle heutigen Aufgaben findest du auf dem Handy',
+    zone: 'Ortszeit {{zone}}',
+  },
 };

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {
   useAppDispatch,

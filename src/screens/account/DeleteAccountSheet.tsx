@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {Sheet} from '../../components/sheets/Sheet';
 import {useAppDispatch, useServices} from '../../hooks/useStore';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 import {useSending} from '../../hooks/useRequest';
 import {CloudFailure} from './CloudFailure';
 import {PasswordField} from './PasswordField';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../components/Chip';
-import {TextField} from '../../components/TextField';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {TextField} from '../../components/forms/TextField';
 
 interface PasswordFieldProps {
   label: string;

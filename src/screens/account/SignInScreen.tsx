@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCompact} from '../../hooks/useCompact';
 import {useAppSelector, useServices} from '../../hooks/useStore';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
+import {Banner} from '../../components/basics/Banner';
+import {Icon} from '../../components/basics/Icon';
+import {ListRow} from '../../components/lists/ListRow';
 import {useAppSelector, useFormat, useServices} from '../../hooks/useStore';
 import type {SyncStatus} from '../../services/sync/syncStatus';
 

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Pending} from '../../components/Pending';
+import {Pending} from '../../components/layout/Pending';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {BADGE_THRESHOLDS} from '../../model/worship';
 import {Medal} from './Medal';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Polygon} from 'react-native-svg';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
+import {AppText} from '../../components/basics/AppText';
+import {Icon} from '../../components/basics/Icon';
 import {dateAt} from '../../domain/time/zones';
 import {useFormat} from '../../hooks/useStore';
 import type {Instant} from '../../model/basics';

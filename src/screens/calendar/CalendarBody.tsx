@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Pending} from '../../components/Pending';
+import {Pending} from '../../components/layout/Pending';
 import {calendarDays} from '../../domain/calendar/calendarDays';
 import type {CalendarView} from '../../domain/calendar/periods';
 import type {PlanContext} from '../../domain/schedule/planDays';

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
-import {EmptyState} from '../../components/EmptyState';
-import {PeriodArrows} from '../../components/PeriodArrows';
-import {Screen} from '../../components/Screen';
-import {Segmented} from '../../components/Segmented';
+import {Button} from '../../components/basics/Button';
+import {Chip} from '../../components/forms/Chip';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {PeriodArrows} from '../../components/layout/PeriodArrows';
+import {Screen} from '../../components/layout/Screen';
+import {Segmented} from '../../components/forms/Segmented';
 import {
   CALENDAR_VIEWS,
   datesShown,

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {IconButton} from '../../components/IconButton';
-import {PlanRow} from '../../components/PlanRow';
-import {Section} from '../../components/Section';
+import {AppText} from '../../components/basics/AppText';
+import {IconButton} from '../../components/basics/IconButton';
+import {PlanRow} from '../../components/lists/PlanRow';
+import {Section} from '../../components/layout/Section';
 import {tasksOn, type CalendarDay} from '../../domain/calendar/calendarDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormat} from '../../hooks/useStore';

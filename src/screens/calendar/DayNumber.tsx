@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {AppText} from '../../components/basics/AppText';
 import type {IsoDate} from '../../model/basics';
 import {radius, themedStyles} from '../../theme';
 

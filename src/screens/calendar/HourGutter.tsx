@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {AppText} from '../../components/basics/AppText';
 import type {PrayerLine} from '../../domain/calendar/calendarDays';
 import {minutesToClock} from '../../domain/time/dates';
 import {useFormat} from '../../hooks/useStore';

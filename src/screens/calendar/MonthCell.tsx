@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Svg, {Line, Rect} from 'react-native-svg';
-import {Touch} from '../../components/Touch';
+import {Touch} from '../../components/basics/Touch';
 import {
   DAY_MINUTES,
   tasksOn,

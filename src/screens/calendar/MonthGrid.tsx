@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {AppText} from '../../components/basics/AppText';
 import {useFormat} from '../../hooks/useStore';
 import type {IsoDate} from '../../model/basics';
 import {space} from '../../theme';

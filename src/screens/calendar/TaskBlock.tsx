@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Icon} from '../../components/basics/Icon';
+import {Touch} from '../../components/basics/Touch';
 import type {CalendarBlock} from '../../domain/calendar/calendarDays';
 import type {Lane} from '../../domain/calendar/lanes';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

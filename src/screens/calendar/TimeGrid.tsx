@@ -1,8 +1,8 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Touch} from '../../components/basics/Touch';
 import {DAY_MINUTES} from '../../domain/calendar/calendarDays';
 import {minuteOfDayAt} from '../../domain/time/zones';
 import {useFormat, useServices} from '../../hooks/useStore';

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../components/Chip';
-import {Labelled} from '../../components/Labelled';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {Labelled} from '../../components/forms/Labelled';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectUserId} from '../../store/selectors';
 import {useMembers} from '../sharing/useMembers';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/basics/Banner';
 import {dateAt} from '../../domain/time/zones';
 import {useAppDispatch, useFormat} from '../../hooks/useStore';
 import type {Instant} from '../../model/basics';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {EmptyState} from '../../components/EmptyState';
-import {Pending} from '../../components/Pending';
-import {Screen} from '../../components/Screen';
+import {Banner} from '../../components/basics/Banner';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {Pending} from '../../components/layout/Pending';
+import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectPlanContext} from '../../store/selectors';

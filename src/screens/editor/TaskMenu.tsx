@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {IconButton} from '../../components/IconButton';
-import {TimerButton} from '../../components/TimerButton';
+import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {IconButton} from '../../components/basics/IconButton';
+import {TimerButton} from '../time/TimerButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {Task} from '../../model/task';
 import {removeTask, type Scope} from '../../store/tasks/edit';
 import {restoreTask, tickTask} from '../../store/tasks/status';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 
 interface TaskMenuProps {
   task: Task;

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Chip} from '../../components/Chip';
-import {Icon} from '../../components/Icon';
+import {AppText} from '../../components/basics/AppText';
+import {Chip} from '../../components/forms/Chip';
+import {Icon} from '../../components/basics/Icon';
 import {usualDuration} from '../../domain/insights/usualDuration';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector, useFormat} from '../../hooks/useStore';
-import {loadTrackedMinutes} from '../../services/db/insightQueries';
+import {loadTrackedMinutes} from '../../services/db/queries/insightQueries';
 import {selectAccess} from '../../store/selectors';
 import {space} from '../../theme';
 

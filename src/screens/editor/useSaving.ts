@@ -13,7 +13,7 @@ import {
 import {useDayName} from '../../hooks/useDayName';
 import {useAppDispatch, useServices} from '../../hooks/useStore';
 import {saveTask, type Scope} from '../../store/tasks/edit';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 import type {useEditorState} from './useEditorState';
 
 /** Validates, asks about the series where that matters, and stores. */

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Labelled} from '../../components/Labelled';
-import {PrayerStrip} from '../../components/PrayerStrip';
-import {Segmented} from '../../components/Segmented';
+import {Labelled} from '../../components/forms/Labelled';
+import {PrayerStrip} from '../../components/prayer/PrayerStrip';
+import {Segmented} from '../../components/forms/Segmented';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {PRAYERS, type Prayer} from '../../model/basics';
 

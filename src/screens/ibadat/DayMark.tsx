@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon, type Glyph} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Icon, type Glyph} from '../../components/basics/Icon';
+import {Touch} from '../../components/basics/Touch';
 import {
   canLog,
   isKept,

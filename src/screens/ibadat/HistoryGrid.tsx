@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Pending} from '../../components/Pending';
-import {PeriodArrows} from '../../components/PeriodArrows';
-import {Section} from '../../components/Section';
+import {AppText} from '../../components/basics/AppText';
+import {Pending} from '../../components/layout/Pending';
+import {PeriodArrows} from '../../components/layout/PeriodArrows';
+import {Section} from '../../components/layout/Section';
 import {MAKE_UP_DAYS} from '../../domain/practices/days';
 import {addDays, dateRange, startOfWeek} from '../../domain/time/dates';
 import {useLogRows} from '../../hooks/usePractices';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {Pending} from '../../components/Pending';
-import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {Pending} from '../../components/layout/Pending';
+import {Screen} from '../../components/layout/Screen';
 import type {Live} from '../../hooks/useLiveQuery';
 
 interface MissingPracticeProps {

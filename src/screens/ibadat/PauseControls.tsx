@@ -1,18 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Chip, ChipRow} from '../../components/Chip';
-import {Labelled} from '../../components/Labelled';
-import {OptionRow} from '../../components/OptionRow';
-import {Sheet} from '../../components/Sheet';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {Button} from '../../components/basics/Button';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {Labelled} from '../../components/forms/Labelled';
+import {OptionRow} from '../../components/forms/OptionRow';
+import {Sheet} from '../../components/sheets/Sheet';
 import {firstOpenDate, runningPauses} from '../../domain/practices/days';
 import {dateRange} from '../../domain/time/dates';
 import {useDayName} from '../../hooks/useDayName';
 import {useLiveRows} from '../../hooks/useLiveQuery';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
-import {loadRunningPauses} from '../../services/db/worshipQueries';
+import {loadRunningPauses} from '../../services/db/queries/worshipQueries';
 import {endPause, startPause} from '../../store/practices/pause';
 import {selectToday} from '../../store/selectors';
 

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {Pending} from '../../components/Pending';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Card} from '../../components/basics/Card';
+import {Icon} from '../../components/basics/Icon';
+import {Pending} from '../../components/layout/Pending';
+import {Touch} from '../../components/basics/Touch';
 import {
   MAKE_UP_DAYS,
   firstOpenDate,

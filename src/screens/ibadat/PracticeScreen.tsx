@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {Pending} from '../../components/Pending';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {AppText} from '../../components/basics/AppText';
+import {Card} from '../../components/basics/Card';
+import {Icon} from '../../components/basics/Icon';
+import {IconButton} from '../../components/basics/IconButton';
+import {Pending} from '../../components/layout/Pending';
+import {Screen} from '../../components/layout/Screen';
+import {Section} from '../../components/layout/Section';
 import {currentStreak} from '../../domain/practices/streaks';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {

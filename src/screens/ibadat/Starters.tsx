@@ -1,9 +1,9 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, PRAYER_GLYPHS} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
+import {Icon, PRAYER_GLYPHS} from '../../components/basics/Icon';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
 import {STARTERS} from '../../domain/practices/list';
 import {useTimingWords} from '../../hooks/usePractices';
 import {useAppDispatch, useServices} from '../../hooks/useStore';

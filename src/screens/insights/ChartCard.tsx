@@ -1,9 +1,9 @@
 import {createContext, useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Tag} from '../../components/Tag';
+import {AppText} from '../../components/basics/AppText';
+import {Card} from '../../components/basics/Card';
+import {Tag} from '../../components/basics/Tag';
 import {radius, space, usePalette, type Tone} from '../../theme';
 
 export interface LegendKey {

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {PeriodArrows} from '../../components/PeriodArrows';
-import {Segmented} from '../../components/Segmented';
-import {Sheet} from '../../components/Sheet';
-import {TaskLine} from '../../components/TaskLine';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {PeriodArrows} from '../../components/layout/PeriodArrows';
+import {Segmented} from '../../components/forms/Segmented';
+import {Sheet} from '../../components/sheets/Sheet';
+import {TaskLine} from '../time/TaskLine';
 import {METRICS, type Ledger} from '../../domain/insights/ledger';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePeriodName} from '../../hooks/usePeriodName';

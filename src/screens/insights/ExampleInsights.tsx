@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/basics/Banner';
 import {exampleReport} from '../../domain/insights/example';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectToday} from '../../store/selectors';

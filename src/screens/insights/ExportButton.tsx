@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/basics/Button';
 import {periodAsCsv} from '../../domain/insights/csv';
 import type {Ledger} from '../../domain/insights/ledger';
 import type {Period} from '../../domain/insights/period';
 import {useProjects} from '../../hooks/useProjects';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {saveTextFile} from '../../services/device/files';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 
 interface ExportButtonProps {
   ledger: Ledger;

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Icon, type Glyph} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Card} from '../../components/basics/Card';
+import {Icon, type Glyph} from '../../components/basics/Icon';
+import {Touch} from '../../components/basics/Touch';
 import {THRESHOLDS, type Finding} from '../../domain/insights/findings';
 import {percentOf} from '../../domain/insights/plan';
 import type {Occasion} from '../../domain/insights/nextOccasion';

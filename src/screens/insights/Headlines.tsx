@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Icon} from '../../components/basics/Icon';
+import {Touch} from '../../components/basics/Touch';
 import {METRICS} from '../../domain/insights/ledger';
 import {useCompact} from '../../hooks/useCompact';
 import {radius, space, themedStyles} from '../../theme';

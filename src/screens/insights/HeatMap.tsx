@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {HeatGrid} from '../../components/HeatGrid';
+import {HeatGrid} from './charts/HeatGrid';
 import {useCompact} from '../../hooks/useCompact';
 import {useFormat} from '../../hooks/useStore';
 import {PRAYERS} from '../../model/basics';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
-import {Segmented} from '../../components/Segmented';
+import {Button} from '../../components/basics/Button';
+import {Screen} from '../../components/layout/Screen';
+import {Segmented} from '../../components/forms/Segmented';
 import {RANGE_WEEKS, type RangeWeeks} from '../../domain/insights/period';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';

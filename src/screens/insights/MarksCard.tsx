@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ShareBar} from '../../components/ShareBar';
+import {ShareBar} from './charts/ShareBar';
 import {sumOf} from '../../domain/insights/tally';
 import {MARK_KINDS} from '../../domain/insights/windows';
 import {PRAYERS} from '../../model/basics';

@@ -1,10 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Pending} from '../../components/Pending';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {Pending} from '../../components/layout/Pending';
 import {nextOccasion, type Occasion} from '../../domain/insights/nextOccasion';
 import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
 import {periodBefore} from '../../domain/insights/period';

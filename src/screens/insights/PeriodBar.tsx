@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {Icon} from '../../components/Icon';
-import {PeriodArrows} from '../../components/PeriodArrows';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
+import {Icon} from '../../components/basics/Icon';
+import {PeriodArrows} from '../../components/layout/PeriodArrows';
+import {Touch} from '../../components/basics/Touch';
 import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
 import type {Period} from '../../domain/insights/period';
 import {usePeriodName} from '../../hooks/usePeriodName';

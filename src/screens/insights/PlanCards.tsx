@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ShareBar} from '../../components/ShareBar';
+import {ShareBar} from './charts/ShareBar';
 import {percentOf} from '../../domain/insights/plan';
 import {PRAYERS} from '../../model/basics';
 import {ChartCard} from './ChartCard';

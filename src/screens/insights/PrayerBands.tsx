@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
-import {ChartText} from '../../components/ChartText';
+import {ChartText} from './charts/ChartText';
 import type {Band} from '../../domain/insights/windows';
 import {minutesToClock} from '../../domain/time/dates';
 import {useFormat} from '../../hooks/useStore';

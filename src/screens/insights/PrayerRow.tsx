@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon, PRAYER_GLYPHS} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Icon, PRAYER_GLYPHS} from '../../components/basics/Icon';
+import {Touch} from '../../components/basics/Touch';
 import type {Prayer} from '../../model/basics';
 import {space} from '../../theme';
 

@@ -7,8 +7,8 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {Segmented} from '../../components/Segmented';
+import {Banner} from '../../components/basics/Banner';
+import {Segmented} from '../../components/forms/Segmented';
 import {METRICS, type Metric} from '../../domain/insights/ledger';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {PRAYERS} from '../../model/basics';

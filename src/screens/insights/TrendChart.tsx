@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {BarChart} from '../../components/BarChart';
-import {ChartText} from '../../components/ChartText';
+import {BarChart} from './charts/BarChart';
+import {ChartText} from './charts/ChartText';
 import {holds} from '../../domain/insights/period';
 import {usePeriodName} from '../../hooks/usePeriodName';
 import {useAppSelector, useFormat} from '../../hooks/useStore';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {BarChart} from '../../components/BarChart';
-import {ChartText} from '../../components/ChartText';
+import {BarChart} from './charts/BarChart';
+import {ChartText} from './charts/ChartText';
 import {leaderOf} from '../../domain/insights/tally';
 import {useFormat} from '../../hooks/useStore';
 import {ChartCard, useComparisonLegend} from './ChartCard';

@@ -14,7 +14,7 @@ import {
 import {buildReport} from '../../domain/insights/report';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useAppSelector, useServices} from '../../hooks/useStore';
-import {loadFacts} from '../../services/db/insightQueries';
+import {loadFacts} from '../../services/db/queries/insightQueries';
 import {selectNow, selectToday, selectUserId} from '../../store/selectors';
 
 const KINDS = [

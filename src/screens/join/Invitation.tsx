@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Pending} from '../../components/Pending';
+import {Button} from '../../components/basics/Button';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {Pending} from '../../components/layout/Pending';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useServices} from '../../hooks/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';

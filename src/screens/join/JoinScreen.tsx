@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, Platform} from 'react-native';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/basics/Button';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {Screen} from '../../components/layout/Screen';
 import {appInviteLink} from '../../domain/inviteLink';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
-import {TextField} from '../../components/TextField';
+import {Button} from '../../components/basics/Button';
+import {Sheet} from '../../components/sheets/Sheet';
+import {TextField} from '../../components/forms/TextField';
 import {findInvite} from '../../domain/inviteLink';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
+import {ListRow} from '../../components/lists/ListRow';
+import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 
 const ENTRIES = [

@@ -1,11 +1,11 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {TextField} from '../../components/TextField';
+import {Button} from '../../components/basics/Button';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {Icon} from '../../components/basics/Icon';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
+import {TextField} from '../../components/forms/TextField';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useServices} from '../../hooks/useStore';
 import {addressSchema} from '../../model/api/accounts';

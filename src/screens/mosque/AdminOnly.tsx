@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/basics/Button';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectUserId} from '../../store/selectors';

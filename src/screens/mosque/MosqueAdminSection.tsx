@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 
 export function MosqueAdminSection() {

@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useServices} from '../../hooks/useStore';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 import {AdminList} from './AdminList';
 import {AdminOnly} from './AdminOnly';
 import {MosqueForm} from './MosqueForm';

@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
-import {Labelled} from '../../components/Labelled';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {Segmented} from '../../components/Segmented';
+import {Button} from '../../components/basics/Button';
+import {Chip} from '../../components/forms/Chip';
+import {Labelled} from '../../components/forms/Labelled';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
+import {Segmented} from '../../components/forms/Segmented';
 import {FRIDAY, weekdayOf} from '../../domain/time/dates';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {selectSettings, selectToday} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {MosqueSearchSheet} from './MosqueSearchSheet';
 import {useMosqueDetail} from './useMosqueDetail';
 

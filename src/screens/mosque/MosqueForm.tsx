@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Labelled} from '../../components/Labelled';
-import {ListRow} from '../../components/ListRow';
-import {TextField} from '../../components/TextField';
+import {Button} from '../../components/basics/Button';
+import {Labelled} from '../../components/forms/Labelled';
+import {ListRow} from '../../components/lists/ListRow';
+import {TextField} from '../../components/forms/TextField';
 import type {Site} from '../../domain/timetable/cells';
 import {useServices} from '../../hooks/useStore';
 import {mosqueDraftSchema} from '../../model/api/mosques';

@@ -1,9 +1,9 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {OptionRow} from '../../components/OptionRow';
-import {Sheet} from '../../components/Sheet';
-import {TextField} from '../../components/TextField';
+import {AppText} from '../../components/basics/AppText';
+import {OptionRow} from '../../components/forms/OptionRow';
+import {Sheet} from '../../components/sheets/Sheet';
+import {TextField} from '../../components/forms/TextField';
 import {distanceKm} from '../../domain/places/cities';
 import {useServices} from '../../hooks/useStore';
 import type {Mosque} from '../../model/mosque';

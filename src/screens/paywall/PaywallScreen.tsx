@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {Button} from '../../components/basics/Button';
+import {Screen} from '../../components/layout/Screen';
 import {FREE_LIMIT} from '../../domain/access';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -14,7 +14,7 @@ import {
   restorePurchases,
   type StoreOutcome,
 } from '../../store/premium/purchases';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 import {FeatureList} from './FeatureList';
 import {PlanChoice} from './PlanChoice';
 import {TestStoreRow} from './TestStoreRow';

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {OptionRow} from '../../components/OptionRow';
-import {Pending} from '../../components/Pending';
+import {OptionRow} from '../../components/forms/OptionRow';
+import {Pending} from '../../components/layout/Pending';
 import {useFormat, useServices} from '../../hooks/useStore';
 import type {BillingPlan, PlanId} from '../../services/billing/billing';
 import {space} from '../../theme';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
+import {Button} from '../../components/basics/Button';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {restorePurchases} from '../../store/premium/purchases';
-import {showToast} from '../../store/toastSlice';
+import {showToast} from '../../store/toast/slice';
 
 export function PremiumSection() {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../components/Chip';
-import {Labelled} from '../../components/Labelled';
-import {NameSheet} from '../../components/NameSheet';
-import {PickerSheet} from '../../components/PickerSheet';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {Labelled} from '../../components/forms/Labelled';
+import {NameSheet} from '../../components/sheets/NameSheet';
+import {PickerSheet} from '../../components/sheets/PickerSheet';
 import {useDayName} from '../../hooks/useDayName';
 import {
   useAppDispatch,
@@ -16,7 +16,7 @@ import {
   addMilestone,
   deleteMilestone,
   editMilestone,
-} from '../../store/milestones';
+} from '../../store/projects/milestones';
 import {selectToday} from '../../store/selectors';
 
 interface MilestoneSheetProps {

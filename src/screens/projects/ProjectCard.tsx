@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Icon} from '../../components/basics/Icon';
+import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Project} from '../../model/project';
 import {ON_PROJECT, radius, softShadow, space, themedStyles} from '../../theme';

@@ -1,14 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Labelled} from '../../components/Labelled';
-import {NameSheet} from '../../components/NameSheet';
-import {Touch} from '../../components/Touch';
+import {Icon} from '../../components/basics/Icon';
+import {Labelled} from '../../components/forms/Labelled';
+import {NameSheet} from '../../components/sheets/NameSheet';
+import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch} from '../../hooks/useStore';
 import {nameSchema, type Project} from '../../model/project';
-import {createProject, editProject, unusedColor} from '../../store/projects';
+import {
+  createProject,
+  editProject,
+  unusedColor,
+} from '../../store/projects/projects';
 import {ON_PROJECT, PROJECT_COLORS, radius, space} from '../../theme';
 
 interface ProjectSheetProps {

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Pending} from '../../components/Pending';
-import {Section} from '../../components/Section';
-import {useResultRow} from '../../components/useResultRow';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {Pending} from '../../components/layout/Pending';
+import {Section} from '../../components/layout/Section';
+import {useResultRow} from '../../components/lists/useResultRow';
 import {useTaskSearch} from '../../hooks/useTaskSearch';
 import type {TaskStatus} from '../../model/task';
 

@@ -1,11 +1,14 @@
 import {useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {ExportBackupButton} from '../../components/ExportBackupButton';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {ExportBackupButton} from '../backup/ExportBackupButton';
 import {openDatabase} from '../../services/db/drivers/openDatabase';
-import {NewerDatabaseError, NoStorageError} from '../../services/db/openErrors';
+import {
+  NewerDatabaseError,
+  NoStorageError,
+} from '../../services/db/engine/openErrors';
 import {systemServices} from '../../services/device/system';
 import {rescueBackup} from '../../store/backup/collectBackup';
 import {usePalette} from '../../theme';

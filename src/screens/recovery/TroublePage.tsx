@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {AppText} from '../../components/AppText';
-import {EmptyState} from '../../components/EmptyState';
+import {AppText} from '../../components/basics/AppText';
+import {EmptyState} from '../../components/layout/EmptyState';
 import {space} from '../../theme';
 
 interface TroublePageProps {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
 import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/planReminders';
 import {
   useAppDispatch,

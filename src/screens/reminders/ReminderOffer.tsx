@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Chip, ChipRow} from '../../components/Chip';
-import {Icon} from '../../components/Icon';
+import {AppText} from '../../components/basics/AppText';
+import {Card} from '../../components/basics/Card';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {Icon} from '../../components/basics/Icon';
 import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/planReminders';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {chooseReminders} from '../../store/reminders/permission';

@@ -1,19 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {Pending} from '../../components/Pending';
-import {Section} from '../../components/Section';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {Card} from '../../components/basics/Card';
+import {Icon} from '../../components/basics/Icon';
+import {Pending} from '../../components/layout/Pending';
+import {Section} from '../../components/layout/Section';
+import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {IsoDate} from '../../model/basics';
-import {loadReviewsBefore} from '../../services/db/worshipQueries';
-import {REVIEW_FIELDS} from '../../store/dayReview';
+import {loadReviewsBefore} from '../../services/db/queries/worshipQueries';
+import {REVIEW_FIELDS} from '../../store/review/dayReview';
 import {space} from '../../theme';
 
 interface PastReviewsProps {

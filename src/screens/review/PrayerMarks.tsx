@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Card} from '../../components/Card';
-import {Icon, PRAYER_GLYPHS} from '../../components/Icon';
-import {MarkChip} from '../../components/MarkChip';
-import {Pending} from '../../components/Pending';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {Card} from '../../components/basics/Card';
+import {Icon, PRAYER_GLYPHS} from '../../components/basics/Icon';
+import {MarkChip} from '../../components/prayer/MarkChip';
+import {Pending} from '../../components/layout/Pending';
 import {isExcused} from '../../domain/practices/days';
 import {markOf} from '../../domain/schedule/planDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

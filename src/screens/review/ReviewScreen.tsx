@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pending} from '../../components/Pending';
-import {PeriodArrows} from '../../components/PeriodArrows';
-import {Screen} from '../../components/Screen';
+import {Pending} from '../../components/layout/Pending';
+import {PeriodArrows} from '../../components/layout/PeriodArrows';
+import {Screen} from '../../components/layout/Screen';
 import {addDays} from '../../domain/time/dates';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {useLiveRows} from '../../hooks/useLiveQuery';
 import {useAppSelector, useFormat} from '../../hooks/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';
-import {REVIEW_FIELDS} from '../../store/dayReview';
+import {REVIEW_FIELDS} from '../../store/review/dayReview';
 import {selectToday} from '../../store/selectors';
 import {PastReviews} from './PastReviews';
 import {PrayerMarks} from './PrayerMarks';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {TextField} from '../../components/TextField';
+import {Banner} from '../../components/basics/Banner';
+import {TextField} from '../../components/forms/TextField';
 import {useAppDispatch, useFormat} from '../../hooks/useStore';
 import type {IsoDate} from '../../model/basics';
 import {REVIEW_TEXT_LIMIT} from '../../model/worship';
-import {saveReviewText, type ReviewField} from '../../store/dayReview';
+import {saveReviewText, type ReviewField} from '../../store/review/dayReview';
 import {latestOnly} from '../../services/latestOnly';
 
 interface ReviewTextProps {

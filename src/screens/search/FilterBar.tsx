@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ChipRow} from '../../components/Chip';
-import {Segmented} from '../../components/Segmented';
+import {ChipRow} from '../../components/forms/Chip';
+import {Segmented} from '../../components/forms/Segmented';
 import type {TaskFilter} from '../../domain/search/filter';
 import {useProjects} from '../../hooks/useProjects';
 import {PRIORITIES, TASK_STATUSES} from '../../model/task';

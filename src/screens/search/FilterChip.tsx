@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Chip, ChipRow} from '../../components/Chip';
-import type {Glyph} from '../../components/Icon';
-import {Sheet} from '../../components/Sheet';
+import {Button} from '../../components/basics/Button';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import type {Glyph} from '../../components/basics/Icon';
+import {Sheet} from '../../components/sheets/Sheet';
 
 interface FilterChipProps<T> {
   icon: Glyph;

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../components/Chip';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {NameSheet} from '../../components/NameSheet';
-import {Pending} from '../../components/Pending';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {NameSheet} from '../../components/sheets/NameSheet';
+import {Pending} from '../../components/layout/Pending';
 import {filterAllowance} from '../../domain/access';
 import {
   NO_FILTER,
@@ -14,7 +14,11 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useLiveRows} from '../../hooks/useLiveQuery';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {nameSchema, type SavedFilter} from '../../model/project';
-import {deleteFilter, renameFilter, saveFilter} from '../../store/filters';
+import {
+  deleteFilter,
+  renameFilter,
+  saveFilter,
+} from '../../store/search/filters';
 import {selectAccess} from '../../store/selectors';
 
 interface SavedFiltersProps {

@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
-import {Stepper} from '../../components/Stepper';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {ListRow} from '../../components/lists/ListRow';
+import {Sheet} from '../../components/sheets/Sheet';
+import {Stepper} from '../../components/forms/Stepper';
 import {createAlmanac} from '../../domain/prayer/prayerDay';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {PRAYERS, perPrayer, type PerPrayer} from '../../model/basics';
 import {MAX_ADJUSTMENT_MIN, type TimesBasis} from '../../model/settings';
 import {selectToday} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {signed} from './signed';
 
 interface AdjustmentsFieldProps {

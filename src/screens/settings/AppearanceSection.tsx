@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Labelled} from '../../components/Labelled';
-import {Section} from '../../components/Section';
-import {Segmented} from '../../components/Segmented';
+import {Labelled} from '../../components/forms/Labelled';
+import {Section} from '../../components/layout/Section';
+import {Segmented} from '../../components/forms/Segmented';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {THEMES} from '../../model/settings';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {LanguageField} from '../setup/LanguageField';
 
 export function AppearanceSection() {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/layout/Screen';
 import {space} from '../../theme';
 import {AccountSection} from '../account/AccountSection';
 import {MosqueAdminSection} from '../mosque/MosqueAdminSection';
@@ -8,7 +8,7 @@ import {PremiumSection} from '../paywall/PremiumSection';
 import {NotificationSection} from '../reminders/NotificationSection';
 import {AboutSection} from './AboutSection';
 import {AppearanceSection} from './AppearanceSection';
-import {BackupSection} from './BackupSection';
+import {BackupSection} from '../backup/BackupSection';
 import {TimesSection} from './TimesSection';
 
 export function SettingsScreen() {

@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Labelled} from '../../components/Labelled';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {Stepper} from '../../components/Stepper';
+import {Labelled} from '../../components/forms/Labelled';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
+import {Stepper} from '../../components/forms/Stepper';
 import {basisOf} from '../../domain/prayer/history';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useHijriName} from '../../hooks/useHijriName';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {MAX_HIJRI_SHIFT, MAX_PRAYER_MIN} from '../../model/settings';
 import {selectSettings, selectToday} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {AdjustmentsField} from './AdjustmentsField';
 import {signed} from './signed';
 

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Labelled} from '../../components/Labelled';
-import {Segmented} from '../../components/Segmented';
+import {Labelled} from '../../components/forms/Labelled';
+import {Segmented} from '../../components/forms/Segmented';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {LOCALES} from '../../model/basics';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 
 export function LanguageField() {
   const {t} = useTranslation();

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {ListRow} from '../../components/ListRow';
+import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
+import {ListRow} from '../../components/lists/ListRow';
 import {MAKKAH_ISHA_MIN, METHOD_ANGLES} from '../../domain/prayer/calculate';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {METHODS, type Method} from '../../model/settings';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 
 export function MethodField() {
   const {t} = useTranslation();

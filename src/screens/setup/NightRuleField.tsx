@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Labelled} from '../../components/Labelled';
-import {OptionRow} from '../../components/OptionRow';
+import {Labelled} from '../../components/forms/Labelled';
+import {OptionRow} from '../../components/forms/OptionRow';
 import {calculateDay} from '../../domain/prayer/calculate';
 import {addDays} from '../../domain/time/dates';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {NIGHT_RULES, type TimesBasis} from '../../model/settings';
 import {selectToday} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {space} from '../../theme';
 
 interface NightRuleFieldProps {

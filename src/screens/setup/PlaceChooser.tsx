@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {OptionRow} from '../../components/OptionRow';
-import {TextField} from '../../components/TextField';
+import {Banner} from '../../components/basics/Banner';
+import {Button} from '../../components/basics/Button';
+import {OptionRow} from '../../components/forms/OptionRow';
+import {TextField} from '../../components/forms/TextField';
 import {distanceKm, type City} from '../../domain/places/cities';
 import {useAppSelector, useServices} from '../../hooks/useStore';
 import type {Place} from '../../model/settings';

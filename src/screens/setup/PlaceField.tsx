@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../components/Chip';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
+import {Chip} from '../../components/forms/Chip';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {ListRow} from '../../components/lists/ListRow';
+import {Section} from '../../components/layout/Section';
 import {distanceKm} from '../../domain/places/cities';
 import {usualMethod} from '../../domain/places/customs';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {Place} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {PlaceChooser} from './PlaceChooser';
 
 /** Within this distance the user's mosque is still their mosque. */

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {Labelled} from '../../components/Labelled';
-import {PrayerStrip} from '../../components/PrayerStrip';
-import {Segmented} from '../../components/Segmented';
+import {Labelled} from '../../components/forms/Labelled';
+import {PrayerStrip} from '../../components/prayer/PrayerStrip';
+import {Segmented} from '../../components/forms/Segmented';
 import {HIGH_LATITUDE} from '../../domain/places/customs';
 import {basisOf} from '../../domain/prayer/history';
 import {createAlmanac} from '../../domain/prayer/prayerDay';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {MADHABS} from '../../model/settings';
 import {selectSettings, selectToday} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {MosqueField} from '../mosque/MosqueField';
 import {MethodField} from './MethodField';
 import {NightRuleField} from './NightRuleField';

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {HeroArt} from '../../components/HeroArt';
-import {Screen} from '../../components/Screen';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {HeroArt} from '../../components/prayer/HeroArt';
+import {Screen} from '../../components/layout/Screen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 import {radius, space, themedStyles} from '../../theme';
-import {ImportBackupButton} from '../settings/ImportBackupButton';
+import {ImportBackupButton} from '../backup/ImportBackupButton';
 import {LanguageField} from './LanguageField';
 import {TimesForm} from './TimesForm';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
+import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
+import {Sheet} from '../../components/sheets/Sheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {
   useAppDispatch,

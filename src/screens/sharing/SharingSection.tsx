@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Section} from '../../components/Section';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {Button} from '../../components/basics/Button';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {Section} from '../../components/layout/Section';
 import {isJoined} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useServices} from '../../hooks/useStore';

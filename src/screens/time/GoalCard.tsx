@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Bar} from 'react-native-progress';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
+import {AppText} from '../../components/basics/AppText';
+import {Card} from '../../components/basics/Card';
 import {percentOfGoal} from '../../domain/tracking/week';
 import {useFormat} from '../../hooks/useStore';
 import {space, usePalette} from '../../theme';

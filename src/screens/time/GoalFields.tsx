@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {ListRow} from '../../components/ListRow';
-import {Stepper} from '../../components/Stepper';
+import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
+import {ListRow} from '../../components/lists/ListRow';
+import {Stepper} from '../../components/forms/Stepper';
 import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
 import {MAX_WEEKLY_GOAL_MIN} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';
-import {updateSettings} from '../../store/settings';
+import {updateSettings} from '../../store/settings/settings';
 
 const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 

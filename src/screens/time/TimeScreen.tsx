@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {EntrySheet} from '../../components/EntrySheet';
-import {Pending} from '../../components/Pending';
-import {PeriodArrows} from '../../components/PeriodArrows';
-import {Screen} from '../../components/Screen';
-import {RunningBar} from '../../components/TimerBar';
+import {Button} from '../../components/basics/Button';
+import {EmptyState} from '../../components/layout/EmptyState';
+import {EntrySheet} from './EntrySheet';
+import {Pending} from '../../components/layout/Pending';
+import {PeriodArrows} from '../../components/layout/PeriodArrows';
+import {Screen} from '../../components/layout/Screen';
+import {RunningBar} from './TimerBar';
 import {
   DAY,
   MINUTE,
@@ -26,14 +26,17 @@ import {
   useFormat,
   useServices,
 } from '../../hooks/useStore';
-import {loadEntries, type TitledEntry} from '../../services/db/timeQueries';
+import {
+  loadEntries,
+  type TitledEntry,
+} from '../../services/db/queries/timeQueries';
 import {
   selectAlmanac,
   selectNow,
   selectSettings,
   selectToday,
 } from '../../store/selectors';
-import {loadTimes} from '../../store/times';
+import {loadTimes} from '../../store/times/times';
 import {DayEntries} from './DayEntries';
 import {GoalCard} from './GoalCard';
 import {GoalFields} from './GoalFields';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon, PRAYER_GLYPHS} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {MarkChip} from '../../components/MarkChip';
-import {Tag} from '../../components/Tag';
+import {AppText} from '../../components/basics/AppText';
+import {Icon, PRAYER_GLYPHS} from '../../components/basics/Icon';
+import {IconButton} from '../../components/basics/IconButton';
+import {MarkChip} from '../../components/prayer/MarkChip';
+import {Tag} from '../../components/basics/Tag';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {freeMinutes, type Block} from '../../domain/schedule/layOutDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

@@ -1,18 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
-import {Pending} from '../../components/Pending';
-import {PlanRow} from '../../components/PlanRow';
-import {Section} from '../../components/Section';
+import {Button} from '../../components/basics/Button';
+import {Chip} from '../../components/forms/Chip';
+import {Pending} from '../../components/layout/Pending';
+import {PlanRow} from '../../components/lists/PlanRow';
+import {Section} from '../../components/layout/Section';
 import {carriedOver} from '../../domain/schedule/planDays';
 import {useDayName} from '../../hooks/useDayName';
 import {useLiveRows} from '../../hooks/useLiveQuery';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';
 import type {Instant, IsoDate} from '../../model/basics';
-import {loadCarried, loadCaughtUp} from '../../services/db/dayQueries';
+import {loadCarried, loadCaughtUp} from '../../services/db/queries/dayQueries';
 import {selectUserId} from '../../store/selectors';
 import {replanForToday} from '../../store/tasks/move';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {AppText} from '../../components/basics/AppText';
 import type {PrayerWindow} from '../../domain/prayer/prayerDay';
 import {minutesBetween} from '../../domain/time/dates';
 import {useCompact} from '../../hooks/useCompact';

@@ -1,8 +1,8 @@
 import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {PlanRow} from '../../components/PlanRow';
-import {Section} from '../../components/Section';
+import {PlanRow} from '../../components/lists/PlanRow';
+import {Section} from '../../components/layout/Section';
 import type {
   Block,
   DayLayout,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {OptionRow} from '../../components/OptionRow';
+import {OptionRow} from '../../components/forms/OptionRow';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';

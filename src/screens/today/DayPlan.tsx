@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Chip} from '../../components/Chip';
-import {Pending} from '../../components/Pending';
-import {PrayerStrip} from '../../components/PrayerStrip';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {Chip} from '../../components/forms/Chip';
+import {Pending} from '../../components/layout/Pending';
+import {PrayerStrip} from '../../components/prayer/PrayerStrip';
 import {nextPrayer} from '../../domain/prayer/prayerDay';
 import {itemsOf} from '../../domain/schedule/layOutDay';
 import {

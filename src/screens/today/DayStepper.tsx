@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {IconButton} from '../../components/IconButton';
-import {PickerSheet} from '../../components/PickerSheet';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {IconButton} from '../../components/basics/IconButton';
+import {PickerSheet} from '../../components/sheets/PickerSheet';
+import {Touch} from '../../components/basics/Touch';
 import {addDays} from '../../domain/time/dates';
 import {useHijriName} from '../../hooks/useHijriName';
 import {useFormat} from '../../hooks/useStore';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {PlanRow} from '../../components/PlanRow';
+import {PlanRow} from '../../components/lists/PlanRow';
 import {isKept, practiceDay} from '../../domain/practices/days';
 import {currentStreak} from '../../domain/practices/streaks';
 import type {DayRows} from '../../domain/schedule/planDays';

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Labelled} from '../../components/Labelled';
-import {OptionRow} from '../../components/OptionRow';
-import {PrayerStrip} from '../../components/PrayerStrip';
-import {Sheet} from '../../components/Sheet';
-import {TimerOption} from '../../components/TimerOption';
+import {Labelled} from '../../components/forms/Labelled';
+import {OptionRow} from '../../components/forms/OptionRow';
+import {PrayerStrip} from '../../components/prayer/PrayerStrip';
+import {Sheet} from '../../components/sheets/Sheet';
+import {TimerOption} from '../time/TimerOption';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import type {PlacedTask} from '../../domain/schedule/layOutDay';
-import {isRule, occursOn} from '../../domain/schedule/recurrence';
+import {isRule, occursOn} from '../../domain/series/recurrence';
 import type {TaskFields} from '../../domain/tasks/draft';
 import {addDays} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

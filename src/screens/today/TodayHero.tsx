@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {HeroArt} from '../../components/HeroArt';
-import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {Touch} from '../../components/Touch';
+import {AppText} from '../../components/basics/AppText';
+import {HeroArt} from '../../components/prayer/HeroArt';
+import {Icon} from '../../components/basics/Icon';
+import {IconButton} from '../../components/basics/IconButton';
+import {Touch} from '../../components/basics/Touch';
 import {nextPrayer, type Almanac} from '../../domain/prayer/prayerDay';
 import {zoneOffset} from '../../domain/time/zones';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

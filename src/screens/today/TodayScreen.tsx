@@ -4,7 +4,7 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/basics/Banner';
 import {useAppNavigation, type TabParams} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';

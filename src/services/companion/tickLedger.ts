@@ -1,5 +1,5 @@
-import type {Reader} from '../db/reader';
-import {setMeta} from '../db/writer';
+import type {Reader} from '../db/engine/reader';
+import {setMeta} from '../db/engine/writer';
 
 const KEY = 'watchTicks';
 

@@ -1,6 +1,6 @@
 import {sampleChanges, type Sample} from '../../domain/sample/generateSample';
-import {inChunks} from './database';
-import type {Repository} from './repository';
+import {inChunks} from './engine/database';
+import type {Repository} from './engine/repository';
 
 const BATCH = 5000;
 

@@ -10,9 +10,9 @@ import {
 } from '../../model/api/sync';
 import type {Instant} from '../../model/basics';
 import type {Kind} from '../../model/entities';
-import type {Reader} from '../db/reader';
-import type {Transaction} from '../db/repository';
-import type {StoredRow} from '../db/tables';
+import type {Reader} from '../db/engine/reader';
+import type {Transaction} from '../db/engine/repository';
+import type {StoredRow} from '../db/engine/tables';
 import {WHOLE, evicted, isEvicted, unsentFields} from './marks';
 import type {RowRef} from './outgoing';
 import {evictProject, exitProject} from './projectExits';

@@ -1,7 +1,7 @@
 import {SYNCED_KINDS} from '../../model/api/sync';
 import type {Instant} from '../../model/basics';
-import type {Statement} from '../db/database';
-import type {Transaction} from '../db/repository';
+import type {Statement} from '../db/engine/database';
+import type {Transaction} from '../db/engine/repository';
 import {markEverything, markProject} from './marks';
 import {evictProject, exitProject, makePrivate} from './projectExits';
 import {createRowDraft} from './rowDraft';

@@ -1,7 +1,7 @@
 import {SENT_KINDS} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
-import type {Statement} from '../db/database';
-import type {StoredRow} from '../db/tables';
+import type {Statement} from '../db/engine/database';
+import type {StoredRow} from '../db/engine/tables';
 
 /** The mark of a row that has to be sent with all of its fields. */
 export const WHOLE = ['*'];

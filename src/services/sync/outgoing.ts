@@ -3,9 +3,9 @@ import type {Fields} from '../../domain/merge';
 import {stampOf} from '../../domain/stamps';
 import {LINKS, MAX_WRITES, SENT_KINDS, type Write} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
-import {inChunks, placeholders} from '../db/database';
-import type {Reader} from '../db/reader';
-import type {StoredRow} from '../db/tables';
+import {inChunks, placeholders} from '../db/engine/database';
+import type {Reader} from '../db/engine/reader';
+import type {StoredRow} from '../db/engine/tables';
 import {EVICTED_SQL, unsentFields} from './marks';
 import type {Reach} from './syncState';
 

@@ -1,5 +1,5 @@
 import type {Kind} from '../../model/entities';
-import type {StoredRow} from '../db/tables';
+import type {StoredRow} from '../db/engine/tables';
 import {evicted, unsentFields} from './marks';
 import type {RowDraft} from './rowDraft';
 

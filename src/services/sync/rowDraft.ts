@@ -1,9 +1,9 @@
 import type {Instant} from '../../model/basics';
 import {patch} from '../../model/change';
 import type {Kind, Row} from '../../model/entities';
-import type {Reader} from '../db/reader';
-import type {StoredRow} from '../db/tables';
-import {localEdit, type RowEdit} from '../db/writer';
+import type {Reader} from '../db/engine/reader';
+import type {StoredRow} from '../db/engine/tables';
+import {localEdit, type RowEdit} from '../db/engine/writer';
 import {PROJECT_PARTS} from './marks';
 import type {RowRef} from './outgoing';
 

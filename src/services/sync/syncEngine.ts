@@ -3,7 +3,7 @@ import {ApiError, failureOf, type Failure} from '../api/apiError';
 import {backoffMs, startTimer, type Timer} from '../api/backoff';
 import type {Api} from '../api/createApi';
 import type {CoreServices} from '../core';
-import type {Transaction, WriteReport} from '../db/repository';
+import type {Transaction, WriteReport} from '../db/engine/repository';
 import {applyReply} from './applyReply';
 import {isEvicted} from './marks';
 import {ROWS_A_BATCH, buildBatch, findUnsent, type RowRef} from './outgoing';

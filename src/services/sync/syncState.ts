@@ -1,8 +1,8 @@
 import type {Cursor} from '../../model/api/sync';
-import type {Statement} from '../db/database';
-import type {Reader} from '../db/reader';
-import type {Transaction} from '../db/repository';
-import {setMeta} from '../db/writer';
+import type {Statement} from '../db/engine/database';
+import type {Reader} from '../db/engine/reader';
+import type {Transaction} from '../db/engine/repository';
+import {setMeta} from '../db/engine/writer';
 import {markEverything} from './marks';
 
 export interface SyncAccount {

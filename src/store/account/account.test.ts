@@ -1,7 +1,7 @@
 import {PASSWORD, startTestServer} from '../../../server/testing/testServer';
 import {createCloud} from '../../services/sync/createCloud';
 import {cloudStandIns} from '../../services/sync/testing/openDevice';
-import {createProject} from '../projects';
+import {createProject} from '../projects/projects';
 import {tickTask} from '../tasks/status';
 import {openPlanner} from '../testing/openPlanner';
 import {startAccount} from './start';

@@ -1,7 +1,7 @@
 import {i18n} from '../../i18n';
 import type {Assignment} from '../../model/api/notices';
 import {servicesOf, watchState, type AppStore, type AppThunk} from '../index';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {cloudChanged} from './slice';
 
 /** The toast is for those who have turned notifications off. */

@@ -1,11 +1,11 @@
 import {assembleBackup} from '../../domain/backup/writeBackup';
 import {backupSettingsSchema, type Backup} from '../../model/backup';
 import type {CoreServices, KeyValueStore} from '../../services/core';
-import {loadEverything} from '../../services/db/backupQueries';
-import type {Database} from '../../services/db/database';
-import {createReader, type Reader} from '../../services/db/reader';
+import {loadEverything} from '../../services/db/queries/backupQueries';
+import type {Database} from '../../services/db/engine/database';
+import {createReader, type Reader} from '../../services/db/engine/reader';
 import type {AppThunk} from '../index';
-import {SETTINGS_KEY} from '../settings';
+import {SETTINGS_KEY} from '../settings/settings';
 import {STAGED_SETTINGS} from './start';
 
 /** The account and Premium are no part of the settings, so they stay out. */

@@ -1,11 +1,11 @@
 import {copyFileSync, readFileSync} from 'node:fs';
 import {readBackup} from '../../domain/backup/readBackup';
 import {KINDS} from '../../model/entities';
-import {loadEverything} from '../../services/db/backupQueries';
+import {loadEverything} from '../../services/db/queries/backupQueries';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
 import {scratchFile} from '../../services/db/drivers/testing/scratchFile';
-import {openRepository} from '../../services/db/repository';
+import {openRepository} from '../../services/db/engine/repository';
 import {openPlanner} from '../testing/openPlanner';
 import {importBackup} from './importBackup';
 

@@ -1,10 +1,10 @@
 import {i18n} from '../../i18n';
 import type {Backup} from '../../model/backup';
-import {replaceEverything} from '../../services/db/backupQueries';
-import {setMeta} from '../../services/db/writer';
+import {replaceEverything} from '../../services/db/queries/backupQueries';
+import {setMeta} from '../../services/db/engine/writer';
 import type {AppThunk} from '../index';
-import {loadSettings} from '../settings';
-import {showToast} from '../toastSlice';
+import {loadSettings} from '../settings/settings';
+import {showToast} from '../toast/slice';
 import {saveFailed} from '../write';
 import {STAGED_SETTINGS, applyStagedSettings} from './start';
 

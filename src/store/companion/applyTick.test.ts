@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {readTick} from '../../domain/companion/ticks';
-import {occurrenceId} from '../../domain/schedule/recurrence';
+import {occurrenceId} from '../../domain/series/recurrence';
 import {create, remove} from '../../model/change';
-import {markPrayer} from '../prayerLog';
+import {markPrayer} from '../day/prayerLog';
 import {tickTask, untickTask} from '../tasks/status';
 import {write} from '../write';
 import {serveWatch} from './start';

@@ -8,10 +8,10 @@ import type {Instant} from '../../model/basics';
 import type {Change} from '../../model/change';
 import type {Tick} from '../../model/companion';
 import {loadTickIds, storeTickIds} from '../../services/companion/tickLedger';
-import {findTask} from '../../services/db/dayQueries';
-import type {Reader} from '../../services/db/reader';
+import {findTask} from '../../services/db/queries/dayQueries';
+import type {Reader} from '../../services/db/engine/reader';
 import type {AppThunk} from '../index';
-import {prayerMarkChange} from '../prayerLog';
+import {prayerMarkChange} from '../day/prayerLog';
 import {selectUserId} from '../selectors';
 import {finishTask} from '../tasks/status';
 

@@ -6,7 +6,7 @@ import {
 import {addDays, dateRange} from '../../domain/time/dates';
 import type {Snapshot} from '../../model/companion';
 import {loadTickIds} from '../../services/companion/tickLedger';
-import {loadCarried, loadDayRows} from '../../services/db/dayQueries';
+import {loadCarried, loadDayRows} from '../../services/db/queries/dayQueries';
 import type {AppThunk} from '../index';
 import {selectPlanContext, selectToday, selectUserId} from '../selectors';
 import {wordingOf} from './wording';

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {CompanionLink} from '../../services/companion/companionLink';
-import {readClock} from '../clock';
+import {readClock} from '../clock/clock';
 import {servicesOf, watchState, type AppState, type AppStore} from '../index';
 import {latestOnly} from '../../services/latestOnly';
 import {selectFormat, selectPlanContext, selectToday} from '../selectors';

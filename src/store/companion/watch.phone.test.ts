@@ -2,7 +2,7 @@ import {AppRegistry, DeviceEventEmitter, NativeModules} from 'react-native';
 import {markOf} from '../../domain/schedule/planDays';
 import {openCompanionLink} from '../../services/companion/companion';
 import NativeCompanion from '../../services/companion/specs/NativeCompanion';
-import {loadDayRows} from '../../services/db/dayQueries';
+import {loadDayRows} from '../../services/db/queries/dayQueries';
 import {launch} from '../launch';
 import {registerCompanionTasks} from './background';
 import {

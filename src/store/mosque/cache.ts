@@ -4,7 +4,7 @@ import {create} from '../../model/change';
 import type {MosqueDay} from '../../model/mosque';
 import type {AppThunk} from '../index';
 import {selectToday} from '../selectors';
-import {updateSettings} from '../settings';
+import {updateSettings} from '../settings/settings';
 
 /** With the running month, at least 59 days ahead. */
 const MONTHS_AHEAD = [0, 1, 2];

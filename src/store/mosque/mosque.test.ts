@@ -9,7 +9,7 @@ import {
 } from '../../domain/timetable/testing/sheets';
 import {startReminders} from '../reminders/start';
 import {selectAlmanac} from '../selectors';
-import {updateSettings} from '../settings';
+import {updateSettings} from '../settings/settings';
 import {openPlanner} from '../testing/openPlanner';
 import {refreshMosque} from './cache';
 import {startMosque} from './start';

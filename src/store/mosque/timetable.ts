@@ -12,7 +12,7 @@ import {ApiError} from '../../services/api/apiError';
 import type {Api} from '../../services/api/createApi';
 import type {AppThunk} from '../index';
 import {selectUserId} from '../selectors';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {refreshMosque} from './cache';
 
 /** One month of one mosque, as its admin has it. */

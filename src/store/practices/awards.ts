@@ -4,11 +4,11 @@ import {withChanges} from '../../domain/stamps';
 import {i18n} from '../../i18n';
 import {create, type Change} from '../../model/change';
 import type {Badge, Practice} from '../../model/worship';
-import type {Reader} from '../../services/db/reader';
-import {loadLogRows} from '../../services/db/worshipQueries';
+import type {Reader} from '../../services/db/engine/reader';
+import {loadLogRows} from '../../services/db/queries/worshipQueries';
 import type {AppThunk} from '../index';
 import {selectToday} from '../selectors';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {write} from '../write';
 import {settledStreak} from './settledStreak';
 

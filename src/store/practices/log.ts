@@ -8,10 +8,10 @@ import {i18n} from '../../i18n';
 import type {IsoDate} from '../../model/basics';
 import {patch, upsert} from '../../model/change';
 import type {PracticeLog} from '../../model/worship';
-import {readClock} from '../clock';
+import {readClock} from '../clock/clock';
 import type {AppThunk} from '../index';
 import {selectToday} from '../selectors';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {writeWithBadges} from './awards';
 
 /** Ticks or unticks a day. Ticking an earlier day makes it up. */

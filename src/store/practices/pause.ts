@@ -1,6 +1,6 @@
 import type {IsoDate} from '../../model/basics';
 import {create, patch} from '../../model/change';
-import {loadRunningPauses} from '../../services/db/worshipQueries';
+import {loadRunningPauses} from '../../services/db/queries/worshipQueries';
 import type {AppThunk} from '../index';
 import {selectToday} from '../selectors';
 import {write} from '../write';

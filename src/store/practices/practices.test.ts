@@ -3,7 +3,7 @@ import {practiceDay} from '../../domain/practices/days';
 import {addDays, dateRange} from '../../domain/time/dates';
 import {create, remove} from '../../model/change';
 import {ENTITY_SCHEMAS} from '../../model/entities';
-import {updateSettings} from '../settings';
+import {updateSettings} from '../settings/settings';
 import {write} from '../write';
 import {deletePractice} from './edit';
 import {endPause, startPause} from './pause';

@@ -1,8 +1,11 @@
 import {lastSettledDate} from '../../domain/practices/streaks';
 import type {IsoDate} from '../../model/basics';
-import type {Reader} from '../../services/db/reader';
-import type {Repository, WriteReport} from '../../services/db/repository';
-import {loadStreakUntil} from '../../services/db/worshipQueries';
+import type {Reader} from '../../services/db/engine/reader';
+import type {
+  Repository,
+  WriteReport,
+} from '../../services/db/engine/repository';
+import {loadStreakUntil} from '../../services/db/queries/worshipQueries';
 
 interface Remembered {
   until: IsoDate;

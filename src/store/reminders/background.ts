@@ -1,5 +1,5 @@
 import {listenToNotices} from '../../services/reminders/notifier';
-import {readClock} from '../clock';
+import {readClock} from '../clock/clock';
 import {servicesOf} from '../index';
 import {launch} from '../launch';
 import {renewReminders} from './renew';

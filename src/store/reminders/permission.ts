@@ -2,7 +2,7 @@ import type {Settings} from '../../model/settings';
 import type {KeyValueStore} from '../../services/core';
 import type {NoticePermission} from '../../services/reminders/notifierTypes';
 import type {AppThunk} from '../index';
-import {updateSettings} from '../settings';
+import {updateSettings} from '../settings/settings';
 import {permissionRead} from './slice';
 
 const ANSWERED_KEY = 'notificationsAnswered';

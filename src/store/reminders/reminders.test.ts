@@ -1,8 +1,8 @@
 import {mosqueDayId} from '../../domain/prayer/prayerDay';
 import {create} from '../../model/change';
 import {endPause, startPause} from '../practices/pause';
-import {markPrayer} from '../prayerLog';
-import {updateSettings} from '../settings';
+import {markPrayer} from '../day/prayerLog';
+import {updateSettings} from '../settings/settings';
 import {BERLIN, openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
 import {askForNotifications, chooseReminders} from './permission';

@@ -1,5 +1,5 @@
 import {planReminders} from '../../domain/reminders/planReminders';
-import {loadRunningPauses} from '../../services/db/worshipQueries';
+import {loadRunningPauses} from '../../services/db/queries/worshipQueries';
 import type {Notifier} from '../../services/reminders/notifierTypes';
 import type {AppThunk} from '../index';
 import {latestOnly} from '../../services/latestOnly';

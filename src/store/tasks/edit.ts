@@ -1,16 +1,16 @@
-import type {TaskView} from '../../domain/schedule/recurrence';
+import type {TaskView} from '../../domain/series/recurrence';
 import {applyDraft, rebaseDraft} from '../../domain/tasks/draft';
 import {
   deleteFollowing,
   saveFollowing,
   saveOne,
   startSeries,
-} from '../../domain/tasks/seriesChanges';
+} from '../../domain/series/seriesChanges';
 import {deleteTask} from '../../domain/tasks/taskChanges';
 import type {TaskDraft} from '../../model/editorState';
-import {findTask} from '../../services/db/dayQueries';
-import type {Reader} from '../../services/db/reader';
-import {loadEntriesOf, loadSeries} from '../../services/db/taskQueries';
+import {findTask} from '../../services/db/queries/dayQueries';
+import type {Reader} from '../../services/db/engine/reader';
+import {loadEntriesOf, loadSeries} from '../../services/db/queries/taskQueries';
 import type {AppState, AppThunk} from '../index';
 import {selectAlmanac, selectNow, selectToday} from '../selectors';
 import {stopTimerOn} from '../tracking/stopTimer';

@@ -1,6 +1,6 @@
 import {differences, pick} from '../../domain/fields';
 import {layoutInput} from '../../domain/schedule/planDays';
-import type {TaskView} from '../../domain/schedule/recurrence';
+import type {TaskView} from '../../domain/series/recurrence';
 import {
   applyDraft,
   homeWindow,
@@ -11,11 +11,11 @@ import {changeTask, updateTask} from '../../domain/tasks/taskChanges';
 import {i18n} from '../../i18n';
 import {patch} from '../../model/change';
 import type {Task} from '../../model/task';
-import {findTask, loadDayRows} from '../../services/db/dayQueries';
-import type {Reader} from '../../services/db/reader';
+import {findTask, loadDayRows} from '../../services/db/queries/dayQueries';
+import type {Reader} from '../../services/db/engine/reader';
 import type {AppThunk} from '../index';
 import {selectFormat, selectSettings, selectUserId} from '../selectors';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {stopTimerOn} from '../tracking/stopTimer';
 import {write} from '../write';
 import {editContext} from './edit';

@@ -4,7 +4,7 @@ import {BERLIN} from '../../domain/testing/builders';
 import {MINUTE, addDays, dateRange} from '../../domain/time/dates';
 import {clockAt} from '../../domain/time/zones';
 import {create} from '../../model/change';
-import {loadCarried} from '../../services/db/dayQueries';
+import {loadCarried} from '../../services/db/queries/dayQueries';
 import {openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
 import {removeTask} from './edit';

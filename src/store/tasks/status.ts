@@ -1,13 +1,13 @@
-import type {TaskView} from '../../domain/schedule/recurrence';
+import type {TaskView} from '../../domain/series/recurrence';
 import {completeTask, reopenTask} from '../../domain/tasks/taskChanges';
 import {i18n} from '../../i18n';
 import type {Instant} from '../../model/basics';
 import type {Change} from '../../model/change';
-import {findTask} from '../../services/db/dayQueries';
-import type {Reader} from '../../services/db/reader';
+import {findTask} from '../../services/db/queries/dayQueries';
+import type {Reader} from '../../services/db/engine/reader';
 import type {AppThunk} from '../index';
 import {selectUserId} from '../selectors';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {stopTimerOn} from '../tracking/stopTimer';
 import {write} from '../write';
 

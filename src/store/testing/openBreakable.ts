@@ -2,8 +2,8 @@ import {i18n} from '../../i18n';
 import {createLocalBilling} from '../../services/billing/localBilling';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
 import {finishImport} from '../backup/start';
-import {loadSettings} from '../settings';
-import {hideToast} from '../toastSlice';
+import {loadSettings} from '../settings/settings';
+import {hideToast} from '../toast/slice';
 import {openPlanner} from './openPlanner';
 
 export const FAULTS = {

@@ -1,13 +1,13 @@
 import {planDay} from '../../domain/schedule/planDays';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
 import {BERLIN} from '../../domain/testing/builders';
-import {findTask, loadDayRows} from '../../services/db/dayQueries';
+import {findTask, loadDayRows} from '../../services/db/queries/dayQueries';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
-import {openRepository} from '../../services/db/repository';
-import {readClock} from '../clock';
+import {openRepository} from '../../services/db/engine/repository';
+import {readClock} from '../clock/clock';
 import {createAppStore} from '../index';
 import {selectPlanContext, selectToday} from '../selectors';
-import {updateSettings} from '../settings';
+import {updateSettings} from '../settings/settings';
 import {startPlanner} from '../startPlanner';
 import {saveTask} from '../tasks/edit';
 

@@ -5,7 +5,7 @@ import {
   loadEntries,
   loadTasksToTime,
   loadUnended,
-} from '../../services/db/timeQueries';
+} from '../../services/db/queries/timeQueries';
 import {selectAlmanac, selectToday} from '../selectors';
 import {removeTask} from '../tasks/edit';
 import {tickTask} from '../tasks/status';

@@ -8,15 +8,15 @@ import {
 import {i18n} from '../../i18n';
 import {create, patch, remove, type Change} from '../../model/change';
 import type {TimeEntry} from '../../model/task';
-import {findTask} from '../../services/db/dayQueries';
-import type {Reader} from '../../services/db/reader';
+import {findTask} from '../../services/db/queries/dayQueries';
+import type {Reader} from '../../services/db/engine/reader';
 import {
   loadEntries,
   loadUnended,
   type TitledEntry,
-} from '../../services/db/timeQueries';
+} from '../../services/db/queries/timeQueries';
 import type {AppThunk} from '../index';
-import {showToast} from '../toastSlice';
+import {showToast} from '../toast/slice';
 import {write} from '../write';
 import {stopTimerOn} from './stopTimer';
 

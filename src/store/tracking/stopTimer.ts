@@ -1,8 +1,8 @@
 import {isForgotten} from '../../domain/tracking/entries';
 import type {Instant} from '../../model/basics';
 import {patch, type Change} from '../../model/change';
-import type {Reader} from '../../services/db/reader';
-import {loadUnended} from '../../services/db/timeQueries';
+import type {Reader} from '../../services/db/engine/reader';
+import {loadUnended} from '../../services/db/queries/timeQueries';
 
 /**
  * The changes that stop the timer at `at`, if it runs on this task, or on any

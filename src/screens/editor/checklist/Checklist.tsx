@@ -7,11 +7,11 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Banner} from '../../../components/Banner';
-import {ChoiceSheet} from '../../../components/ChoiceSheet';
-import {Icon} from '../../../components/Icon';
-import {Labelled} from '../../../components/Labelled';
+import {AppText} from '../../../components/basics/AppText';
+import {Banner} from '../../../components/basics/Banner';
+import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
+import {Icon} from '../../../components/basics/Icon';
+import {Labelled} from '../../../components/forms/Labelled';
 import type {DraftItem} from '../../../domain/tasks/draft';
 import {isItemTooLong} from '../../../domain/tasks/editorState';
 import {TASK_LIMITS} from '../../../model/task';

@@ -6,10 +6,10 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import {Icon} from '../../../components/Icon';
-import {IconButton} from '../../../components/IconButton';
-import {Labelled} from '../../../components/Labelled';
-import {Touch} from '../../../components/Touch';
+import {Icon} from '../../../components/basics/Icon';
+import {IconButton} from '../../../components/basics/IconButton';
+import {Labelled} from '../../../components/forms/Labelled';
+import {Touch} from '../../../components/basics/Touch';
 import type {DraftItem} from '../../../domain/tasks/draft';
 import {isItemTooLong} from '../../../domain/tasks/editorState';
 import {TASK_LIMITS} from '../../../model/task';

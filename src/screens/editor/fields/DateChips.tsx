@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../../components/Chip';
-import {PickerSheet} from '../../../components/PickerSheet';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {addDays, dateRange} from '../../../domain/time/dates';
 import {useDayName} from '../../../hooks/useDayName';
 import {useAppSelector} from '../../../hooks/useStore';

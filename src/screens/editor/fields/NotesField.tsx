@@ -1,7 +1,7 @@
 import {memo, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/forms/TextField';
 import {TASK_LIMITS} from '../../../model/task';
 import type {ChangeFields} from '../useEditorState';
 

@@ -1,12 +1,12 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../../components/Chip';
-import {NameSheet} from '../../../components/NameSheet';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {NameSheet} from '../../../components/sheets/NameSheet';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useProjects} from '../../../hooks/useProjects';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {nameSchema} from '../../../model/project';
-import {createProject} from '../../../store/projects';
+import {createProject} from '../../../store/projects/projects';
 import type {ChangeFields} from '../useEditorState';
 
 interface ProjectFieldProps {

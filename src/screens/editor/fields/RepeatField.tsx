@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../../components/Chip';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {RECURRENCES, type Recurrence} from '../../../model/task';
 import type {ChangeFields} from '../useEditorState';
 

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
-import {Labelled} from '../../../components/Labelled';
-import {PickerSheet} from '../../../components/PickerSheet';
-import {useStepperStyles} from '../../../components/Stepper';
-import {Touch} from '../../../components/Touch';
+import {AppText} from '../../../components/basics/AppText';
+import {IconButton} from '../../../components/basics/IconButton';
+import {Labelled} from '../../../components/forms/Labelled';
+import {PickerSheet} from '../../../components/sheets/PickerSheet';
+import {useStepperStyles} from '../../../components/forms/Stepper';
+import {Touch} from '../../../components/basics/Touch';
 import {STEP_MIN} from '../../../domain/tasks/remedies';
 import {clockToMinutes, minutesToClock} from '../../../domain/time/dates';
 import {useFormat} from '../../../hooks/useStore';

@@ -6,10 +6,10 @@ import {
   useWindowDimensions,
   type TextInput,
 } from 'react-native';
-import {Chip, ChipRow} from '../../../components/Chip';
-import {PrayerStrip} from '../../../components/PrayerStrip';
-import {Segmented} from '../../../components/Segmented';
-import {Stepper} from '../../../components/Stepper';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {PrayerStrip} from '../../../components/prayer/PrayerStrip';
+import {Segmented} from '../../../components/forms/Segmented';
+import {Stepper} from '../../../components/forms/Stepper';
 import type {Almanac} from '../../../domain/prayer/prayerDay';
 import {homeWindow} from '../../../domain/tasks/draft';
 import {STEP_MIN, timingAt} from '../../../domain/tasks/remedies';

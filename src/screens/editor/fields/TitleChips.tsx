@@ -1,14 +1,14 @@
 import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Chip, ChipRow} from '../../../components/Chip';
+import {AppText} from '../../../components/basics/AppText';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {foldText} from '../../../domain/fold';
 import {REUSED_FIELDS} from '../../../domain/tasks/editorState';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useFormat} from '../../../hooks/useStore';
 import type {Task} from '../../../model/task';
-import {findEarlierTitles} from '../../../services/db/taskQueries';
+import {findEarlierTitles} from '../../../services/db/queries/taskQueries';
 import {TOUCH} from '../../../theme';
 import type {useEditorState} from '../useEditorState';
 

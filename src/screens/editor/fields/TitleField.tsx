@@ -1,7 +1,7 @@
 import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/forms/TextField';
 import {TASK_LIMITS} from '../../../model/task';
 import {sora, space} from '../../../theme';
 import type {useEditorState} from '../useEditorState';

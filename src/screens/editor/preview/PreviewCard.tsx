@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {Chip, ChipRow} from '../../../components/Chip';
+import {AppText} from '../../../components/basics/AppText';
+import {Card} from '../../../components/basics/Card';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {followingPrayer} from '../../../domain/prayer/prayerDay';
 import {nextDateAhead} from '../../../domain/tasks/draft';
 import {remediesFor, type Remedy} from '../../../domain/tasks/remedies';

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
+import {AppText} from '../../../components/basics/AppText';
+import {Icon} from '../../../components/basics/Icon';
 
 interface VerdictProps {
   kind: keyof typeof KINDS;

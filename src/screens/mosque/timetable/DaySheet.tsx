@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Sheet} from '../../../components/Sheet';
-import {TextField} from '../../../components/TextField';
+import {AppText} from '../../../components/basics/AppText';
+import {Button} from '../../../components/basics/Button';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {TextField} from '../../../components/forms/TextField';
 import {FRIDAY, weekdayOf} from '../../../domain/time/dates';
 import {
   JUMUAH,

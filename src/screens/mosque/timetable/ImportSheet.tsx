@@ -1,14 +1,14 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Labelled} from '../../../components/Labelled';
-import {ListRow} from '../../../components/ListRow';
-import {Icon} from '../../../components/Icon';
-import {Segmented} from '../../../components/Segmented';
-import {Sheet} from '../../../components/Sheet';
-import {TextField} from '../../../components/TextField';
+import {Banner} from '../../../components/basics/Banner';
+import {Button} from '../../../components/basics/Button';
+import {Labelled} from '../../../components/forms/Labelled';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Icon} from '../../../components/basics/Icon';
+import {Segmented} from '../../../components/forms/Segmented';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {TextField} from '../../../components/forms/TextField';
 import {
   columnKey,
   type Draft,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Segmented} from '../../../components/Segmented';
+import {Segmented} from '../../../components/forms/Segmented';
 import {TIME_KINDS, type TimeKind} from '../../../domain/timetable/cells';
 
 interface KindChoiceProps {

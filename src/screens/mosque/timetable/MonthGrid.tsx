@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Touch} from '../../../components/Touch';
+import {AppText} from '../../../components/basics/AppText';
+import {Touch} from '../../../components/basics/Touch';
 import {FRIDAY, datesOfMonth, weekdayOf} from '../../../domain/time/dates';
 import {
   JUMUAH,

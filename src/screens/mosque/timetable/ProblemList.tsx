@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Icon} from '../../../components/Icon';
-import {Touch} from '../../../components/Touch';
+import {AppText} from '../../../components/basics/AppText';
+import {Button} from '../../../components/basics/Button';
+import {Icon} from '../../../components/basics/Icon';
+import {Touch} from '../../../components/basics/Touch';
 import {
   isError,
   type CellProblem,

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Sheet} from '../../../components/Sheet';
+import {AppText} from '../../../components/basics/AppText';
+import {Button} from '../../../components/basics/Button';
+import {Sheet} from '../../../components/sheets/Sheet';
 import {datesOfMonth} from '../../../domain/time/dates';
 import type {MonthCheck} from '../../../domain/timetable/monthEdit';
 import {useFormat} from '../../../hooks/useStore';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Chip, ChipRow} from '../../../components/Chip';
-import {Labelled} from '../../../components/Labelled';
-import {Sheet} from '../../../components/Sheet';
-import {TextField} from '../../../components/TextField';
+import {Banner} from '../../../components/basics/Banner';
+import {Button} from '../../../components/basics/Button';
+import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {Labelled} from '../../../components/forms/Labelled';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {TextField} from '../../../components/forms/TextField';
 import {
   JUMUAH,
   columnKey,

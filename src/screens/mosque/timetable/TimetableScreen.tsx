@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PeriodArrows} from '../../../components/PeriodArrows';
-import {Screen} from '../../../components/Screen';
+import {PeriodArrows} from '../../../components/layout/PeriodArrows';
+import {Screen} from '../../../components/layout/Screen';
 import {addMonths} from '../../../domain/time/dates';
 import {
   useAppNavigation,

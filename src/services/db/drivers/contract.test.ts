@@ -1,7 +1,7 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import fc from 'fast-check';
-import {migrate} from '../migrate';
-import {NewerDatabaseError} from '../openErrors';
+import {migrate} from '../engine/migrate';
+import {NewerDatabaseError} from '../engine/openErrors';
 import {DRIVERS} from './testing/drivers';
 import {scratchFile} from './testing/scratchFile';
 

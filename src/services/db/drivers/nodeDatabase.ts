@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import type {Database, SqlRow, SqlValue, Statement} from '../database';
+import type {Database, SqlRow, SqlValue, Statement} from '../engine/database';
 
 /** The driver for tests and benchmarks. It has both full-text modules. */
 export function openNodeDatabase(

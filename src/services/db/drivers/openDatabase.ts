@@ -1,5 +1,5 @@
 import SQLite from 'react-native-sqlite-storage';
-import type {Database, SqlRow, SqlValue, Statement} from '../database';
+import type {Database, SqlRow, SqlValue, Statement} from '../engine/database';
 
 type Failed = (error: unknown) => void;
 

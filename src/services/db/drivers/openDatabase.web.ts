@@ -1,6 +1,6 @@
 import {STORAGE_NAME} from '../../storageName';
-import type {Database, SqlRow} from '../database';
-import {NoStorageError} from '../openErrors';
+import type {Database, SqlRow} from '../engine/database';
+import {NoStorageError} from '../engine/openErrors';
 import type {WorkerReply, WorkerRequest} from './sqliteWorker';
 
 const LOCK = `${STORAGE_NAME}/database`;

@@ -1,6 +1,6 @@
 import initSqlite, {type PreparedStatement} from '@sqlite.org/sqlite-wasm';
 import {STORAGE_NAME} from '../../storageName';
-import type {Statement} from '../database';
+import type {Statement} from '../engine/database';
 
 export type WorkerRequest = {query: Statement} | {batch: Statement[]};
 /** Rows travel as JSON, which parses faster than objects are cloned. */

@@ -4,8 +4,8 @@ import {create, patch, type Change} from '../../../model/change';
 import {KINDS} from '../../../model/entities';
 import {memoryStorage} from '../../../store/testing/openPlanner';
 import {openNodeDatabase} from '../../db/drivers/nodeDatabase';
-import {openRepository} from '../../db/repository';
-import {insertRows} from '../../db/tables';
+import {openRepository} from '../../db/engine/repository';
+import {insertRows} from '../../db/engine/tables';
 import {createCloud} from '../createCloud';
 
 /** What a test needs to give `createCloud`: no sockets, and no timers. */

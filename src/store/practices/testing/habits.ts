@@ -2,7 +2,7 @@ import {firstOpenDate, practiceLogId} from '../../../domain/practices/days';
 import {currentStreak} from '../../../domain/practices/streaks';
 import {dateRange} from '../../../domain/time/dates';
 import {create} from '../../../model/change';
-import {loadLogRows} from '../../../services/db/worshipQueries';
+import {loadLogRows} from '../../../services/db/queries/worshipQueries';
 import {selectToday} from '../../selectors';
 import {openPlanner} from '../../testing/openPlanner';
 import {write} from '../../write';

@@ -1,0 +1,123 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {PrayerDay} from '../../domain/prayer/prayerDay';
+import {useCompact} from '../../hooks/useCompact';
+import {useFormat} from '../../hooks/useStore';
+import {PRAYERS, type PerPrayer, type Prayer} from '../../model/basics';
+import type {PrayerMark} from '../../model/worship';
+import {radius, softShadow, space, themedStyles} from '../../theme';
+import {AppText} from '../basics/AppText';
+import {Icon, PRAYER_GLYPHS} from '../basics/Icon';
+import {MARK_GLYPHS} from './MarkChip';
+import {Touch} from '../basics/Touch';
+
+interface PrayerStripProps {
+  day: PrayerDay;
+  outlined?: Prayer | null;
+  marks?: PerPrayer<PrayerMark>;
+  onPress?(prayer: Prayer): void;
+  /** Makes the five a group of radio buttons with this label. */
+  choiceLabel?: string;
+}
+
+/** Five cells share a phone's width, so their text can grow only a little. */
+const CELL_TEXT = {
+  maxFontSizeMultiplier: 1.3,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+};
+
+export const PrayerStrip = memo(function Strip({
+  day,
+  outlined,
+  marks,
+  onPress,
+  choiceLabel,
+}: PrayerStripProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const compact = useCompact();
+  const group = choiceLabel
+    ? ({role: 'radiogroup', 'aria-label': choiceLabel} as const)
+    : null;
+
+  return (
+    <View {...group} style={[styles.strip, compact && styles.compact]}>
+      {PRAYERS.map(prayer => {
+        const name = t(`prayer.${prayer}`);
+        const time = format.time(day.windows[prayer].adhan, day.timeZone);
+        const mark = marks?.[prayer] ?? 'unset';
+        const cell = {
+          'aria-label': `${name} ${time}`,
+          style: [styles.cell, prayer === outlined && styles.outlined],
+          children: (
+            <>
+              <AppText {...CELL_TEXT} variant="captionStrong" tone="heading">
+                {name}
+              </AppText>
+              <View>
+                <Icon name={PRAYER_GLYPHS[prayer]} />
+                {mark !== 'unset' && (
+                  <View style={styles.mark}>
+                    <Icon name={MARK_GLYPHS[mark]} size={11} tone="onPrimary" />
+                  </View>
+                )}
+              </View>
+              <AppText
+                {...CELL_TEXT}
+                variant="caption"
+                tone="heading"
+                style={compact && format.twelveHours && styles.tight}>
+                {time}
+              </AppText>
+            </>
+          ),
+        };
+        return onPress ? (
+          <Touch
+            key={prayer}
+            {...cell}
+            {...(group && {role: 'radio', 'aria-checked': prayer === outlined})}
+            onPress={() => onPress(prayer)}
+          />
+        ) : (
+          <View key={prayer} accessible role="group" {...cell} />
+        );
+      })}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(color => ({
+  strip: {
+    flexDirection: 'row',
+    padding: 6,
+    borderRadius: radius.lg,
+    backgroundColor: color.pale,
+    ...softShadow(color),
+  },
+  compact: {padding: space.xs},
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 6,
+    paddingHorizontal: 2,
+    borderWidth: 2,
+    borderColor: color.clear,
+    borderRadius: radius.md,
+  },
+  outlined: {borderColor: color.accent, backgroundColor: color.tint},
+  tight: {fontSize: 10},
+  mark: {
+    position: 'absolute',
+    top: -2,
+    right: -10,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: color.primary,
+  },
+}));

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/basics/AppText';
+import {ExportBackupButton} from './ExportBackupButton';
+import {Section} from '../../components/layout/Section';
+import {useAppDispatch} from '../../hooks/useStore';
+import {collectBackup} from '../../store/backup/collectBackup';
+import {ImportBackupButton} from './ImportBackupButton';
+
+export function BackupSection() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Section title={t('backup.title')}>
+      <AppText variant="small" tone="muted">
+        {t('backup.about')}
+      </AppText>
+      <ExportBackupButton collect={() => dispatch(collectBackup())} />
+      <ImportBackupButton look="outlined" />
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/basics/AppText';
+import {Banner} from '../../components/basics/Banner';
+import {Button} from '../../components/basics/Button';
+import {ExportBackupButton} from './ExportBackupButton';
+import {Sheet} from '../../components/sheets/Sheet';
+import {dateAt} from '../../domain/time/zones';
+import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {perKind, type Backup} from '../../model/backup';
+import {KINDS} from '../../model/entities';
+import {collectBackup} from '../../store/backup/collectBackup';
+import {importBackup} from '../../store/backup/importBackup';
+import {selectUserId} from '../../store/selectors';
+import {CountTable, type Counts} from './CountTable';
+
+export interface ImportOffer {
+  backup: Backup;
+  onDevice: Counts;
+}
+
+interface ImportSheetProps extends ImportOffer {
+  onClose(): void;
+}
+
+/** Shows what a checked backup holds beside what it would replace, and asks. */
+export function ImportSheet({backup, onDevice, onClose}: ImportSheetProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const signedIn = useAppSelector(selectUserId) !== null;
+  const [busy, setBusy] = useState(false);
+  const inFile = useMemo(
+    () =>
+      perKind(kind => backup.data[kind].filter(each => !each.deleted).length),
+    [backup],
+  );
+  const hasData = KINDS.some(kind => onDevice[kind] > 0);
+  const madeAt = t('backup.madeAt', {
+    date: format.date(dateAt(backup.exportedAt, format.timeZone), 'year'),
+    time: format.time(backup.exportedAt),
+  });
+
+  async function confirm() {
+    setBusy(true);
+    const imported = await dispatch(importBackup(backup));
+    setBusy(false);
+    if (imported) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('backup.confirmTitle')}
+      subtitle={madeAt}
+      onClose={() => busy || onClose()}>
+      <CountTable inFile={inFile} onDevice={onDevice} />
+      {hasData && <Banner kind="warning" text={t('backup.replaces')} />}
+      {signedIn && (
+        <AppText variant="small" tone="muted">
+          {t('backup.synced')}
+        </AppText>
+      )}
+      {hasData && (
+        <ExportBackupButton
+          label={t('backup.exportFirst')}
+          disabled={busy}
+          collect={() => dispatch(collectBackup())}
+        />
+      )}
+      <Button
+        look={hasData ? 'danger' : 'filled'}
+        label={t(hasData ? 'backup.replace' : 'backup.restore')}
+        busy={busy}
+        onPress={confirm}
+      />
+      <Button
+        look="plain"
+        label={t('common.cancel')}
+        disabled={busy}
+        onPress={onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {clockAt, dateAt, instantOf} from '../../domain/time/zones';
+import {useAppSelector, useFormat} from '../../hooks/useStore';
+import type {Instant} from '../../model/basics';
+import {selectZoneAt} from '../../store/selectors';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {Labelled} from '../../components/forms/Labelled';
+import {PickerSheet} from '../../components/sheets/PickerSheet';
+
+interface MomentFieldProps {
+  label: string;
+  value: Instant;
+  onChange(value: Instant, part: 'date' | 'time'): void;
+}
+
+const GLYPHS = {date: 'calendar', time: 'clock-outline'} as const;
+
+/** A calendar date and a time, on the clocks of where the user then was. */
+export function MomentField({label, value, onChange}: MomentFieldProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const timeZone = useAppSelector(selectZoneAt)(value);
+  const [picking, setPicking] = useState<'date' | 'time' | null>(null);
+  const parts = {date: dateAt(value, timeZone), time: clockAt(value, timeZone)};
+  const texts = {date: format.date(parts.date), time: format.clock(parts.time)};
+
+  function pick(part: 'date' | 'time', picked: string) {
+    // An unchanged value keeps its seconds, and its side of a clock change.
+    if (picked !== parts[part]) {
+      const next = {...parts, [part]: picked};
+      onChange(instantOf(next.date, next.time, timeZone), part);
+    }
+  }
+
+  return (
+    <Labelled label={label}>
+      <ChipRow>
+        {(['date', 'time'] as const).map(part => (
+          <Chip
+            key={part}
+            icon={GLYPHS[part]}
+            label={texts[part]}
+            spoken={`${t(`time.part.${part}`, {label})}: ${texts[part]}`}
+            onPress={() => setPicking(part)}
+          />
+        ))}
+      </ChipRow>
+      {picking && (
+        <PickerSheet
+          mode={picking}
+          title={t(`time.part.${picking}`, {label})}
+          value={parts[picking]}
+          onPick={picked => pick(picking, picked)}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,139 @@
+import {changedRow, nextStamp} from '../../../domain/stamps';
+import type {Instant} from '../../../model/basics';
+import type {Change} from '../../../model/change';
+import {KINDS, type Kind, type Row} from '../../../model/entities';
+import type {Statement} from './database';
+import type {Reader} from './reader';
+import {indexTasks, unindexTasks} from './searchIndex';
+import {insertRows, updateRow, type StoredRow} from './tables';
+
+/** Rewrites one row, stamps and marks included. Undefined leaves it alone. */
+export interface RowEdit {
+  kind: Kind;
+  id: string;
+  edit(current: StoredRow | undefined): StoredRow | undefined;
+}
+
+/** A user's change: stamped, and marked as unsent in the same batch. */
+export function localEdit(change: Change, now: Instant): RowEdit {
+  const edit = (current: StoredRow | undefined): StoredRow | undefined => {
+    const row = changedRow(current?.row, change);
+    const fields = Object.keys(change.set);
+    if (!row || (current && fields.length === 0)) {
+      return undefined;
+    }
+    const stamp = nextStamp(current?.stamps, now);
+    if (fields.length === Object.keys(row).length) {
+      return {row, stamps: {'*': stamp}, unsent: ['*']};
+    }
+    const stamped = Object.fromEntries(fields.map(field => [field, stamp]));
+    const unsent = current?.unsent ?? ['*'];
+    return {
+      row,
+      stamps: {'*': 0, ...current?.stamps, ...stamped},
+      unsent: unsent.includes('*')
+        ? unsent
+        : [...new Set([...unsent, ...fields])],
+    };
+  };
+  return {kind: change.kind, id: change.id, edit};
+}
+
+/** A stored row before and after a write. */
+export interface WrittenRow<K extends Kind = Kind> {
+  kind: K;
+  before: StoredRow<K> | undefined;
+  after: StoredRow<K>;
+}
+
+export async function applyEdits(
+  read: Reader,
+  edits: readonly RowEdit[],
+): Promise<WrittenRow[]> {
+  const perKind = KINDS.map(async kind => {
+    const ofKind = edits.filter(each => each.kind === kind);
+    const ids = ofKind.map(each => each.id);
+    const found = await read.storedByIds(kind, ids);
+    const before = new Map(found.map(stored => [stored.row.id, stored]));
+    const written = new Map<string, WrittenRow>();
+    for (const {id, edit} of ofKind) {
+      const after = edit(written.get(id)?.after ?? before.get(id));
+      if (after) {
+        written.set(id, {kind, before: before.get(id), after});
+      }
+    }
+    return [...written.values()];
+  });
+  return (await Promise.all(perKind)).flat();
+}
+
+/** What a search document holds, is filtered by or is ordered by. */
+const SEARCHED_FIELDS = [
+  'title',
+  'notes',
+  'text',
+  'projectId',
+  'priority',
+  'status',
+  'completedAt',
+  'date',
+  'untilDate',
+  'deleted',
+];
+
+function changesSearchText({before, after}: WrittenRow): boolean {
+  const old: Record<string, unknown> | undefined = before?.row;
+  const row: Record<string, unknown> = after.row;
+  return SEARCHED_FIELDS.some(field => old?.[field] !== row[field]);
+}
+
+async function reindex(read: Reader, written: readonly WrittenRow[]) {
+  const ofKind = <K extends Kind>(kind: K, rows = written) =>
+    rows
+      .filter(each => each.kind === kind)
+      .map(each => each.after.row as unknown as Row<K>);
+  const latest = <T extends {id: string}>(...versions: T[][]) => [
+    ...new Map(versions.flat().map(row => [row.id, row])).values(),
+  ];
+  const stale = written.filter(changesSearchText);
+  const ids = new Set([
+    ...ofKind('task', stale).map(task => task.id),
+    ...ofKind('checklistItem', stale).map(item => item.taskId),
+  ]);
+  const [tasks, items] = await Promise.all([
+    read.selectIn('task', 'id', [...ids]),
+    read.selectIn('checklistItem', 'taskId', [...ids]),
+  ]);
+  return {
+    unindex: unindexTasks(tasks.map(task => task.id)),
+    index: indexTasks({
+      task: latest(tasks, ofKind('task')).filter(task => ids.has(task.id)),
+      checklistItem: latest(items, ofKind('checklistItem')),
+    }),
+  };
+}
+
+/** The statements that store the rows and keep the search index true. */
+export async function storeRows(
+  read: Reader,
+  written: readonly WrittenRow[],
+): Promise<Statement[]> {
+  const inserts = KINDS.flatMap(kind => {
+    const added = written.filter(each => each.kind === kind && !each.before);
+    return insertRows(
+      kind,
+      added.map(each => each.after),
+    );
+  });
+  const updates = written
+    .filter(each => each.before)
+    .map(each => updateRow(each.kind, each.after));
+  const {unindex, index} = await reindex(read, written);
+  return [...unindex, ...inserts, ...updates, ...index];
+}
+
+export function setMeta(key: string, value: string | null): Statement {
+  return value === null
+    ? ['DELETE FROM meta WHERE key = ?', [key]]
+    : ['INSERT OR REPLACE INTO meta (key, value) VALUES (?, ?)', [key, value]];
+}

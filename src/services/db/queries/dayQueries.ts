@@ -1,0 +1,124 @@
+import {
+  checklistsByTask,
+  isRule,
+  occurrenceOf,
+  parseOccurrenceId,
+  ruleOn,
+  storedView,
+  type TaskView,
+} from '../../../domain/series/recurrence';
+import type {DayRows} from '../../../domain/schedule/planDays';
+import {addDays} from '../../../domain/time/dates';
+import type {Instant, IsoDate} from '../../../model/basics';
+import type {Row, Rows} from '../../../model/entities';
+import type {Reader} from '../engine/reader';
+
+export async function withChecklists(
+  read: Reader,
+  task: Row<'task'>[],
+): Promise<Rows<'task' | 'checklistItem'>> {
+  const ids = task.map(each => each.id);
+  return {
+    task,
+    checklistItem: await read.selectIn('checklistItem', 'taskId', ids),
+  };
+}
+
+/** The task rows that `tasksBetween` needs for these dates. */
+export function loadTaskRows(read: Reader, from: IsoDate, to: IsoDate) {
+  const rules = "recurrence <> 'none' AND deleted = 0";
+  return read.select(
+    'task',
+    `WHERE seq IN (
+      SELECT seq FROM task WHERE date BETWEEN ? AND ? AND deleted = 0
+      UNION ALL SELECT seq FROM task WHERE occurrenceDate BETWEEN ? AND ?
+      UNION ALL SELECT seq FROM task WHERE ${rules} AND untilDate IS NULL
+      UNION ALL SELECT seq FROM task WHERE ${rules} AND untilDate >= ?)`,
+    [from, to, from, to, from],
+  );
+}
+
+/** All that `planDays` needs for these days. */
+export async function loadDayRows(
+  read: Reader,
+  from: IsoDate,
+  to: IsoDate,
+): Promise<DayRows> {
+  const dated = 'WHERE date BETWEEN ? AND ?';
+  const [tasks, practice, practiceLog, prayerLog, pause] = await Promise.all([
+    loadTaskRows(read, addDays(from, -1), addDays(to, 1)).then(rows =>
+      withChecklists(read, rows),
+    ),
+    read.all('practice'),
+    read.select('practiceLog', dated, [from, to]),
+    read.select('prayerLog', dated, [from, to]),
+    read.all('pause'),
+  ]);
+  return {...tasks, practice, practiceLog, prayerLog, pause};
+}
+
+/** The newest open tasks of earlier days. */
+export async function loadCarried(
+  read: Reader,
+  today: IsoDate,
+  userId: string | null,
+  limit: number,
+) {
+  const tasks = await read.select(
+    'task',
+    `INDEXED BY taskCarried WHERE carriesOver = 1 AND status = 'open'
+      AND deleted = 0 AND date < ?
+      ${userId ? 'AND (assigneeId IS NULL OR assigneeId = ?)' : ''}
+      ORDER BY date DESC LIMIT ${limit}`,
+    userId ? [today, userId] : [today],
+  );
+  return withChecklists(read, tasks);
+}
+
+/** The tasks of earlier days that were done since an instant. */
+export async function loadCaughtUp(
+  read: Reader,
+  today: IsoDate,
+  since: Instant,
+) {
+  const tasks = await read.select(
+    'task',
+    'INDEXED BY taskByCompletion WHERE completedAt >= ? AND date < ?',
+    [since, today],
+  );
+  return withChecklists(read, tasks);
+}
+
+/** A series' rules, oldest first. */
+export function loadRules(read: Reader, seriesId: string) {
+  return read.select(
+    'task',
+    `WHERE seriesId = ? AND occurrenceDate IS NULL AND deleted = 0
+      ORDER BY date`,
+    [seriesId],
+  );
+}
+
+async function loadTaskView(read: Reader, task: Row<'task'>) {
+  const {checklistItem} = await withChecklists(read, [task]);
+  return storedView(task, checklistsByTask(checklistItem));
+}
+
+/** A one-off task or an occurrence, whether or not it has a row. */
+export async function findTask(
+  read: Reader,
+  id: string,
+): Promise<TaskView | null> {
+  const [row] = await read.selectIn('task', 'id', [id]);
+  if (row) {
+    return row.deleted || isRule(row) ? null : loadTaskView(read, row);
+  }
+  const slot = parseOccurrenceId(id);
+  const rules = slot ? await loadRules(read, slot.seriesId) : [];
+  const rule = slot && ruleOn(rules, slot.date);
+  if (!rule) {
+    return null;
+  }
+  const {checklist} = await loadTaskView(read, rule);
+  return occurrenceOf(rule, checklist, slot.date);
+}

@@ -1,0 +1,257 @@
+import fc from 'fast-check';
+import {foldText} from '../../domain/fold';
+import {carriedOver} from '../../domain/schedule/planDays';
+import {occurrenceId} from '../../domain/series/recurrence';
+import {NO_FILTER} from '../../domain/search/filter';
+import {PRIORITIES} from '../../model/task';
+import {findTask, loadCarried} from '../../services/db/queries/dayQueries';
+import {DRIVERS} from '../../services/db/drivers/testing/drivers';
+import {searchTasks} from '../../services/db/queries/searchQueries';
+import {createProject} from '../projects/projects';
+import {selectToday} from '../selectors';
+import {removeTask} from '../tasks/edit';
+import {restoreTask, tickTask} from '../tasks/status';
+import {openPlanner} from '../testing/openPlanner';
+
+describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
+  async function open() {
+    const planner = await openPlanner({db: await openDatabase()});
+    const page = (text, filter = {}, limit = 20) =>
+      planner.read(read =>
+        searchTasks(read, {
+          text,
+          filter: {...NO_FILTER, ...filter},
+          today: selectToday(planner.store.getState()),
+          limit,
+        }),
+      );
+    const found = async (...request) =>
+      (await page(...request)).views.map(view => view.task);
+    const titles = async (...request) =>
+      (await found(...request)).map(task => task.title);
+    return {...planner, page, found, titles};
+  }
+
+  it('finds words however they are spelled, at every letter typed', async () => {
+    const {addTask, titles} = await open();
+    const cases = {
+      über: 'Überweisung',
+      ueberweisung: 'Überweisung',
+      pruefung: 'Prüfung',
+      prufung: 'Prüfung',
+      strasse: 'Straße',
+      jumuah: "Jumu'ah",
+      القرآن: 'الْقُرْآن',
+      اذكار: 'أذكار',
+      isik: 'Işık',
+      einarbeitungsplan: 'Einarbeitungsplan',
+    };
+    for (const title of new Set(Object.values(cases))) {
+      await addTask({title});
+    }
+    for (const [text, title] of Object.entries(cases)) {
+      expect(await titles(text)).toEqual([title]);
+      for (let typed = 1; typed < text.length; typed++) {
+        expect(await titles(text.slice(0, typed))).toContain(title);
+      }
+    }
+  });
+
+  it('treats operators and symbols as text', async () => {
+    const {addTask, titles} = await open();
+    const cases = {
+      '"': 'Say "salam"',
+      '*': 'Five * review',
+      'a OR': 'Apples or pears',
+      '-x': 'X-ray',
+      '%': '50% off',
+      '🎂': 'Cake 🎂',
+      'NEAR NOT': 'Not near home',
+      '§': 'Read § 5',
+    };
+    for (const title of Object.values(cases)) {
+      await addTask({title});
+    }
+    for (const [text, title] of Object.entries(cases)) {
+      expect(await titles(text)).toEqual([title]);
+    }
+    expect(await titles('¶n')).toEqual(['Not near home']);
+    const manyWords = Array.from({length: 66}, (_, at) => 10 + at).join(' ');
+    expect(await titles(manyWords)).toEqual([]);
+  });
+
+  it('searches notes and checklists, and forgets what was changed', async () => {
+    const {addTask, editTask, dispatch, titles} = await open();
+    const id = await addTask({
+      title: 'Shopping',
+      notes: 'Bring the bags',
+      checklist: [{id: 'item', text: 'Dates', done: false}],
+    });
+    expect(await titles('dates bag shop')).toEqual(['Shopping']);
+    await editTask(id, {checklist: [], date: '2027-02-01'});
+    expect(await titles('dates')).toEqual([]);
+    expect(await titles('bags')).toEqual(['Shopping']);
+    await dispatch(removeTask(id, 'one'));
+    expect(await titles('')).toEqual([]);
+  });
+
+  it('pages open tasks soonest first, then the latest finished', async () => {
+    const {addTask, dispatch, resumeAt, titles, page} = await open();
+    const [first, second] = [
+      await addTask({title: 'Finished last'}),
+      await addTask({title: 'Finished first'}),
+    ];
+    await addTask({title: 'Sooner', date: '2027-01-07'});
+    await addTask({title: 'Later', date: '2027-03-01'});
+    await dispatch(tickTask(second));
+    resumeAt('2027-01-06T13:00:00+01:00');
+    await dispatch(tickTask(first));
+    const all = ['Sooner', 'Later', 'Finished last', 'Finished first'];
+    for (const limit of [1, 2, 3, 4]) {
+      expect(await titles('', {}, limit)).toEqual(all.slice(0, limit));
+      expect((await page('', {}, limit)).more).toBe(limit < 4);
+    }
+  });
+
+  it('moves a restored task from the done list to Today', async () => {
+    const {addTask, dispatch, resumeAt, read, titles} = await open();
+    const id = await addTask({title: 'Tax return'});
+    await dispatch(tickTask(id));
+    resumeAt('2027-03-01T12:00:00+01:00');
+    expect(await titles('tax', {status: 'done'})).toEqual(['Tax return']);
+    await dispatch(restoreTask(id));
+    expect(await titles('tax', {status: 'done'})).toEqual([]);
+    expect(await titles('tax', {status: 'open'})).toEqual(['Tax return']);
+    const rows = await read(from => loadCarried(from, '2027-03-01', null, 9));
+    expect(carriedOver(rows, '2027-03-01', null)).toMatchObject([
+      {task: {id, status: 'open', completedAt: null}},
+    ]);
+  });
+
+  it('finds a series by its next occurrence, and each finished one', async () => {
+    const {addTask, editTask, dispatch, read, found, resumeAt} = await open();
+    await addTask({title: 'Walk', recurrence: 'daily'});
+    const [today] = await found('walk');
+    const on = date => occurrenceId(today.seriesId, date);
+    const listed = async text =>
+      (await found(text)).map(task => [task.id, task.status]);
+    expect(today.id).toBe(on('2027-01-06'));
+    expect(await read(from => findTask(from, today.id))).not.toBeNull();
+
+    await editTask(today.id, {notes: 'In the park'}, 'one', 'daily');
+    expect(await listed('walk')).toEqual([[today.id, 'open']]);
+
+    await dispatch(tickTask(today.id));
+    await dispatch(removeTask(on('2027-01-07'), 'one'));
+    expect(await listed('walk')).toEqual([
+      [on('2027-01-08'), 'open'],
+      [today.id, 'done'],
+    ]);
+
+    await dispatch(removeTask(on('2027-01-10'), 'following'));
+    resumeAt('2027-02-01T12:00:00+01:00');
+    expect(await listed('')).toEqual([[today.id, 'done']]);
+    expect(await listed('walk')).toEqual([
+      [on('2027-01-09'), 'open'],
+      [today.id, 'done'],
+    ]);
+  });
+
+  it('finds a finished occurrence by its checklist, and the next unticked', async () => {
+    const {addTask, editTask, dispatch, page} = await open();
+    const checklist = ['Stretch', 'Run'].map(text => ({
+      id: text,
+      text,
+      done: false,
+    }));
+    await addTask({title: 'Sport', recurrence: 'daily', checklist});
+    const [first] = (await page('stretch')).views;
+    const ticked = first.checklist.map(item => ({...item, done: true}));
+    await editTask(first.task.id, {checklist: ticked}, 'one', 'daily');
+    await dispatch(tickTask(first.task.id));
+    expect((await page('stretch')).views).toMatchObject([
+      {
+        task: {date: '2027-01-07', status: 'open'},
+        checklist: [{done: false}, {done: false}],
+      },
+      {
+        task: {date: '2027-01-06', status: 'done'},
+        checklist: [{done: true}, {done: true}],
+      },
+    ]);
+  });
+
+  it('shows a series once after its following occurrences were edited', async () => {
+    const {addTask, editTask, found, resumeAt} = await open();
+    await addTask({title: 'Swim', recurrence: 'weekly'});
+    const [{seriesId}] = await found('swim');
+    const third = occurrenceId(seriesId, '2027-01-20');
+    await editTask(third, {durationMin: 90}, 'following', 'weekly');
+    expect(await found('swim')).toMatchObject([{date: '2027-01-06'}]);
+    resumeAt('2027-01-15T12:00:00+01:00');
+    expect(await found('swim')).toMatchObject([{id: third, durationMin: 90}]);
+  });
+
+  it('agrees with a plain scan after any edits', async () => {
+    const word = fc.constantFrom('tea', 'team', 'Tür', 'teambesprechung', 'a');
+    const words = fc.array(word, {minLength: 1, maxLength: 2});
+    const step = fc.record({
+      target: fc.nat(5),
+      action: fc.constantFrom('edit', 'tick', 'restore', 'remove'),
+      title: words.map(list => list.join(' ')),
+      project: fc.nat(2),
+      priority: fc.constantFrom(...PRIORITIES),
+      date: fc.constantFrom('2027-01-01', '2027-01-06', '2028-05-05'),
+    });
+    const query = fc.record({
+      words: fc.array(word, {maxLength: 2}),
+      projects: fc.subarray([0, 1]),
+      priorities: fc.subarray([...PRIORITIES]),
+      status: fc.constantFrom(null, 'open', 'done'),
+    });
+    const {addTask, editTask, dispatch, read, found, db} = await open();
+    const projects = [
+      (await dispatch(createProject('One'))).id,
+      (await dispatch(createProject('Two'))).id,
+      null,
+    ];
+    const ids = [];
+    const property = fc.asyncProperty(step, query, async (change, asked) => {
+      const {target, action, project, ...rest} = change;
+      const fields = {...rest, projectId: projects[project]};
+      const id = ids[target];
+      if (!id) {
+        ids[target] = await addTask(fields);
+      } else if (action === 'edit') {
+        await editTask(id, fields);
+      } else if (action === 'remove') {
+        await dispatch(removeTask(id, 'one'));
+        ids[target] = null;
+      } else {
+        await dispatch(action === 'tick' ? tickTask(id) : restoreTask(id));
+      }
+
+      const {priorities, status} = asked;
+      const projectIds = asked.projects.map(at => projects[at]);
+      const allows = (list, value) => list.length === 0 || list.includes(value);
+      const tasks = await read(from => from.all('task'));
+      const expected = tasks.filter(
+        task =>
+          asked.words.every(each =>
+            ` ${foldText(task.title)}`.includes(` ${foldText(each)}`),
+          ) &&
+          allows(projectIds, task.projectId) &&
+          allows(priorities, task.priority) &&
+          (status ?? task.status) === task.status,
+      );
+      const filter = {projectIds, priorities, status};
+      const actual = await found(asked.words.join(' '), filter);
+      expect(actual).toHaveLength(expected.length);
+      expect(actual).toEqual(expect.arrayContaining(expected));
+      expect(await db.query('SELECT COUNT(*) AS n FROM taskSearch')).toEqual([
+        {n: tasks.length},
+      ]);
+    });
+    await fc.assert(property, {numRuns: 200});
+  });
+});

@@ -1,0 +1,82 @@
+import {basisOf} from '../../domain/prayer/history';
+import {pick} from '../../domain/fields';
+import {i18n} from '../../i18n';
+import {create, type Change} from '../../model/change';
+import {
+  defaultSettings,
+  settingsSchema,
+  type Settings,
+} from '../../model/settings';
+import type {CoreServices} from '../../services/core';
+import type {Reader} from '../../services/db/engine/reader';
+import type {AppThunk} from '../index';
+import {settingsChanged} from './slice';
+import {saveFailed} from '../write';
+
+export const SETTINGS_KEY = 'settings';
+
+const show =
+  (settings: Partial<Settings>): AppThunk =>
+  dispatch => {
+    if (settings.locale && settings.locale !== i18n.language) {
+      i18n.changeLanguage(settings.locale);
+    }
+    dispatch(settingsChanged(settings));
+  };
+
+/** Starts a period in the place history if the settings differ from its last. */
+async function newPeriod(
+  read: Reader,
+  settings: Settings,
+  {now, newId}: CoreServices,
+): Promise<Change[]> {
+  const basis = settings.onboarded && basisOf(settings);
+  const [last] = await read.select(
+    'placePeriod',
+    'WHERE deleted = 0 ORDER BY since DESC LIMIT 1',
+  );
+  if (!basis || JSON.stringify(basis) === JSON.stringify(last?.basis)) {
+    return [];
+  }
+  const since = Math.max(now(), (last?.since ?? 0) + 1);
+  return [create('placePeriod', {id: newId(), since, basis})];
+}
+
+/** Reads the stored settings, and mends the history after a kill mid-change. */
+export const loadSettings =
+  (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+    const stored = await services.storage.getItem(SETTINGS_KEY);
+    const locale = services.device().languageTag.startsWith('de') ? 'de' : 'en';
+    const settings = settingsSchema.parse({
+      ...defaultSettings(locale),
+      ...JSON.parse(stored ?? '{}'),
+    });
+    dispatch(show(settings));
+    await services.repository.run(async ({read, commit}) =>
+      commit(await newPeriod(read, settings, services)),
+    );
+  };
+
+/** Shows the change at once, and takes it back with a message if it fails. */
+export const updateSettings =
+  (change: Partial<Settings>): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, services) => {
+    const before = getState().settings;
+    const store = (settings: Settings) =>
+      services.storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+    try {
+      const settings = settingsSchema.parse({...before, ...change});
+      dispatch(show(change));
+      await store(settings);
+      await services.repository.run(async ({read, commit}) =>
+        commit(await newPeriod(read, settings, services)),
+      );
+      return true;
+    } catch {
+      const keys = Object.keys(change) as (keyof Settings)[];
+      dispatch(show(pick(before, keys)));
+      dispatch(saveFailed());
+      await store(getState().settings).catch(() => undefined);
+      return false;
+    }
+  };

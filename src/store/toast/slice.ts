@@ -1,0 +1,35 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Change} from '../../model/change';
+
+export interface Toast {
+  text: string;
+  isError?: boolean;
+  /** What "Undo" writes. */
+  undo?: Change[];
+}
+
+interface ToastState {
+  current: Toast | null;
+  /** While a sheet is open, the toast shows in it and not under it. */
+  openSheets: number;
+}
+
+const initialState: ToastState = {current: null, openSheets: 0};
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState,
+  reducers: {
+    showToast(state, {payload}: PayloadAction<Toast>) {
+      state.current = payload;
+    },
+    hideToast(state) {
+      state.current = null;
+    },
+    sheetCounted(state, {payload}: PayloadAction<1 | -1>) {
+      state.openSheets += payload;
+    },
+  },
+});
+
+export const {showToast, hideToast, sheetCounted} = toastSlice.actions;

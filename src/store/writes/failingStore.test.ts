@@ -1,0 +1,292 @@
+import {readBackup} from '../../domain/backup/readBackup';
+import {writeBackup} from '../../domain/backup/writeBackup';
+import {blankDraft, draftOf} from '../../domain/tasks/draft';
+import {occurrenceId} from '../../domain/series/recurrence';
+import {i18n} from '../../i18n';
+import {patch} from '../../model/change';
+import {findTask} from '../../services/db/queries/dayQueries';
+import {collectBackup} from '../backup/collectBackup';
+import {importBackup} from '../backup/importBackup';
+import {saveReviewText} from '../review/dayReview';
+import {deleteFilter, renameFilter, saveFilter} from '../search/filters';
+import {
+  addMilestone,
+  deleteMilestone,
+  editMilestone,
+} from '../projects/milestones';
+import {keepMonth} from '../mosque/timetable';
+import {addPractice, changePractice, deletePractice} from '../practices/edit';
+import {logPractice} from '../practices/log';
+import {endPause, startPause} from '../practices/pause';
+import {markPrayer} from '../day/prayerLog';
+import {buyPremium, endPremium} from '../premium/purchases';
+import {
+  createProject,
+  deleteProject,
+  editProject,
+  setArchived,
+} from '../projects/projects';
+import {chooseReminders, readPermission} from '../reminders/permission';
+import {updateSettings} from '../settings/settings';
+import {removeTask, saveTask} from '../tasks/edit';
+import {moveTask, replanForToday} from '../tasks/move';
+import {restoreTask, tickTask, untickTask} from '../tasks/status';
+import {FAULTS, openBreakable} from '../testing/openBreakable';
+import {BERLIN} from '../testing/openPlanner';
+import {
+  removeEntry,
+  saveEntry,
+  startTimer,
+  stopTimer,
+} from '../tracking/entries';
+import {write} from '../write';
+
+const TODAY = '2027-01-06';
+const YESTERDAY = '2027-01-05';
+const WITR = {name: 'Witr', anchorPrayer: 'isha', offsetMin: 60, active: true};
+const FILTER = {projectIds: [], priorities: ['high'], status: null};
+const MOSQUE = {
+  id: 'm',
+  name: 'Central',
+  city: 'Berlin',
+  lat: 52.5,
+  lng: 13.4,
+  timeZone: 'Europe/Berlin',
+  publishedAt: null,
+};
+const BLANK = blankDraft(TODAY, 'dhuhr');
+
+/** A Premium planner with something of each kind to change. */
+async function openInUse() {
+  const planner = await openBreakable();
+  const {dispatch, addTask, read, services} = planner;
+  await dispatch(buyPremium('yearly'));
+  const {id: projectId} = await dispatch(createProject('Work'));
+  const open = await addTask({title: 'Report', projectId});
+  const done = await addTask({title: 'Call'});
+  const late = await addTask({title: 'Parcel', date: YESTERDAY});
+  await addTask({title: 'Walk', recurrence: 'daily'});
+  const milestone = {
+    id: 'ms',
+    projectId,
+    title: 'Draft',
+    dueDate: null,
+    done: false,
+  };
+  const start = services.now() - 3 * 3_600_000;
+  const entry = {id: 'e', taskId: open, start, end: start + 600_000};
+  await dispatch(tickTask(done));
+  await dispatch(addMilestone(milestone));
+  await dispatch(saveEntry(entry));
+  await dispatch(startTimer(open));
+  await dispatch(saveFilter('Urgent', FILTER));
+  await dispatch(addPractice('witr', WITR));
+  await dispatch(logPractice('witr', YESTERDAY, true));
+  const [filter] = await read(reader => reader.all('savedFilter'));
+  const [rule] = await read(reader =>
+    reader.select('task', "WHERE recurrence = 'daily'"),
+  );
+  const repeat = occurrenceId(rule.id, '2027-01-08');
+  return {
+    ...planner,
+    projectId,
+    open,
+    done,
+    late,
+    repeat,
+    milestone,
+    entry,
+    filter,
+  };
+}
+
+const newTask = fields =>
+  saveTask({
+    id: 'new',
+    opened: BLANK,
+    draft: {...BLANK, title: 'New', ...fields},
+    scope: 'one',
+  });
+
+async function renaming({read}, id, scope, recurrence) {
+  const opened = draftOf(
+    await read(reader => findTask(reader, id)),
+    recurrence,
+  );
+  return saveTask({id, opened, draft: {...opened, title: 'Renamed'}, scope});
+}
+
+async function importing({dispatch}) {
+  const {backup} = readBackup(writeBackup(await dispatch(collectBackup())));
+  await dispatch(markPrayer(TODAY, 'fajr', 'late'));
+  return importBackup({
+    ...backup,
+    settings: {...backup.settings, prayerMin: 25},
+  });
+}
+
+/** Each gives the action to dispatch, after any preparation of its own. */
+const ROW_WRITES = {
+  'adding a task': () => newTask({}),
+  'adding a series': () => newTask({recurrence: 'weekly'}),
+  'editing a task': app => renaming(app, app.open, 'one', 'none'),
+  'editing one occurrence': app => renaming(app, app.repeat, 'one', 'daily'),
+  'editing the following': app =>
+    renaming(app, app.repeat, 'following', 'daily'),
+  'deleting a task': app => removeTask(app.open, 'one'),
+  'deleting the following': app => removeTask(app.repeat, 'following'),
+  'ticking a timed task': app => tickTask(app.open),
+  'ticking an occurrence': app => tickTask(app.repeat),
+  unticking: app => untickTask(app.done),
+  'restoring a task': app => restoreTask(app.done),
+  'moving a task': app => moveTask(app.open, {date: '2027-01-07'}),
+  'replanning for today': app => replanForToday(app.late),
+  undoing: app => write([patch('task', app.done, {status: 'open'})]),
+  'marking a prayer': () => markPrayer(TODAY, 'dhuhr', 'jamaa'),
+  'adding a project': () => createProject('Home'),
+  'renaming a project': app => editProject(app.projectId, 'Job', '#112233'),
+  'archiving a project': app => setArchived(app.projectId, true),
+  'deleting a project': app => deleteProject(app.projectId),
+  'adding a milestone': app => addMilestone({...app.milestone, id: 'next'}),
+  'reaching a milestone': app => editMilestone(app.milestone, {done: true}),
+  'deleting a milestone': app => deleteMilestone(app.milestone),
+  'saving a filter': () => saveFilter('Other', FILTER),
+  'renaming a filter': app => renameFilter(app.filter.id, 'Now'),
+  'deleting a filter': app => deleteFilter(app.filter.id),
+  'adding a practice': () => addPractice('other', WITR),
+  'editing a practice': () => changePractice('witr', {offsetMin: 30}),
+  'deleting a practice': () => deletePractice('witr'),
+  'ticking a practice': () => logPractice('witr', TODAY, true),
+  'unticking a practice': () => logPractice('witr', YESTERDAY, false),
+  'starting a pause': () => startPause(YESTERDAY),
+  'ending a pause': app => app.dispatch(startPause(TODAY)).then(endPause),
+  'writing a review': () => saveReviewText(TODAY, 'grateful', 'Health'),
+  'starting the timer': app => startTimer(app.repeat),
+  'stopping the timer': app => stopTimer(app.open),
+  'adding time': ({entry}) =>
+    saveEntry({
+      ...entry,
+      id: 'more',
+      start: entry.end,
+      end: entry.end + 60_000,
+    }),
+  'correcting time': ({entry}) =>
+    saveEntry({...entry, end: entry.end + 60_000}),
+  'deleting time': app => removeEntry(app.entry),
+  'importing a backup': importing,
+};
+
+/** These are stored as settings, and as a period of the place history. */
+const TIMES_WRITES = {
+  'changing the place': () =>
+    updateSettings({place: {...BERLIN, lat: 53.5, cityLabel: 'North'}}),
+  'changing the method': () => updateSettings({method: 'ISNA'}),
+  'choosing a mosque': () => updateSettings({mosque: MOSQUE}),
+};
+
+const KEY_WRITES = {
+  'changing the language': () => updateSettings({locale: 'de'}),
+  'setting the weekly goal': () => updateSettings({weeklyGoalMin: 600}),
+  'choosing reminders': app =>
+    app
+      .dispatch(readPermission())
+      .then(() =>
+        chooseReminders({prayerReminders: true, reviewReminder: false}),
+      ),
+  'ending Premium': endPremium,
+};
+
+const failure = key => ({text: i18n.t(key), isError: true});
+
+describe.each([
+  [FAULTS.refusedBatch, {...ROW_WRITES, ...TIMES_WRITES}],
+  [FAULTS.fullDatabase, {...ROW_WRITES, ...TIMES_WRITES}],
+  [FAULTS.refusedKeys, {...KEY_WRITES, ...TIMES_WRITES}],
+])('when %s', (fault, writes) => {
+  test.each(Object.entries(writes))(
+    '%s says so, changes nothing, and works when tried again',
+    async (_name, prepare) => {
+      const app = await openInUse();
+      const action = await prepare(app);
+      const before = await app.everything();
+      await app.during(fault, action);
+      expect(app.toast()).toEqual(failure('common.saveFailed'));
+      expect(await app.everything()).toEqual(before);
+
+      await app.during(null, action);
+      expect(app.toast()?.isError).toBeFalsy();
+      expect((await app.everything()).stored).not.toEqual(before.stored);
+    },
+  );
+});
+
+describe(`when ${FAULTS.refusedKeys}`, () => {
+  test('a purchase fails, and works when tried again', async () => {
+    const app = await openBreakable();
+    const before = await app.everything();
+    expect(await app.during(FAULTS.refusedKeys, buyPremium('yearly'))).toBe(
+      'failed',
+    );
+    expect(await app.everything()).toEqual(before);
+    expect(await app.dispatch(buyPremium('yearly'))).toBe('purchased');
+  });
+
+  test('an import keeps its settings for the next start, and says so', async () => {
+    const app = await openInUse();
+    await app.during(FAULTS.refusedKeys, await importing(app));
+    expect(app.toast()).toEqual(failure('backup.restart'));
+    const {store, read} = await app.restart();
+    expect(store.getState().settings.prayerMin).toBe(25);
+    expect(await read(reader => reader.all('prayerLog'))).toEqual([]);
+  });
+
+  test('a timetable’s unpublished changes are reported as not kept', async () => {
+    const app = await openBreakable();
+    const draft = {[TODAY]: {'asr.iqama': '14:15'}};
+    const action = keepMonth({
+      mosque: MOSQUE,
+      month: '2027-01',
+      published: {},
+      draft,
+    });
+    await app.during(FAULTS.refusedKeys, action);
+    expect(app.toast()).toEqual(failure('timetable.notKept'));
+    await app.during(null, action);
+    expect(app.toast()).toBeNull();
+  });
+
+  test('the answer to the question about notifications still counts', async () => {
+    const app = await openBreakable();
+    await app.dispatch(readPermission());
+    await app.during(
+      FAULTS.refusedKeys,
+      chooseReminders({prayerReminders: true, reviewReminder: true}),
+    );
+    expect(app.store.getState().reminders.permission.status).toBe('granted');
+  });
+});
+
+test('a database that fills up keeps every task that it accepted, also after a restart', async () => {
+  const app = await openBreakable();
+  await app.capDatabase(8);
+  const saved = [];
+  while (!app.toast() && saved.length < 1000) {
+    saved.push(
+      await app.addTask({
+        title: `Task ${saved.length}`,
+        notes: 'Long. '.repeat(100),
+      }),
+    );
+  }
+  expect(app.toast()).toEqual(failure('common.saveFailed'));
+  const {read, dispatch} = await app.restart();
+  const tasks = await read(reader => reader.all('task'));
+  expect(tasks.length).toBeGreaterThan(5);
+  expect(tasks.map(task => task.id).sort()).toEqual(saved.slice(0, -1).sort());
+  expect((await dispatch(collectBackup())).data.task).toHaveLength(
+    tasks.length,
+  );
+  expect(await app.db.query('SELECT * FROM pragma_integrity_check')).toEqual([
+    {integrity_check: 'ok'},
+  ]);
+});
