@@ -4,6 +4,7 @@ const LAYERS = [
   'screens',
   'components',
   'hooks',
+  'queries',
   'store',
   'services',
   'domain',
@@ -16,7 +17,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-documents',
-  'react-native-(fs|share|keychain|localize|sqlite-storage|geolocation-service|wear-connectivity)',
+  'react-native-(fs|share|keychain|localize|sqlite-storage|geolocation-service|wear-connectivity|background-fetch)',
 ];
 
 const rule = (name, from, to) => ({name, severity: 'error', from, to});
@@ -40,7 +41,7 @@ module.exports = {
       {path: '^src/(domain|model)/'},
       {
         pathNot:
-          '^src/(domain|model)/|node_modules/(zod|moment-hijri|papaparse|chrono-node)/',
+          '^src/(domain|model)/|node_modules/(zod|moment-hijri|papaparse|chrono-node|ical\\.js|read-excel-file)/',
       },
     ),
     rule(
@@ -52,6 +53,11 @@ module.exports = {
       'server-shares-only-rules',
       {path: '^server/'},
       {path: '^src/', pathNot: '^src/(domain|model)/'},
+    ),
+    rule(
+      'screens-read-through-named-queries',
+      {path: '^src/(navigation|screens|components|hooks)/'},
+      {path: '^src/(services/db|queries/cache)/'},
     ),
     rule('app-never-imports-server', {path: '^src/'}, {path: '^server/'}),
     rule(

@@ -7,7 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {ToastBar} from './src/components/layout/ToastBar';
-import {useAppSelector} from './src/hooks/useStore';
+import {useAppSelector} from './src/queries/useStore';
 import {AppFrame} from './src/navigation/AppFrame';
 import {RootStack} from './src/navigation/RootStack';
 import {

@@ -153,7 +153,13 @@ describe('through /sync', () => {
         {
           kind: 'timeEntry',
           id: 'e',
-          set: {taskId: 'shared', start: 1, end: 2, deleted: false},
+          set: {
+            taskId: 'shared',
+            start: 1,
+            end: 2,
+            keptTitle: null,
+            deleted: false,
+          },
           updatedAt: 1,
         },
       ),

@@ -1,3 +1,5 @@
+import {pick} from '../../src/domain/fields';
+import {EDITED_FIELDS, blankDraft, newTask} from '../../src/domain/tasks/draft';
 import type {Write} from '../../src/model/api/sync';
 import type {Task} from '../../src/model/task';
 
@@ -25,31 +27,10 @@ export const PROJECT = {
   createdAt: 1,
 };
 
-export const sampleTask = (id: string, fields: Partial<Task> = {}): Task => ({
-  id,
-  title: `Task ${id}`,
-  notes: '',
-  date: '2027-01-15',
-  anchorPrayer: 'dhuhr',
-  anchorMode: 'window',
-  offsetMin: 0,
-  fixedTime: null,
-  durationMin: 30,
-  priority: 'none',
-  recurrence: 'none',
-  projectId: null,
-  assigneeId: null,
-  status: 'open',
-  completedAt: null,
-  completedBy: null,
-  createdAt: 1,
-  notBefore: null,
-  seriesId: null,
-  occurrenceDate: null,
-  untilDate: null,
-  carriesOver: true,
-  ...fields,
-});
+export const sampleTask = (id: string, fields: Partial<Task> = {}): Task => {
+  const draft = {...blankDraft('2027-01-15', 'dhuhr'), title: `Task ${id}`};
+  return {...newTask(id, pick(draft, EDITED_FIELDS), 1), ...fields};
+};
 
 export const taskWrite = (
   id: string,

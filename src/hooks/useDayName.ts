@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {daysBetween} from '../domain/time/dates';
 import type {IsoDate} from '../model/basics';
 import {selectToday} from '../store/selectors';
-import {useAppSelector, useFormat} from './useStore';
+import {useAppSelector, useFormat} from '../queries/useStore';
 
 const NEAR_DAYS = ['day.yesterday', 'day.today', 'day.tomorrow'] as const;
 

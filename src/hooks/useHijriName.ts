@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {hijriDate} from '../domain/time/hijri';
 import type {IsoDate} from '../model/basics';
-import {useAppSelector} from './useStore';
+import {useAppSelector} from '../queries/useStore';
 
 /** "28 Rajab 1448", with the user's shift. Null past the calendar's table. */
 export function useHijriName(date: IsoDate): string | null {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Period} from '../domain/insights/period';
 import {selectToday} from '../store/selectors';
-import {useAppSelector, useFormat} from './useStore';
+import {useAppSelector, useFormat} from '../queries/useStore';
 
 /** "10 Dec – 6 Jan", with the year if the days end in another than this one. */
 export function usePeriodName() {

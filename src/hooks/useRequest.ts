@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {ApiError, failureOf, type Failure} from '../services/api/apiError';
 import {saveFailed} from '../store/write';
-import {useAppDispatch} from './useStore';
+import {useAppDispatch} from '../queries/useStore';
 
 export interface Answer<T> {
   data?: T;

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {Instant} from '../model/basics';
-import {useServices} from './useStore';
+import {useServices} from '../queries/useStore';
 
 const SECOND = 1000;
 

@@ -5,8 +5,8 @@ import type {PlacedItem} from '../domain/schedule/layOutDay';
 import type {TaskView} from '../domain/series/recurrence';
 import {tickTask, untickTask} from '../store/tasks/status';
 import {useAppNavigation} from './useAppNavigation';
-import {useProjects} from './useProjects';
-import {useAppDispatch, useFormat} from './useStore';
+import {useProjects} from '../queries/projects';
+import {useAppDispatch, useFormat} from '../queries/useStore';
 
 /** Words for what a placed item runs into, the overrun first. */
 export function useClashWords() {

@@ -12,7 +12,11 @@ const draftSchema = taskSchema
     fixedTime: true,
     durationMin: true,
     priority: true,
-    recurrence: true,
+    anchorPoint: true,
+    later: true,
+    canPrayDuring: true,
+    reminderMin: true,
+    repeat: true,
     projectId: true,
     assigneeId: true,
   })

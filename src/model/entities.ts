@@ -1,52 +1,39 @@
 import type {z} from 'zod';
 import type {Instant} from './basics';
-import {mosqueDaySchema} from './mosque';
-import {
-  memberSchema,
-  milestoneSchema,
-  projectSchema,
-  savedFilterSchema,
-} from './project';
-import {placePeriodSchema} from './settings';
-import {
-  checklistItemSchema,
-  pastPlanSchema,
-  taskSchema,
-  timeEntrySchema,
-} from './task';
-import {
-  badgeSchema,
-  dayReviewSchema,
-  pauseSchema,
-  practiceLogSchema,
-  practiceSchema,
-  prayerLogSchema,
-} from './worship';
+import type {KindEntry} from './kind';
+import {MOSQUE_KINDS} from './mosque';
+import {PROJECT_KINDS} from './project';
+import {PLACE_KINDS} from './settings';
+import {TASK_KINDS} from './task';
+import {TIME_ENTRY_KINDS} from './timeEntry';
+import {WORK_CALENDAR_KINDS} from './workCalendar';
+import {WORSHIP_KINDS} from './worship';
 
-/** Every kind of stored row, parents before their children. */
-export const ENTITY_SCHEMAS = {
-  project: projectSchema,
-  member: memberSchema,
-  milestone: milestoneSchema,
-  task: taskSchema,
-  checklistItem: checklistItemSchema,
-  pastPlan: pastPlanSchema,
-  timeEntry: timeEntrySchema,
-  savedFilter: savedFilterSchema,
-  practice: practiceSchema,
-  practiceLog: practiceLogSchema,
-  badge: badgeSchema,
-  pause: pauseSchema,
-  prayerLog: prayerLogSchema,
-  dayReview: dayReviewSchema,
-  placePeriod: placePeriodSchema,
-  mosqueDay: mosqueDaySchema,
+const ENTRIES = {
+  ...PROJECT_KINDS,
+  ...TASK_KINDS,
+  ...TIME_ENTRY_KINDS,
+  ...WORSHIP_KINDS,
+  ...PLACE_KINDS,
+  ...MOSQUE_KINDS,
+  ...WORK_CALENDAR_KINDS,
 };
 
-export type Kind = keyof typeof ENTITY_SCHEMAS;
-export const KINDS = Object.keys(ENTITY_SCHEMAS) as Kind[];
+export type Kind = keyof typeof ENTRIES;
 
-export type Entity<K extends Kind> = z.infer<(typeof ENTITY_SCHEMAS)[K]>;
+/**
+ * Every kind of stored row, parents before their children. Tables, backups,
+ * sync and the server all derive from it.
+ */
+export const REGISTRY: Record<Kind, KindEntry> = ENTRIES;
+export const KINDS = Object.keys(REGISTRY) as Kind[];
+
+export function perKind<T>(make: (kind: Kind) => T): Record<Kind, T> {
+  const pairs = KINDS.map(kind => [kind, make(kind)]);
+  return Object.fromEntries(pairs);
+}
+
+export type Entity<K extends Kind> = z.infer<(typeof ENTRIES)[K]['schema']>;
 
 /** An entity with its tombstone, which changes like any other field. */
 export type Row<K extends Kind> = Entity<K> & {deleted: boolean};

@@ -9,6 +9,7 @@ import {
   perPrayer,
   timeZoneSchema,
 } from './basics';
+import type {KindEntries} from './kind';
 
 export const mosqueSchema = z.object({
   id: idSchema,
@@ -49,3 +50,7 @@ export const mosqueDaySchema = z.object({
   publishedAt: instantSchema,
 });
 export type MosqueDay = z.infer<typeof mosqueDaySchema>;
+
+export const MOSQUE_KINDS = {
+  mosqueDay: {schema: mosqueDaySchema, sharing: 'device'},
+} satisfies KindEntries;

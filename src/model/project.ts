@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, instantSchema} from './basics';
+import type {KindEntries} from './kind';
 import {PRIORITIES, TASK_STATUSES} from './task';
 
 export const NAME_LIMIT = 60;
@@ -46,3 +47,10 @@ export const savedFilterSchema = z.object({
   createdAt: instantSchema,
 });
 export type SavedFilter = z.infer<typeof savedFilterSchema>;
+
+export const PROJECT_KINDS = {
+  project: {schema: projectSchema, sharing: 'project'},
+  member: {schema: memberSchema, sharing: 'server', parent: 'project'},
+  milestone: {schema: milestoneSchema, sharing: 'project', parent: 'project'},
+  savedFilter: {schema: savedFilterSchema, sharing: 'personal'},
+} satisfies KindEntries;

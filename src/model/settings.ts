@@ -9,7 +9,10 @@ import {
   timeZoneSchema,
   type Locale,
 } from './basics';
+import type {KindEntries} from './kind';
 import {MAX_SITTINGS, mosqueSchema} from './mosque';
+import {ownTimesSchema} from './ownTimes';
+import {DEFAULT_REMINDERS, reminderSettingsSchema} from './reminderSettings';
 
 export const METHODS = ['MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi'] as const;
 export const MADHABS = ['standard', 'hanafi'] as const;
@@ -43,6 +46,7 @@ const timesBasisSchema = z.object({
     perPrayer(() => z.int().min(-MAX_ADJUSTMENT_MIN).max(MAX_ADJUSTMENT_MIN)),
   ),
   mosqueId: idSchema.nullable(),
+  ownTimes: ownTimesSchema.nullable(),
 });
 export type TimesBasis = z.infer<typeof timesBasisSchema>;
 
@@ -53,6 +57,16 @@ export const placePeriodSchema = z.object({
   basis: timesBasisSchema,
 });
 export type PlacePeriod = z.infer<typeof placePeriodSchema>;
+
+export const PLACE_KINDS = {
+  placePeriod: {
+    schema: placePeriodSchema,
+    sharing: 'device',
+    upgrades: {
+      2: {converts: ({basis}) => ({basis: {...Object(basis), ownTimes: null}})},
+    },
+  },
+} satisfies KindEntries;
 
 /** The user's choices. Premium and the account are kept apart from these. */
 export const settingsSchema = z.object({
@@ -74,8 +88,7 @@ export const settingsSchema = z.object({
   weeklyGoalMin: z.int().min(0).max(MAX_WEEKLY_GOAL_MIN),
   /** 0 is Sunday. */
   weekStart: z.int().min(0).max(6),
-  prayerReminders: z.boolean(),
-  reviewReminder: z.boolean(),
+  ...reminderSettingsSchema.shape,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -86,6 +99,7 @@ export function defaultSettings(locale: Locale): Settings {
     asrMadhab: 'standard',
     nightRule: 'whenNeeded',
     adjustments: perPrayer(() => 0),
+    ownTimes: null,
     mosque: null,
     onboarded: false,
     locale,
@@ -95,7 +109,6 @@ export function defaultSettings(locale: Locale): Settings {
     hijriShift: 0,
     weeklyGoalMin: 0,
     weekStart: 1,
-    prayerReminders: true,
-    reviewReminder: true,
+    ...DEFAULT_REMINDERS,
   };
 }

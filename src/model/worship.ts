@@ -1,7 +1,9 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, instantSchema, prayerSchema} from './basics';
+import type {KindEntries} from './kind';
 import {nameSchema} from './project';
-import {offsetSchema} from './task';
+import {weekdaysSchema} from './repeat';
+import {ANCHOR_POINTS, offsetSchema} from './task';
 
 export const PRAYER_MARKS = [
   'onTime',
@@ -25,12 +27,23 @@ export const practiceSchema = z.object({
   id: idSchema,
   name: nameSchema,
   anchorPrayer: prayerSchema,
+  anchorMode: z.enum(['before', 'offset']),
+  anchorPoint: z.enum(ANCHOR_POINTS),
   offsetMin: offsetSchema,
+  /** The weekdays on which it is due. */
+  weekdays: weekdaysSchema,
   active: z.boolean(),
   /** The first day on which it is due. */
   startDate: dateSchema,
 });
 export type Practice = z.infer<typeof practiceSchema>;
+
+/** After the adhan, every day: a new practice, and each one of version 1. */
+export const PRACTICE_DEFAULTS = {
+  anchorMode: 'offset',
+  anchorPoint: 'adhan',
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+} satisfies Partial<Practice>;
 
 /** Its id is `<practiceId>/<date>`. */
 export const practiceLogSchema = z.object({
@@ -69,3 +82,20 @@ export const dayReviewSchema = z.object({
   plan: z.string().max(REVIEW_TEXT_LIMIT),
 });
 export type DayReview = z.infer<typeof dayReviewSchema>;
+
+export const WORSHIP_KINDS = {
+  practice: {
+    schema: practiceSchema,
+    sharing: 'personal',
+    upgrades: {2: {adds: PRACTICE_DEFAULTS}},
+  },
+  practiceLog: {
+    schema: practiceLogSchema,
+    sharing: 'personal',
+    parent: 'practice',
+  },
+  badge: {schema: badgeSchema, sharing: 'personal', parent: 'practice'},
+  pause: {schema: pauseSchema, sharing: 'personal'},
+  prayerLog: {schema: prayerLogSchema, sharing: 'personal'},
+  dayReview: {schema: dayReviewSchema, sharing: 'personal'},
+} satisfies KindEntries;

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type {TabParams} from '../hooks/useAppNavigation';
-import {useAppSelector} from '../hooks/useStore';
+import {useAppSelector} from '../queries/useStore';
 import {IbadatScreen} from '../screens/ibadat/IbadatScreen';
 import {InsightsScreen} from '../screens/insights/InsightsScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';

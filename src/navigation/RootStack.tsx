@@ -9,7 +9,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StackParams} from '../hooks/useAppNavigation';
-import {useServices} from '../hooks/useStore';
+import {useServices} from '../queries/useStore';
 import {NEW_TASK} from '../services/drafts';
 import {serveScreenRequests} from '../services/screenRequests';
 import {darkPalette, usePalette} from '../theme';

@@ -1,6 +1,7 @@
 import {i18n} from '../i18n';
 import type {Change} from '../model/change';
 import type {Reader} from '../services/db/engine/reader';
+import {reportError} from '../services/errorLog';
 import type {AppThunk} from './index';
 import {showToast} from './toast/slice';
 import {writeBegan, writeFailed} from './writes/slice';
@@ -28,7 +29,8 @@ export const write =
         });
       });
       return true;
-    } catch {
+    } catch (error) {
+      reportError('write', error);
       dispatch(saveFailed());
       return false;
     }

@@ -4,8 +4,8 @@ import type {TaskView} from '../../domain/series/recurrence';
 import {dateAt} from '../../domain/time/zones';
 import {useCompact} from '../../hooks/useCompact';
 import {useDayName} from '../../hooks/useDayName';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {useAppDispatch, useFormat} from '../../hooks/useStore';
+import {useAllMembers} from '../../queries/members';
+import {useAppDispatch, useFormat} from '../../queries/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';
 import {patch} from '../../model/change';
 import type {Task} from '../../model/task';
@@ -30,9 +30,7 @@ export function useResultRow() {
   const dayName = useDayName();
   const compact = useCompact();
   const taskRow = useTaskRows();
-  const members = useLiveQuery('members', ['member'], read =>
-    read.all('member'),
-  ).data;
+  const members = useAllMembers();
 
   function leadOf(task: Task) {
     const time =

@@ -1,7 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PrayerWindow} from '../../domain/prayer/prayerDay';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {PRAYER_MARKS, type PrayerMark} from '../../model/worship';
 import {markPrayer} from '../../store/day/prayerLog';
 import {selectNow, selectToday} from '../../store/selectors';

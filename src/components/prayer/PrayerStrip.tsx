@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {useCompact} from '../../hooks/useCompact';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {PRAYERS, type PerPrayer, type Prayer} from '../../model/basics';
 import type {PrayerMark} from '../../model/worship';
 import {radius, softShadow, space, themedStyles} from '../../theme';

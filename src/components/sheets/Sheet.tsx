@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFocusInView} from '../../hooks/useFocusInView';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import {sheetCounted} from '../../store/toast/slice';
 import {COLUMN, radius, space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';

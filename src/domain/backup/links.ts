@@ -1,11 +1,6 @@
-import {
-  PARENTS,
-  perKind,
-  type BackupData,
-  type BackupEntry,
-  type ParentKind,
-} from '../../model/backup';
-import {KINDS, type Kind} from '../../model/entities';
+import {type BackupData, type BackupEntry} from '../../model/backup';
+import {perKind, REGISTRY, KINDS, type Kind} from '../../model/entities';
+import type {ParentKind} from '../../model/kind';
 import {isRule, parseOccurrenceId} from '../series/recurrence';
 
 const keyOf = (kind: Kind, id: string) => `${kind}/${id}`;
@@ -31,7 +26,7 @@ export function findOrphans(data: BackupData): Orphan[] {
   };
   const orphans: Orphan[] = [];
   for (const kind of KINDS) {
-    const parent = PARENTS[kind];
+    const parent = REGISTRY[kind].parent;
     data[kind].forEach((entry, index) => {
       const id = parent && parentIdOf(parent, entry);
       if (id && !present[parent].has(id)) {
@@ -61,7 +56,7 @@ export function withoutSpentTombstones(data: BackupData): BackupData {
   slotHolders(data.task).forEach(({id}) => needed.task.add(id));
   const kept = perKind<BackupEntry[]>(() => []);
   for (const kind of [...KINDS].reverse()) {
-    const parent = PARENTS[kind];
+    const parent = REGISTRY[kind].parent;
     for (const entry of data[kind]) {
       if (!entry.deleted || needed[kind].has(entry.id)) {
         kept[kind].push(entry);

@@ -1,16 +1,15 @@
 import type {z} from 'zod';
 import {
   BACKUP_APP,
-  BACKUP_VERSION,
   ENTRY_SCHEMAS,
   backupOutlineSchema,
-  perKind,
   type Backup,
   type BackupData,
   type BackupEntry,
-  type ParentKind,
 } from '../../model/backup';
-import {KINDS, type Kind} from '../../model/entities';
+import {KINDS, REGISTRY, perKind, type Kind} from '../../model/entities';
+import {FORMAT_VERSION, type ParentKind} from '../../model/kind';
+import {upgradeRow} from '../../model/upgradeRow';
 import {findOrphans} from './links';
 
 /** An entry as a message names it. `number` counts from 1. */
@@ -37,6 +36,16 @@ const HEAD_LENGTH = 1000;
 
 const fieldsOf = (value: unknown) => Object(value) as Record<string, unknown>;
 
+function upgraded(kind: Kind, entry: unknown, version: number) {
+  const {stamps, ...row} = fieldsOf(entry);
+  const next = upgradeRow(
+    kind,
+    {row, stamps: Object(stamps), unsent: []},
+    version,
+  );
+  return {...next.row, stamps: next.stamps};
+}
+
 function refer(kind: Kind, index: number, entry: unknown): EntryRef {
   const {title, name, text, date} = fieldsOf(entry);
   const label = title || name || text || date;
@@ -58,7 +67,7 @@ export function checkBackup(json: unknown): BackupReading {
   if (app !== BACKUP_APP) {
     return {problem: {cause: 'notBackup'}};
   }
-  if (typeof version === 'number' && version > BACKUP_VERSION) {
+  if (typeof version === 'number' && version > FORMAT_VERSION) {
     return {problem: {cause: 'newer', version}};
   }
   const {data: outline, error} = backupOutlineSchema.safeParse(json);
@@ -68,9 +77,17 @@ export function checkBackup(json: unknown): BackupReading {
 
   const checked = perKind<BackupEntry[]>(() => []);
   for (const kind of KINDS) {
+    if (
+      !outline.data[kind] &&
+      (REGISTRY[kind].since ?? 1) <= outline.schemaVersion
+    ) {
+      return {problem: {cause: 'badOutline', field: `data.${kind}`}};
+    }
     const ids = new Set<string>();
-    for (const [index, raw] of outline.data[kind].entries()) {
-      const result = ENTRY_SCHEMAS[kind].safeParse(raw);
+    for (const [index, raw] of (outline.data[kind] ?? []).entries()) {
+      const result = ENTRY_SCHEMAS[kind].safeParse(
+        upgraded(kind, raw, outline.schemaVersion),
+      );
       if (result.error) {
         const field = firstBadField(result.error) || 'id';
         const entry = refer(kind, index, raw);

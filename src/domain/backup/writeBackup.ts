@@ -1,11 +1,7 @@
-import {
-  BACKUP_APP,
-  BACKUP_VERSION,
-  type Backup,
-  type BackupData,
-} from '../../model/backup';
+import {BACKUP_APP, type Backup, type BackupData} from '../../model/backup';
 import type {Instant} from '../../model/basics';
 import {KINDS} from '../../model/entities';
+import {FORMAT_VERSION} from '../../model/kind';
 import {dateAt} from '../time/zones';
 import {findOrphans, withoutSpentTombstones} from './links';
 
@@ -18,7 +14,7 @@ export function assembleBackup(
   const absent = new Set(findOrphans(data).map(orphan => orphan.parentKey));
   return {
     app: BACKUP_APP,
-    schemaVersion: BACKUP_VERSION,
+    schemaVersion: FORMAT_VERSION,
     exportedAt,
     settings,
     absent: [...absent],

@@ -1,6 +1,7 @@
 import type {Instant} from '../../model/basics';
 import type {Rows} from '../../model/entities';
-import type {Task, TimeEntry, Timing} from '../../model/task';
+import type {Task, Timing} from '../../model/task';
+import type {TimeEntry} from '../../model/timeEntry';
 import type {PrayerLog} from '../../model/worship';
 import type {Period} from './period';
 

@@ -1,5 +1,5 @@
 import type {Instant, IsoDate} from '../../model/basics';
-import type {TimeEntry} from '../../model/task';
+import type {TimeEntry} from '../../model/timeEntry';
 import {erasOf} from '../prayer/history';
 import {dayAt} from '../prayer/prayerDay';
 import {overlapOf} from '../schedule/spans';

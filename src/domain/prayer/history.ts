@@ -4,9 +4,19 @@ import type {PlacePeriod, Settings, TimesBasis} from '../../model/settings';
 import {createAlmanac, type Almanac} from './prayerDay';
 
 export function basisOf(settings: Settings): TimesBasis | null {
-  const {place, method, asrMadhab, nightRule, adjustments, mosque} = settings;
-  const mosqueId = mosque?.id ?? null;
-  return place && {place, method, asrMadhab, nightRule, adjustments, mosqueId};
+  const {place, method, asrMadhab, nightRule, adjustments, ownTimes} = settings;
+  const mosqueId = settings.mosque?.id ?? null;
+  return (
+    place && {
+      place,
+      method,
+      asrMadhab,
+      nightRule,
+      adjustments,
+      mosqueId,
+      ownTimes,
+    }
+  );
 }
 
 /** The almanac that was in force from `from` until just before `to`. */

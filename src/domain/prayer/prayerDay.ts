@@ -1,7 +1,6 @@
 import {
   PRAYERS,
   perPrayer,
-  type ClockTime,
   type Instant,
   type IsoDate,
   type PerPrayer,
@@ -9,19 +8,9 @@ import {
 } from '../../model/basics';
 import type {MosqueDay} from '../../model/mosque';
 import type {TimesBasis} from '../../model/settings';
-import {FRIDAY, MINUTE, addDays, weekdayOf} from '../time/dates';
-import {dateAt, instantOf} from '../time/zones';
-import {calculateDay} from './calculate';
-
-/** `unavailable`: calculated, because the chosen mosque has no such day. */
-export type TimesSource = 'calculated' | 'mosque' | 'unavailable';
-
-interface Call {
-  adhan: Instant;
-  jamaa: Instant | null;
-  iqama: Instant | null;
-  estimated: boolean;
-}
+import {MINUTE, addDays} from '../time/dates';
+import {dateAt} from '../time/zones';
+import {callsUnder, type Call, type TimesSource} from './dayCalls';
 
 export interface PrayerWindow extends Call {
   /** The Fajr-to-Fajr day that it belongs to. */
@@ -43,46 +32,8 @@ export interface PrayerDay {
 /** Gives any date's prayer times. */
 export type Almanac = (date: IsoDate) => PrayerDay;
 
-type DayCalls = Pick<PrayerDay, 'source' | 'jumuah'> & {calls: PerPrayer<Call>};
-
 export function followingPrayer(prayer: Prayer): Prayer {
   return PRAYERS[(PRAYERS.indexOf(prayer) + 1) % PRAYERS.length] ?? 'fajr';
-}
-
-function publishedCalls({date, times, timeZone}: MosqueDay): DayCalls {
-  const at = (time: ClockTime, evening: boolean) => {
-    const afterMidnight = evening && time < times.dhuhr.adhan;
-    return instantOf(afterMidnight ? addDays(date, 1) : date, time, timeZone);
-  };
-  const calls = perPrayer(prayer => {
-    const {adhan, jamaa, iqama} = times[prayer];
-    const evening = prayer === 'maghrib' || prayer === 'isha';
-    return {
-      adhan: at(adhan, evening),
-      jamaa: jamaa ? at(jamaa, evening) : null,
-      iqama: iqama ? at(iqama, evening) : null,
-      estimated: false,
-    };
-  });
-  const sittings = weekdayOf(date) === FRIDAY ? (times.jumuah ?? []) : [];
-  const jumuah = sittings.map(time => at(time, false));
-  return {source: 'mosque', calls, jumuah};
-}
-
-function calculatedCalls(date: IsoDate, basis: TimesBasis): DayCalls {
-  const day = calculateDay({date, ...basis.place, ...basis});
-  const calls = perPrayer(prayer => ({
-    adhan: day[prayer],
-    jamaa: null,
-    iqama: null,
-    estimated: day.estimated[prayer],
-  }));
-  const source = basis.mosqueId ? 'unavailable' : 'calculated';
-  return {source, calls, jumuah: []};
-}
-
-export function mosqueDayId(mosqueId: string, date: IsoDate): string {
-  return `${mosqueId}/${date}`;
 }
 
 /** The mosque's times where they are cached, and calculated ones otherwise. */
@@ -90,15 +41,7 @@ export function createAlmanac(
   basis: TimesBasis,
   mosqueDays: readonly MosqueDay[] = [],
 ): Almanac {
-  const published = new Map(
-    mosqueDays
-      .filter(day => day.mosqueId === basis.mosqueId)
-      .map(day => [day.date, day]),
-  );
-  const callsOn = (date: IsoDate) => {
-    const day = published.get(date);
-    return day ? publishedCalls(day) : calculatedCalls(date, basis);
-  };
+  const callsOn = callsUnder(basis, mosqueDays);
   const days = new Map<IsoDate, PrayerDay>();
 
   return date => {

@@ -1,5 +1,7 @@
 import type {ClockTime, IsoDate, Locale, Prayer} from '../../model/basics';
-import type {AnchorMode, Priority, Recurrence} from '../../model/task';
+import type {AnchorMode, Priority} from '../../model/task';
+
+export type Recurrence = 'daily' | 'weekly';
 
 export interface QuickEntryContext {
   /** The Fajr-to-Fajr day. */

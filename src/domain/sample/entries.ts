@@ -1,4 +1,5 @@
-import type {Task, TimeEntry} from '../../model/task';
+import type {Task} from '../../model/task';
+import type {TimeEntry} from '../../model/timeEntry';
 import {MINUTE} from '../time/dates';
 import type {Scene} from './scene';
 
@@ -34,6 +35,7 @@ export function sampleEntries(
       taskId: task.id,
       start: boundary(part),
       end: boundary(part + 1),
+      keptTitle: null,
     }));
   });
 }

@@ -1,4 +1,4 @@
-import {ENTITY_SCHEMAS, KINDS} from '../../model/entities';
+import {REGISTRY, KINDS} from '../../model/entities';
 import {generateSample} from './generateSample';
 
 const now = Date.parse('2027-01-06T11:41:00Z');
@@ -6,7 +6,7 @@ const now = Date.parse('2027-01-06T11:41:00Z');
 test.each(['en', 'de'])('every %s row is valid and has its own id', locale => {
   const {rows} = generateSample({now, locale, olderTasks: 300});
   for (const kind of KINDS) {
-    expect(rows[kind].map(row => ENTITY_SCHEMAS[kind].parse(row))).toEqual(
+    expect(rows[kind].map(row => REGISTRY[kind].schema.parse(row))).toEqual(
       rows[kind],
     );
     expect(new Set(rows[kind].map(row => row.id)).size).toBe(rows[kind].length);
@@ -21,7 +21,7 @@ test('a seed always gives the same rows, and another seed others', () => {
 test('it makes as many tasks and entries as asked', () => {
   const {rows} = generateSample({now, tasks: 3000, entries: 3000});
   const inRange = rows.task.filter(
-    task => task.recurrence === 'none' && task.date <= '2027-01-06',
+    task => task.repeat === null && task.date <= '2027-01-06',
   );
   expect(inRange).toHaveLength(3000);
   expect(rows.timeEntry).toHaveLength(3000);

@@ -1,6 +1,6 @@
 import type {Instant, Locale} from '../../model/basics';
 import {create, type Change} from '../../model/change';
-import {KINDS, type Entity, type Kind} from '../../model/entities';
+import {perKind, KINDS, type Entity, type Kind} from '../../model/entities';
 import type {Project} from '../../model/project';
 import {
   defaultSettings,
@@ -154,6 +154,7 @@ export function generateSample(options: SampleOptions): Sample {
   return {
     settings,
     rows: {
+      ...perKind(() => []),
       ...worship,
       project: sampleProjects(locale, since),
       task,
@@ -166,12 +167,6 @@ export function generateSample(options: SampleOptions): Sample {
         ...entries,
       ],
       placePeriod: [{id: 'sample-place', since, basis}],
-      member: [],
-      milestone: [],
-      pastPlan: [],
-      savedFilter: [],
-      pause: [],
-      mosqueDay: [],
     },
   };
 }

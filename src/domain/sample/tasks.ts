@@ -1,3 +1,4 @@
+import {DAILY, weeklyOn} from '../../model/repeat';
 import {pick} from '../fields';
 import {EDITED_FIELDS, blankDraft, newTask} from '../tasks/draft';
 import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
@@ -112,7 +113,7 @@ export function sampleRules(scene: Scene): Task[] {
         locale,
       ),
       date: dates[0] ?? today,
-      recurrence: 'daily',
+      repeat: DAILY,
       anchorPrayer: 'isha',
       anchorMode: 'offset',
       offsetMin: 30,
@@ -123,7 +124,7 @@ export function sampleRules(scene: Scene): Task[] {
       id: 'sample-weekly',
       title: say(['Team meeting', 'Teambesprechung'], locale),
       date: dates.find(date => weekdayOf(date) === 2) ?? today,
-      recurrence: 'weekly',
+      repeat: weeklyOn(2),
       anchorPrayer: 'fajr',
       anchorMode: 'fixed',
       fixedTime: '10:00',

@@ -1,5 +1,6 @@
 import {PRAYERS, type Prayer} from '../../model/basics';
 import {
+  PRACTICE_DEFAULTS,
   BADGE_THRESHOLDS,
   PRAYER_MARKS,
   type Badge,
@@ -47,6 +48,7 @@ function samplePractices({dice, almanac, dates, now, today, locale}: Scene) {
   for (const [name, anchorPrayer, offsetMin, keptShare] of PRACTICES) {
     const practiceId = `sample-practice-${anchorPrayer}`;
     practice.push({
+      ...PRACTICE_DEFAULTS,
       id: practiceId,
       name: say(name, locale),
       anchorPrayer,

@@ -161,8 +161,12 @@ export function layOutDay(input: LayoutInput): DayLayout {
       } else if (date === day.date && start < day.windows.fajr.adhan) {
         beforeFajr.push(placeTask(view, 'isha', start));
       }
-    } else if (date === day.date && anchorMode === 'offset') {
-      const start = day.windows[anchorPrayer].adhan + offsetMin * MINUTE;
+    } else if (
+      date === day.date &&
+      (anchorMode === 'offset' || anchorMode === 'before')
+    ) {
+      const sign = anchorMode === 'before' ? -1 : 1;
+      const start = day.windows[anchorPrayer].adhan + sign * offsetMin * MINUTE;
       placed.push(placeTask(view, anchorPrayer, start));
     } else if (date === day.date) {
       waiting[anchorPrayer].push(view);

@@ -68,6 +68,7 @@ export function carriedOver(
     task =>
       !task.deleted &&
       task.carriesOver &&
+      !task.later &&
       (task.status === 'open' || (task.completedAt ?? 0) >= since) &&
       task.date < today &&
       isMine(task, userId),

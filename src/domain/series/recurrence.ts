@@ -1,7 +1,7 @@
 import type {IsoDate} from '../../model/basics';
 import type {Rows} from '../../model/entities';
 import type {ChecklistItem, Task} from '../../model/task';
-import {dateRange, daysBetween} from '../time/dates';
+import {dateRange, weekdayOf} from '../time/dates';
 
 /** A task as it is shown and acted on: a one-off task or an occurrence. */
 export interface TaskView {
@@ -11,7 +11,7 @@ export interface TaskView {
   stored: boolean;
 }
 
-export const isRule = (task: Task) => task.recurrence !== 'none';
+export const isRule = (task: Task) => task.repeat !== null;
 
 export function occurrenceId(seriesId: string, date: IsoDate): string {
   return `${seriesId}@${date}`;
@@ -23,10 +23,12 @@ export function parseOccurrenceId(id: string) {
 }
 
 export function occursOn(rule: Task, date: IsoDate): boolean {
+  const {repeat} = rule;
   return (
+    repeat !== null &&
     date >= rule.date &&
     (rule.untilDate === null || date <= rule.untilDate) &&
-    (rule.recurrence === 'daily' || daysBetween(rule.date, date) % 7 === 0)
+    (repeat.unit === 'day' || repeat.weekdays.includes(weekdayOf(date)))
   );
 }
 
@@ -57,7 +59,7 @@ export function occurrenceOf(
       id,
       date,
       occurrenceDate: date,
-      recurrence: 'none',
+      repeat: null,
       untilDate: null,
       carriesOver: false,
     },
@@ -99,7 +101,10 @@ export function tasksBetween(
   const taken = new Set(rows.task.map(task => task.id));
   const live = rows.task.filter(task => !task.deleted);
   const views: TaskView[] = live
-    .filter(task => !isRule(task) && task.date >= from && task.date <= to)
+    .filter(
+      task =>
+        !isRule(task) && !task.later && task.date >= from && task.date <= to,
+    )
     .map(task => storedView(task, checklists));
   const dates = dateRange(from, to);
   for (const rule of live.filter(isRule).sort(latestFirst)) {

@@ -1,7 +1,8 @@
 import type {IsoDate} from '../../model/basics';
 import {create, patch, remove, type Change} from '../../model/change';
 import type {TaskDraft} from '../../model/editorState';
-import type {Task, TimeEntry} from '../../model/task';
+import type {Task} from '../../model/task';
+import type {TimeEntry} from '../../model/timeEntry';
 import {differences, pick} from '../fields';
 import {occurrenceOf, occursOn, ruleOn, type TaskView} from './recurrence';
 import {addDays, dateRange} from '../time/dates';
@@ -40,7 +41,7 @@ function newRule(
   const rule: Task = {
     ...after,
     ...placing,
-    recurrence: draft.recurrence,
+    repeat: draft.repeat,
     status: 'open',
     completedAt: null,
     completedBy: null,
@@ -184,7 +185,7 @@ export function saveFollowing(
 ): Change[] {
   const {after, draft, today} = edit;
   const slot = view.task.occurrenceDate ?? view.task.date;
-  if (draft.recurrence === 'none') {
+  if (draft.repeat === null) {
     const alone = {
       ...after,
       seriesId: null,

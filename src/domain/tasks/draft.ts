@@ -1,6 +1,8 @@
 import type {Instant, IsoDate, Prayer} from '../../model/basics';
 import type {TaskDraft} from '../../model/editorState';
-import type {Recurrence, Task, Timing} from '../../model/task';
+import {NEW_PLACEMENT} from '../../model/placement';
+import type {Repeat} from '../../model/repeat';
+import type {Task, Timing} from '../../model/task';
 import {differences, pick} from '../fields';
 import {dayAt, windowAt, type Almanac} from '../prayer/prayerDay';
 import type {TaskView} from '../series/recurrence';
@@ -11,6 +13,7 @@ export const TIMING_FIELDS = [
   'date',
   'anchorPrayer',
   'anchorMode',
+  'anchorPoint',
   'offsetMin',
   'fixedTime',
   'durationMin',
@@ -21,6 +24,9 @@ export const EDITED_FIELDS = [
   'title',
   'notes',
   'priority',
+  'later',
+  'canPrayDuring',
+  'reminderMin',
   'projectId',
   'assigneeId',
 ] as const;
@@ -41,11 +47,15 @@ export function blankDraft(date: IsoDate, anchorPrayer: Prayer): TaskDraft {
     date,
     anchorPrayer,
     anchorMode: 'window',
+    anchorPoint: 'adhan',
     offsetMin: 15,
     fixedTime: null,
     durationMin: 30,
     priority: 'none',
-    recurrence: 'none',
+    later: false,
+    canPrayDuring: false,
+    reminderMin: null,
+    repeat: null,
     projectId: null,
     assigneeId: null,
     checklist: [],
@@ -54,11 +64,11 @@ export function blankDraft(date: IsoDate, anchorPrayer: Prayer): TaskDraft {
 
 export function draftOf(
   {task, checklist}: TaskView,
-  recurrence: Recurrence = 'none',
+  repeat: Repeat | null = null,
 ): TaskDraft {
   return {
     ...pick(task, EDITED_FIELDS),
-    recurrence,
+    repeat,
     checklist: checklist.map(({id, text, done}) => ({id, text, done})),
   };
 }
@@ -105,18 +115,18 @@ export function newTask(
   createdAt: Instant,
 ): Task {
   return {
+    ...NEW_PLACEMENT,
     ...fields,
     id,
     createdAt,
-    recurrence: 'none',
+    repeat: null,
     status: 'open',
     completedAt: null,
+    doneAt: null,
     completedBy: null,
-    notBefore: null,
     seriesId: null,
     occurrenceDate: null,
     untilDate: null,
-    carriesOver: true,
   };
 }
 
@@ -163,7 +173,7 @@ export function rebaseDraft(
   opened: TaskDraft,
   view: TaskView,
 ): TaskDraft {
-  const current = draftOf(view, typed.recurrence);
+  const current = draftOf(view, typed.repeat);
   const byId = (draft: TaskDraft) =>
     new Map(draft.checklist.map(item => [item.id, item]));
   const [atOpening, mine, theirs] = [byId(opened), byId(typed), byId(current)];

@@ -1,4 +1,5 @@
 import type {EditorState, TaskDraft} from '../../model/editorState';
+import {DAILY, weeklyOn} from '../../model/repeat';
 import {
   TASK_LIMITS,
   checklistItemSchema,
@@ -11,6 +12,7 @@ import {
   type QuickEntryContext,
   type QuickPart,
 } from '../quickEntry/readQuickEntry';
+import {weekdayOf} from '../time/dates';
 import {nextDateAhead, type EditContext} from './draft';
 
 /** Far past the title's limit, even with every part of the syntax. */
@@ -24,6 +26,11 @@ export function openEditor(
   const invalid = {offsetMin: null, durationMin: null};
   return {id, isNew, opened, draft: opened, ignored: [], nextItem: '', invalid};
 }
+
+export const RECURRENCES = ['none', 'daily', 'weekly'] as const;
+
+export const usualRepeat = (word: (typeof RECURRENCES)[number], date: string) =>
+  ({none: null, daily: DAILY, weekly: weeklyOn(weekdayOf(date))})[word];
 
 type ReadingContext = QuickEntryContext & {moment?: EditContext};
 
@@ -41,7 +48,7 @@ export function readEditor(
   if (!isNew || draft.title.length > LONGEST_READ) {
     return {draft, parts: []};
   }
-  const {parts, ...fields} = readQuickEntry(draft.title, {
+  const {parts, recurrence, ...fields} = readQuickEntry(draft.title, {
     ...context,
     ignore: ignored,
   });
@@ -53,7 +60,8 @@ export function readEditor(
     dateIsOpen && context.moment
       ? nextDateAhead(read, context.moment)
       : read.date;
-  return {draft: {...read, date}, parts};
+  const repeat = recurrence ? usualRepeat(recurrence, date) : read.repeat;
+  return {draft: {...read, date, repeat}, parts};
 }
 
 /** Marks all of the title as text, so that only what is added is read. */
@@ -72,7 +80,9 @@ export function keepTitleAsText(
 }
 
 const fieldsOf = (parts: readonly QuickPart[]) =>
-  parts.flatMap(part => Object.keys(part.fields));
+  parts
+    .flatMap(part => Object.keys(part.fields))
+    .map(field => (field === 'recurrence' ? 'repeat' : field));
 
 /**
  * Sets fields by hand. If the title's syntax sets one of them too, the syntax

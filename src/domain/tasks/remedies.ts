@@ -1,10 +1,6 @@
 import type {Instant, IsoDate} from '../../model/basics';
-import {
-  TASK_LIMITS,
-  type Recurrence,
-  type Task,
-  type Timing,
-} from '../../model/task';
+import type {Repeat} from '../../model/repeat';
+import {TASK_LIMITS, type Task, type Timing} from '../../model/task';
 import {windowAfter, type PrayerWindow} from '../prayer/prayerDay';
 import {
   itemsOf,
@@ -163,10 +159,10 @@ export function remediesFor(
 /** The first later date on which a series overruns, within a year. */
 export function firstOverrun(
   task: Task,
-  recurrence: Recurrence,
+  repeat: Repeat | null,
   {almanac, inputOn}: Surroundings,
 ) {
-  const step = recurrence === 'weekly' ? 7 : 1;
+  const step = repeat?.unit === 'week' ? 7 : 1;
   for (let days = step; days <= FORECAST_DAYS; days += step) {
     const later = {...task, date: addDays(task.date, days)};
     const input = inputOn(homeWindow(later, almanac).date);

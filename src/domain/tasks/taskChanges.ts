@@ -37,6 +37,7 @@ export function reopenTask(view: TaskView, carriesOver: boolean): Change[] {
   return changeTask(view, {
     status: 'open',
     completedAt: null,
+    doneAt: null,
     completedBy: null,
     carriesOver,
   });

@@ -1,5 +1,5 @@
 import type {Instant} from '../../model/basics';
-import type {TimeEntry} from '../../model/task';
+import type {TimeEntry} from '../../model/timeEntry';
 import {overlapOf, type Span} from '../schedule/spans';
 import {HOUR, MINUTE} from '../time/dates';
 

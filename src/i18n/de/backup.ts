@@ -68,6 +68,8 @@ export const backup = {
       dayReview: 'Rückblicke',
       placePeriod: 'Orte',
       mosqueDay: 'Moscheezeiten',
+      workCalendar: 'Arbeitskalender',
+      calendarEvent: 'Kalendertermine',
     },
   },
 };

@@ -12,6 +12,7 @@ export const editor = {
     prayer: 'Gebet',
     mode: 'Wann',
     modes: {
+      before: 'Vor Gebet',
       offset: 'Nach Gebet',
       window: 'Im Fenster',
       fixed: 'Feste Zeit',

@@ -68,6 +68,8 @@ export const backup = {
       dayReview: 'Reviews',
       placePeriod: 'Places',
       mosqueDay: 'Mosque times',
+      workCalendar: 'Work calendars',
+      calendarEvent: 'Calendar events',
     },
   },
 };

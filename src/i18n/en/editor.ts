@@ -12,6 +12,7 @@ export const editor = {
     prayer: 'Prayer',
     mode: 'When',
     modes: {
+      before: 'Before prayer',
       offset: 'After prayer',
       window: 'In the window',
       fixed: 'Fixed time',

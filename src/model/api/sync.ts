@@ -1,33 +1,30 @@
 import {z} from 'zod';
 import {idSchema} from '../basics';
-import {ENTITY_SCHEMAS, KINDS, type Kind} from '../entities';
+import {KINDS, REGISTRY, perKind, type Kind} from '../entities';
 import type {Route} from './route';
 
-/** Where the user has been, and the mosque's cache, never leave the device. */
-export const SYNCED_KINDS: Kind[] = KINDS.filter(
-  kind => kind !== 'placePeriod' && kind !== 'mosqueDay',
+export const SYNCED_KINDS = KINDS.filter(
+  kind => REGISTRY[kind].sharing !== 'device',
 );
 
-/** The server alone writes members. */
-export const SENT_KINDS: Kind[] = SYNCED_KINDS.filter(
-  kind => kind !== 'member',
+export const SENT_KINDS = SYNCED_KINDS.filter(
+  kind => REGISTRY[kind].sharing !== 'server',
 );
 
 /**
  * The kinds that a shared project can hold, each with the field that ties a
  * row to it. All other kinds are personal.
  */
-export const LINKS: Partial<Record<Kind, {field: string; to: Kind}>> = {
-  project: {field: 'id', to: 'project'},
-  member: {field: 'projectId', to: 'project'},
-  milestone: {field: 'projectId', to: 'project'},
-  task: {field: 'projectId', to: 'project'},
-  checklistItem: {field: 'taskId', to: 'task'},
-};
+export const LINKS = perKind(kind => {
+  const {sharing, parent} = REGISTRY[kind];
+  return sharing === 'project' || sharing === 'server'
+    ? {field: parent ? `${parent}Id` : 'id', to: parent ?? kind}
+    : undefined;
+});
 
 /** The schema of each field of a kind's rows. */
 export const fieldsOf = (kind: Kind): Record<string, z.ZodType> => ({
-  ...ENTITY_SCHEMAS[kind].shape,
+  ...REGISTRY[kind].schema.shape,
   deleted: tombstoneSchema,
 });
 const tombstoneSchema = z.boolean();

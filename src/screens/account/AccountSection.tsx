@@ -10,7 +10,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useServices,
-} from '../../hooks/useStore';
+} from '../../queries/useStore';
 import {saveFailed} from '../../store/write';
 import {PasteInviteSheet} from '../join/PasteInviteSheet';
 import {DeleteAccountSheet} from './DeleteAccountSheet';

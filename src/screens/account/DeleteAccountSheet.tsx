@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
-import {useAppDispatch, useServices} from '../../hooks/useStore';
+import {useAppDispatch, useServices} from '../../queries/useStore';
 import {showToast} from '../../store/toast/slice';
 import {useSending} from '../../hooks/useRequest';
 import {CloudFailure} from './CloudFailure';

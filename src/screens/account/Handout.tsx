@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Card} from '../../components/basics/Card';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import {SHARING_COPIES, shareMessage} from '../../services/device/shareMessage';
 import {showToast} from '../../store/toast/slice';
 import type {TypeVariant} from '../../theme';

@@ -4,7 +4,7 @@ import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {readServerAddress} from '../../services/api/serverAddress';
 import {useSending} from '../../hooks/useRequest';
 

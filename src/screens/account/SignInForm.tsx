@@ -6,7 +6,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {Segmented} from '../../components/forms/Segmented';
 import {TextField} from '../../components/forms/TextField';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {PASSWORD_LENGTH, type Session} from '../../model/api/accounts';
 import {useSending} from '../../hooks/useRequest';
 import {CloudFailure} from './CloudFailure';

@@ -5,7 +5,7 @@ import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCompact} from '../../hooks/useCompact';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {Handout} from './Handout';
 import {SignInForm, type SignedIn} from './SignInForm';
 import {usePlannerSync} from './usePlannerSync';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {Icon} from '../../components/basics/Icon';
 import {ListRow} from '../../components/lists/ListRow';
-import {useAppSelector, useFormat, useServices} from '../../hooks/useStore';
+import {useAppSelector, useFormat, useServices} from '../../queries/useStore';
 import type {SyncStatus} from '../../services/sync/syncStatus';
 
 const ICONS = {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {
   ACCOUNT_ROUTES,
   PASSWORD_LENGTH,

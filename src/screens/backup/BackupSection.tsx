@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {ExportBackupButton} from './ExportBackupButton';
 import {Section} from '../../components/layout/Section';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import {collectBackup} from '../../store/backup/collectBackup';
 import {ImportBackupButton} from './ImportBackupButton';
 

@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {readBackup, type BackupReading} from '../../domain/backup/readBackup';
-import {useServices} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
 import {MAX_BACKUP_MB} from '../../model/backup';
-import {countRows} from '../../services/db/queries/backupQueries';
 import {pickTextFile} from '../../services/device/files';
+import {countStoredRows} from '../../store/backup/collectBackup';
 import {ImportSheet, type ImportOffer} from './ImportSheet';
 import {RefusalSheet} from './RefusalSheet';
 
@@ -18,7 +18,7 @@ type Result = ImportOffer | {refusal: string} | null;
 
 export function ImportBackupButton({look}: ImportBackupButtonProps) {
   const {t} = useTranslation();
-  const {repository} = useServices();
+  const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const [result, setResult] = useState<Result>(null);
   const close = () => setResult(null);
@@ -32,7 +32,7 @@ export function ImportBackupButton({look}: ImportBackupButtonProps) {
       file === 'tooLarge' ? {problem: {cause: file}} : readBackup(file.text);
     return problem
       ? {refusal: describeBackupProblem(problem)}
-      : {backup, onDevice: await repository.read(countRows)};
+      : {backup, onDevice: await dispatch(countStoredRows())};
   }
 
   async function start() {

@@ -6,9 +6,13 @@ import {Button} from '../../components/basics/Button';
 import {ExportBackupButton} from './ExportBackupButton';
 import {Sheet} from '../../components/sheets/Sheet';
 import {dateAt} from '../../domain/time/zones';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
-import {perKind, type Backup} from '../../model/backup';
-import {KINDS} from '../../model/entities';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
+import type {Backup} from '../../model/backup';
+import {perKind, KINDS} from '../../model/entities';
 import {collectBackup} from '../../store/backup/collectBackup';
 import {importBackup} from '../../store/backup/importBackup';
 import {selectUserId} from '../../store/selectors';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Pending} from '../../components/layout/Pending';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {BADGE_THRESHOLDS} from '../../model/worship';
+import {useBadges} from '../../queries/practices';
 import {Medal} from './Medal';
 
 interface BadgeShelfProps {
@@ -10,9 +10,7 @@ interface BadgeShelfProps {
 
 /** A practice's four badges, earned or not. */
 export function BadgeShelf({practiceId}: BadgeShelfProps) {
-  const live = useLiveQuery(practiceId, ['badge'], read =>
-    read.select('badge', 'WHERE practiceId = ? AND deleted = 0', [practiceId]),
-  );
+  const live = useBadges(practiceId);
   const badges = live.data;
   return badges ? (
     <View style={styles.shelf}>

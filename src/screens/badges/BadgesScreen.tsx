@@ -7,7 +7,7 @@ import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {usePractices} from '../../hooks/usePractices';
+import {usePractices} from '../../queries/practices';
 import {BadgeShelf} from './BadgeShelf';
 
 export function BadgesScreen() {

@@ -4,7 +4,7 @@ import Svg, {Polygon} from 'react-native-svg';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
 import {dateAt} from '../../domain/time/zones';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
 import {space, usePalette} from '../../theme';
 

@@ -15,7 +15,7 @@ import {
 } from '../../domain/calendar/periods';
 import {dateAt} from '../../domain/time/zones';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {
   selectAccess,

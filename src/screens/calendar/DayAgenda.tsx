@@ -6,7 +6,7 @@ import {PlanRow} from '../../components/lists/PlanRow';
 import {Section} from '../../components/layout/Section';
 import {tasksOn, type CalendarDay} from '../../domain/calendar/calendarDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';
 import {space, themedStyles} from '../../theme';
 

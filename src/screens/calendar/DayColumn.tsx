@@ -7,7 +7,7 @@ import {
 } from '../../domain/calendar/calendarDays';
 import {inLanes} from '../../domain/calendar/lanes';
 import {minuteOfDayAt} from '../../domain/time/zones';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {selectNow} from '../../store/selectors';
 import {themedStyles, usePalette} from '../../theme';
 import {heightOf, type ProjectsById} from './grid';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import type {PrayerLine} from '../../domain/calendar/calendarDays';
 import {minutesToClock} from '../../domain/time/dates';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {space} from '../../theme';
 import {GUTTER, heightOf} from './grid';
 

@@ -6,7 +6,7 @@ import {
   tasksOn,
   type CalendarDay,
 } from '../../domain/calendar/calendarDays';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {NO_PROJECT_COLOR, radius, themedStyles, usePalette} from '../../theme';
 import {DayNumber} from './DayNumber';
 import type {ProjectsById} from './grid';

@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {space} from '../../theme';
 import {DayAgenda} from './DayAgenda';

@@ -6,7 +6,7 @@ import {Touch} from '../../components/basics/Touch';
 import type {CalendarBlock} from '../../domain/calendar/calendarDays';
 import type {Lane} from '../../domain/calendar/lanes';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {Project} from '../../model/project';
 import {NO_PROJECT_COLOR, ON_PROJECT, TOUCH, radius, sora} from '../../theme';
 import {heightOf, percent} from './grid';

@@ -5,7 +5,7 @@ import {AppText} from '../../components/basics/AppText';
 import {Touch} from '../../components/basics/Touch';
 import {DAY_MINUTES} from '../../domain/calendar/calendarDays';
 import {minuteOfDayAt} from '../../domain/time/zones';
-import {useFormat, useServices} from '../../hooks/useStore';
+import {useFormat, useServices} from '../../queries/useStore';
 import {space, themedStyles} from '../../theme';
 import {DayColumn} from './DayColumn';
 import {DayNumber} from './DayNumber';

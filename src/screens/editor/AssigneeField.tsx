@@ -2,9 +2,9 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Labelled} from '../../components/forms/Labelled';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {selectUserId} from '../../store/selectors';
-import {useMembers} from '../sharing/useMembers';
+import {useMembers} from '../../queries/members';
 
 interface AssigneeFieldProps {
   projectId: string | null;

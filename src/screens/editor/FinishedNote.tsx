@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {dateAt} from '../../domain/time/zones';
-import {useAppDispatch, useFormat} from '../../hooks/useStore';
+import {useAppDispatch, useFormat} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
 import {restoreTask} from '../../store/tasks/status';
 

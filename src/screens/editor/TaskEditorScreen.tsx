@@ -4,7 +4,7 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {selectPlanContext} from '../../store/selectors';
 import {TaskForm} from './TaskForm';
 import {useOpening} from './useOpening';

@@ -7,7 +7,8 @@ import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
 import {Screen} from '../../components/layout/Screen';
 import {Sheet} from '../../components/sheets/Sheet';
 import type {PlanContext} from '../../domain/schedule/planDays';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useStoredTask} from '../../queries/editor';
+import {useAppDispatch} from '../../queries/useStore';
 import {hideToast} from '../../store/toast/slice';
 import {space} from '../../theme';
 import {AssigneeField} from './AssigneeField';
@@ -24,7 +25,7 @@ import {PreviewCard} from './preview/PreviewCard';
 import {TaskMenu, useScopeOptions} from './TaskMenu';
 import {useEditorState} from './useEditorState';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {useStoredTask, type Opening} from './useOpening';
+import type {Opening} from './useOpening';
 import {usePlanned} from './usePlanned';
 import {useSaving} from './useSaving';
 import {UsualDuration} from './UsualDuration';
@@ -60,7 +61,7 @@ export function TaskForm({opening, context}: TaskFormProps) {
 
   const saving = useSaving(
     editor,
-    !isNew && state.opened.recurrence !== 'none',
+    !isNew && state.opened.repeat !== null,
     close,
   );
   const {inputs, checked} = saving;
@@ -116,7 +117,7 @@ export function TaskForm({opening, context}: TaskFormProps) {
       />
       <PreviewCard
         planned={planned}
-        recurrence={draft.recurrence}
+        repeat={draft.repeat}
         color={editor.projects.byId.get(draft.projectId)?.color}
         onChange={change}
       />
@@ -124,7 +125,11 @@ export function TaskForm({opening, context}: TaskFormProps) {
         <DateChips date={draft.date} onChange={change} />
         <ProjectField projectId={draft.projectId} onChange={change} />
         <PriorityField priority={draft.priority} onChange={change} />
-        <RepeatField recurrence={draft.recurrence} onChange={change} />
+        <RepeatField
+          date={draft.date}
+          repeat={draft.repeat}
+          onChange={change}
+        />
       </View>
       <AssigneeField
         projectId={draft.projectId}

@@ -5,7 +5,7 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {IconButton} from '../../components/basics/IconButton';
 import {TimerButton} from '../time/TimerButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import type {Task} from '../../model/task';
 import {removeTask, type Scope} from '../../store/tasks/edit';
 import {restoreTask, tickTask} from '../../store/tasks/status';

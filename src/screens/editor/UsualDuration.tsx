@@ -3,10 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Chip} from '../../components/forms/Chip';
 import {Icon} from '../../components/basics/Icon';
-import {usualDuration} from '../../domain/insights/usualDuration';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
-import {loadTrackedMinutes} from '../../services/db/queries/insightQueries';
+import {useUsualDuration} from '../../queries/time';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {selectAccess} from '../../store/selectors';
 import {space} from '../../theme';
 
@@ -19,9 +17,7 @@ interface UsualDurationProps {
 function Hint({title, durationMin, onUse}: UsualDurationProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {data: usual} = useLiveQuery(title, ['timeEntry'], async read =>
-    usualDuration(await loadTrackedMinutes(read, title)),
-  );
+  const usual = useUsualDuration(title);
   if (!usual) {
     return null;
   }

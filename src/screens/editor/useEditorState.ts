@@ -6,8 +6,8 @@ import {
   reuseTask,
 } from '../../domain/tasks/editorState';
 import {dateAt} from '../../domain/time/zones';
-import {useProjects} from '../../hooks/useProjects';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useProjects} from '../../queries/projects';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import type {EditorState, TaskDraft} from '../../model/editorState';
 import type {Task} from '../../model/task';
 import {

@@ -1,17 +1,13 @@
 import {useMemo} from 'react';
-import {shallowEqual} from 'react-redux';
 import {windowAt} from '../../domain/prayer/prayerDay';
-import {ruleOn, type TaskView} from '../../domain/series/recurrence';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
 import {keepTitleAsText, openEditor} from '../../domain/tasks/editorState';
 import type {EditorParams} from '../../hooks/useAppNavigation';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {useAppStore} from '../../hooks/useStore';
+import {useTaskToEdit, type Found} from '../../queries/editor';
+import {useAppStore} from '../../queries/useStore';
 import {dateSchema, prayerSchema} from '../../model/basics';
 import type {EditorState} from '../../model/editorState';
-import type {Recurrence, Task} from '../../model/task';
-import {findTask, loadRules} from '../../services/db/queries/dayQueries';
-import type {Reader} from '../../services/db/engine/reader';
+import type {Task} from '../../model/task';
 import {NEW_TASK} from '../../services/drafts';
 import {servicesOf, type AppStore} from '../../store';
 import {selectAlmanac, selectNow, selectToday} from '../../store/selectors';
@@ -25,21 +21,6 @@ export interface Opening {
   restored: boolean;
   /** The task that is being edited, as it was found. */
   task?: Task;
-}
-
-interface Found {
-  view: TaskView;
-  recurrence: Recurrence;
-}
-
-async function findWithRule(read: Reader, id?: string): Promise<Found | null> {
-  const view = id ? await findTask(read, id) : null;
-  const {seriesId, occurrenceDate} = view?.task ?? {};
-  const rules = seriesId ? await loadRules(read, seriesId) : [];
-  const rule = occurrenceDate
-    ? (ruleOn(rules, occurrenceDate) ?? rules.at(-1))
-    : null;
-  return view && {view, recurrence: rule?.recurrence ?? 'none'};
 }
 
 function newTaskState(
@@ -93,7 +74,7 @@ function openingOf(
   }
   const state = params.taskId
     ? found &&
-      openEditor(params.taskId, false, draftOf(found.view, found.recurrence))
+      openEditor(params.taskId, false, draftOf(found.view, found.repeat))
     : newTaskState(store, params, found);
   return state && {draftKey, task, restored: false, state};
 }
@@ -102,9 +83,7 @@ function openingOf(
 export function useOpening(params: EditorParams) {
   const store = useAppStore();
   const source = params.taskId ?? params.copyOf;
-  const live = useLiveQuery(source ?? NEW_TASK, [], read =>
-    findWithRule(read, source),
-  );
+  const live = useTaskToEdit(source);
   const loaded = live.current ? live.data : undefined;
   const found = source ? loaded : null;
   const key = JSON.stringify(params);
@@ -116,13 +95,4 @@ export function useOpening(params: EditorParams) {
     [store, key, found],
   );
   return {opening, live};
-}
-
-/** Follows the task while it is edited, and keeps its identity until it changes. */
-export function useStoredTask(opened: Task | undefined): Task | undefined {
-  const {data} = useLiveQuery(opened?.id ?? NEW_TASK, ['task'], async read => {
-    const latest = opened && (await findTask(read, opened.id))?.task;
-    return latest && !shallowEqual(latest, opened) ? latest : opened;
-  });
-  return data ?? opened;
 }

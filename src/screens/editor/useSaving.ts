@@ -11,7 +11,7 @@ import {
   type FieldName,
 } from '../../domain/tasks/editorState';
 import {useDayName} from '../../hooks/useDayName';
-import {useAppDispatch, useServices} from '../../hooks/useStore';
+import {useAppDispatch, useServices} from '../../queries/useStore';
 import {saveTask, type Scope} from '../../store/tasks/edit';
 import {showToast} from '../../store/toast/slice';
 import type {useEditorState} from './useEditorState';
@@ -87,7 +87,7 @@ export function useSaving(
       changesOnlyTicks(finishDraft(draft, state.nextItem, newId), state.opened)
     ) {
       store('one', addAnother);
-    } else if (draft.recurrence === state.opened.recurrence) {
+    } else if (draft.repeat?.unit === state.opened.repeat?.unit) {
       setAskingScope(true);
     } else {
       store('following');

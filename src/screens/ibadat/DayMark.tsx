@@ -10,7 +10,11 @@ import {
   type LogRows,
   type PracticeDay,
 } from '../../domain/practices/days';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import type {Practice} from '../../model/worship';
 import {logPractice} from '../../store/practices/log';

@@ -8,7 +8,7 @@ import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {usePractices, useTimingWords} from '../../hooks/usePractices';
+import {usePractices, useTimingWords} from '../../queries/practices';
 import {PauseBanner, PauseRow} from './PauseControls';
 import {PracticeCard} from './PracticeCard';
 import {Starters} from './Starters';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
-import type {Live} from '../../hooks/useLiveQuery';
+import type {Live} from '../../queries/live';
 
 interface MissingPracticeProps {
   live: Live<unknown>;

@@ -10,9 +10,12 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {firstOpenDate, runningPauses} from '../../domain/practices/days';
 import {dateRange} from '../../domain/time/dates';
 import {useDayName} from '../../hooks/useDayName';
-import {useLiveRows} from '../../hooks/useLiveQuery';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
-import {loadRunningPauses} from '../../services/db/queries/worshipQueries';
+import {useRunningPauseRows} from '../../queries/practices';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {endPause, startPause} from '../../store/practices/pause';
 import {selectToday} from '../../store/selectors';
 
@@ -21,7 +24,7 @@ interface PauseSheetProps {
 }
 
 function useRunningPause() {
-  const {data} = useLiveRows('running', ['pause'], loadRunningPauses);
+  const {data} = useRunningPauseRows();
   return data && runningPauses(data)[0];
 }
 

@@ -14,8 +14,12 @@ import {
 import {currentStreak, streakAtStake} from '../../domain/practices/streaks';
 import {addDays, dateRange} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useRecentHistory, useTimingWords} from '../../hooks/usePractices';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {useRecentHistory, useTimingWords} from '../../queries/practices';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import type {Practice} from '../../model/worship';
 import {logPractice} from '../../store/practices/log';
 import {selectToday} from '../../store/selectors';

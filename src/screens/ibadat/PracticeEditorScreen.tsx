@@ -1,5 +1,5 @@
 import type {ScreenProps} from '../../hooks/useAppNavigation';
-import {usePractices} from '../../hooks/usePractices';
+import {usePractices} from '../../queries/practices';
 import {MissingPractice} from './MissingPractice';
 import {PracticeForm} from './PracticeForm';
 

@@ -17,7 +17,7 @@ import {
   useAppSelector,
   useFormat,
   useServices,
-} from '../../hooks/useStore';
+} from '../../queries/useStore';
 import {NAME_LIMIT, nameSchema} from '../../model/project';
 import {TASK_LIMITS} from '../../model/task';
 import type {Practice} from '../../model/worship';

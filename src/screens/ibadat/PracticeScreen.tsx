@@ -13,7 +13,7 @@ import {
   usePractices,
   useRecentHistory,
   useTimingWords,
-} from '../../hooks/usePractices';
+} from '../../queries/practices';
 import type {Practice} from '../../model/worship';
 import {space} from '../../theme';
 import {BadgeShelf} from '../badges/BadgeShelf';

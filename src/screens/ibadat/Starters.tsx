@@ -5,8 +5,8 @@ import {Icon, PRAYER_GLYPHS} from '../../components/basics/Icon';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {STARTERS} from '../../domain/practices/list';
-import {useTimingWords} from '../../hooks/usePractices';
-import {useAppDispatch, useServices} from '../../hooks/useStore';
+import {useTimingWords} from '../../queries/practices';
+import {useAppDispatch, useServices} from '../../queries/useStore';
 import type {Practice} from '../../model/worship';
 import {addPractice} from '../../store/practices/edit';
 

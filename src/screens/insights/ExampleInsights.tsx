@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {exampleReport} from '../../domain/insights/example';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {selectToday} from '../../store/selectors';
 import {IsExample} from './ChartCard';
 import {ReportCards} from './ReportCards';

@@ -3,8 +3,12 @@ import {Button} from '../../components/basics/Button';
 import {periodAsCsv} from '../../domain/insights/csv';
 import type {Ledger} from '../../domain/insights/ledger';
 import type {Period} from '../../domain/insights/period';
-import {useProjects} from '../../hooks/useProjects';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {useProjects} from '../../queries/projects';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {saveTextFile} from '../../services/device/files';
 import {showToast} from '../../store/toast/slice';
 

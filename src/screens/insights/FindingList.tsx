@@ -7,7 +7,7 @@ import {Touch} from '../../components/basics/Touch';
 import {THRESHOLDS, type Finding} from '../../domain/insights/findings';
 import {percentOf} from '../../domain/insights/plan';
 import type {Occasion} from '../../domain/insights/nextOccasion';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {space, themedStyles} from '../../theme';
 import type {CardProps} from './chartProps';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {HeatGrid} from './charts/HeatGrid';
 import {useCompact} from '../../hooks/useCompact';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {PRAYERS} from '../../model/basics';
 import {ChartCard} from './ChartCard';
 import type {ChartProps} from './chartProps';

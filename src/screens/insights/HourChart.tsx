@@ -4,7 +4,7 @@ import {BarChart} from './charts/BarChart';
 import {ChartText} from './charts/ChartText';
 import {leaderOf} from '../../domain/insights/tally';
 import {minutesToClock} from '../../domain/time/dates';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {space} from '../../theme';
 import {ChartCard, useComparisonLegend} from './ChartCard';
 import type {ChartProps} from './chartProps';

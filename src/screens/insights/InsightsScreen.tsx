@@ -6,7 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Segmented} from '../../components/forms/Segmented';
 import {RANGE_WEEKS, type RangeWeeks} from '../../domain/insights/period';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {selectAccess} from '../../store/selectors';
 import {space} from '../../theme';
 import {ExampleInsights} from './ExampleInsights';

@@ -10,15 +10,15 @@ import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
 import {periodBefore} from '../../domain/insights/period';
 import {isBlank} from '../../domain/insights/report';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useProjects} from '../../hooks/useProjects';
-import {useAppSelector, useAppStore, useFormat} from '../../hooks/useStore';
+import {useProjects} from '../../queries/projects';
+import {useAppSelector, useAppStore, useFormat} from '../../queries/useStore';
 import {selectAlmanac, selectNow, selectToday} from '../../store/selectors';
 import type {DrillRequest} from './chartProps';
 import {DrillSheet} from './DrillSheet';
 import {ExportButton} from './ExportButton';
 import {PeriodBar} from './PeriodBar';
 import {ReportCards} from './ReportCards';
-import {useReport} from './useReport';
+import {useReport} from '../../queries/insights';
 
 interface OwnInsightsProps {
   weeks: number;

@@ -9,7 +9,7 @@ import {Touch} from '../../components/basics/Touch';
 import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
 import type {Period} from '../../domain/insights/period';
 import {usePeriodName} from '../../hooks/usePeriodName';
-import {useProjects} from '../../hooks/useProjects';
+import {useProjects} from '../../queries/projects';
 import {space} from '../../theme';
 
 interface PeriodBarProps {

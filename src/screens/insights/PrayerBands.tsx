@@ -4,7 +4,7 @@ import Svg, {Rect} from 'react-native-svg';
 import {ChartText} from './charts/ChartText';
 import type {Band} from '../../domain/insights/windows';
 import {minutesToClock} from '../../domain/time/dates';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {Prayer} from '../../model/basics';
 import {usePalette, type Tone} from '../../theme';
 

@@ -5,7 +5,7 @@ import {BarChart} from './charts/BarChart';
 import {ChartText} from './charts/ChartText';
 import {ratePerHour} from '../../domain/insights/report';
 import {leaderOf} from '../../domain/insights/tally';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {PRAYERS} from '../../model/basics';
 import {radius, space, themedStyles} from '../../theme';
 import {ChartCard, useComparisonLegend} from './ChartCard';

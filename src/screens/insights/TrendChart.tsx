@@ -4,7 +4,7 @@ import {BarChart} from './charts/BarChart';
 import {ChartText} from './charts/ChartText';
 import {holds} from '../../domain/insights/period';
 import {usePeriodName} from '../../hooks/usePeriodName';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {selectToday} from '../../store/selectors';
 import {ChartCard, type LegendKey} from './ChartCard';
 import type {ChartProps} from './chartProps';

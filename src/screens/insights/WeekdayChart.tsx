@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {BarChart} from './charts/BarChart';
 import {ChartText} from './charts/ChartText';
 import {leaderOf} from '../../domain/insights/tally';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {ChartCard, useComparisonLegend} from './ChartCard';
 import type {ChartProps} from './chartProps';
 import {useFigures} from './useFigures';

@@ -9,7 +9,7 @@ import type {Ledger, Piece} from '../../domain/insights/ledger';
 import {doneByDayEnd, tallyPlan} from '../../domain/insights/plan';
 import {sumOf} from '../../domain/insights/tally';
 import {useDayName} from '../../hooks/useDayName';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {Drill} from './chartProps';
 import {useFigures} from './useFigures';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Metric} from '../../domain/insights/ledger';
 import {minutesToClock} from '../../domain/time/dates';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 
 const HOUR_MIN = 60;
 

@@ -4,7 +4,7 @@ import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch, useServices} from '../../hooks/useStore';
+import {useAppDispatch, useServices} from '../../queries/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';
 import {askForNotifications} from '../../store/reminders/permission';
 import {CloudFailure} from '../account/CloudFailure';

@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {appInviteLink} from '../../domain/inviteLink';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {readServerAddress} from '../../services/api/serverAddress';
 import {ServerSheet} from '../account/ServerSheet';
 import {Invitation} from './Invitation';

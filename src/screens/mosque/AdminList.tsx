@@ -7,7 +7,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {TextField} from '../../components/forms/TextField';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {addressSchema} from '../../model/api/accounts';
 import {selectUserId} from '../../store/selectors';
 import {FailureBanner, RequestState} from './RequestState';

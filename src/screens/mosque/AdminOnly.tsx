@@ -4,7 +4,7 @@ import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {selectUserId} from '../../store/selectors';
 
 /** Shows its screen to a signed-in user, and asks others to sign in. */

@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
-import {useAppDispatch, useServices} from '../../hooks/useStore';
+import {useAppDispatch, useServices} from '../../queries/useStore';
 import {showToast} from '../../store/toast/slice';
 import {AdminList} from './AdminList';
 import {AdminOnly} from './AdminOnly';

@@ -7,7 +7,11 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {Segmented} from '../../components/forms/Segmented';
 import {FRIDAY, weekdayOf} from '../../domain/time/dates';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {selectSettings, selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';
 import {MosqueSearchSheet} from './MosqueSearchSheet';

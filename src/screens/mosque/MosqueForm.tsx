@@ -5,7 +5,7 @@ import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {TextField} from '../../components/forms/TextField';
 import type {Site} from '../../domain/timetable/cells';
-import {useServices} from '../../hooks/useStore';
+import {useServices} from '../../queries/useStore';
 import {mosqueDraftSchema} from '../../model/api/mosques';
 import {mosqueSchema, type Mosque} from '../../model/mosque';
 import {PlaceChooser} from '../setup/PlaceChooser';

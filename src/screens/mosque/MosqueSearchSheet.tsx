@@ -5,7 +5,7 @@ import {OptionRow} from '../../components/forms/OptionRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
 import {distanceKm} from '../../domain/places/cities';
-import {useServices} from '../../hooks/useStore';
+import {useServices} from '../../queries/useStore';
 import type {Mosque} from '../../model/mosque';
 import type {Place} from '../../model/settings';
 import {RequestState} from './RequestState';

@@ -8,7 +8,7 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useServices} from '../../hooks/useStore';
+import {useServices} from '../../queries/useStore';
 import {AdminOnly} from './AdminOnly';
 import {RequestState} from './RequestState';
 import {useMosqueDetail} from './useMosqueDetail';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {dateAt} from '../../domain/time/zones';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {Mosque} from '../../model/mosque';
 
 /** The line under a mosque's name: its city, and when it last published. */

@@ -6,7 +6,7 @@ import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {FREE_LIMIT} from '../../domain/access';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import type {PlanId} from '../../services/billing/billing';
 import {
   buyPremium,

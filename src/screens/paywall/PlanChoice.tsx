@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {Pending} from '../../components/layout/Pending';
-import {useFormat, useServices} from '../../hooks/useStore';
+import {useFormat, useServices} from '../../queries/useStore';
 import type {BillingPlan, PlanId} from '../../services/billing/billing';
 import {space} from '../../theme';
 

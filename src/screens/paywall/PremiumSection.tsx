@@ -3,7 +3,7 @@ import {Button} from '../../components/basics/Button';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {restorePurchases} from '../../store/premium/purchases';
 import {showToast} from '../../store/toast/slice';
 

@@ -9,7 +9,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useServices,
-} from '../../hooks/useStore';
+} from '../../queries/useStore';
 import {dateSchema} from '../../model/basics';
 import {milestoneSchema, type Milestone} from '../../model/project';
 import {

@@ -12,8 +12,8 @@ import {Tag} from '../../components/basics/Tag';
 import type {ProjectRights} from '../../domain/projectRights';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
-import {useLiveRows} from '../../hooks/useLiveQuery';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useMilestoneRows} from '../../queries/projects';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {LAST_DATE} from '../../model/basics';
 import type {Milestone, Project} from '../../model/project';
 import {deleteMilestone, editMilestone} from '../../store/projects/milestones';
@@ -38,9 +38,7 @@ export function Milestones({project, rights}: MilestonesProps) {
   const {premium} = useAppSelector(selectAccess);
   const [editing, setEditing] = useState<Milestone | 'new' | null>(null);
   const [deleting, setDeleting] = useState<Milestone | null>(null);
-  const live = useLiveRows(project.id, ['milestone'], async read => ({
-    milestone: await read.selectIn('milestone', 'projectId', [project.id]),
-  }));
+  const live = useMilestoneRows(project.id);
   const milestones = (live.data?.milestone ?? [])
     .filter(each => !each.deleted && each.projectId === project.id)
     .sort(byDueDate);

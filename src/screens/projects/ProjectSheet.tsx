@@ -6,7 +6,7 @@ import {Labelled} from '../../components/forms/Labelled';
 import {NameSheet} from '../../components/sheets/NameSheet';
 import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import {nameSchema, type Project} from '../../model/project';
 import {
   createProject,

@@ -5,7 +5,7 @@ import {Button} from '../../components/basics/Button';
 import {Pending} from '../../components/layout/Pending';
 import {Section} from '../../components/layout/Section';
 import {useResultRow} from '../../components/lists/useResultRow';
-import {useTaskSearch} from '../../hooks/useTaskSearch';
+import {useTaskSearch} from '../../queries/search';
 import type {TaskStatus} from '../../model/task';
 
 interface ProjectTasksProps {

@@ -10,11 +10,9 @@ import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {FREE_LIMIT} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {useProjects} from '../../hooks/useProjects';
-import {useAppSelector} from '../../hooks/useStore';
+import {useOpenTaskCounts, useProjects} from '../../queries/projects';
+import {useAppSelector} from '../../queries/useStore';
 import type {Project} from '../../model/project';
-import {countOpenTasks} from '../../services/db/queries/searchQueries';
 import {selectToday} from '../../store/selectors';
 import {space} from '../../theme';
 import {ProjectCard} from './ProjectCard';
@@ -25,9 +23,7 @@ export function ProjectsScreen() {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const {live, projects, mayAdd, lockedIds} = useProjects();
-  const counts = useLiveQuery(today, ['task', 'project'], read =>
-    countOpenTasks(read, today),
-  ).data;
+  const counts = useOpenTaskCounts(today).data;
   const [adding, setAdding] = useState(false);
   const active = projects.filter(project => !project.archived);
   const archived = projects.filter(project => project.archived);

@@ -3,14 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
+import {rescue, troubleOf} from '../../store/recovery';
 import {ExportBackupButton} from '../backup/ExportBackupButton';
-import {openDatabase} from '../../services/db/drivers/openDatabase';
-import {
-  NewerDatabaseError,
-  NoStorageError,
-} from '../../services/db/engine/openErrors';
 import {systemServices} from '../../services/device/system';
-import {rescueBackup} from '../../store/backup/collectBackup';
 import {usePalette} from '../../theme';
 import {TroublePage} from './TroublePage';
 
@@ -20,15 +15,6 @@ export type LaunchState =
 interface LaunchScreenProps {
   state: LaunchState;
   onRetry(): void;
-}
-
-const rescue = async () => rescueBackup(await openDatabase(), systemServices());
-
-function troubleOf(error: unknown) {
-  if (error instanceof NewerDatabaseError) {
-    return 'newer';
-  }
-  return error instanceof NoStorageError ? 'noStorage' : 'failed';
 }
 
 /** What shows until there is a store. Nothing here deletes or writes data. */

@@ -2,7 +2,7 @@ import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {ExportBackupButton} from '../backup/ExportBackupButton';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch} from '../../queries/useStore';
 import {forgetAddress} from '../../services/device/address';
 import {collectBackup} from '../../store/backup/collectBackup';
 import {TroublePage} from './TroublePage';

@@ -10,7 +10,7 @@ import {
   useAppSelector,
   useFormat,
   useServices,
-} from '../../hooks/useStore';
+} from '../../queries/useStore';
 import {chooseReminders} from '../../store/reminders/permission';
 import {renewReminders} from '../../store/reminders/renew';
 import {selectSettings} from '../../store/selectors';

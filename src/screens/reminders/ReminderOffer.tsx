@@ -5,7 +5,11 @@ import {Card} from '../../components/basics/Card';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Icon} from '../../components/basics/Icon';
 import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/planReminders';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {chooseReminders} from '../../store/reminders/permission';
 import {space} from '../../theme';
 

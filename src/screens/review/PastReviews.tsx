@@ -10,9 +10,8 @@ import {Section} from '../../components/layout/Section';
 import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {IsoDate} from '../../model/basics';
-import {loadReviewsBefore} from '../../services/db/queries/worshipQueries';
+import {useReviewsBefore} from '../../queries/reviews';
 import {REVIEW_FIELDS} from '../../store/review/dayReview';
 import {space} from '../../theme';
 
@@ -28,9 +27,7 @@ export function PastReviews({before}: PastReviewsProps) {
   const navigation = useAppNavigation();
   const dayName = useDayName();
   const [shown, setShown] = useState(PAGE);
-  const live = useLiveQuery(`${before}/${shown}`, ['dayReview'], read =>
-    loadReviewsBefore(read, before, shown + 1),
-  );
+  const live = useReviewsBefore(before, shown + 1);
   const reviews = live.data ?? [];
 
   return (

@@ -5,8 +5,8 @@ import {PeriodArrows} from '../../components/layout/PeriodArrows';
 import {Screen} from '../../components/layout/Screen';
 import {addDays} from '../../domain/time/dates';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
-import {useLiveRows} from '../../hooks/useLiveQuery';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useReviewRows} from '../../queries/reviews';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';
 import {REVIEW_FIELDS} from '../../store/review/dayReview';
 import {selectToday} from '../../store/selectors';
@@ -24,9 +24,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const asked = dateSchema.safeParse(route.params?.date).data ?? openedOn;
   const date = asked > today ? today : asked;
   const show = (shown: IsoDate) => navigation.setParams({date: shown});
-  const live = useLiveRows(date, ['dayReview'], async read => ({
-    dayReview: await read.selectIn('dayReview', 'id', [date]),
-  }));
+  const live = useReviewRows(date);
   const review = live.data?.dayReview.find(
     each => each.id === date && !each.deleted,
   );

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {TextField} from '../../components/forms/TextField';
-import {useAppDispatch, useFormat} from '../../hooks/useStore';
+import {useAppDispatch, useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {REVIEW_TEXT_LIMIT} from '../../model/worship';
 import {saveReviewText, type ReviewField} from '../../store/review/dayReview';

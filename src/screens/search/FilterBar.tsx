@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ChipRow} from '../../components/forms/Chip';
 import {Segmented} from '../../components/forms/Segmented';
 import type {TaskFilter} from '../../domain/search/filter';
-import {useProjects} from '../../hooks/useProjects';
+import {useProjects} from '../../queries/projects';
 import {PRIORITIES, TASK_STATUSES} from '../../model/task';
 import {space} from '../../theme';
 import {FilterChip} from './FilterChip';

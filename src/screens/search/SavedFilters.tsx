@@ -11,8 +11,8 @@ import {
   type TaskFilter,
 } from '../../domain/search/filter';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useLiveRows} from '../../hooks/useLiveQuery';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useSavedFilterRows} from '../../queries/search';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {nameSchema, type SavedFilter} from '../../model/project';
 import {
   deleteFilter,
@@ -32,9 +32,7 @@ export function SavedFilters({filter, onChange}: SavedFiltersProps) {
   const navigation = useAppNavigation();
   const access = useAppSelector(selectAccess);
   const [editing, setEditing] = useState<SavedFilter | 'new' | null>(null);
-  const live = useLiveRows('filters', ['savedFilter'], async read => ({
-    savedFilter: await read.all('savedFilter'),
-  }));
+  const live = useSavedFilterRows();
   const saved = (live.data?.savedFilter ?? []).filter(each => !each.deleted);
   const {mayAdd, lockedIds} = filterAllowance(saved, access);
   const applied = saved.find(each => sameFilter(each, filter));

@@ -10,7 +10,7 @@ import {TextField} from '../../components/forms/TextField';
 import {useResultRow} from '../../components/lists/useResultRow';
 import {NO_FILTER, sameFilter} from '../../domain/search/filter';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useTaskSearch} from '../../hooks/useTaskSearch';
+import {useTaskSearch} from '../../queries/search';
 import {TASK_LIMITS} from '../../model/task';
 import {TOUCH, space} from '../../theme';
 import {FilterBar} from './FilterBar';

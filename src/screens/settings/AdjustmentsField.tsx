@@ -6,7 +6,11 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Stepper} from '../../components/forms/Stepper';
 import {createAlmanac} from '../../domain/prayer/prayerDay';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {PRAYERS, perPrayer, type PerPrayer} from '../../model/basics';
 import {MAX_ADJUSTMENT_MIN, type TimesBasis} from '../../model/settings';
 import {selectToday} from '../../store/selectors';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Section} from '../../components/layout/Section';
 import {Segmented} from '../../components/forms/Segmented';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {THEMES} from '../../model/settings';
 import {updateSettings} from '../../store/settings/settings';
 import {LanguageField} from '../setup/LanguageField';

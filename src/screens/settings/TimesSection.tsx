@@ -7,7 +7,11 @@ import {Stepper} from '../../components/forms/Stepper';
 import {basisOf} from '../../domain/prayer/history';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useHijriName} from '../../hooks/useHijriName';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {MAX_HIJRI_SHIFT, MAX_PRAYER_MIN} from '../../model/settings';
 import {selectSettings, selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segmented} from '../../components/forms/Segmented';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {LOCALES} from '../../model/basics';
 import {updateSettings} from '../../store/settings/settings';
 

@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
 import {ListRow} from '../../components/lists/ListRow';
 import {MAKKAH_ISHA_MIN, METHOD_ANGLES} from '../../domain/prayer/calculate';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {METHODS, type Method} from '../../model/settings';
 import {updateSettings} from '../../store/settings/settings';
 

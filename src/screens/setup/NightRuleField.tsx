@@ -4,7 +4,11 @@ import {Labelled} from '../../components/forms/Labelled';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {calculateDay} from '../../domain/prayer/calculate';
 import {addDays} from '../../domain/time/dates';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {NIGHT_RULES, type TimesBasis} from '../../model/settings';
 import {selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';

@@ -6,7 +6,7 @@ import {Button} from '../../components/basics/Button';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {TextField} from '../../components/forms/TextField';
 import {distanceKm, type City} from '../../domain/places/cities';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import type {Place} from '../../model/settings';
 import {locateDevice} from '../../services/device/location';
 import {loadGazetteer} from '../../services/gazetteer';

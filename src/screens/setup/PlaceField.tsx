@@ -6,7 +6,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {distanceKm} from '../../domain/places/cities';
 import {usualMethod} from '../../domain/places/customs';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import type {Place} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';

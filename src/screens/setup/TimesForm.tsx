@@ -5,7 +5,7 @@ import {Segmented} from '../../components/forms/Segmented';
 import {HIGH_LATITUDE} from '../../domain/places/customs';
 import {basisOf} from '../../domain/prayer/history';
 import {createAlmanac} from '../../domain/prayer/prayerDay';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {MADHABS} from '../../model/settings';
 import {selectSettings, selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';

@@ -4,7 +4,7 @@ import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {HeroArt} from '../../components/prayer/HeroArt';
 import {Screen} from '../../components/layout/Screen';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {updateSettings} from '../../store/settings/settings';
 import {radius, space, themedStyles} from '../../theme';
 import {ImportBackupButton} from '../backup/ImportBackupButton';

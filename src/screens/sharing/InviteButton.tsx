@@ -8,7 +8,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useServices,
-} from '../../hooks/useStore';
+} from '../../queries/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';
 import type {Project} from '../../model/project';
 import {askForNotifications} from '../../store/reminders/permission';

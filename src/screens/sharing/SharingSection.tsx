@@ -7,7 +7,7 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Section} from '../../components/layout/Section';
 import {isJoined} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector, useServices} from '../../hooks/useStore';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import type {Row} from '../../model/entities';
 import type {Member} from '../../model/project';
 import {selectAccess} from '../../store/selectors';
@@ -15,7 +15,7 @@ import {CloudFailure} from '../account/CloudFailure';
 import {useSending} from '../../hooks/useRequest';
 import {InviteButton} from './InviteButton';
 import {MemberRow} from './MemberRow';
-import {useMembers} from './useMembers';
+import {useMembers} from '../../queries/members';
 
 interface SharingSectionProps {
   project: Row<'project'>;

@@ -2,14 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Section} from '../../components/layout/Section';
+import type {TitledEntry} from '../../queries/time';
 import {TaskLine} from './TaskLine';
 import type {Span} from '../../domain/schedule/spans';
 import {isForgotten, minutesWithin} from '../../domain/tracking/entries';
 import {useDayName} from '../../hooks/useDayName';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {selectZoneAt} from '../../store/selectors';
 import type {Instant, IsoDate} from '../../model/basics';
-import type {TitledEntry} from '../../services/db/queries/timeQueries';
 
 interface DayEntriesProps {
   date: IsoDate;

@@ -8,9 +8,9 @@ import {
   countedSpan,
   isForgotten,
 } from '../../domain/tracking/entries';
-import {useAppDispatch, useFormat, useServices} from '../../hooks/useStore';
+import type {TitledEntry} from '../../queries/time';
+import {useAppDispatch, useFormat, useServices} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
-import type {TitledEntry} from '../../services/db/queries/timeQueries';
 import {
   removeEntry,
   saveEntry,
@@ -61,7 +61,9 @@ export function EntrySheet({entry, onClose}: EntrySheetProps) {
   }
 
   async function save() {
-    const result = await dispatch(saveEntry({id, taskId, start, end}));
+    const result = await dispatch(
+      saveEntry({id, taskId, start, end, keptTitle: null}),
+    );
     if (result === true) {
       onClose();
     } else if (result) {

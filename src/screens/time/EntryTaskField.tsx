@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDayName} from '../../hooks/useDayName';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {useAppSelector} from '../../hooks/useStore';
+import {useTasksToTime} from '../../queries/time';
+import {useAppSelector} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
-import {loadTasksToTime} from '../../services/db/queries/timeQueries';
 import {selectUserId} from '../../store/selectors';
 import {AppText} from '../../components/basics/AppText';
 import {Chip, ChipRow} from '../../components/forms/Chip';
@@ -33,9 +32,7 @@ function TaskChooser({
   const dayName = useDayName();
   const userId = useAppSelector(selectUserId);
   const [text, setText] = useState('');
-  const live = useLiveQuery(`${date}/${text}`, ['task'], read =>
-    loadTasksToTime(read, date, text, userId),
-  );
+  const live = useTasksToTime(date, text, userId);
   return (
     <Sheet title={t('time.chooseTask')} onClose={onClose}>
       <TextField

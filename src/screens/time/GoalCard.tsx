@@ -4,7 +4,7 @@ import {Bar} from 'react-native-progress';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
 import {percentOfGoal} from '../../domain/tracking/week';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {space, usePalette} from '../../theme';
 
 interface GoalCardProps {

@@ -4,7 +4,11 @@ import {View} from 'react-native';
 import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
 import {ListRow} from '../../components/lists/ListRow';
 import {Stepper} from '../../components/forms/Stepper';
-import {useAppDispatch, useAppSelector, useFormat} from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {MAX_WEEKLY_GOAL_MIN} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';

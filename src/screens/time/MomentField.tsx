@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {clockAt, dateAt, instantOf} from '../../domain/time/zones';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
 import {selectZoneAt} from '../../store/selectors';
 import {Chip, ChipRow} from '../../components/forms/Chip';

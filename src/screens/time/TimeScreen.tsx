@@ -16,20 +16,19 @@ import {
 } from '../../domain/time/dates';
 import {minutesWithin} from '../../domain/tracking/entries';
 import {spanOfDays} from '../../domain/tracking/week';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {usePeriodName} from '../../hooks/usePeriodName';
-import {useProjects} from '../../hooks/useProjects';
-import {useRunningEntry} from '../../hooks/useRunningEntry';
+import {useProjects} from '../../queries/projects';
+import {
+  useEntries,
+  type TitledEntry,
+  useRunningEntry,
+} from '../../queries/time';
 import {
   useAppDispatch,
   useAppSelector,
   useFormat,
   useServices,
-} from '../../hooks/useStore';
-import {
-  loadEntries,
-  type TitledEntry,
-} from '../../services/db/queries/timeQueries';
+} from '../../queries/useStore';
 import {
   selectAlmanac,
   selectNow,
@@ -61,11 +60,7 @@ export function TimeScreen() {
   const from = addDays(startOfWeek(today, weekStart), -7 * weeksBack);
   const to = addDays(from, 6);
   const span = spanOfDays(from, 7, almanac, timeZone);
-  const live = useLiveQuery(
-    `${span.start}/${span.end}`,
-    ['timeEntry', 'task'],
-    read => loadEntries(read, span),
-  );
+  const live = useEntries(span);
   const entries = live.current ? live.data : undefined;
   useEffect(() => {
     dispatch(loadTimes(from));
@@ -77,6 +72,7 @@ export function TimeScreen() {
       id: newId(),
       taskId: '',
       title: '',
+      keptTitle: null,
       projectId: null,
       start: end - NEW_ENTRY_MIN * MINUTE,
       end,

@@ -1,4 +1,4 @@
-import {useTimerToggle} from '../../hooks/useRunningEntry';
+import {useTimerToggle} from '../../queries/time';
 import {OptionRow} from '../../components/forms/OptionRow';
 
 interface TimerOptionProps {

@@ -9,7 +9,7 @@ import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {freeMinutes, type Block} from '../../domain/schedule/layOutDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCompact} from '../../hooks/useCompact';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import {congregationWords} from '../../i18n/congregation';
 import type {Instant} from '../../model/basics';
 import type {PrayerMark} from '../../model/worship';

@@ -8,11 +8,10 @@ import {PlanRow} from '../../components/lists/PlanRow';
 import {Section} from '../../components/layout/Section';
 import {carriedOver} from '../../domain/schedule/planDays';
 import {useDayName} from '../../hooks/useDayName';
-import {useLiveRows} from '../../hooks/useLiveQuery';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useCarriedRows} from '../../queries/day';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';
 import type {Instant, IsoDate} from '../../model/basics';
-import {loadCarried, loadCaughtUp} from '../../services/db/queries/dayQueries';
 import {selectUserId} from '../../store/selectors';
 import {replanForToday} from '../../store/tasks/move';
 
@@ -32,18 +31,7 @@ export function CarriedOver({today, since}: CarriedOverProps) {
   const taskRow = useTaskRows();
   const userId = useAppSelector(selectUserId);
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const live = useLiveRows(
-    `${today}/${since}/${shown}/${userId}`,
-    ['task', 'checklistItem'],
-    async read => {
-      const open = await loadCarried(read, today, userId, shown + 1);
-      const done = await loadCaughtUp(read, today, since);
-      return {
-        task: [...open.task, ...done.task],
-        checklistItem: [...open.checklistItem, ...done.checklistItem],
-      };
-    },
-  );
+  const live = useCarriedRows(today, since, shown + 1, userId);
   const views = live.data ? carriedOver(live.data, today, userId, since) : [];
   const folded = views.filter(view => view.task.status === 'open').slice(shown);
   if (views.length === 0) {

@@ -5,7 +5,7 @@ import type {PrayerWindow} from '../../domain/prayer/prayerDay';
 import {minutesBetween} from '../../domain/time/dates';
 import {useCompact} from '../../hooks/useCompact';
 import {useSecond} from '../../hooks/useSecond';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 
 interface CountdownProps {
   next: PrayerWindow;

@@ -9,7 +9,7 @@ import type {
   PlacedItem,
 } from '../../domain/schedule/layOutDay';
 import {markOf, type DayRows} from '../../domain/schedule/planDays';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {useClashWords, useTaskRows} from '../../hooks/useTaskRows';
 import {PRAYERS, type PerPrayer} from '../../model/basics';
 import {selectNow} from '../../store/selectors';

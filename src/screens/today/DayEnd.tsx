@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {OptionRow} from '../../components/forms/OptionRow';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {selectNow, selectToday} from '../../store/selectors';
 import {PauseBanner} from '../ibadat/PauseControls';
 import {ReminderOffer} from '../reminders/ReminderOffer';

@@ -14,8 +14,8 @@ import {
   type PlanContext,
 } from '../../domain/schedule/planDays';
 import {dateAt} from '../../domain/time/zones';
-import {useRowsAround} from '../../hooks/useDayRows';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useRowsAround} from '../../queries/day';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import {perPrayer, type IsoDate} from '../../model/basics';
 import {selectNow, selectToday} from '../../store/selectors';
 import {space} from '../../theme';

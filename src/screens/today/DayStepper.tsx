@@ -7,7 +7,7 @@ import {PickerSheet} from '../../components/sheets/PickerSheet';
 import {Touch} from '../../components/basics/Touch';
 import {addDays} from '../../domain/time/dates';
 import {useHijriName} from '../../hooks/useHijriName';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 
 interface DayStepperProps {

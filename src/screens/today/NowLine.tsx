@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
-import {useFormat} from '../../hooks/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
 import {radius, space, themedStyles} from '../../theme';
 

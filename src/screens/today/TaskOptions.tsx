@@ -10,7 +10,7 @@ import {isRule, occursOn} from '../../domain/series/recurrence';
 import type {TaskFields} from '../../domain/tasks/draft';
 import {addDays} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import type {Row} from '../../model/entities';
 import {selectToday} from '../../store/selectors';
 import {moveTask, skipOccurrence} from '../../store/tasks/move';

@@ -9,7 +9,7 @@ import {nextPrayer, type Almanac} from '../../domain/prayer/prayerDay';
 import {zoneOffset} from '../../domain/time/zones';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
-import {useAppSelector, useFormat} from '../../hooks/useStore';
+import {useAppSelector, useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {selectAlmanac, selectNow, selectSettings} from '../../store/selectors';
 import {radius, space, themedStyles} from '../../theme';

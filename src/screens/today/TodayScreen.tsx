@@ -6,7 +6,7 @@ import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from '../../components/basics/Banner';
 import {useAppNavigation, type TabParams} from '../../hooks/useAppNavigation';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../queries/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';
 import {selectPlanContext, selectToday} from '../../store/selectors';
 import {space, themedStyles} from '../../theme';

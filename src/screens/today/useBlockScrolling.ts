@@ -7,7 +7,7 @@ import {
   type View,
 } from 'react-native';
 import {windowAt} from '../../domain/prayer/prayerDay';
-import {useAppStore} from '../../hooks/useStore';
+import {useAppStore} from '../../queries/useStore';
 import {perPrayer, type Prayer} from '../../model/basics';
 import {selectAlmanac, selectNow} from '../../store/selectors';
 import {space} from '../../theme';

@@ -1,4 +1,5 @@
 import {PASSWORD, startTestServer} from '../../../server/testing/testServer';
+import {DAILY} from '../../model/repeat';
 import {createCloud} from '../../services/sync/createCloud';
 import {cloudStandIns} from '../../services/sync/testing/openDevice';
 import {createProject} from '../projects/projects';
@@ -69,7 +70,7 @@ test('two members act on one day of a series offline, and get one occurrence', a
     title: 'Set the table',
     projectId,
     assigneeId: guest.userId,
-    recurrence: 'daily',
+    repeat: DAILY,
     checklist,
   });
   await host.cloud.syncNow();
@@ -77,7 +78,7 @@ test('two members act on one day of a series offline, and get one occurrence', a
   const [rule] = await tasksOf(guest);
   const today = `${rule.seriesId}@2027-01-06`;
   await guest.dispatch(tickTask(today));
-  await host.editTask(today, {notes: 'For twelve'}, 'one', 'daily');
+  await host.editTask(today, {notes: 'For twelve'}, 'one', DAILY);
   for (const planner of [host, guest, host]) {
     await planner.cloud.syncNow();
   }

@@ -5,13 +5,15 @@ import {i18n} from '../../i18n';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
 import {create} from '../../model/change';
 import {KINDS} from '../../model/entities';
+import {DAILY} from '../../model/repeat';
 import {loadEverything} from '../../services/db/queries/backupQueries';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
 import {insertRows} from '../../services/db/engine/tables';
 import {findEarlierTitles} from '../../services/db/queries/taskQueries';
 import {setMeta} from '../../services/db/engine/writer';
-import {SETTINGS_KEY, updateSettings} from '../settings/settings';
+import {SETTINGS_KEY} from '../../services/storedSettings';
+import {updateSettings} from '../settings/settings';
 import {removeTask} from '../tasks/edit';
 import {openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
@@ -82,7 +84,7 @@ describe.each(DRIVERS)('on %s', (_name, open) => {
 
   test('a deleted occurrence stays deleted, and a deleted task stays out', async () => {
     const from = await openPlanner({db: await open()});
-    await from.addTask({title: 'Quran', recurrence: 'daily'});
+    await from.addTask({title: 'Quran', repeat: DAILY});
     const [rule] = await from.read(reader => reader.all('task'));
     const secret = await from.addTask({title: 'Secret'});
     await from.dispatch(removeTask(secret, 'one'));
@@ -169,7 +171,7 @@ test.each([0, 1, 2, 3])(
 test('a newer database with damaged settings can still be exported', async () => {
   const {db, storage, services} = await withOneTask();
   await db.batch([
-    ['ALTER TABLE task ADD later TEXT'],
+    ['ALTER TABLE task ADD future TEXT'],
     ['PRAGMA user_version = 99'],
   ]);
   await storage.setItem(SETTINGS_KEY, '{"place');
@@ -202,7 +204,7 @@ describe('reading a file', () => {
     ['cut off', () => text.slice(0, -200)],
     ['text encoding', () => Buffer.from(text, 'latin1').toString()],
     ['text encoding', () => Buffer.from(text, 'utf16le').toString()],
-    ['newer version', edited(json => (json.schemaVersion = 2))],
+    ['newer version', edited(json => (json.schemaVersion = 99))],
     ['“data.task” is missing', edited(json => delete json.data.task)],
     ['“data.extra”', edited(json => (json.data.extra = []))],
     ['“settings.method”', edited(json => (json.settings.method = 'x'))],

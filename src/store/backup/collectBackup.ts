@@ -1,11 +1,14 @@
 import {assembleBackup} from '../../domain/backup/writeBackup';
 import {backupSettingsSchema, type Backup} from '../../model/backup';
 import type {CoreServices, KeyValueStore} from '../../services/core';
-import {loadEverything} from '../../services/db/queries/backupQueries';
+import {
+  countRows,
+  loadEverything,
+} from '../../services/db/queries/backupQueries';
 import type {Database} from '../../services/db/engine/database';
 import {createReader, type Reader} from '../../services/db/engine/reader';
+import {SETTINGS_KEY} from '../../services/storedSettings';
 import type {AppThunk} from '../index';
-import {SETTINGS_KEY} from '../settings/settings';
 import {STAGED_SETTINGS} from './start';
 
 /** The account and Premium are no part of the settings, so they stay out. */
@@ -15,6 +18,11 @@ export const collectBackup =
     repository.read(async read =>
       assembleBackup(await loadEverything(read), getState().settings, now()),
     );
+
+export const countStoredRows =
+  (): AppThunk<ReturnType<typeof countRows>> =>
+  (_dispatch, _getState, {repository}) =>
+    repository.read(countRows);
 
 async function storedSettings(read: Reader, storage: KeyValueStore) {
   const text =

@@ -11,7 +11,16 @@ import {importBackup} from './importBackup';
 
 const V1 = `${__dirname}/fixtures/v1`;
 const text = readFileSync(`${V1}.json`, 'utf8');
-const {data, settings} = JSON.parse(text);
+const {data: stored, settings} = JSON.parse(text);
+const REPEATS = {none: null, daily: {unit: 'day'}, weekly: {unit: 'week'}};
+/** What version 1 stored, under the names that it has now. */
+const data = {
+  ...stored,
+  task: stored.task.map(({recurrence, ...task}) => ({
+    ...task,
+    repeat: REPEATS[recurrence],
+  })),
+};
 
 test('a version 1 backup, which has every kind, imports whole', async () => {
   expect(KINDS.filter(kind => data[kind]?.length === 0)).toEqual([]);

@@ -1,7 +1,7 @@
 import type {CoreServices} from '../../services/core';
 import {setMeta} from '../../services/db/engine/writer';
+import {SETTINGS_KEY} from '../../services/storedSettings';
 import {servicesOf, type AppStore} from '../index';
-import {SETTINGS_KEY} from '../settings/settings';
 
 /** Where an import's batch leaves the settings, which live outside SQLite. */
 export const STAGED_SETTINGS = 'import.settings';

@@ -1,5 +1,6 @@
 import {calendarDays, tasksOn} from '../../domain/calendar/calendarDays';
 import {addDays, minutesToClock} from '../../domain/time/dates';
+import {DAILY} from '../../model/repeat';
 import {loadDayRows} from '../../services/db/queries/dayQueries';
 import {selectPlanContext} from '../selectors';
 import {openPlanner} from '../testing/openPlanner';
@@ -63,14 +64,14 @@ it.each([
 
 it('keeps daily tasks at their times over a clock change', async () => {
   const {appoint, addTask, days} = await open();
-  const recurrence = 'daily';
-  await appoint('2027-03-01', '09:00', 30, {recurrence});
+  const repeat = DAILY;
+  await appoint('2027-03-01', '09:00', 30, {repeat});
   await addTask({
     title: 'After Fajr',
     anchorPrayer: 'fajr',
     anchorMode: 'offset',
     offsetMin: 30,
-    recurrence,
+    repeat,
   });
   const shown = await days('2027-03-26', '2027-03-30');
   expect(shown.map(day => day.blocks.map(block => block.start))).toEqual(

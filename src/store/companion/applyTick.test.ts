@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {readTick} from '../../domain/companion/ticks';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {create, remove} from '../../model/change';
+import {DAILY} from '../../model/repeat';
 import {markPrayer} from '../day/prayerLog';
 import {tickTask, untickTask} from '../tasks/status';
 import {write} from '../write';
@@ -93,7 +94,7 @@ test('a delayed tick yields to a later change on the phone, and a fresh one coun
 
 test('ticking an occurrence finishes only that one', async () => {
   const planner = await pairedPlanner();
-  await planner.addTask({id: 'walk', title: 'Walk', recurrence: 'daily'});
+  await planner.addTask({id: 'walk', title: 'Walk', repeat: DAILY});
   await planner.link.send(tickOf('task', occurrenceId('walk', TODAY)));
   const [today, tomorrow] = planner.link.latest().days;
   expect([today.tasks.length, tomorrow.tasks.length]).toEqual([0, 1]);

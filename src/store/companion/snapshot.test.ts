@@ -3,6 +3,7 @@ import {nextPrayer} from '../../domain/prayer/prayerDay';
 import {DAY, HOUR} from '../../domain/time/dates';
 import {create} from '../../model/change';
 import {PRAYERS} from '../../model/basics';
+import {DAILY} from '../../model/repeat';
 import {clockRead} from '../clock/slice';
 import {selectAlmanac} from '../selectors';
 import {updateSettings} from '../settings/settings';
@@ -179,7 +180,7 @@ test('at its fullest it fits a Wear data item, and says that tasks are left out'
   const {addTask, link} = await pairedPlanner();
   for (let count = 0; count < 51; count++) {
     const title = '🕌'.repeat(100);
-    await addTask({title, recurrence: 'daily', durationMin: 5});
+    await addTask({title, repeat: DAILY, durationMin: 5});
   }
   for (let count = 0; count < 250; count++) {
     const tick = {kind: 'task', target: 'gone', date: '2027-01-15', at: 1};

@@ -1,4 +1,4 @@
-import {mosqueDayId} from '../../domain/prayer/prayerDay';
+import {mosqueDayId} from '../../domain/prayer/dayCalls';
 import {addMonths} from '../../domain/time/dates';
 import {create} from '../../model/change';
 import type {MosqueDay} from '../../model/mosque';

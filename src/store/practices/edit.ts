@@ -1,17 +1,24 @@
 import {create, patch, remove} from '../../model/change';
-import type {Practice} from '../../model/worship';
+import {PRACTICE_DEFAULTS, type Practice} from '../../model/worship';
 import type {AppThunk} from '../index';
 import {selectToday} from '../selectors';
 import {write} from '../write';
 
-export type PracticeDraft = Omit<Practice, 'id' | 'startDate'>;
+export type PracticeDraft = Omit<
+  Practice,
+  'id' | 'startDate' | keyof typeof PRACTICE_DEFAULTS
+>;
 
 /** The caller chooses the id, so that a second tap adds no second practice. */
 export const addPractice =
   (id: string, draft: PracticeDraft): AppThunk<Promise<boolean>> =>
   (dispatch, getState) => {
     const startDate = selectToday(getState());
-    return dispatch(write([create('practice', {...draft, id, startDate})]));
+    return dispatch(
+      write([
+        create('practice', {...PRACTICE_DEFAULTS, ...draft, id, startDate}),
+      ]),
+    );
   };
 
 export const changePractice = (id: string, changed: Partial<PracticeDraft>) =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {practiceDay} from '../../domain/practices/days';
 import {addDays, dateRange} from '../../domain/time/dates';
 import {create, remove} from '../../model/change';
-import {ENTITY_SCHEMAS} from '../../model/entities';
+import {REGISTRY} from '../../model/entities';
 import {updateSettings} from '../settings/settings';
 import {write} from '../write';
 import {deletePractice} from './edit';
@@ -110,7 +110,7 @@ describe('badges', () => {
     await app.tick();
     const earned = await app.all('badge');
     expect(await thresholds(app)).toEqual([7, 30, 100, 365]);
-    earned.forEach(badge => ENTITY_SCHEMAS.badge.parse(badge));
+    earned.forEach(badge => REGISTRY.badge.schema.parse(badge));
     app.resumeAt(evening('2027-02-01'));
     for (const date of dateRange('2027-01-26', '2027-02-01')) {
       await app.tick(date);

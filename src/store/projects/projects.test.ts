@@ -2,6 +2,7 @@ import {projectRights} from '../../domain/projectRights';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {NO_FILTER} from '../../domain/search/filter';
 import {patch} from '../../model/change';
+import {DAILY} from '../../model/repeat';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {countOpenTasks} from '../../services/db/queries/searchQueries';
 import {deleteFilter, renameFilter, saveFilter} from '../search/filters';
@@ -138,7 +139,7 @@ it('keeps the tasks of a deleted project, and widens no filter', async () => {
   await dispatch(saveFilter('One', {...NO_FILTER, projectIds: [projectId]}));
   await dispatch(tickTask(await addTask({title: 'Done', projectId})));
   await addTask({title: 'Open', projectId});
-  await addTask({title: 'Daily', projectId, recurrence: 'daily'});
+  await addTask({title: 'Daily', projectId, repeat: DAILY});
   const {seriesId} = (await all('task'))[2];
   const skipped = occurrenceId(seriesId, '2027-01-07');
   await dispatch(removeTask(skipped, 'one'));

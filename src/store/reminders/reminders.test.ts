@@ -1,4 +1,4 @@
-import {mosqueDayId} from '../../domain/prayer/prayerDay';
+import {mosqueDayId} from '../../domain/prayer/dayCalls';
 import {create} from '../../model/change';
 import {endPause, startPause} from '../practices/pause';
 import {markPrayer} from '../day/prayerLog';

@@ -3,6 +3,7 @@ import {foldText} from '../../domain/fold';
 import {carriedOver} from '../../domain/schedule/planDays';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {NO_FILTER} from '../../domain/search/filter';
+import {DAILY, weeklyOn} from '../../model/repeat';
 import {PRIORITIES} from '../../model/task';
 import {findTask, loadCarried} from '../../services/db/queries/dayQueries';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
@@ -130,7 +131,7 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
 
   it('finds a series by its next occurrence, and each finished one', async () => {
     const {addTask, editTask, dispatch, read, found, resumeAt} = await open();
-    await addTask({title: 'Walk', recurrence: 'daily'});
+    await addTask({title: 'Walk', repeat: DAILY});
     const [today] = await found('walk');
     const on = date => occurrenceId(today.seriesId, date);
     const listed = async text =>
@@ -138,7 +139,7 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
     expect(today.id).toBe(on('2027-01-06'));
     expect(await read(from => findTask(from, today.id))).not.toBeNull();
 
-    await editTask(today.id, {notes: 'In the park'}, 'one', 'daily');
+    await editTask(today.id, {notes: 'In the park'}, 'one', DAILY);
     expect(await listed('walk')).toEqual([[today.id, 'open']]);
 
     await dispatch(tickTask(today.id));
@@ -164,10 +165,10 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       text,
       done: false,
     }));
-    await addTask({title: 'Sport', recurrence: 'daily', checklist});
+    await addTask({title: 'Sport', repeat: DAILY, checklist});
     const [first] = (await page('stretch')).views;
     const ticked = first.checklist.map(item => ({...item, done: true}));
-    await editTask(first.task.id, {checklist: ticked}, 'one', 'daily');
+    await editTask(first.task.id, {checklist: ticked}, 'one', DAILY);
     await dispatch(tickTask(first.task.id));
     expect((await page('stretch')).views).toMatchObject([
       {
@@ -183,10 +184,10 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
 
   it('shows a series once after its following occurrences were edited', async () => {
     const {addTask, editTask, found, resumeAt} = await open();
-    await addTask({title: 'Swim', recurrence: 'weekly'});
+    await addTask({title: 'Swim', repeat: weeklyOn(3)});
     const [{seriesId}] = await found('swim');
     const third = occurrenceId(seriesId, '2027-01-20');
-    await editTask(third, {durationMin: 90}, 'following', 'weekly');
+    await editTask(third, {durationMin: 90}, 'following', weeklyOn(3));
     expect(await found('swim')).toMatchObject([{date: '2027-01-06'}]);
     resumeAt('2027-01-15T12:00:00+01:00');
     expect(await found('swim')).toMatchObject([{id: third, durationMin: 90}]);

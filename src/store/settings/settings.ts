@@ -2,18 +2,13 @@ import {basisOf} from '../../domain/prayer/history';
 import {pick} from '../../domain/fields';
 import {i18n} from '../../i18n';
 import {create, type Change} from '../../model/change';
-import {
-  defaultSettings,
-  settingsSchema,
-  type Settings,
-} from '../../model/settings';
+import {settingsSchema, type Settings} from '../../model/settings';
 import type {CoreServices} from '../../services/core';
 import type {Reader} from '../../services/db/engine/reader';
+import {readSettings, storeSettings} from '../../services/storedSettings';
 import type {AppThunk} from '../index';
 import {settingsChanged} from './slice';
 import {saveFailed} from '../write';
-
-export const SETTINGS_KEY = 'settings';
 
 const show =
   (settings: Partial<Settings>): AppThunk =>
@@ -45,12 +40,8 @@ async function newPeriod(
 /** Reads the stored settings, and mends the history after a kill mid-change. */
 export const loadSettings =
   (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
-    const stored = await services.storage.getItem(SETTINGS_KEY);
     const locale = services.device().languageTag.startsWith('de') ? 'de' : 'en';
-    const settings = settingsSchema.parse({
-      ...defaultSettings(locale),
-      ...JSON.parse(stored ?? '{}'),
-    });
+    const settings = await readSettings(services.storage, locale);
     dispatch(show(settings));
     await services.repository.run(async ({read, commit}) =>
       commit(await newPeriod(read, settings, services)),
@@ -63,7 +54,7 @@ export const updateSettings =
   async (dispatch, getState, services) => {
     const before = getState().settings;
     const store = (settings: Settings) =>
-      services.storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+      storeSettings(services.storage, settings);
     try {
       const settings = settingsSchema.parse({...before, ...change});
       dispatch(show(change));

@@ -10,7 +10,7 @@ import {
 import {anyDate, anyTiming} from '../../domain/testing/builders';
 import {addDays} from '../../domain/time/dates';
 import {clockAt} from '../../domain/time/zones';
-import {RECURRENCES} from '../../model/task';
+import {DAILY} from '../../model/repeat';
 import {findTask, loadDayRows} from '../../services/db/queries/dayQueries';
 import {findEarlierTitles} from '../../services/db/queries/taskQueries';
 import {selectNow, selectPlanContext} from '../selectors';
@@ -66,15 +66,15 @@ test('the preview equals Today after Save, for any day and task', () =>
   fc.assert(
     fc.asyncProperty(
       anyDay,
-      fc.constantFrom(...RECURRENCES),
+      fc.constantFrom(null, DAILY),
       fc.boolean(),
-      async (scene, recurrence, edits) => {
+      async (scene, repeat, edits) => {
         const {app, ids} = await openDay(scene);
         const fields = {
           ...scene.timing,
           title: 'Mine',
           date: scene.date,
-          recurrence,
+          repeat,
         };
         const id = edits ? ids[0] : null;
         const {outlook} = await preview(app, fields, id);
@@ -138,10 +138,10 @@ test('the forecast names the first day on which a series overruns', async () => 
     date: '2027-09-01',
     anchorPrayer: 'asr',
     durationMin: 130,
-    recurrence: 'daily',
+    repeat: DAILY,
   };
   const {task, around} = await preview(app, fields);
-  const {date} = firstOverrun(task, 'daily', around);
+  const {date} = firstOverrun(task, DAILY, around);
   await app.addTask(fields);
   const overrunOn = async day => itemsOf(await app.layoutOf(day))[0].overrunMin;
   expect([date.slice(0, 7), await overrunOn(addDays(date, -1))]).toEqual([

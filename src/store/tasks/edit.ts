@@ -64,9 +64,7 @@ export const saveTask =
         const entries = view ? await loadEntriesOf(read, id) : [];
         const edit = {view, after, draft, entries, today: context.today, newId};
         if (!view?.task.seriesId) {
-          return draft.recurrence === 'none'
-            ? saveOne(edit)
-            : startSeries(edit);
+          return draft.repeat === null ? saveOne(edit) : startSeries(edit);
         }
         const series =
           scope === 'following' && (await seriesOf(read, view, draft.date));

@@ -4,6 +4,7 @@ import {BERLIN} from '../../domain/testing/builders';
 import {MINUTE, addDays, dateRange} from '../../domain/time/dates';
 import {clockAt} from '../../domain/time/zones';
 import {create} from '../../model/change';
+import {DAILY, weeklyOn} from '../../model/repeat';
 import {loadCarried} from '../../services/db/queries/dayQueries';
 import {openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
@@ -19,7 +20,7 @@ async function withSeries(fields = {}, options = {}) {
   const planner = await openPlanner({at: `${MONDAY}T08:00+01:00`, ...options});
   await planner.addTask({
     title: 'Study',
-    recurrence: 'daily',
+    repeat: DAILY,
     checklist: steps,
     ...fields,
   });
@@ -71,7 +72,7 @@ test('a deleted occurrence stays deleted when the start moves earlier', async ()
     await app.idOn('2027-05-31'),
     {date: '2027-05-25'},
     'following',
-    'daily',
+    DAILY,
   );
   expect(await app.titles('2027-05-24', '2027-06-01')).toEqual([
     '',
@@ -108,7 +109,7 @@ test('"this and following" leaves earlier and finished occurrences, and own edit
     tuesday.task.id,
     {title: 'Revise', checklist},
     'following',
-    'daily',
+    DAILY,
   );
   expect(await app.titles(MONDAY, day(4))).toEqual([
     'Study',
@@ -141,13 +142,13 @@ test('deleting this and following keeps the earlier and the finished', async () 
 });
 
 test('a weekly series moves to another weekday', async () => {
-  const app = await withSeries({recurrence: 'weekly'});
+  const app = await withSeries({repeat: weeklyOn(1)});
   await app.editTask(await app.idOn(day(7)), {notes: 'Stored'});
   await app.editTask(
     await app.idOn(day(7)),
-    {date: day(9)},
+    {date: day(9), repeat: weeklyOn(3)},
     'following',
-    'weekly',
+    weeklyOn(1),
   );
   const titles = await app.titles(MONDAY, day(16));
   expect(titles.flatMap((title, index) => (title ? [index] : []))).toEqual([
@@ -159,9 +160,9 @@ test('a series that stops repeating leaves this one as a one-off task', async ()
   const app = await withSeries();
   await app.editTask(
     await app.idOn(day(1)),
-    {recurrence: 'none'},
+    {repeat: null},
     'following',
-    'daily',
+    DAILY,
   );
   expect(await app.titles(MONDAY, day(2))).toEqual(['Study', 'Study', '']);
   expect(await app.first(day(1))).toMatchObject({
@@ -171,13 +172,13 @@ test('a series that stops repeating leaves this one as a one-off task', async ()
 });
 
 test('a one-off task that becomes a series keeps its state and tracked time', async () => {
-  const app = await withSeries({recurrence: 'none'});
+  const app = await withSeries({repeat: null});
   const id = await app.idOn(MONDAY);
   await app.dispatch(
     write([create('timeEntry', {id: 'entry', taskId: id, start: 1, end: 2})]),
   );
   await app.dispatch(tickTask(id));
-  await app.editTask(id, {recurrence: 'daily'});
+  await app.editTask(id, {repeat: DAILY});
   const [monday, tuesday] = [await app.on(MONDAY), await app.on(day(1))];
   expect([...monday, ...tuesday].map(view => view.task.status)).toEqual([
     'done',
@@ -227,7 +228,7 @@ test.each([
     );
     await app.addTask({
       title: 'Work',
-      recurrence: 'daily',
+      repeat: DAILY,
       anchorMode: 'fixed',
       fixedTime: '09:00',
     });

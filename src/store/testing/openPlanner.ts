@@ -86,10 +86,10 @@ export async function openPlanner({
       );
       return id;
     },
-    async editTask(id, fields, scope = 'one', recurrence = 'none') {
+    async editTask(id, fields, scope = 'one', repeat = null) {
       const opened = draftOf(
         await read(reader => findTask(reader, id)),
-        recurrence,
+        repeat,
       );
       return dispatch(
         saveTask({id, opened, draft: {...opened, ...fields}, scope}),

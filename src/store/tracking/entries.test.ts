@@ -1,6 +1,7 @@
 import {startOfWeek} from '../../domain/time/dates';
 import {minutesWithin} from '../../domain/tracking/entries';
 import {percentOfGoal, spanOfDays} from '../../domain/tracking/week';
+import {DAILY} from '../../model/repeat';
 import {
   loadEntries,
   loadTasksToTime,
@@ -83,7 +84,7 @@ test('a deleted task takes its time out of the week', async () => {
 
 test('timing an occurrence gives it a row', async () => {
   const planner = await twoTasks();
-  await planner.addTask({title: 'Daily pages', recurrence: 'daily'});
+  await planner.addTask({title: 'Daily pages', repeat: DAILY});
   const offered = await planner.read(read =>
     loadTasksToTime(read, '2027-01-07', 'PAGES', null),
   );

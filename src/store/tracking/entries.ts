@@ -7,7 +7,7 @@ import {
 } from '../../domain/tracking/entries';
 import {i18n} from '../../i18n';
 import {create, patch, remove, type Change} from '../../model/change';
-import type {TimeEntry} from '../../model/task';
+import type {TimeEntry} from '../../model/timeEntry';
 import {findTask} from '../../services/db/queries/dayQueries';
 import type {Reader} from '../../services/db/engine/reader';
 import {
@@ -46,7 +46,13 @@ export const startTimer =
         return [
           ...(await stopTimerOn(read, null, start)),
           ...task,
-          create('timeEntry', {id: newId(), taskId, start, end: null}),
+          create('timeEntry', {
+            id: newId(),
+            taskId,
+            start,
+            end: null,
+            keptTitle: null,
+          }),
         ];
       }),
     );

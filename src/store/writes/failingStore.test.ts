@@ -4,6 +4,7 @@ import {blankDraft, draftOf} from '../../domain/tasks/draft';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {i18n} from '../../i18n';
 import {patch} from '../../model/change';
+import {DAILY, weeklyOn} from '../../model/repeat';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {collectBackup} from '../backup/collectBackup';
 import {importBackup} from '../backup/importBackup';
@@ -65,7 +66,7 @@ async function openInUse() {
   const open = await addTask({title: 'Report', projectId});
   const done = await addTask({title: 'Call'});
   const late = await addTask({title: 'Parcel', date: YESTERDAY});
-  await addTask({title: 'Walk', recurrence: 'daily'});
+  await addTask({title: 'Walk', repeat: DAILY});
   const milestone = {
     id: 'ms',
     projectId,
@@ -84,7 +85,7 @@ async function openInUse() {
   await dispatch(logPractice('witr', YESTERDAY, true));
   const [filter] = await read(reader => reader.all('savedFilter'));
   const [rule] = await read(reader =>
-    reader.select('task', "WHERE recurrence = 'daily'"),
+    reader.select('task', 'WHERE repeat IS NOT NULL'),
   );
   const repeat = occurrenceId(rule.id, '2027-01-08');
   return {
@@ -108,11 +109,8 @@ const newTask = fields =>
     scope: 'one',
   });
 
-async function renaming({read}, id, scope, recurrence) {
-  const opened = draftOf(
-    await read(reader => findTask(reader, id)),
-    recurrence,
-  );
+async function renaming({read}, id, scope, repeat) {
+  const opened = draftOf(await read(reader => findTask(reader, id)), repeat);
   return saveTask({id, opened, draft: {...opened, title: 'Renamed'}, scope});
 }
 
@@ -128,11 +126,10 @@ async function importing({dispatch}) {
 /** Each gives the action to dispatch, after any preparation of its own. */
 const ROW_WRITES = {
   'adding a task': () => newTask({}),
-  'adding a series': () => newTask({recurrence: 'weekly'}),
+  'adding a series': () => newTask({repeat: weeklyOn(3)}),
   'editing a task': app => renaming(app, app.open, 'one', 'none'),
-  'editing one occurrence': app => renaming(app, app.repeat, 'one', 'daily'),
-  'editing the following': app =>
-    renaming(app, app.repeat, 'following', 'daily'),
+  'editing one occurrence': app => renaming(app, app.repeat, 'one', DAILY),
+  'editing the following': app => renaming(app, app.repeat, 'following', DAILY),
   'deleting a task': app => removeTask(app.open, 'one'),
   'deleting the following': app => removeTask(app.repeat, 'following'),
   'ticking a timed task': app => tickTask(app.open),

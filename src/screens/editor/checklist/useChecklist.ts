@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import type {TextInput} from 'react-native';
 import {dropIndex, moveItem, readItems} from '../../../domain/tasks/checklist';
 import type {DraftItem} from '../../../domain/tasks/draft';
-import {useServices} from '../../../hooks/useStore';
+import {useServices} from '../../../queries/useStore';
 import {TOUCH} from '../../../theme';
 import type {EditorActions} from '../useEditorState';
 

@@ -4,7 +4,7 @@ import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {addDays, dateRange} from '../../../domain/time/dates';
 import {useDayName} from '../../../hooks/useDayName';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppSelector} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {selectToday} from '../../../store/selectors';
 import type {ChangeFields} from '../useEditorState';

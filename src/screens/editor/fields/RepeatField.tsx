@@ -1,16 +1,19 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
-import {RECURRENCES, type Recurrence} from '../../../model/task';
+import {RECURRENCES, usualRepeat} from '../../../domain/tasks/editorState';
+import type {Repeat} from '../../../model/repeat';
 import type {ChangeFields} from '../useEditorState';
 
 interface RepeatFieldProps {
-  recurrence: Recurrence;
+  repeat: Repeat | null;
+  date: string;
   onChange: ChangeFields;
 }
 
 export const RepeatField = memo(function Repeats({
-  recurrence,
+  repeat,
+  date,
   onChange,
 }: RepeatFieldProps) {
   const {t} = useTranslation();
@@ -21,8 +24,8 @@ export const RepeatField = memo(function Repeats({
           key={value}
           icon={value === 'none' ? undefined : 'repeat'}
           label={t(`editor.repeats.${value}`)}
-          selected={value === recurrence}
-          onPress={() => onChange({recurrence: value})}
+          selected={usualRepeat(value, date)?.unit === repeat?.unit}
+          onPress={() => onChange({repeat: usualRepeat(value, date)})}
         />
       ))}
     </ChipRow>

@@ -9,7 +9,7 @@ import {useStepperStyles} from '../../../components/forms/Stepper';
 import {Touch} from '../../../components/basics/Touch';
 import {STEP_MIN} from '../../../domain/tasks/remedies';
 import {clockToMinutes, minutesToClock} from '../../../domain/time/dates';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import type {ClockTime} from '../../../model/basics';
 
 interface TimeFieldProps {

@@ -14,7 +14,7 @@ import type {Almanac} from '../../../domain/prayer/prayerDay';
 import {homeWindow} from '../../../domain/tasks/draft';
 import {STEP_MIN, timingAt} from '../../../domain/tasks/remedies';
 import {MINUTE} from '../../../domain/time/dates';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import type {Instant, Prayer} from '../../../model/basics';
 import type {EditorState} from '../../../model/editorState';
 import {ANCHOR_MODES, TASK_LIMITS, type AnchorMode} from '../../../model/task';

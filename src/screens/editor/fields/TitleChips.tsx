@@ -5,18 +5,15 @@ import {AppText} from '../../../components/basics/AppText';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {foldText} from '../../../domain/fold';
 import {REUSED_FIELDS} from '../../../domain/tasks/editorState';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useFormat} from '../../../hooks/useStore';
+import {useEarlierTitles} from '../../../queries/editor';
+import {useFormat} from '../../../queries/useStore';
 import type {Task} from '../../../model/task';
-import {findEarlierTitles} from '../../../services/db/queries/taskQueries';
 import {TOUCH} from '../../../theme';
 import type {useEditorState} from '../useEditorState';
 
 interface TitleChipsProps {
   editor: ReturnType<typeof useEditorState>;
 }
-
-const LETTERS_BEFORE_OFFERING = 2;
 
 /** The parts read from the title, and earlier tasks that began the same way. */
 export function TitleChips({
@@ -26,11 +23,7 @@ export function TitleChips({
   const format = useFormat();
   const typed = foldText(draft.title);
   const prefix = useDeferredValue(typed);
-  const found = useLiveQuery(prefix, [], async read =>
-    prefix.length < LETTERS_BEFORE_OFFERING
-      ? []
-      : findEarlierTitles(read, prefix),
-  );
+  const found = useEarlierTitles(prefix);
   const projectOf = (task: Task) =>
     usable.find(project => project.id === task.projectId);
   const offers = (found.data ?? [])

@@ -8,10 +8,10 @@ import {followingPrayer} from '../../../domain/prayer/prayerDay';
 import {nextDateAhead} from '../../../domain/tasks/draft';
 import {remediesFor, type Remedy} from '../../../domain/tasks/remedies';
 import {useDayName} from '../../../hooks/useDayName';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import {useClashWords} from '../../../hooks/useTaskRows';
 import type {Prayer} from '../../../model/basics';
-import type {Recurrence} from '../../../model/task';
+import type {Repeat} from '../../../model/repeat';
 import {space} from '../../../theme';
 import type {ChangeFields} from '../useEditorState';
 import type {Planned} from '../usePlanned';
@@ -21,7 +21,7 @@ import {Verdict} from './Verdict';
 
 interface PreviewCardProps {
   planned: Planned;
-  recurrence: Recurrence;
+  repeat: Repeat | null;
   color?: string;
   onChange: ChangeFields;
 }
@@ -29,7 +29,7 @@ interface PreviewCardProps {
 /** Answers "when will this really happen?" before Save. */
 export const PreviewCard = memo(function Answer({
   planned,
-  recurrence,
+  repeat,
   color,
   onChange,
 }: PreviewCardProps) {
@@ -56,7 +56,7 @@ export const PreviewCard = memo(function Answer({
   const remedies =
     warnings.length > 0 ? remediesFor(task, outlook, around) : [];
   const past =
-    task.status === 'open' && recurrence === 'none' && item.end <= around.now;
+    task.status === 'open' && repeat === null && item.end <= around.now;
 
   const ahead = past ? nextDateAhead(task, around) : task.date;
 
@@ -101,8 +101,8 @@ export const PreviewCard = memo(function Answer({
             text={t('preview.fits', {prayer: nextAfter(item.prayer)})}
           />
         )}
-        {recurrence !== 'none' && item.overrunMin === 0 && (
-          <Forecast planned={planned} recurrence={recurrence} />
+        {repeat !== null && item.overrunMin === 0 && (
+          <Forecast planned={planned} repeat={repeat} />
         )}
       </View>
       {(remedies.length > 0 || ahead !== task.date) && (

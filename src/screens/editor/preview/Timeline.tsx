@@ -10,7 +10,7 @@ import {lengthOf, overlapOf, type Span} from '../../../domain/schedule/spans';
 import type {Preview} from '../../../domain/tasks/preview';
 import {movedBy, resizedBy, stretchFor} from '../../../domain/tasks/timeline';
 import {MINUTE} from '../../../domain/time/dates';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import type {Instant} from '../../../model/basics';
 import type {Task} from '../../../model/task';
 import {

@@ -14,7 +14,7 @@ import {
   type DraftRow,
 } from '../../../domain/timetable/cells';
 import {isError, type CellProblem} from '../../../domain/timetable/problems';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../../model/basics';
 import {space} from '../../../theme';
 import {useProblemText} from './ProblemList';

@@ -18,7 +18,7 @@ import {
   MAX_SHEET_LENGTH,
   readTimetable,
 } from '../../../domain/timetable/readTimetable';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppSelector} from '../../../queries/useStore';
 import {MADHABS} from '../../../model/settings';
 import {pickTextFile} from '../../../services/device/files';
 import type {OpenMonth} from '../../../store/mosque/timetable';

@@ -8,7 +8,7 @@ import {IconButton} from '../../../components/basics/IconButton';
 import {Screen} from '../../../components/layout/Screen';
 import {mergeDrafts, type TimeKind} from '../../../domain/timetable/cells';
 import {calculatedDraft} from '../../../domain/timetable/fill';
-import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import type {OpenMonth} from '../../../store/mosque/timetable';
 import {selectSettings} from '../../../store/selectors';

@@ -9,7 +9,7 @@ import {
   type TimeKind,
 } from '../../../domain/timetable/cells';
 import type {MonthCheck} from '../../../domain/timetable/monthEdit';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../../model/basics';
 import {radius, space, themedStyles} from '../../../theme';
 

@@ -10,7 +10,7 @@ import {
   type CellProblem,
   type SheetProblem,
 } from '../../../domain/timetable/problems';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {space} from '../../../theme';
 import {useColumnName} from './useColumnName';

@@ -4,7 +4,7 @@ import {Button} from '../../../components/basics/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {datesOfMonth} from '../../../domain/time/dates';
 import type {MonthCheck} from '../../../domain/timetable/monthEdit';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {FailureBanner} from '../RequestState';
 import {useSending} from '../../../hooks/useRequest';

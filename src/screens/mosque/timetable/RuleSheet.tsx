@@ -14,7 +14,7 @@ import {
   type TimeKind,
 } from '../../../domain/timetable/cells';
 import {fillByRule} from '../../../domain/timetable/fill';
-import {useFormat} from '../../../hooks/useStore';
+import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import type {OpenMonth} from '../../../store/mosque/timetable';
 import {KindChoice} from './KindChoice';

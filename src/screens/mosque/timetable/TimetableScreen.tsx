@@ -11,7 +11,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useFormat,
-} from '../../../hooks/useStore';
+} from '../../../queries/useStore';
 import {dateSchema} from '../../../model/basics';
 import {openMonth} from '../../../store/mosque/timetable';
 import {selectToday} from '../../../store/selectors';

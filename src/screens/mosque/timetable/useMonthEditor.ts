@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {mergeDrafts, type Draft} from '../../../domain/timetable/cells';
 import {checkMonth} from '../../../domain/timetable/monthEdit';
-import {useAppDispatch} from '../../../hooks/useStore';
+import {useAppDispatch} from '../../../queries/useStore';
 import {
   keepMonth,
   publishMonth,

@@ -2,7 +2,32 @@ import {checklistsByTask, isRule} from '../../../domain/series/recurrence';
 import {documentOf} from '../../../domain/search/terms';
 import {MINUTE} from '../../../domain/time/dates';
 import type {Row, Rows} from '../../../model/entities';
-import {MAX_PARAMS, inChunks, placeholders, type Statement} from './database';
+import {
+  MAX_PARAMS,
+  inChunks,
+  placeholders,
+  type Database,
+  type Statement,
+} from './database';
+
+/** A prefix of an indexed length is read lazily, as a whole word is. */
+const PREFIXES = '1,2,3,4,5,6,7,8,9,10';
+
+/** Text is folded before it is indexed, so the tokenizers only split it. */
+const FULL_TEXT = {
+  fts4: `fts4(body, tokenize=simple, order=DESC, matchinfo=fts3, prefix="${PREFIXES}")`,
+  fts5: `fts5(body, tokenize=ascii, detail=none, columnsize=0, prefix='${PREFIXES}')`,
+};
+
+/** Makes the full-text table anew, in place of that of any earlier version. */
+export const resetSearchIndex = (
+  fullText: Database['fullText'],
+): Statement[] => [
+  ['DROP TABLE IF EXISTS taskSearch'],
+  [`CREATE VIRTUAL TABLE taskSearch USING ${FULL_TEXT[fullText]}`],
+];
+
+export const CLEAR_SEARCH_INDEX: Statement[] = [['DELETE FROM taskSearch']];
 
 /** A document's key is its rank times this, plus its task's `seq`. */
 export const SEQ_SPAN = 2 ** 24;

@@ -2,8 +2,8 @@ import {z} from 'zod';
 import {foldText} from '../../../domain/fold';
 import {latestStamp} from '../../../domain/stamps';
 import {
-  ENTITY_SCHEMAS,
-  KINDS,
+  REGISTRY,
+  perKind,
   type Kind,
   type Row,
   type StampedRow,
@@ -25,40 +25,64 @@ export interface StoredRow<K extends Kind = Kind> extends StampedRow<K> {
 /** How a kind's fields map to columns, read off its schema. */
 function describe(kind: Kind) {
   const shape: Record<string, z.ZodType> = {
-    ...ENTITY_SCHEMAS[kind].shape,
+    ...REGISTRY[kind].schema.shape,
     deleted: z.boolean(),
   };
   const fields = Object.keys(shape);
-  const flags = fields.filter(name => shape[name] instanceof z.ZodBoolean);
-  const nested = fields.filter(
-    name =>
-      shape[name] instanceof z.ZodArray || shape[name] instanceof z.ZodObject,
-  );
+  const typeOf = (name: string) => {
+    const schema = shape[name];
+    return (
+      (schema instanceof z.ZodNullable
+        ? (schema.unwrap() as z.ZodType)
+        : schema
+      )?.type ?? ''
+    );
+  };
+  const ofType = (...types: string[]) =>
+    fields.filter(name => types.includes(typeOf(name)));
+  const flags = ofType('boolean');
+  const nested = ofType('array', 'object', 'record', 'union');
+  const numbers = ofType('boolean', 'number', 'literal');
   const derived = kind === 'task' ? ['titleKey'] : [];
   const written = [...fields, 'updatedAt', 'stamps', 'unsent', ...derived];
   return {
     fields,
     flags,
     nested,
+    declared: [...fields, ...derived].map(name => {
+      const type = numbers.includes(name) ? 'INTEGER' : 'TEXT';
+      return `"${name}" ${type}${shape[name] instanceof z.ZodNullable ? '' : ' NOT NULL'}`;
+    }),
     written: written.map(name => `"${name}"`),
     selected: fields.map(name => `${kind}."${name}" AS "${name}"`).join(','),
   };
 }
 
-const TABLES = Object.fromEntries(
-  KINDS.map(kind => [kind, describe(kind)]),
-) as Record<Kind, ReturnType<typeof describe>>;
+const TABLES = perKind(describe);
+
+/**
+ * `seq` is a rowid that survives VACUUM, and `unsent` lists the fields that no
+ * server has confirmed.
+ */
+export const createTable = (kind: Kind) =>
+  `CREATE TABLE ${kind} (seq INTEGER PRIMARY KEY, updatedAt INTEGER NOT NULL,
+    stamps TEXT NOT NULL, unsent TEXT, ${TABLES[kind].declared}, UNIQUE (id))`;
 
 export const columnsOf = (kind: Kind) => TABLES[kind].selected;
 
 /** Converts in place, as the driver's row has no other owner. */
 export function decodeRow<K extends Kind>(kind: K, raw: SqlRow): Row<K> {
   const row: Record<string, unknown> = raw;
+  // A row of an earlier version lacks the newer columns.
   for (const name of TABLES[kind].flags) {
-    row[name] = raw[name] === 1;
+    if (name in raw) {
+      row[name] = raw[name] === 1;
+    }
   }
   for (const name of TABLES[kind].nested) {
-    row[name] = JSON.parse(String(raw[name]));
+    if (name in raw) {
+      row[name] = JSON.parse(String(raw[name]));
+    }
   }
   return row as Row<K>;
 }

@@ -1,10 +1,10 @@
 import {changedRow, nextStamp} from '../../../domain/stamps';
 import type {Instant} from '../../../model/basics';
 import type {Change} from '../../../model/change';
-import {KINDS, type Kind, type Row} from '../../../model/entities';
+import {KINDS, type Kind} from '../../../model/entities';
 import type {Statement} from './database';
 import type {Reader} from './reader';
-import {indexTasks, unindexTasks} from './searchIndex';
+import {reindex} from './reindex';
 import {insertRows, updateRow, type StoredRow} from './tables';
 
 /** Rewrites one row, stamps and marks included. Undefined leaves it alone. */
@@ -65,52 +65,6 @@ export async function applyEdits(
     return [...written.values()];
   });
   return (await Promise.all(perKind)).flat();
-}
-
-/** What a search document holds, is filtered by or is ordered by. */
-const SEARCHED_FIELDS = [
-  'title',
-  'notes',
-  'text',
-  'projectId',
-  'priority',
-  'status',
-  'completedAt',
-  'date',
-  'untilDate',
-  'deleted',
-];
-
-function changesSearchText({before, after}: WrittenRow): boolean {
-  const old: Record<string, unknown> | undefined = before?.row;
-  const row: Record<string, unknown> = after.row;
-  return SEARCHED_FIELDS.some(field => old?.[field] !== row[field]);
-}
-
-async function reindex(read: Reader, written: readonly WrittenRow[]) {
-  const ofKind = <K extends Kind>(kind: K, rows = written) =>
-    rows
-      .filter(each => each.kind === kind)
-      .map(each => each.after.row as unknown as Row<K>);
-  const latest = <T extends {id: string}>(...versions: T[][]) => [
-    ...new Map(versions.flat().map(row => [row.id, row])).values(),
-  ];
-  const stale = written.filter(changesSearchText);
-  const ids = new Set([
-    ...ofKind('task', stale).map(task => task.id),
-    ...ofKind('checklistItem', stale).map(item => item.taskId),
-  ]);
-  const [tasks, items] = await Promise.all([
-    read.selectIn('task', 'id', [...ids]),
-    read.selectIn('checklistItem', 'taskId', [...ids]),
-  ]);
-  return {
-    unindex: unindexTasks(tasks.map(task => task.id)),
-    index: indexTasks({
-      task: latest(tasks, ofKind('task')).filter(task => ids.has(task.id)),
-      checklistItem: latest(items, ofKind('checklistItem')),
-    }),
-  };
 }
 
 /** The statements that store the rows and keep the search index true. */

@@ -1,14 +1,10 @@
 import {slotHolders} from '../../../domain/backup/links';
 import {SENT_KINDS} from '../../../model/api/sync';
-import {
-  perKind,
-  type BackupData,
-  type BackupEntry,
-} from '../../../model/backup';
-import {KINDS, type Kind} from '../../../model/entities';
+import {type BackupData, type BackupEntry} from '../../../model/backup';
+import {perKind, KINDS, type Kind} from '../../../model/entities';
 import type {Statement} from '../engine/database';
 import type {Reader} from '../engine/reader';
-import {indexTasks} from '../engine/searchIndex';
+import {CLEAR_SEARCH_INDEX, indexTasks} from '../engine/searchIndex';
 import {insertRows} from '../engine/tables';
 
 /** Android runs a query again for every 2 MB of its result. */
@@ -68,9 +64,8 @@ export function replaceEverything(data: BackupData): Statement[] {
   });
   return [
     ["DELETE FROM meta WHERE key LIKE 'sync.%'"],
-    ...['taskSearch', ...KINDS].map((table): Statement => [
-      `DELETE FROM ${table}`,
-    ]),
+    ...CLEAR_SEARCH_INDEX,
+    ...KINDS.map((table): Statement => [`DELETE FROM ${table}`]),
     ...inserts,
     ...indexTasks(data),
   ];

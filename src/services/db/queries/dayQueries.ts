@@ -26,7 +26,7 @@ export async function withChecklists(
 
 /** The task rows that `tasksBetween` needs for these dates. */
 export function loadTaskRows(read: Reader, from: IsoDate, to: IsoDate) {
-  const rules = "recurrence <> 'none' AND deleted = 0";
+  const rules = 'repeat IS NOT NULL AND deleted = 0';
   return read.select(
     'task',
     `WHERE seq IN (
@@ -67,7 +67,7 @@ export async function loadCarried(
   const tasks = await read.select(
     'task',
     `INDEXED BY taskCarried WHERE carriesOver = 1 AND status = 'open'
-      AND deleted = 0 AND date < ?
+      AND deleted = 0 AND later = 0 AND date < ?
       ${userId ? 'AND (assigneeId IS NULL OR assigneeId = ?)' : ''}
       ORDER BY date DESC LIMIT ${limit}`,
     userId ? [today, userId] : [today],

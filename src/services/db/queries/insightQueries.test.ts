@@ -8,6 +8,7 @@ import {
 } from '../../../domain/sample/generateSample';
 import {MINUTE} from '../../../domain/time/dates';
 import {create, patch, remove} from '../../../model/change';
+import {DAILY} from '../../../model/repeat';
 import {openNodeDatabase} from '../drivers/nodeDatabase';
 import {DRIVERS} from '../drivers/testing/drivers';
 import {loadFacts, loadTrackedMinutes} from './insightQueries';
@@ -86,7 +87,7 @@ test('a series is planned once a day, bar its deleted days', async () => {
     task('s', {
       ...OPEN,
       seriesId: 's',
-      recurrence: 'daily',
+      repeat: DAILY,
       date: '2027-01-03',
     }),
     task('s@2027-01-06', slot('2027-01-06')),

@@ -6,7 +6,8 @@ import {isMine} from '../../../domain/schedule/planDays';
 import {tasksBetween} from '../../../domain/series/recurrence';
 import {MINUTE, addDays} from '../../../domain/time/dates';
 import type {IsoDate, Prayer} from '../../../model/basics';
-import type {AnchorMode, TimeEntry} from '../../../model/task';
+import type {AnchorMode} from '../../../model/task';
+import type {TimeEntry} from '../../../model/timeEntry';
 import type {PrayerMark} from '../../../model/worship';
 import {asText, queryPacked} from '../engine/packedQuery';
 import type {Reader} from '../engine/reader';
@@ -39,7 +40,7 @@ function loadStoredTasks(
       TICKED_BY_OTHER,
       "assigneeId <> nullif(?, '')",
     ],
-    from: `task WHERE deleted = 0 AND recurrence = 'none' AND seq IN (
+    from: `task WHERE deleted = 0 AND repeat IS NULL AND seq IN (
       SELECT seq FROM task WHERE date BETWEEN ? AND ?
       UNION ALL SELECT seq FROM task WHERE completedAt BETWEEN ? AND ?
       UNION ALL SELECT seq FROM task WHERE id IN (
@@ -82,6 +83,7 @@ function loadTracked(read: Reader, reach: Period) {
       taskId: next(),
       start: Number(next()),
       end: instantOrNull(next()),
+      keptTitle: null,
     }),
   });
 }
@@ -108,7 +110,7 @@ async function loadBareOccurrences(
   const [rules, stored] = await Promise.all([
     read.select(
       'task',
-      `INDEXED BY taskRules WHERE recurrence <> 'none' AND deleted = 0
+      `INDEXED BY taskRules WHERE repeat IS NOT NULL AND deleted = 0
         AND (untilDate IS NULL OR untilDate >= ?)`,
       [from],
     ),

@@ -33,7 +33,7 @@ const STATUS_RANGE = {
 
 /** Leaves out missed occurrences and ended series. It takes today's date. */
 const NOT_LAPSED = `(status = 'done' OR seriesId IS NULL OR carriesOver = 1
-  OR ? <= CASE recurrence WHEN 'none' THEN date ELSE COALESCE(untilDate, '9') END)`;
+  OR ? <= CASE WHEN repeat IS NULL THEN date ELSE COALESCE(untilDate, '9') END)`;
 
 /** The first matches in one project, or any, and of one priority, or any. */
 function readMatches(

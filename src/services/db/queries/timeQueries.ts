@@ -3,9 +3,10 @@ import {isMine} from '../../../domain/schedule/planDays';
 import {tasksBetween} from '../../../domain/series/recurrence';
 import {addDays, daysBetween} from '../../../domain/time/dates';
 import type {IsoDate} from '../../../model/basics';
+import type {TimeEntry} from '../../../model/timeEntry';
 import {loadTaskRows} from './dayQueries';
 import type {Span} from '../../../domain/schedule/spans';
-import type {Task, TimeEntry} from '../../../model/task';
+import type {Task} from '../../../model/task';
 import type {Reader} from '../engine/reader';
 
 /**

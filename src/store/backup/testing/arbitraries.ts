@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {z} from 'zod';
-import {PARENTS, perKind} from '../../../model/backup';
-import {ENTITY_SCHEMAS, KINDS} from '../../../model/entities';
+import {perKind, REGISTRY, KINDS} from '../../../model/entities';
 import {settingsSchema} from '../../../model/settings';
 
 const dates = fc
@@ -12,8 +11,12 @@ const ids = fc.constantFrom('a', 'b', 'c', 'a@2027-01-06');
 
 function valuesOf(schema, key = '') {
   const {type, minimum: min, maximum: max} = schema;
-  if (schema.anyOf) {
-    return fc.oneof(...schema.anyOf.map(each => valuesOf(each, key)));
+  const choices = schema.anyOf ?? schema.oneOf;
+  if (choices) {
+    return fc.oneof(...choices.map(each => valuesOf(each, key)));
+  }
+  if ('const' in schema) {
+    return fc.constant(schema.const);
   }
   if (schema.enum || type === 'null' || type === 'boolean') {
     const fixed = type === 'null' ? [null] : [true, false];
@@ -34,7 +37,10 @@ function valuesOf(schema, key = '') {
     );
   }
   if (type === 'array') {
-    return fc.array(valuesOf(schema.items), {maxLength: 3});
+    return fc.array(valuesOf(schema.items), {
+      minLength: schema.minItems,
+      maxLength: 3,
+    });
   }
   if (type === 'integer' || type === 'number') {
     // Adding zero turns −0 into 0, as JSON does.
@@ -75,10 +81,11 @@ export const anyData = fc.record(
   perKind(kind =>
     fc.uniqueArray(
       fc
-        .tuple(anyOf(ENTITY_SCHEMAS[kind]), fc.boolean(), stamp, stamp)
+        .tuple(anyOf(REGISTRY[kind].schema), fc.boolean(), stamp, stamp)
         .map(([row, deleted, all, own]) => ({
           ...row,
-          deleted: deleted && KINDS.some(child => PARENTS[child] === kind),
+          deleted:
+            deleted && KINDS.some(child => REGISTRY[child].parent === kind),
           stamps: {'*': all, deleted: own},
         })),
       {minLength: 1, maxLength: 3, selector: row => row.id},

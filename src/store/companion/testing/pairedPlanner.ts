@@ -1,7 +1,8 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {mosqueDayId} from '../../../domain/prayer/prayerDay';
+import {mosqueDayId} from '../../../domain/prayer/dayCalls';
 import {create} from '../../../model/change';
+import {DAILY} from '../../../model/repeat';
 import {markPrayer} from '../../day/prayerLog';
 import {updateSettings} from '../../settings/settings';
 import {tickTask} from '../../tasks/status';
@@ -118,7 +119,7 @@ export async function planFixtureDay({dispatch, addTask}) {
     id: 'walk',
     title: 'Walk',
     anchorPrayer: 'maghrib',
-    recurrence: 'daily',
+    repeat: DAILY,
     ...offset,
   });
   await addTask({id: 'call', title: 'Call the bank', date: '2027-01-13'});

@@ -1,8 +1,8 @@
-import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useLiveQuery} from './cache/useLiveQuery';
 
 /** A shared project's members, the owner first; undefined while they load. */
 export function useMembers(projectId: string | null) {
-  const live = useLiveQuery(`members ${projectId}`, ['member'], async read =>
+  const live = useLiveQuery(['members', projectId], ['member'], async read =>
     projectId === null
       ? []
       : read.select(
@@ -13,3 +13,7 @@ export function useMembers(projectId: string | null) {
   );
   return live.current ? live.data : undefined;
 }
+
+/** The members of every shared project. */
+export const useAllMembers = () =>
+  useLiveQuery(['allMembers'], ['member'], read => read.all('member')).data;

@@ -3,24 +3,28 @@ import {firstOpenDate} from '../domain/practices/days';
 import {listedPractices, type PracticeTiming} from '../domain/practices/list';
 import type {RecentHistory} from '../domain/practices/streaks';
 import type {IsoDate} from '../model/basics';
-import {loadLogRows} from '../services/db/queries/worshipQueries';
+import {
+  loadLogRows,
+  loadRunningPauses,
+} from '../services/db/queries/worshipQueries';
 import {settledStreak} from '../store/practices/settledStreak';
 import {selectToday} from '../store/selectors';
-import {useLiveQuery, useLiveRows, type Live} from './useLiveQuery';
+import {useLiveQuery, useLiveRows} from './cache/useLiveQuery';
+import type {Live} from './live';
 import {useAppSelector, useFormat, useServices} from './useStore';
 
 const LOG_KINDS = ['practiceLog', 'pause'] as const;
 
 /** Every practice, stopped ones too, in the order of the day. */
 export function usePractices() {
-  const live = useLiveRows('practices', ['practice'], async read => ({
+  const live = useLiveRows(['practices'], ['practice'], async read => ({
     practice: await read.all('practice'),
   }));
   return {...live, data: live.data && listedPractices(live.data)};
 }
 
 export function useLogRows(practiceId: string, from: IsoDate, to: IsoDate) {
-  return useLiveRows(`${practiceId}/${from}/${to}`, LOG_KINDS, read =>
+  return useLiveRows(['practiceLogs', practiceId, from, to], LOG_KINDS, read =>
     loadLogRows(read, practiceId, from, to),
   );
 }
@@ -30,8 +34,10 @@ export function useRecentHistory(practiceId: string): Live<RecentHistory> {
   const {repository} = useServices();
   const today = useAppSelector(selectToday);
   const logs = useLogRows(practiceId, firstOpenDate(today), today);
-  const older = useLiveQuery(`${practiceId}/${today}`, LOG_KINDS, read =>
-    settledStreak(repository, read, practiceId, today),
+  const older = useLiveQuery(
+    ['settledStreak', practiceId, today],
+    LOG_KINDS,
+    read => settledStreak(repository, read, practiceId, today),
   );
   const current = logs.current && older.current;
   return {
@@ -55,3 +61,11 @@ export function useTimingWords() {
       duration: format.duration(offsetMin),
     });
 }
+
+export const useBadges = (practiceId: string) =>
+  useLiveQuery(['badges', practiceId], ['badge'], read =>
+    read.select('badge', 'WHERE practiceId = ? AND deleted = 0', [practiceId]),
+  );
+
+export const useRunningPauseRows = () =>
+  useLiveRows(['runningPauses'], ['pause'], loadRunningPauses);

@@ -1,23 +1,17 @@
 import {useMemo} from 'react';
 import {projectAllowance} from '../domain/access';
-import type {Rows} from '../model/entities';
+import type {IsoDate} from '../model/basics';
+import {countOpenTasks} from '../services/db/queries/searchQueries';
 import {selectAccess} from '../store/selectors';
-import {useLiveRows, type SharedResult} from './useLiveQuery';
+import {useLiveRows, useLiveQuery} from './cache/useLiveQuery';
 import {useAppSelector} from './useStore';
-
-const latest: SharedResult<Rows<'project'>> = new WeakMap();
 
 /** Every project, archived ones included, with the free limit's verdict. */
 export function useProjects() {
   const access = useAppSelector(selectAccess);
-  const live = useLiveRows(
-    'projects',
-    ['project'],
-    async read => ({
-      project: await read.all('project'),
-    }),
-    latest,
-  );
+  const live = useLiveRows(['projects'], ['project'], async read => ({
+    project: await read.all('project'),
+  }));
   const rows = live.data?.project;
   const derived = useMemo(() => {
     const projects = (rows ?? []).filter(project => !project.deleted);
@@ -31,3 +25,13 @@ export function useProjects() {
   }, [rows, access]);
   return {live, ...derived};
 }
+
+export const useOpenTaskCounts = (today: IsoDate) =>
+  useLiveQuery(['openTaskCounts', today], ['task', 'project'], read =>
+    countOpenTasks(read, today),
+  );
+
+export const useMilestoneRows = (projectId: string) =>
+  useLiveRows(['milestones', projectId], ['milestone'], async read => ({
+    milestone: await read.selectIn('milestone', 'projectId', [projectId]),
+  }));

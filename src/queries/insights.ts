@@ -4,18 +4,18 @@ import {
   buildLedger,
   narrowTo,
   type ProjectFilter,
-} from '../../domain/insights/ledger';
+} from '../domain/insights/ledger';
 import {
   RANGE_WEEKS,
   covers,
   periodAt,
   reachOf,
-} from '../../domain/insights/period';
-import {buildReport} from '../../domain/insights/report';
-import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {useAppSelector, useServices} from '../../hooks/useStore';
-import {loadFacts} from '../../services/db/queries/insightQueries';
-import {selectNow, selectToday, selectUserId} from '../../store/selectors';
+} from '../domain/insights/period';
+import {buildReport} from '../domain/insights/report';
+import {useLiveQuery} from './cache/useLiveQuery';
+import {useAppSelector, useServices} from './useStore';
+import {loadFacts} from '../services/db/queries/insightQueries';
+import {selectNow, selectToday, selectUserId} from '../store/selectors';
 
 const KINDS = [
   'task',
@@ -50,14 +50,10 @@ export function useReport(weeks: number, page: number, project: ProjectFilter) {
   const widest = reachOf(periodAt(today, WIDEST, 0));
   const reach =
     widened && covers(widest, reachOf(period)) ? widest : reachOf(period);
-  const live = useLiveQuery(
-    `${reach.from}/${reach.to}/${userId}`,
-    KINDS,
-    async read => ({
-      reach,
-      ledger: buildLedger(await loadFacts(read, reach, userId), now()),
-    }),
-  );
+  const live = useLiveQuery(['insights', reach, userId], KINDS, async read => ({
+    reach,
+    ledger: buildLedger(await loadFacts(read, reach, userId), now()),
+  }));
   const {data, retry} = live;
 
   const loaded = data !== undefined;

@@ -1,19 +1,12 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useMemo, useRef, useState} from 'react';
 import {shallowEqual} from 'react-redux';
-import {withChanges} from '../domain/stamps';
-import type {Kind, Rows} from '../model/entities';
-import type {Reader} from '../services/db/engine/reader';
-import {servicesOf, type AppStore} from '../store';
-import {useAppSelector, useAppStore} from './useStore';
-
-export interface Live<T> {
-  /** The latest result, which is the previous key's until `current`. */
-  data: T | undefined;
-  current: boolean;
-  failed: boolean;
-  retry(): void;
-}
+import {withChanges} from '../../domain/stamps';
+import type {Kind, Rows} from '../../model/entities';
+import type {Reader} from '../../services/db/engine/reader';
+import {servicesOf, type AppStore} from '../../store';
+import type {Live} from '../live';
+import {useAppSelector, useAppStore} from '../useStore';
 
 interface Result<T> {
   key?: string;
@@ -25,8 +18,8 @@ interface Result<T> {
   failed: boolean;
 }
 
-/** The latest result of one query, from which its next user starts. */
-export type SharedResult<T> = WeakMap<AppStore, Result<T>>;
+/** The query's name, then every value that its read depends on. */
+export type QueryKey = readonly [name: string, ...parts: unknown[]];
 
 function revisionOf(store: AppStore, kinds: readonly Kind[]): number {
   const {revisions} = store.getState().writes;
@@ -38,22 +31,21 @@ function revisionOf(store: AppStore, kinds: readonly Kind[]): number {
  * A screen that is out of sight catches up when it is next shown.
  */
 export function useLiveQuery<T>(
-  key: string,
+  queryKey: QueryKey,
   kinds: readonly Kind[],
   load: (read: Reader) => Promise<T>,
-  shared?: SharedResult<T>,
 ): Live<T> & {writes: number} {
+  const key = JSON.stringify(queryKey);
   const store = useAppStore();
   const navigation = useContext(NavigationContext);
-  const [result, setResult] = useState<Result<T>>(() => {
-    const known = shared?.get(store);
-    const upToDate =
-      known?.key === key && known.revision === revisionOf(store, kinds);
-    return upToDate ? known : {writes: 0, revision: -1, failed: false};
+  const [result, setResult] = useState<Result<T>>({
+    writes: 0,
+    revision: -1,
+    failed: false,
   });
   const [attempt, setAttempt] = useState(0);
-  const latest = useRef({kinds, load, shared, result});
-  latest.current = {kinds, load, shared, result};
+  const latest = useRef({kinds, load, result});
+  latest.current = {kinds, load, result};
 
   useEffect(() => {
     const query = latest.current;
@@ -72,7 +64,6 @@ export function useLiveQuery<T>(
         const writes = store.getState().writes.count;
         const data = await query.load(read);
         const loaded = {key, data, writes, revision: seen, failed: false};
-        query.shared?.set(store, loaded);
         return active && setResult(loaded);
       }
     }
@@ -113,12 +104,11 @@ export function useLiveQuery<T>(
  * not have found, so filter it.
  */
 export function useLiveRows<K extends Kind>(
-  key: string,
+  key: QueryKey,
   kinds: readonly K[],
   load: (read: Reader) => Promise<Rows<K>>,
-  shared?: SharedResult<Rows<K>>,
 ): Live<Rows<K>> {
-  const live = useLiveQuery(key, kinds, load, shared);
+  const live = useLiveQuery(key, kinds, load);
   const {data: loaded, writes} = live;
   const newer = useAppSelector(
     state =>

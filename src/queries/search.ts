@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {TaskFilter} from '../domain/search/filter';
 import {PAGE_SIZE, searchTasks} from '../services/db/queries/searchQueries';
 import {selectToday} from '../store/selectors';
-import {useLiveQuery} from './useLiveQuery';
+import {useLiveQuery, useLiveRows} from './cache/useLiveQuery';
 import {useAppSelector} from './useStore';
 
 /** Live results, a page at a time. A new search starts at its first page. */
@@ -16,7 +16,7 @@ export function useTaskSearch(
   const [shown, setShown] = useState({search, limit: firstPage});
   const limit = shown.search === search ? shown.limit : firstPage;
   const live = useLiveQuery(
-    `${search}/${limit}`,
+    ['search', search, limit],
     ['task', 'checklistItem'],
     read => searchTasks(read, {text, filter, today, limit}),
   );
@@ -32,3 +32,8 @@ export function useTaskSearch(
     },
   };
 }
+
+export const useSavedFilterRows = () =>
+  useLiveRows(['savedFilters'], ['savedFilter'], async read => ({
+    savedFilter: await read.all('savedFilter'),
+  }));

@@ -1,0 +1,16 @@
+import {z} from 'zod';
+import {instantSchema} from './basics';
+
+/** The fields of a task that the scheduler keeps, and no form shows. */
+export const placementSchema = z.object({
+  /** Set when a window task is put into the window that is running. */
+  notBefore: instantSchema.nullable(),
+  /** Whether it stands in "Carried over" while open on a past day. */
+  carriesOver: z.boolean(),
+});
+
+/** Those of a new one-off task. Rows of version 1 get the ones that they lack. */
+export const NEW_PLACEMENT: z.infer<typeof placementSchema> = {
+  notBefore: null,
+  carriesOver: true,
+};

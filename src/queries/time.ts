@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {usualDuration} from '../domain/insights/usualDuration';
+import type {Span} from '../domain/schedule/spans';
+import {isForgotten} from '../domain/tracking/entries';
+import type {IsoDate} from '../model/basics';
+import {loadTrackedMinutes} from '../services/db/queries/insightQueries';
+import {
+  loadEntries,
+  loadTasksToTime,
+  loadUnended,
+} from '../services/db/queries/timeQueries';
+import {selectNow} from '../store/selectors';
+import {startTimer, stopTimer} from '../store/tracking/entries';
+import {useLiveQuery} from './cache/useLiveQuery';
+import {useAppDispatch, useAppSelector} from './useStore';
+
+/** The running timer, and one that waits for its real end. */
+export function useRunningEntry() {
+  const now = useAppSelector(selectNow);
+  const {data = []} = useLiveQuery(
+    ['unendedEntries'],
+    ['timeEntry', 'task'],
+    loadUnended,
+  );
+  return {
+    running: data.find(entry => !isForgotten(entry, now)),
+    forgotten: data.find(entry => isForgotten(entry, now)),
+  };
+}
+
+/** The props of a control that starts or stops one task's timer. */
+export function useTimerToggle(taskId: string) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const on = useRunningEntry().running?.taskId === taskId;
+  return {
+    icon: on ? ('stop-circle' as const) : ('play-circle-outline' as const),
+    label: t(on ? 'time.stop' : 'time.start'),
+    toggle: () => dispatch(on ? stopTimer(taskId) : startTimer(taskId)),
+  };
+}
+
+export type {TitledEntry} from '../services/db/queries/timeQueries';
+
+export const useEntries = (span: Span) =>
+  useLiveQuery(['entries', span], ['timeEntry', 'task'], read =>
+    loadEntries(read, span),
+  );
+
+export const useTasksToTime = (
+  date: IsoDate,
+  text: string,
+  userId: string | null,
+) =>
+  useLiveQuery(['tasksToTime', date, text, userId], ['task'], read =>
+    loadTasksToTime(read, date, text, userId),
+  );
+
+/** How long tasks of this title took, where they were timed. */
+export const useUsualDuration = (title: string) =>
+  useLiveQuery(['usualDuration', title], ['timeEntry'], async read =>
+    usualDuration(await loadTrackedMinutes(read, title)),
+  ).data;
