@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {usualDuration} from '../domain/insights/usualDuration';
 import type {Span} from '../domain/schedule/spans';
+import {whenDone} from '../domain/tracking/doneTime';
 import {isForgotten} from '../domain/tracking/entries';
 import type {IsoDate} from '../model/basics';
 import {loadTrackedMinutes} from '../services/db/queries/insightQueries';
@@ -10,9 +11,10 @@ import {
   loadUnended,
 } from '../services/db/queries/timeQueries';
 import {selectNow} from '../store/selectors';
+import {loadDoneEvidence} from '../store/tracking/doneTime';
 import {startTimer, stopTimer} from '../store/tracking/entries';
 import {useLiveQuery} from './cache/useLiveQuery';
-import {useAppDispatch, useAppSelector} from './useStore';
+import {useAppDispatch, useAppSelector, useAppStore} from './useStore';
 
 /** The running timer, and one that waits for its real end. */
 export function useRunningEntry() {
@@ -61,3 +63,26 @@ export const useUsualDuration = (title: string) =>
   useLiveQuery(['usualDuration', title], ['timeEntry'], async read =>
     usualDuration(await loadTrackedMinutes(read, title)),
   ).data;
+
+/** When a task counts as done; null while it is open. */
+export function useDoneTime(taskId: string) {
+  const store = useAppStore();
+  return useLiveQuery(
+    ['doneTime', taskId],
+    ['task', 'timeEntry'],
+    async read => {
+      const task = await read.find('task', taskId);
+      if (!task || task.completedAt === null) {
+        return null;
+      }
+      const state = store.getState();
+      const evidence = await loadDoneEvidence(
+        read,
+        state,
+        task,
+        task.completedAt,
+      );
+      return {at: whenDone(evidence), corrected: task.doneAt !== null};
+    },
+  ).data;
+}

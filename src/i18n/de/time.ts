@@ -53,6 +53,11 @@ export const time = {
       overlap:
         'Das überschneidet sich mit „{{title}}“ ({{from}} – {{to}}). Ändere einen der beiden Einträge.',
     },
+    done: {
+      offer: 'Um {{time}} erledigt',
+      label: 'Erledigt',
+      reset: 'Zurücksetzen',
+    },
     usual: 'Dafür brauchst du meist {{duration}} ({{samples}}-mal gemessen)',
     useUsual: 'Übernehmen',
   },

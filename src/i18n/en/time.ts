@@ -52,6 +52,11 @@ export const time = {
       overlap:
         'This overlaps “{{title}}” ({{from}} – {{to}}). Change one of the two.',
     },
+    done: {
+      offer: 'Done at {{time}}',
+      label: 'Done',
+      reset: 'Reset',
+    },
     usual: 'Usually takes you {{duration}} (timed {{samples}} times)',
     useUsual: 'Use',
   },

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {clockAt, dateAt, instantOf} from '../../domain/time/zones';
 import {useAppSelector, useFormat} from '../../queries/useStore';
@@ -11,13 +11,22 @@ import {PickerSheet} from '../../components/sheets/PickerSheet';
 interface MomentFieldProps {
   label: string;
   value: Instant;
+  error?: string | null;
   onChange(value: Instant, part: 'date' | 'time'): void;
+  /** Further chips. */
+  children?: ReactNode;
 }
 
 const GLYPHS = {date: 'calendar', time: 'clock-outline'} as const;
 
 /** A calendar date and a time, on the clocks of where the user then was. */
-export function MomentField({label, value, onChange}: MomentFieldProps) {
+export function MomentField({
+  label,
+  value,
+  error,
+  onChange,
+  children,
+}: MomentFieldProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const timeZone = useAppSelector(selectZoneAt)(value);
@@ -34,7 +43,7 @@ export function MomentField({label, value, onChange}: MomentFieldProps) {
   }
 
   return (
-    <Labelled label={label}>
+    <Labelled label={label} error={error}>
       <ChipRow>
         {(['date', 'time'] as const).map(part => (
           <Chip
@@ -45,6 +54,7 @@ export function MomentField({label, value, onChange}: MomentFieldProps) {
             onPress={() => setPicking(part)}
           />
         ))}
+        {children}
       </ChipRow>
       {picking && (
         <PickerSheet

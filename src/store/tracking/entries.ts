@@ -16,7 +16,7 @@ import {
   type TitledEntry,
 } from '../../services/db/queries/timeQueries';
 import type {AppThunk} from '../index';
-import {showToast} from '../toast/slice';
+import {hideToast, showToast} from '../toast/slice';
 import {write} from '../write';
 import {stopTimerOn} from './stopTimer';
 
@@ -43,6 +43,8 @@ export const startTimer =
         if (!task || running) {
           return [];
         }
+        // An undo that is still on offer might resume a second timer.
+        dispatch(hideToast());
         return [
           ...(await stopTimerOn(read, null, start)),
           ...task,

@@ -22,3 +22,10 @@ export async function stopTimerOn(
       patch('timeEntry', entry.id, {end: Math.max(at, entry.start)}),
     );
 }
+
+/** For an undo: lets the timer that these changes stopped run on. */
+export function resumeTimer(changes: readonly Change[]): Change[] {
+  return changes
+    .filter(({kind, set}) => kind === 'timeEntry' && 'end' in set)
+    .map(({id}) => patch('timeEntry', id, {end: null}));
+}
