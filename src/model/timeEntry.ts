@@ -8,6 +8,11 @@ const timeEntrySchema = z.object({
   start: instantSchema,
   /** Null while the timer runs. */
   end: instantSchema.nullable(),
+  /**
+   * When a timer that still runs is taken for forgotten, having run through
+   * sleep. Null where only its length can tell.
+   */
+  forgottenAt: instantSchema.nullable(),
   /** The task's title, kept here once the task is deleted or out of reach. */
   keptTitle: z.string().max(200).nullable(),
 });
@@ -18,6 +23,6 @@ export const TIME_ENTRY_KINDS = {
     schema: timeEntrySchema,
     sharing: 'personal',
     parent: 'task',
-    upgrades: {2: {adds: {keptTitle: null}}},
+    upgrades: {2: {adds: {keptTitle: null, forgottenAt: null}}},
   },
 } satisfies KindEntries;

@@ -36,6 +36,7 @@ export function sampleEntries(
       start: boundary(part),
       end: boundary(part + 1),
       keptTitle: null,
+      forgottenAt: null,
     }));
   });
 }

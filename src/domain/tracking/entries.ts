@@ -6,10 +6,13 @@ import {HOUR, MINUTE} from '../time/dates';
 /** A timer that has run for longer was probably forgotten. */
 export const FORGOTTEN_AFTER_HOURS = 12;
 
-type Times = Pick<TimeEntry, 'start' | 'end'>;
+type Times = Pick<TimeEntry, 'start' | 'end' | 'forgottenAt'>;
 
-export function isForgotten({start, end}: Times, now: Instant): boolean {
-  return end === null && now - start > FORGOTTEN_AFTER_HOURS * HOUR;
+export function isForgotten(entry: Times, now: Instant): boolean {
+  const {start, end, forgottenAt} = entry;
+  return (
+    end === null && now > (forgottenAt ?? start + FORGOTTEN_AFTER_HOURS * HOUR)
+  );
 }
 
 const wholeMinute = (instant: Instant) => Math.floor(instant / MINUTE) * MINUTE;
@@ -48,7 +51,7 @@ export function entryProblem<Entry extends Times>(
   if (end - times.start > MAX_ENTRY_HOURS * HOUR) {
     return {kind: 'tooLong'};
   }
-  const span = countedSpan({start: times.start, end}, now);
+  const span = countedSpan({...times, end}, now);
   const other = others.find(
     each => overlapOf(span, countedSpan(each, now)) > 0,
   );

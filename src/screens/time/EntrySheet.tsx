@@ -62,7 +62,7 @@ export function EntrySheet({entry, onClose}: EntrySheetProps) {
 
   async function save() {
     const result = await dispatch(
-      saveEntry({id, taskId, start, end, keptTitle: null}),
+      saveEntry({id, taskId, start, end, keptTitle: null, forgottenAt: null}),
     );
     if (result === true) {
       onClose();

@@ -73,6 +73,7 @@ export function TimeScreen() {
       taskId: '',
       title: '',
       keptTitle: null,
+      forgottenAt: null,
       projectId: null,
       start: end - NEW_ENTRY_MIN * MINUTE,
       end,

@@ -54,6 +54,7 @@ export const startTimer =
             start,
             end: null,
             keptTitle: null,
+            forgottenAt: null,
           }),
         ];
       }),

@@ -84,6 +84,7 @@ function loadTracked(read: Reader, reach: Period) {
       start: Number(next()),
       end: instantOrNull(next()),
       keptTitle: null,
+      forgottenAt: null,
     }),
   });
 }

@@ -14,16 +14,17 @@ import type {Reader} from '../engine/reader';
  * `spanParams`. Each half uses the index on `end`.
  */
 export const ENTRIES_IN_SPAN = `(
-  SELECT seq, id, taskId, start, "end" FROM timeEntry
+  SELECT seq, id, taskId, start, "end", forgottenAt FROM timeEntry
     WHERE "end" > ? AND start < ? AND deleted = 0
-  UNION ALL SELECT seq, id, taskId, start, "end" FROM timeEntry
+  UNION ALL SELECT seq, id, taskId, start, "end", forgottenAt FROM timeEntry
     WHERE "end" IS NULL AND start < ? AND deleted = 0)`;
 
 export const spanParams = ({start, end}: Span) => [start, end, end];
 
 export type TitledEntry = TimeEntry & Pick<Task, 'title' | 'projectId'>;
 
-const TITLED = 'entry.id AS id, taskId, start, "end", title, projectId';
+const TITLED =
+  'entry.id AS id, taskId, start, "end", forgottenAt, title, projectId';
 
 /** The entries that touch a span, newest first. A deleted task has none. */
 export async function loadEntries(read: Reader, span: Span) {
