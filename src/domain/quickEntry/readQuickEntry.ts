@@ -2,7 +2,7 @@ import {findPhrases, type Phrase} from './findPhrases';
 import {reconcile} from './reconcile';
 import type {QuickEntry, QuickEntryContext, QuickPart} from './types';
 
-export type {QuickEntry, QuickEntryContext, QuickPart} from './types';
+export type {QuickEntry, QuickEntryContext, QuickFields, QuickPart, QuickRefusal} from './types';
 
 const SEPARATORS = ',;:-–—';
 
@@ -69,7 +69,7 @@ export function readQuickEntry(
       fields,
     }),
   );
-  const entry: QuickEntry = {title: titleWithout(text, parts), parts};
+  const entry: QuickEntry = {title: titleWithout(text, parts), parts, refused: []};
   parts.forEach(part => Object.assign(entry, part.fields));
   return entry;
 }
