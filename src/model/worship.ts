@@ -23,18 +23,30 @@ export const prayerLogSchema = z.object({
 });
 export type PrayerLog = z.infer<typeof prayerLogSchema>;
 
-export const practiceSchema = z.object({
-  id: idSchema,
-  name: nameSchema,
+/** When a practice is due. */
+export const routineSchema = z.object({
   anchorPrayer: prayerSchema,
   anchorMode: z.enum(['before', 'offset']),
   anchorPoint: z.enum(ANCHOR_POINTS),
   offsetMin: offsetSchema,
-  /** The weekdays on which it is due. */
   weekdays: weekdaysSchema,
+  /** False while it is stopped. */
   active: z.boolean(),
+});
+export type Routine = z.infer<typeof routineSchema>;
+
+export const MAX_PAST_ROUTINES = 1000;
+
+export const practiceSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  ...routineSchema.shape,
   /** The first day on which it is due. */
   startDate: dateSchema,
+  /** What held before each change, oldest first, so that past days stay. */
+  pastRoutines: z
+    .array(routineSchema.extend({until: dateSchema}))
+    .max(MAX_PAST_ROUTINES),
 });
 export type Practice = z.infer<typeof practiceSchema>;
 
@@ -43,6 +55,7 @@ export const PRACTICE_DEFAULTS = {
   anchorMode: 'offset',
   anchorPoint: 'adhan',
   weekdays: [0, 1, 2, 3, 4, 5, 6],
+  pastRoutines: [],
 } satisfies Partial<Practice>;
 
 /** Its id is `<practiceId>/<date>`. */

@@ -273,7 +273,11 @@ const SPELLINGS = {
 };
 
 function fieldsOf(text, locale) {
-  const {parts, refused: _, ...fields} = readQuickEntry(text, {...context, locale});
+  const {
+    parts,
+    refused: _,
+    ...fields
+  } = readQuickEntry(text, {...context, locale});
   return {fields, read: parts.map(part => part.text)};
 }
 

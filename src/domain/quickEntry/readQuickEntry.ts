@@ -2,7 +2,13 @@ import {findPhrases, type Phrase} from './findPhrases';
 import {reconcile} from './reconcile';
 import type {QuickEntry, QuickEntryContext, QuickPart} from './types';
 
-export type {QuickEntry, QuickEntryContext, QuickFields, QuickPart, QuickRefusal} from './types';
+export type {
+  QuickEntry,
+  QuickEntryContext,
+  QuickFields,
+  QuickPart,
+  QuickRefusal,
+} from './types';
 
 const SEPARATORS = ',;:-–—';
 
@@ -69,7 +75,11 @@ export function readQuickEntry(
       fields,
     }),
   );
-  const entry: QuickEntry = {title: titleWithout(text, parts), parts, refused: []};
+  const entry: QuickEntry = {
+    title: titleWithout(text, parts),
+    parts,
+    refused: [],
+  };
   parts.forEach(part => Object.assign(entry, part.fields));
   return entry;
 }

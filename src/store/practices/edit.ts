@@ -1,3 +1,4 @@
+import {changeFrom} from '../../domain/practices/routine';
 import {create, patch, remove} from '../../model/change';
 import {PRACTICE_DEFAULTS, type Practice} from '../../model/worship';
 import type {AppThunk} from '../index';
@@ -21,8 +22,20 @@ export const addPractice =
     );
   };
 
-export const changePractice = (id: string, changed: Partial<PracticeDraft>) =>
-  write([patch('practice', id, changed)]);
+/** The change holds from today on. */
+export const changePractice =
+  (id: string, changed: Partial<PracticeDraft>): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const today = selectToday(getState());
+    return dispatch(
+      write(async read => {
+        const practice = await read.find('practice', id);
+        return practice
+          ? [patch('practice', id, changeFrom(today, practice, changed))]
+          : [];
+      }),
+    );
+  };
 
 /** Its logs and badges go with it. */
 export const deletePractice = (id: string) =>
