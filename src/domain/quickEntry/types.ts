@@ -87,6 +87,7 @@ export interface QuickEntry extends QuickFields {
   title: string;
   parts: QuickPart[];
   refused: QuickRefusal[];
+  recurrence?: 'daily' | 'weekly';
 }
 
 export type DayPart = 'morning' | 'afternoon' | 'evening' | 'night';
