@@ -278,6 +278,7 @@ function fieldsOf(text, locale) {
     refused: _,
     ...fields
   } = readQuickEntry(text, {...context, locale});
+  delete fields.refused;
   return {fields, read: parts.map(part => part.text)};
 }
 
