@@ -275,7 +275,7 @@ const SPELLINGS = {
 function fieldsOf(text, locale) {
   const {
     parts,
-    refused: _,
+
     ...fields
   } = readQuickEntry(text, {...context, locale});
   delete fields.refused;
