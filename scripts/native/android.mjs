@@ -12,6 +12,11 @@ const LIBRARY_SOURCES = {
 };
 /** Written by the build. linking.mjs checks the module's spec. */
 const GENERATED = /\.(R|PackageList|ReactNativeApplicationEntryPoint|specs)\b/;
+const LOWEST_ON_WATCH = {
+  'androidx.wear.compose': '1.5.0',
+  'androidx.wear.tiles': '1.5.0',
+  'androidx.wear.protolayout': '1.3.0',
+};
 
 const kotlin = filesIn('android', /\/src\/.*\.kt$/);
 const moduleOf = path => path.split('/')[1];
@@ -127,6 +132,29 @@ check(
     }
   },
 );
+
+check('no library limits exact alarms to old Android versions', expect => {
+  const permission = elements(parseXml(manifestOf('app')), 'uses-permission').find(
+    node => node.getAttribute('android:name').endsWith('.SCHEDULE_EXACT_ALARM'),
+  );
+  expect(
+    permission?.getAttribute('tools:remove') === 'android:maxSdkVersion',
+    'SCHEDULE_EXACT_ALARM needs tools:remove="android:maxSdkVersion"',
+  );
+});
+
+check('the watch has no library that crashes above target 34', expect => {
+  const script = read('android/wear/build.gradle');
+  for (const [group, lowest] of Object.entries(LOWEST_ON_WATCH)) {
+    const versions = new RegExp(`"${group}:[\\w-]+:(.+)"`, 'g');
+    for (const version of matches(script, versions)) {
+      expect(
+        version.localeCompare(lowest, 'en', {numeric: true}) >= 0,
+        `${group} ${version} must be ${lowest} or later`,
+      );
+    }
+  }
+});
 
 check('phone and watch listen on the paths that they send to', expect => {
   const source = read(kotlin.find(path => path.endsWith('/DataLayer.kt')));

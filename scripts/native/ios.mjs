@@ -9,6 +9,8 @@ import {check, filesIn, matches, parseXml, read} from './checks.mjs';
 
 const ICON_FONTS =
   'node_modules/@react-native-vector-icons/material-design-icons/fonts';
+/** The one id that react-native-background-fetch registers. */
+const REFRESH_TASK = 'com.transistorsoft.fetch';
 const {objects, rootObject} = xcode.parse(
   read('ios/PrayerDayPlanner.xcodeproj/project.pbxproj'),
 );
@@ -114,6 +116,34 @@ check('plists parse, and what they name exists', expect => {
       `no ${asset}`,
     );
   }
+});
+
+check('the app has a scene, whose delegate is built', expect => {
+  const [app] = targets;
+  const manifest = plistOf(app, 'INFOPLIST_FILE').UIApplicationSceneManifest;
+  const [scene] =
+    manifest?.UISceneConfigurations?.UIWindowSceneSessionRoleApplication ?? [];
+  expect(scene, 'no scene manifest: iOS 27 ends the app at launch');
+  const [, name] = scene?.UISceneDelegateClassName?.split('.') ?? [];
+  const declaration = new RegExp(`^class ${name}: .*UIWindowSceneDelegate`, 'm');
+  expect(
+    builtBy(app, 'PBXSourcesBuildPhase').some(path =>
+      declaration.test(read(path)),
+    ),
+    `no scene delegate ${name}`,
+  );
+});
+
+check('iOS may refresh the app in the background', expect => {
+  const info = plistOf(targets[0], 'INFOPLIST_FILE');
+  expect(
+    info.UIBackgroundModes?.includes('fetch'),
+    'UIBackgroundModes lacks fetch',
+  );
+  expect(
+    info.BGTaskSchedulerPermittedIdentifiers?.includes(REFRESH_TASK),
+    `BGTaskSchedulerPermittedIdentifiers lacks ${REFRESH_TASK}`,
+  );
 });
 
 check('the app embeds the widget and shares its App Group', expect => {

@@ -85,9 +85,11 @@ check('the Companion module implements its generated spec', expect => {
 
 check('JavaScript registers what native code starts', expect => {
   const {name} = JSON.parse(read('app.json'));
-  for (const file of ['MainActivity.kt', 'AppDelegate.swift']) {
+  for (const file of ['MainActivity.kt', 'SceneDelegate.swift']) {
     expect(source(file).includes(`"${name}"`), `${file} must start ${name}`);
   }
+  const [link] = matches(source('SceneDelegate.swift'), /properties\["(\w+)"/g);
+  expect(read('index.js').includes(`{${link}}`), `index.js must read ${link}`);
   const [task] = matches(source('WatchListenerService.kt'), /TASK = "(\w+)"/g);
   const adapter = read('src/services/companion/companion.ts');
   expect(adapter.includes(`'${task}'`), `no headless task ${task}`);
