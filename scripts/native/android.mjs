@@ -134,8 +134,11 @@ check(
 );
 
 check('no library limits exact alarms to old Android versions', expect => {
-  const permission = elements(parseXml(manifestOf('app')), 'uses-permission').find(
-    node => node.getAttribute('android:name').endsWith('.SCHEDULE_EXACT_ALARM'),
+  const permission = elements(
+    parseXml(manifestOf('app')),
+    'uses-permission',
+  ).find(node =>
+    node.getAttribute('android:name').endsWith('.SCHEDULE_EXACT_ALARM'),
   );
   expect(
     permission?.getAttribute('tools:remove') === 'android:maxSdkVersion',

@@ -125,7 +125,10 @@ check('the app has a scene, whose delegate is built', expect => {
     manifest?.UISceneConfigurations?.UIWindowSceneSessionRoleApplication ?? [];
   expect(scene, 'no scene manifest: iOS 27 ends the app at launch');
   const [, name] = scene?.UISceneDelegateClassName?.split('.') ?? [];
-  const declaration = new RegExp(`^class ${name}: .*UIWindowSceneDelegate`, 'm');
+  const declaration = new RegExp(
+    `^class ${name}: .*UIWindowSceneDelegate`,
+    'm',
+  );
   expect(
     builtBy(app, 'PBXSourcesBuildPhase').some(path =>
       declaration.test(read(path)),

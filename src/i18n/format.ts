@@ -35,10 +35,25 @@ type DateStyle = keyof typeof DATE_STYLES;
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 const HOME_TAGS = {en: 'en-GB', de: 'de-DE'};
 
+/**
+ * The device's regional tag, if it is of the app's language and counts years
+ * as the app does. `en-SA` gives Hijri dates on iOS, and `en-TH` Buddhist ones.
+ */
+function tagOf(locale: Locale, {languageTag}: Region): string {
+  const home = HOME_TAGS[locale];
+  const usable =
+    languageTag !== home &&
+    new RegExp(`^${locale}-[A-Z]{2}$`).test(languageTag) &&
+    new Intl.DateTimeFormat(languageTag, {
+      year: 'numeric',
+      timeZone: 'UTC',
+    }).format(A_SUNDAY) === '2023';
+  return usable ? languageTag : home;
+}
+
 /** Formats in the user's language, with times in the place's zone. */
 export function createFormat(locale: Locale, region: Region, timeZone: string) {
-  const regional = new RegExp(`^${locale}-[A-Z]{2}$`).test(region.languageTag);
-  const tag = regional ? region.languageTag : HOME_TAGS[locale];
+  const tag = tagOf(locale, region);
   const twelveHours = locale === 'en' && !region.uses24Hours;
   const t = i18n.getFixedT(locale);
   const numbers = new Intl.NumberFormat(tag, {maximumFractionDigits: 1});

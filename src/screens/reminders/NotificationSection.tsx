@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
-import {Banner} from '../../components/basics/Banner';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/planReminders';
@@ -12,49 +11,14 @@ import {
   useServices,
 } from '../../queries/useStore';
 import {chooseReminders} from '../../store/reminders/permission';
-import {renewReminders} from '../../store/reminders/renew';
 import {selectSettings} from '../../store/selectors';
 import {PauseBanner} from '../ibadat/PauseControls';
+import {ReminderObstacle} from './ReminderObstacle';
 
 const SWITCHES = [
   {key: 'prayerReminders', icon: 'bell-outline'},
   {key: 'reviewReminder', icon: 'notebook-heart-outline'},
 ] as const;
-
-/** What stands in the reminders' way, and how to remove it. */
-function Obstacle({anyOn}: {anyOn: boolean}) {
-  const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const {openSettings} = useServices().notifier;
-  const {permission, failed} = useAppSelector(state => state.reminders);
-  const located = useAppSelector(state => state.settings.place !== null);
-  const open = (page: 'notifications' | 'alarms') =>
-    openSettings && {
-      label: t('reminders.openSettings'),
-      onPress: () => openSettings(page),
-    };
-
-  if (permission?.status === 'unsupported') {
-    return <Banner text={t('reminders.unsupported')} />;
-  }
-  if (permission?.status === 'denied') {
-    const text = t(`reminders.${openSettings ? 'denied' : 'deniedInBrowser'}`);
-    return <Banner kind="warning" text={text} action={open('notifications')} />;
-  }
-  if (failed) {
-    const onPress = () => dispatch(renewReminders());
-    const retry = {label: t('common.retry'), onPress};
-    return <Banner kind="error" text={t('reminders.failed')} action={retry} />;
-  }
-  if (anyOn && !located) {
-    return <Banner text={t('reminders.noPlace')} />;
-  }
-  if (anyOn && !permission?.exact) {
-    const text = t('reminders.inexact');
-    return <Banner kind="warning" text={text} action={open('alarms')} />;
-  }
-  return null;
-}
 
 export function NotificationSection() {
   const {t} = useTranslation();
@@ -73,7 +37,7 @@ export function NotificationSection() {
 
   return (
     <Section title={t('reminders.title')}>
-      <Obstacle anyOn={on.prayerReminders || on.reviewReminder} />
+      <ReminderObstacle anyOn={on.prayerReminders || on.reviewReminder} />
       {on.prayerReminders && <PauseBanner />}
       <View>
         {SWITCHES.map(({key, icon}) => (

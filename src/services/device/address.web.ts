@@ -1,3 +1,6 @@
+/** In a browser, navigation reads the address bar itself. */
+export const readLaunchLink = async () => null;
+
 export function forgetAddress() {
   history.replaceState(null, '', '/');
 }
