@@ -46,7 +46,11 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
   if (!toast) {
     return null;
   }
-  const {text, undo, isError} = toast;
+  const {text, undo, offer, isError} = toast;
+  const actions = [
+    ...(offer ? [offer] : []),
+    ...(undo ? [{label: t('common.undo'), changes: undo}] : []),
+  ];
   return (
     <View
       style={[
@@ -66,18 +70,20 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
         style={styles.text}>
         {text}
       </AppText>
-      {undo ? (
+      {actions.map(({label, changes}) => (
         <Touch
+          key={label}
           style={styles.action}
           onPress={() => {
             dispatch(hideToast());
-            dispatch(write(undo));
+            dispatch(write(changes));
           }}>
           <AppText variant="strong" tone="inverseAction">
-            {t('common.undo')}
+            {label}
           </AppText>
         </Touch>
-      ) : (
+      ))}
+      {!undo && (
         <IconButton
           icon="close"
           size={18}
@@ -93,6 +99,8 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
 const useStyles = themedStyles(color => ({
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: space.md,
     borderRadius: radius.md,
@@ -101,6 +109,6 @@ const useStyles = themedStyles(color => ({
   },
   floating: {position: 'absolute', left: space.md, right: space.md},
   inSheet: {marginHorizontal: space.md, marginBottom: space.md},
-  text: {flex: 1, paddingVertical: space.ms},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: space.ms},
   action: {paddingHorizontal: space.md},
 }));

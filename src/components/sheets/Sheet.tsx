@@ -19,6 +19,10 @@ import {ToastBar} from '../layout/ToastBar';
 export interface SheetProps {
   title: string;
   subtitle?: string;
+  /** False for a `List`, which scrolls by itself. */
+  scrolls?: boolean;
+  /** Stays in sight under the content. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -27,7 +31,14 @@ export interface SheetProps {
  * A bottom sheet, open for as long as it is rendered. It is not animated, as
  * iOS drops a sheet that opens while another is still closing.
  */
-export function Sheet({title, subtitle, onClose, children}: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  scrolls = true,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -81,12 +92,17 @@ export function Sheet({title, subtitle, onClose, children}: SheetProps) {
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            {...scrolling}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {scrolls ? (
+            <ScrollView
+              {...scrolling}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.list}>{children}</View>
+          )}
+          {footer ? <View style={styles.content}>{footer}</View> : null}
           <ToastBar inSheet />
         </View>
       </KeyboardAvoidingView>
@@ -119,5 +135,6 @@ const useStyles = themedStyles(color => ({
     backgroundColor: color.forest,
   },
   words: {flex: 1},
+  list: {flexShrink: 1, paddingTop: space.md},
   content: {gap: space.sm, padding: space.md},
 }));

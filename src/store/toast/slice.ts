@@ -6,6 +6,8 @@ export interface Toast {
   isError?: boolean;
   /** What "Undo" writes. */
   undo?: Change[];
+  /** A further action, and what it writes. */
+  offer?: {label: string; changes: Change[]};
 }
 
 interface ToastState {
