@@ -4,6 +4,7 @@ const UNCOMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@notifee',
+  '@exodus',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -6,6 +6,7 @@ export const INDEXES = {
   taskBySlot: 'task (occurrenceDate) WHERE occurrenceDate IS NOT NULL',
   taskBySeries: 'task (seriesId, occurrenceDate) WHERE seriesId IS NOT NULL',
   taskByCompletion: 'task (completedAt) WHERE completedAt IS NOT NULL',
+  taskByDoneAt: 'task (doneAt) WHERE doneAt IS NOT NULL',
   taskRules: 'task (untilDate) WHERE repeat IS NOT NULL AND deleted = 0',
   taskCarried:
     "task (date) WHERE carriesOver = 1 AND status = 'open' AND deleted = 0",
@@ -19,6 +20,7 @@ export const INDEXES = {
   practiceLogByPractice: 'practiceLog (practiceId, date)',
   prayerLogByDate: 'prayerLog (date)',
   dayReviewByDate: 'dayReview (date)',
-  calendarEventByEnd: 'calendarEvent ("end")',
+  calendarEventByStart: 'calendarEvent (start)',
+  calendarEventLong: 'calendarEvent ("end") WHERE "end" - start > 691200000',
   mosqueDayByDate: 'mosqueDay (date)',
 };
