@@ -24,7 +24,7 @@ export interface UpgradeStep {
   /** New fields, with the value that older rows get. */
   adds?: Fields;
   /** Gives the fields whose values change. */
-  converts?(row: Fields): Fields;
+  converts?(row: Fields, stamps: Record<string, number>): Fields;
 }
 
 export interface KindEntry {

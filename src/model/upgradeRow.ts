@@ -28,9 +28,10 @@ export function upgradeRow(
       Object.entries(fields).map(([field, value]) => [rename(field), value]),
     ) as T;
   const row = {...adds, ...renamed(stored.row)};
+  const stamps = renamed(stored.stamps);
   const next = {
-    row: {...row, ...converts?.(row)},
-    stamps: renamed(stored.stamps),
+    row: {...row, ...converts?.(row, stamps)},
+    stamps,
     unsent: stored.unsent.map(rename),
   };
   return upgradeRow(kind, next, version + 1);
