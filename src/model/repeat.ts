@@ -10,12 +10,33 @@ const common = {
   ramadanOnly: z.boolean(),
 };
 
-/** How a series repeats, counted from its rule's `date`. */
+/** A month that lacks the day has its last one instead. */
+const dayOfMonthSchema = z.int().min(1).max(31);
+
+export const LAST = -1;
+
+/** How a series repeats. Intervals count from its rule's `date`. */
 export const repeatSchema = z.discriminatedUnion('unit', [
   z.object({unit: z.literal('day'), ...common}),
   z.object({unit: z.literal('week'), ...common, weekdays: weekdaysSchema}),
+  z.object({unit: z.literal('month'), ...common, day: dayOfMonthSchema}),
+  z.object({
+    unit: z.literal('monthByWeekday'),
+    ...common,
+    nth: z.literal([1, 2, 3, 4, LAST]),
+    weekday: z.int().min(0).max(6),
+  }),
+  z.object({
+    unit: z.literal('year'),
+    ...common,
+    /** 1 is January. */
+    month: z.int().min(1).max(12),
+    day: dayOfMonthSchema,
+  }),
 ]);
 export type Repeat = z.infer<typeof repeatSchema>;
+
+export const WORKDAYS = [1, 2, 3, 4, 5];
 
 export const DAILY: Repeat = {unit: 'day', interval: 1, ramadanOnly: false};
 

@@ -91,6 +91,11 @@ export const taskSchema = z.object({
   /** The date in its series that an occurrence stands for, even if moved. */
   occurrenceDate: dateSchema.nullable(),
   untilDate: dateSchema.nullable(),
+  /**
+   * In a rule, when each part was last edited for "this and following". Two
+   * devices' rules for the same days are merged by it.
+   */
+  editedAt: z.record(z.string().max(250), instantSchema).nullable(),
   ...placementSchema.shape,
 });
 export type Task = z.infer<typeof taskSchema>;
@@ -129,6 +134,7 @@ export const TASK_KINDS = {
           canPrayDuring: false,
           reminderMin: null,
           doneAt: null,
+          editedAt: null,
         },
         converts: ({repeat, date}) => ({
           repeat: repeatOfVersion1(repeat, date),

@@ -1,7 +1,10 @@
-import type {IsoDate} from '../../model/basics';
+import {LAST_DATE, type IsoDate} from '../../model/basics';
 import type {Rows} from '../../model/entities';
 import type {ChecklistItem, Task} from '../../model/task';
-import {dateRange, weekdayOf} from '../time/dates';
+import {addDays, dateRange} from '../time/dates';
+import {isInPattern, nextInPattern} from './pattern';
+import {isRamadan} from './ramadan';
+import {covers, itemIdIn, ruleAt, type RuleView} from './rules';
 
 /** A task as it is shown and acted on: a one-off task or an occurrence. */
 export interface TaskView {
@@ -22,29 +25,76 @@ export function parseOccurrenceId(id: string) {
   return seriesId && date ? {seriesId, date} : null;
 }
 
-export function occursOn(rule: Task, date: IsoDate): boolean {
-  const {repeat} = rule;
+/** The fields that decide a series' dates. */
+export type Schedule = Pick<
+  Task,
+  'repeat' | 'date' | 'untilDate' | 'anchorMode' | 'anchorPrayer'
+>;
+
+/** A night belongs to the day after it, so tarawih starts on Ramadan's eve. */
+function isInSeason(rule: Schedule, date: IsoDate, hijriShift: number) {
+  const atNight = rule.anchorMode !== 'fixed' && rule.anchorPrayer === 'isha';
   return (
-    repeat !== null &&
-    date >= rule.date &&
-    (rule.untilDate === null || date <= rule.untilDate) &&
-    (repeat.unit === 'day' || repeat.weekdays.includes(weekdayOf(date)))
+    !rule.repeat?.ramadanOnly ||
+    isRamadan(addDays(date, hijriShift + Number(atNight)))
   );
 }
 
-/** Rules overlap only after concurrent edits; every device picks the same. */
-const latestFirst = (a: Task, b: Task) =>
-  a.date + a.id < b.date + b.id ? 1 : -1;
-
-/** The rule of one series that yields a date's occurrence. */
-export function ruleOn<T extends Task>(rules: readonly T[], date: IsoDate) {
-  return rules.filter(rule => occursOn(rule, date)).sort(latestFirst)[0];
+/** `hijriShift` is the user's setting, which says when their Ramadan is. */
+export function occursOn(rule: Schedule, date: IsoDate, hijriShift = 0) {
+  return (
+    covers(rule, date) &&
+    isInPattern(rule, date) &&
+    isInSeason(rule, date, hijriShift)
+  );
 }
 
-/** A rule's checklist item, as one occurrence has it. */
-function itemForOccurrence(item: ChecklistItem, taskId: string): ChecklistItem {
-  const {id, text, order} = item;
-  return {id: `${taskId}/${id}`, taskId, text, order, done: false};
+/** The rule's first date from `from` on, or null if it has none left. */
+export function nextDate(rule: Schedule, from: IsoDate, hijriShift = 0) {
+  const last = rule.untilDate ?? LAST_DATE;
+  let date = rule.repeat && nextInPattern(rule.repeat, rule.date, from);
+  while (rule.repeat && date && date <= last) {
+    if (isInSeason(rule, date, hijriShift)) {
+      return date;
+    }
+    date = nextInPattern(rule.repeat, rule.date, addDays(date, 1));
+  }
+  return null;
+}
+
+/** The rule's dates from `from` on, in order. */
+export function* datesFrom(rule: Schedule, from: IsoDate, hijriShift = 0) {
+  let date = nextDate(rule, from, hijriShift);
+  while (date) {
+    yield date;
+    date = nextDate(rule, addDays(date, 1), hijriShift);
+  }
+}
+
+/**
+ * The rule of one series that has a slot on a date, in Ramadan or not: an
+ * occurrence that was shown once stays reachable if the Hijri date is shifted.
+ */
+export function ruleOn(rules: readonly Task[], date: IsoDate) {
+  return slotRule(rules.map(ruleView(new Map())), date)?.task;
+}
+
+function slotRule(rules: readonly RuleView[], date: IsoDate) {
+  const rule = ruleAt(rules, date);
+  return rule && isInPattern(rule.task, date) ? rule : undefined;
+}
+
+const ruleView =
+  (checklists: ReadonlyMap<string, ChecklistItem[]>) => (rule: Task) =>
+    storedView(rule, checklists);
+
+/** What one series' rules give for a slot that has no row. */
+export function occurrenceAt(
+  rules: readonly RuleView[],
+  date: IsoDate,
+): TaskView | null {
+  const rule = slotRule(rules, date);
+  return rule ? occurrenceOf(rule.task, rule.checklist, date) : null;
 }
 
 export function occurrenceOf(
@@ -61,9 +111,16 @@ export function occurrenceOf(
       occurrenceDate: date,
       repeat: null,
       untilDate: null,
+      editedAt: null,
       carriesOver: false,
     },
-    checklist: ruleChecklist.map(item => itemForOccurrence(item, id)),
+    checklist: ruleChecklist.map(item => ({
+      id: itemIdIn(id, item),
+      taskId: id,
+      text: item.text,
+      order: item.order,
+      done: false,
+    })),
     stored: false,
   };
 }
@@ -96,6 +153,7 @@ export function tasksBetween(
   rows: Rows<'task' | 'checklistItem'>,
   from: IsoDate,
   to: IsoDate,
+  hijriShift = 0,
 ): TaskView[] {
   const checklists = checklistsByTask(rows.checklistItem);
   const taken = new Set(rows.task.map(task => task.id));
@@ -106,13 +164,21 @@ export function tasksBetween(
         !isRule(task) && !task.later && task.date >= from && task.date <= to,
     )
     .map(task => storedView(task, checklists));
+  const series = new Map<string, RuleView[]>();
+  for (const rule of live.filter(isRule)) {
+    const id = rule.seriesId ?? rule.id;
+    series.set(id, [...(series.get(id) ?? []), storedView(rule, checklists)]);
+  }
   const dates = dateRange(from, to);
-  for (const rule of live.filter(isRule).sort(latestFirst)) {
+  for (const [seriesId, rules] of series) {
     for (const date of dates) {
-      const id = occurrenceId(rule.seriesId ?? rule.id, date);
-      if (!taken.has(id) && occursOn(rule, date)) {
-        taken.add(id);
-        views.push(occurrenceOf(rule, checklists.get(rule.id) ?? [], date));
+      const rule = slotRule(rules, date);
+      if (
+        rule &&
+        isInSeason(rule.task, date, hijriShift) &&
+        !taken.has(occurrenceId(seriesId, date))
+      ) {
+        views.push(occurrenceOf(rule.task, rule.checklist, date));
       }
     }
   }

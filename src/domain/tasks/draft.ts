@@ -127,6 +127,7 @@ export function newTask(
     seriesId: null,
     occurrenceDate: null,
     untilDate: null,
+    editedAt: null,
   };
 }
 
