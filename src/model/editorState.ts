@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {idSchema} from './basics';
+import {idSchema, instantSchema} from './basics';
 import {taskSchema} from './task';
 
 /** A task's fields while they are typed: texts may be empty or too long. */
-const draftSchema = taskSchema
+export const draftSchema = taskSchema
   .pick({
     date: true,
     anchorPrayer: true,
@@ -17,6 +17,7 @@ const draftSchema = taskSchema
     canPrayDuring: true,
     reminderMin: true,
     repeat: true,
+    untilDate: true,
     projectId: true,
     assigneeId: true,
   })
@@ -33,6 +34,8 @@ export type TaskDraft = z.infer<typeof draftSchema>;
 export const editorStateSchema = z.object({
   id: idSchema,
   isNew: z.boolean(),
+  /** When the form was opened, which is what "tomorrow" in its title counts from. */
+  openedAt: instantSchema.nullable(),
   opened: draftSchema,
   /** Its title is the typed text, short syntax included. */
   draft: draftSchema,

@@ -1,27 +1,20 @@
-import {z} from 'zod';
-import {editorStateSchema, type EditorState} from '../model/editorState';
+import {readDrafts, writeDrafts} from '../domain/tasks/storedDrafts';
+import type {EditorState} from '../model/editorState';
 import type {KeyValueStore} from './core';
+import {reportError} from './errorLog';
 import {latestOnly} from './latestOnly';
 
-const STORAGE_KEY = 'drafts';
-/** A new task's draft stands under this key, an edit's under the task's id. */
-export const NEW_TASK = 'new';
+export {NEW_TASK} from '../domain/tasks/storedDrafts';
 
-const storedSchema = z.array(z.tuple([z.string(), editorStateSchema]));
-
-function parse(text: string | null) {
-  try {
-    return storedSchema.parse(JSON.parse(text ?? '[]'));
-  } catch {
-    return [];
-  }
-}
+export const DRAFTS_KEY = 'drafts';
 
 /** The editor's unsaved work, stored as it is typed. */
 export async function openDrafts(storage: KeyValueStore) {
-  const drafts = new Map(parse(await storage.getItem(STORAGE_KEY)));
+  const load = async () =>
+    readDrafts(await storage.getItem(DRAFTS_KEY), () => `draft-${Date.now()}`);
+  let drafts = await load();
   const store = latestOnly(() =>
-    storage.setItem(STORAGE_KEY, JSON.stringify([...drafts])),
+    storage.setItem(DRAFTS_KEY, writeDrafts(drafts)),
   );
 
   return {
@@ -34,8 +27,12 @@ export async function openDrafts(storage: KeyValueStore) {
       }
       if (state || existed) {
         // If this fails the form still has the text, and Save has its own error.
-        store().catch(() => undefined);
+        store().catch(error => reportError('drafts', error));
       }
+    },
+    /** Call it when another planner's drafts have been put under the key. */
+    async reload() {
+      drafts = await load();
     },
   };
 }

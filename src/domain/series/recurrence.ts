@@ -4,7 +4,7 @@ import type {ChecklistItem, Task} from '../../model/task';
 import {addDays, dateRange} from '../time/dates';
 import {isInPattern, nextInPattern} from './pattern';
 import {isRamadan} from './ramadan';
-import {covers, itemIdIn, ruleAt, type RuleView} from './rules';
+import {covers, inListOrder, itemIdIn, ruleAt, type RuleView} from './rules';
 
 /** A task as it is shown and acted on: a one-off task or an occurrence. */
 export interface TaskView {
@@ -75,18 +75,15 @@ export function* datesFrom(rule: Schedule, from: IsoDate, hijriShift = 0) {
  * The rule of one series that has a slot on a date, in Ramadan or not: an
  * occurrence that was shown once stays reachable if the Hijri date is shifted.
  */
-export function ruleOn(rules: readonly Task[], date: IsoDate) {
-  return slotRule(rules.map(ruleView(new Map())), date)?.task;
+export function ruleOn<T extends Task>(rules: readonly T[], date: IsoDate) {
+  const views = rules.map(task => ({task, checklist: []}));
+  return slotRule(views, date)?.task as T | undefined;
 }
 
 function slotRule(rules: readonly RuleView[], date: IsoDate) {
   const rule = ruleAt(rules, date);
   return rule && isInPattern(rule.task, date) ? rule : undefined;
 }
-
-const ruleView =
-  (checklists: ReadonlyMap<string, ChecklistItem[]>) => (rule: Task) =>
-    storedView(rule, checklists);
 
 /** What one series' rules give for a slot that has no row. */
 export function occurrenceAt(
@@ -130,7 +127,7 @@ export function checklistsByTask(
 ): Map<string, ChecklistItem[]> {
   const lists = new Map<string, ChecklistItem[]>();
   const live = items.filter(item => !item.deleted);
-  for (const item of live.sort((a, b) => a.order - b.order)) {
+  for (const item of live.sort(inListOrder)) {
     const list = lists.get(item.taskId) ?? [];
     list.push(item);
     lists.set(item.taskId, list);

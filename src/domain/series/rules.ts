@@ -29,6 +29,10 @@ export const itemKey = ({id}: {id: string}) =>
 export const itemIdIn = (taskId: string, item: {id: string}) =>
   `${taskId}/${itemKey(item)}`;
 
+/** Two devices can give two items the same place. */
+export const inListOrder = (a: ChecklistItem, b: ChecklistItem) =>
+  a.order - b.order || (a.id < b.id ? -1 : 1);
+
 export function covers(rule: Pick<Task, 'date' | 'untilDate'>, date: IsoDate) {
   return (
     date >= rule.date && (rule.untilDate === null || date <= rule.untilDate)
@@ -53,7 +57,7 @@ function merge(latest: RuleView, others: readonly RuleView[]): RuleView {
   );
   return {
     task: Object.assign({}, latest.task, ...fields, {repeat, date, editedAt}),
-    checklist: checklist.sort((a, b) => a.order - b.order),
+    checklist: checklist.sort(inListOrder),
   };
 }
 

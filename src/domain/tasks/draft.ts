@@ -56,6 +56,7 @@ export function blankDraft(date: IsoDate, anchorPrayer: Prayer): TaskDraft {
     canPrayDuring: false,
     reminderMin: null,
     repeat: null,
+    untilDate: null,
     projectId: null,
     assigneeId: null,
     checklist: [],
@@ -65,10 +66,12 @@ export function blankDraft(date: IsoDate, anchorPrayer: Prayer): TaskDraft {
 export function draftOf(
   {task, checklist}: TaskView,
   repeat: Repeat | null = null,
+  untilDate: IsoDate | null = null,
 ): TaskDraft {
   return {
     ...pick(task, EDITED_FIELDS),
     repeat,
+    untilDate,
     checklist: checklist.map(({id, text, done}) => ({id, text, done})),
   };
 }
@@ -174,7 +177,7 @@ export function rebaseDraft(
   opened: TaskDraft,
   view: TaskView,
 ): TaskDraft {
-  const current = draftOf(view, typed.repeat);
+  const current = draftOf(view, typed.repeat, typed.untilDate);
   const byId = (draft: TaskDraft) =>
     new Map(draft.checklist.map(item => [item.id, item]));
   const [atOpening, mine, theirs] = [byId(opened), byId(typed), byId(current)];

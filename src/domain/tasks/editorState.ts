@@ -22,9 +22,19 @@ export function openEditor(
   id: string,
   isNew: boolean,
   opened: TaskDraft,
+  openedAt: number | null = null,
 ): EditorState {
   const invalid = {offsetMin: null, durationMin: null};
-  return {id, isNew, opened, draft: opened, ignored: [], nextItem: '', invalid};
+  return {
+    id,
+    isNew,
+    openedAt,
+    opened,
+    draft: opened,
+    ignored: [],
+    nextItem: '',
+    invalid,
+  };
 }
 
 export const RECURRENCES = ['none', 'daily', 'weekly'] as const;
