@@ -3,7 +3,10 @@ import {instantSchema} from './basics';
 
 /** The fields of a task that the scheduler keeps, and no form shows. */
 export const placementSchema = z.object({
-  /** Set when a window task is put into the window that is running. */
+  /**
+   * When a window task joined a window that was running, or was replanned. It
+   * starts no earlier, and lines up behind the tasks that were there.
+   */
   notBefore: instantSchema.nullable(),
   /** Whether it stands in "Carried over" while open on a past day. */
   carriesOver: z.boolean(),

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {
   LOCALES,
+  clockSchema,
   idSchema,
   instantSchema,
   latitudeSchema,
@@ -10,6 +11,7 @@ import {
   type Locale,
 } from './basics';
 import type {KindEntries} from './kind';
+import {LIVED_TIME_KINDS} from './livedTime';
 import {MAX_SITTINGS, mosqueSchema} from './mosque';
 import {ownTimesSchema} from './ownTimes';
 import {DEFAULT_REMINDERS, reminderSettingsSchema} from './reminderSettings';
@@ -36,7 +38,32 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-/** All that decides the prayer times. */
+/** The time that a day keeps for prayer and for sleep. */
+const routineSchema = z.object({
+  /** The minutes that each prayer keeps for itself. */
+  prayerMin: z.int().min(0).max(MAX_PRAYER_MIN),
+  attendsJumuah: z.boolean(),
+  /** Which Jumu'ah sitting the user attends, from 0. */
+  jumuahSitting: z
+    .int()
+    .min(0)
+    .max(MAX_SITTINGS - 1),
+  bedtime: clockSchema,
+  /** Null for "up from Fajr". */
+  wakeTime: clockSchema.nullable(),
+});
+export type Routine = z.infer<typeof routineSchema>;
+
+export const DEFAULT_WAKE_TIME = '06:30';
+export const DEFAULT_ROUTINE: Routine = {
+  prayerMin: 15,
+  attendsJumuah: true,
+  jumuahSitting: 0,
+  bedtime: '23:00',
+  wakeTime: DEFAULT_WAKE_TIME,
+};
+
+/** All that decides a day's times. Its history keeps past days as they were. */
 const timesBasisSchema = z.object({
   place: placeSchema,
   method: z.enum(METHODS),
@@ -47,6 +74,11 @@ const timesBasisSchema = z.object({
   ),
   mosqueId: idSchema.nullable(),
   ownTimes: ownTimesSchema.nullable(),
+  /** Whether Makkah's Isha is later in Ramadan. Null until the user is asked. */
+  lateRamadanIsha: z.boolean().nullable(),
+  hijriShift: z.int().min(-MAX_HIJRI_SHIFT).max(MAX_HIJRI_SHIFT),
+  /** Null in the periods of version 1, which take the next period's. */
+  routine: routineSchema.nullable(),
 });
 export type TimesBasis = z.infer<typeof timesBasisSchema>;
 
@@ -63,27 +95,31 @@ export const PLACE_KINDS = {
     schema: placePeriodSchema,
     sharing: 'device',
     upgrades: {
-      2: {converts: ({basis}) => ({basis: {...Object(basis), ownTimes: null}})},
+      2: {
+        converts: ({basis}) => ({
+          basis: {
+            ...Object(basis),
+            ownTimes: null,
+            lateRamadanIsha: null,
+            hijriShift: 0,
+            routine: null,
+          },
+        }),
+      },
     },
   },
+  ...LIVED_TIME_KINDS,
 } satisfies KindEntries;
 
 /** The user's choices. Premium and the account are kept apart from these. */
 export const settingsSchema = z.object({
-  ...timesBasisSchema.omit({mosqueId: true}).shape,
+  ...timesBasisSchema.omit({mosqueId: true, routine: true}).shape,
+  ...routineSchema.shape,
   place: placeSchema.nullable(),
   mosque: mosqueSchema.nullable(),
   onboarded: z.boolean(),
   locale: z.enum(LOCALES),
   theme: z.enum(THEMES),
-  /** The minutes that each prayer keeps for itself. */
-  prayerMin: z.int().min(0).max(MAX_PRAYER_MIN),
-  /** Which Jumu'ah sitting the user attends, from 0. */
-  jumuahSitting: z
-    .int()
-    .min(0)
-    .max(MAX_SITTINGS - 1),
-  hijriShift: z.int().min(-MAX_HIJRI_SHIFT).max(MAX_HIJRI_SHIFT),
   /** 0 means no goal. */
   weeklyGoalMin: z.int().min(0).max(MAX_WEEKLY_GOAL_MIN),
   /** 0 is Sunday. */
@@ -104,8 +140,8 @@ export function defaultSettings(locale: Locale): Settings {
     onboarded: false,
     locale,
     theme: 'system',
-    prayerMin: 15,
-    jumuahSitting: 0,
+    ...DEFAULT_ROUTINE,
+    lateRamadanIsha: null,
     hijriShift: 0,
     weeklyGoalMin: 0,
     weekStart: 1,

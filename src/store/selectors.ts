@@ -1,6 +1,13 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {Access} from '../domain/access';
-import {almanacThrough, basisOf, erasOf} from '../domain/prayer/history';
+import {
+  almanacThrough,
+  basisOf,
+  erasOf,
+  periodsUntil,
+  sameBasis,
+} from '../domain/prayer/history';
 import {createAlmanac, dayAt} from '../domain/prayer/prayerDay';
 import type {PlanContext} from '../domain/schedule/planDays';
 import {dateAt} from '../domain/time/zones';
@@ -16,19 +23,27 @@ export const selectUserId = (state: AppState) => state.account.userId;
 export const selectTimeZone = (state: AppState) =>
   state.settings.place?.timeZone ?? state.clock.device.timeZone;
 
+/** The place history, less what a clock that ran ahead has added to it. */
+const selectPeriods = createSelector(
+  [(state: AppState) => state.times.periods, selectNow],
+  periodsUntil,
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+const selectBasis = createSelector([selectSettings], basisOf, {
+  memoize: lruMemoize,
+  memoizeOptions: {resultEqualityCheck: sameBasis},
+});
+
 /** Prayer times for any date, or null while there is no place. */
 export const selectAlmanac = createSelector(
-  [selectSettings, (state: AppState) => state.times],
-  (settings, {periods, mosqueDays}) => {
-    const basis = basisOf(settings);
-    return (
-      basis &&
-      almanacThrough(
-        erasOf(periods, mosqueDays),
-        createAlmanac(basis, mosqueDays),
-      )
-    );
-  },
+  [selectBasis, selectPeriods, (state: AppState) => state.times.mosqueDays],
+  (basis, periods, mosqueDays) =>
+    basis &&
+    almanacThrough(
+      erasOf(periods, mosqueDays),
+      createAlmanac(basis, mosqueDays),
+    ),
 );
 
 /** The running Fajr-to-Fajr day; the calendar date while there is no place. */
@@ -39,9 +54,8 @@ export const selectToday = createSelector(
 );
 
 export const selectPlanContext = createSelector(
-  [selectAlmanac, selectSettings, selectUserId],
-  (almanac, settings, userId): PlanContext | null =>
-    almanac && {almanac, settings, userId},
+  [selectAlmanac, selectUserId],
+  (almanac, userId): PlanContext | null => almanac && {almanac, userId},
 );
 
 export const selectAccess = createSelector(
@@ -60,7 +74,7 @@ export const selectFormat = createSelector(
 
 /** Gives the zone that the user lived in at an instant. */
 export const selectZoneAt = createSelector(
-  [(state: AppState) => state.times.periods, selectTimeZone],
+  [selectPeriods, selectTimeZone],
   (periods, current) => {
     const eras = erasOf(periods, []);
     return (instant: Instant) =>

@@ -1,6 +1,7 @@
 import type {Instant, IsoDate, PerPrayer} from '../../model/basics';
 import type {Madhab, Method, NightRule} from '../../model/settings';
-import {DAY, MINUTE, utcMidnight} from '../time/dates';
+import {DAY, MINUTE, addDays, utcMidnight} from '../time/dates';
+import {isRamadan} from '../time/hijri';
 import {zoneOffset} from '../time/zones';
 import {DEGREE, RISING, SETTING, passing, sunPath, type SunPath} from './sun';
 
@@ -14,9 +15,12 @@ export interface DayInput {
   nightRule?: NightRule;
   /** Minutes to add to each prayer. */
   adjustments?: PerPrayer<number>;
+  lateRamadanIsha?: boolean | null;
+  hijriShift?: number;
 }
 
 export type CalculatedDay = PerPrayer<Instant> & {
+  sunrise: Instant;
   /** Which times come from a high-latitude rule and not from the sun. */
   estimated: PerPrayer<boolean>;
 };
@@ -33,6 +37,7 @@ export const METHOD_ANGLES: Record<
   Karachi: {fajr: 18, isha: 18},
 };
 export const MAKKAH_ISHA_MIN = 90;
+export const MAKKAH_RAMADAN_ISHA_MIN = 120;
 const HORIZON = -0.8333 * DEGREE;
 /** How far the sun must clear the horizon for a day or a night to count. */
 const CLEARANCE = 0.3 * DEGREE;
@@ -52,6 +57,13 @@ function usableLatitude(latitude: number, {declination}: SunPath): number {
   const polarNight = Math.PI / 2 + towardSun - CLEARANCE;
   const limit = Math.min(polarDay, polarNight);
   return Math.max(-limit, Math.min(limit, latitude));
+}
+
+/** An evening belongs to the next date's Hijri day. */
+function makkahIshaMin({date, lateRamadanIsha, hijriShift = 0}: DayInput) {
+  return lateRamadanIsha && isRamadan(addDays(date, 1), hijriShift)
+    ? MAKKAH_RAMADAN_ISHA_MIN
+    : MAKKAH_ISHA_MIN;
 }
 
 const toMinute = (instant: number, shift = 0) =>
@@ -78,7 +90,7 @@ function solarTimes(input: DayInput, meanNoon: Instant): CalculatedDay {
     dawn === null || (bounded && dawn < fajrBound) ? fajrBound : dawn;
   const dusk =
     angles.isha === null
-      ? sunset + MAKKAH_ISHA_MIN * MINUTE
+      ? sunset + makkahIshaMin(input) * MINUTE
       : passing(path, latitude, -angles.isha * DEGREE, SETTING);
   const isha =
     dusk === null || (bounded && angles.isha !== null && dusk > ishaBound)
@@ -93,6 +105,7 @@ function solarTimes(input: DayInput, meanNoon: Instant): CalculatedDay {
   const shift = input.adjustments;
   return {
     fajr: toMinute(fajr, shift?.fajr),
+    sunrise: toMinute(sunrise),
     dhuhr: toMinute(path.noon + MINUTE, shift?.dhuhr),
     asr: toMinute(asr ?? path.noon, shift?.asr),
     maghrib: toMinute(sunset, shift?.maghrib),
@@ -110,11 +123,12 @@ function solarTimes(input: DayInput, meanNoon: Instant): CalculatedDay {
 /** Closer than this to a full day after Fajr, Isha may meet the next Fajr. */
 const SHORT_NIGHT = 3 * 60 * MINUTE;
 
-/** The five adhan times, rounded to the minute and always in order. */
+/** The five adhans and sunrise, rounded to the minute and always in order. */
 export function calculateDay(input: DayInput): CalculatedDay {
   const meanNoon = meanNoonOf(input);
   const day = solarTimes(input, meanNoon);
-  day.dhuhr = Math.max(day.dhuhr, day.fajr + MINUTE);
+  day.sunrise = Math.max(day.sunrise, day.fajr + MINUTE);
+  day.dhuhr = Math.max(day.dhuhr, day.sunrise + MINUTE);
   day.asr = Math.max(day.asr, day.dhuhr + MINUTE);
   day.maghrib = Math.max(day.maghrib, day.asr + MINUTE);
   day.isha = Math.max(day.isha, day.maghrib + MINUTE);

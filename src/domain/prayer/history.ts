@@ -1,11 +1,12 @@
-import type {Instant} from '../../model/basics';
+import type {Instant, IsoDate} from '../../model/basics';
 import type {MosqueDay} from '../../model/mosque';
 import type {PlacePeriod, Settings, TimesBasis} from '../../model/settings';
-import {createAlmanac, type Almanac} from './prayerDay';
+import {MINUTE, addDays, utcMidnight} from '../time/dates';
+import {createAlmanac, oncePerDate, type Almanac} from './prayerDay';
 
 export function basisOf(settings: Settings): TimesBasis | null {
   const {place, method, asrMadhab, nightRule, adjustments, ownTimes} = settings;
-  const mosqueId = settings.mosque?.id ?? null;
+  const {prayerMin, attendsJumuah, jumuahSitting, bedtime, wakeTime} = settings;
   return (
     place && {
       place,
@@ -13,11 +14,21 @@ export function basisOf(settings: Settings): TimesBasis | null {
       asrMadhab,
       nightRule,
       adjustments,
-      mosqueId,
+      mosqueId: settings.mosque?.id ?? null,
       ownTimes,
+      lateRamadanIsha: settings.lateRamadanIsha,
+      hijriShift: settings.hijriShift,
+      routine: {prayerMin, attendsJumuah, jumuahSitting, bedtime, wakeTime},
     }
   );
 }
+
+export const sameBasis = (a: unknown, b: unknown) =>
+  JSON.stringify(a) === JSON.stringify(b);
+
+/** The periods that have begun by the end of the minute `now`. */
+export const periodsUntil = (periods: readonly PlacePeriod[], now: Instant) =>
+  periods.filter(period => period.since < now + MINUTE);
 
 /** The almanac that was in force from `from` until just before `to`. */
 export interface Era {
@@ -27,30 +38,65 @@ export interface Era {
   almanac: Almanac;
 }
 
-/** All of time, split where the user changed place, method or mosque. */
+/** All of time, split where the user changed place, method, mosque or routine. */
 export function erasOf(
   periods: readonly PlacePeriod[],
   mosqueDays: readonly MosqueDay[],
 ): Era[] {
   const sorted = [...periods].sort((a, b) => a.since - b.since);
-  return sorted.map((period, index) => ({
-    from: index === 0 ? -Infinity : period.since,
-    to: sorted[index + 1]?.since ?? Infinity,
-    timeZone: period.basis.place.timeZone,
-    almanac: createAlmanac(period.basis, mosqueDays),
-  }));
+  const firstRoutine = sorted.find(each => each.basis.routine)?.basis.routine;
+  return sorted.map(({since, basis}, index) => {
+    const routine = basis.routine ?? firstRoutine ?? null;
+    let almanac: Almanac | undefined;
+    return {
+      from: index === 0 ? -Infinity : since,
+      to: sorted[index + 1]?.since ?? Infinity,
+      timeZone: basis.place.timeZone,
+      almanac: date =>
+        (almanac ??= createAlmanac({...basis, routine}, mosqueDays))(date),
+    };
+  });
 }
 
-/** Past days keep the times that held when they ended; others are current. */
+/**
+ * Whether a date had been lived when its era ended. After a journey west it
+ * has not if one of its adhans is still to come at the new place.
+ */
+function livedIn({almanac, to}: Era, next: Almanac, date: IsoDate): boolean {
+  if (to < utcMidnight(date)) {
+    return false;
+  }
+  const {isha} = next(date).windows;
+  return (
+    isha.end <= to || (isha.adhan <= to && almanac(date).windows.isha.end <= to)
+  );
+}
+
+/** Lived days keep the times that they had; the others are current. */
 export function almanacThrough(
   eras: readonly Era[],
   current: Almanac,
 ): Almanac {
   const past = eras.slice(0, -1);
-  return date => {
-    const endedIn = ({almanac, to}: Era) =>
-      [almanac, current].every(each => each(date).windows.isha.end <= to);
-    const era = past.find(endedIn);
-    return (era?.almanac ?? current)(date);
-  };
+  const almanacOn = oncePerDate(
+    date =>
+      past.find((era, index) =>
+        livedIn(era, past[index + 1]?.almanac ?? current, date),
+      )?.almanac ?? current,
+  );
+
+  return oncePerDate(date => {
+    const day = almanacOn(date)(date);
+    const nextDate = addDays(date, 1);
+    // The night of a journey ends at the new place's Fajr.
+    const nextFajr = almanacOn(nextDate)(nextDate).windows.fajr.adhan;
+    const {isha} = day.windows;
+    const end = Math.max(nextFajr, isha.adhan + MINUTE);
+    return end === isha.end
+      ? day
+      : {
+          ...day,
+          windows: {...day.windows, isha: {...isha, end, lastsUntil: end}},
+        };
+  });
 }

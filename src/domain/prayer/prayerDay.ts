@@ -7,10 +7,23 @@ import {
   type Prayer,
 } from '../../model/basics';
 import type {MosqueDay} from '../../model/mosque';
-import type {TimesBasis} from '../../model/settings';
-import {MINUTE, addDays} from '../time/dates';
-import {dateAt} from '../time/zones';
+import {
+  DEFAULT_ROUTINE,
+  type Routine,
+  type TimesBasis,
+} from '../../model/settings';
+import type {Span} from '../schedule/spans';
+import {
+  FRIDAY,
+  MINUTE,
+  addDays,
+  utcDate,
+  weekdayOf,
+  wholeMinute,
+} from '../time/dates';
+import {calculateDay} from './calculate';
 import {callsUnder, type Call, type TimesSource} from './dayCalls';
+import {sleepEndingOn} from './sleep';
 
 export interface PrayerWindow extends Call {
   /** The Fajr-to-Fajr day that it belongs to. */
@@ -18,15 +31,27 @@ export interface PrayerWindow extends Call {
   prayer: Prayer;
   /** The next prayer's adhan. */
   end: Instant;
+  /** When the prayer's own time ends: at sunrise for Fajr, else at `end`. */
+  lastsUntil: Instant;
+  /** Whether it is Friday's Dhuhr, for a user who attends Jumu'ah. */
+  isJumuah: boolean;
 }
 
-/** One day from Fajr to the next Fajr. */
+/** One day from Fajr to the next Fajr, with the settings that held on it. */
 export interface PrayerDay {
   date: IsoDate;
   timeZone: string;
+  placeName: string;
   source: TimesSource;
   windows: PerPrayer<PrayerWindow>;
   jumuah: Instant[];
+  sunrise: Instant;
+  /** When the last third of the night after it begins. */
+  lastThird: Instant;
+  /** The sleep that ends on this date and on the next. Either may be empty. */
+  sleep: [morning: Span, night: Span];
+  routine: Routine;
+  hijriShift: number;
 }
 
 /** Gives any date's prayer times. */
@@ -36,40 +61,68 @@ export function followingPrayer(prayer: Prayer): Prayer {
   return PRAYERS[(PRAYERS.indexOf(prayer) + 1) % PRAYERS.length] ?? 'fajr';
 }
 
-/** The mosque's times where they are cached, and calculated ones otherwise. */
+/** Works out each date's value once. */
+export function oncePerDate<T>(make: (date: IsoDate) => T) {
+  const made = new Map<IsoDate, T>();
+  return (date: IsoDate): T => {
+    const value = made.get(date) ?? make(date);
+    made.set(date, value);
+    return value;
+  };
+}
+
+/** The user's or the mosque's times where there are some, else calculated ones. */
 export function createAlmanac(
   basis: TimesBasis,
   mosqueDays: readonly MosqueDay[] = [],
 ): Almanac {
-  const callsOn = callsUnder(basis, mosqueDays);
-  const days = new Map<IsoDate, PrayerDay>();
+  const callsOn = oncePerDate(callsUnder(basis, mosqueDays));
+  const {timeZone, cityLabel: placeName} = basis.place;
+  const routine = basis.routine ?? DEFAULT_ROUTINE;
 
-  return date => {
-    let day = days.get(date);
-    if (!day) {
-      const {calls, source, jumuah} = callsOn(date);
-      const nextFajr = callsOn(addDays(date, 1)).calls.fajr.adhan;
-      const windows = perPrayer(prayer => {
-        const next =
-          prayer === 'isha' ? nextFajr : calls[followingPrayer(prayer)].adhan;
-        const end = Math.max(next, calls[prayer].adhan + MINUTE);
-        return {...calls[prayer], date, prayer, end};
-      });
-      day = {date, timeZone: basis.place.timeZone, source, windows, jumuah};
-      days.set(date, day);
-    }
-    return day;
-  };
+  return oncePerDate(date => {
+    const {calls, source, jumuah} = callsOn(date);
+    const nextDate = addDays(date, 1);
+    const nextFajr = callsOn(nextDate).calls.fajr.adhan;
+    const {sunrise} = calculateDay({date, ...basis.place, ...basis});
+    const atJumuah = routine.attendsJumuah && weekdayOf(date) === FRIDAY;
+    const windows = perPrayer(prayer => {
+      const {adhan} = calls[prayer];
+      const next =
+        prayer === 'isha' ? nextFajr : calls[followingPrayer(prayer)].adhan;
+      const end = Math.max(next, adhan + MINUTE);
+      // A timetable's Fajr may lie after the calculated sunrise, by a mistake.
+      const endsAtSunrise = prayer === 'fajr' && sunrise > adhan;
+      const lastsUntil = endsAtSunrise ? Math.min(sunrise, end) : end;
+      const isJumuah = atJumuah && prayer === 'dhuhr';
+      return {...calls[prayer], date, prayer, end, lastsUntil, isJumuah};
+    });
+    return {
+      date,
+      timeZone,
+      placeName,
+      source,
+      windows,
+      jumuah,
+      sunrise,
+      lastThird: wholeMinute(nextFajr - (nextFajr - calls.maghrib.adhan) / 3),
+      sleep: [
+        sleepEndingOn(date, calls.fajr.adhan, routine, timeZone),
+        sleepEndingOn(nextDate, nextFajr, routine, timeZone),
+      ],
+      routine,
+      hijriShift: basis.hijriShift,
+    };
+  });
 }
 
-/** The Fajr-to-Fajr day that holds an instant. */
+/** The Fajr-to-Fajr day that holds an instant: the latest that has begun. */
 export function dayAt(almanac: Almanac, instant: Instant): PrayerDay {
-  const {timeZone} = almanac(dateAt(instant, 'UTC'));
-  const day = almanac(dateAt(instant, timeZone));
-  if (instant < day.windows.fajr.adhan) {
-    return almanac(addDays(day.date, -1));
+  let day = almanac(addDays(utcDate(instant), 1));
+  while (instant < day.windows.fajr.adhan) {
+    day = almanac(addDays(day.date, -1));
   }
-  return instant < day.windows.isha.end ? day : almanac(addDays(day.date, 1));
+  return day;
 }
 
 /** The day's window that holds an instant, or the nearest one. */

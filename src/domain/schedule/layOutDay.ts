@@ -1,215 +1,150 @@
-import {
-  PRAYERS,
-  perPrayer,
-  type Instant,
-  type PerPrayer,
-  type Prayer,
-} from '../../model/basics';
-import type {Settings} from '../../model/settings';
-import {PRIORITIES, type Task} from '../../model/task';
-import type {Practice} from '../../model/worship';
-import {windowIn, type PrayerDay, type PrayerWindow} from '../prayer/prayerDay';
-import {MINUTE, minutesBetween} from '../time/dates';
-import {instantOf} from '../time/zones';
+import {PRAYERS, perPrayer, type Instant} from '../../model/basics';
 import type {TaskView} from '../series/recurrence';
-import {gapsIn, lengthOf, overlapOf, type Span} from './spans';
+import {MINUTE, addDays} from '../time/dates';
+import {dateAt, instantOf} from '../time/zones';
+import {markObstacles, markOverlaps, markOverrun} from './clashes';
+import type {Block, DayLayout, LayoutInput, PlacedItem} from './dayLayout';
+import {heldTimeOf} from './heldTimes';
+import {holdsTime, pinnedItems, placeTask} from './pinnedItems';
+import {slotFor} from './prayerSlots';
+import {gapsIn, gapsWithout, overlapOf, type Span} from './spans';
+import {
+  byTurn,
+  earliestStart,
+  fittingStart,
+  gapsFrom,
+  overrunningStart,
+  wakingPart,
+} from './windowTasks';
 
-const JUMUAH_MIN = 45;
-const PRACTICE_MIN = 10;
+export type * from './dayLayout';
 
-/** What an item runs into: the longest such overlap. */
-export type Overlap = {minutes: number} & (
-  {kind: 'prayer'; prayer: Prayer} | {kind: 'item'; title: string}
-);
+const byStart = (a: PlacedItem, b: PlacedItem) =>
+  a.start - b.start || (a.id < b.id ? -1 : 1);
 
-interface Placement extends Span {
-  id: string;
-  title: string;
-  /** The block that it stands in. */
-  prayer: Prayer;
-  /** Minutes past the next prayer's adhan. */
-  overrunMin: number;
-  overlap: Overlap | null;
-}
-
-export type PlacedTask = Placement & {kind: 'task'; view: TaskView};
-export type PlacedPractice = Placement & {kind: 'practice'; practice: Practice};
-export type PlacedItem = PlacedTask | PlacedPractice;
-
-export interface Block {
-  window: PrayerWindow;
-  /** The time that the prayer keeps for itself. */
-  kept: Span;
-  /** In order of their start. */
-  items: PlacedItem[];
-  gaps: Span[];
-}
-
-export interface DayLayout {
-  day: PrayerDay;
-  blocks: PerPrayer<Block>;
-  /** Appointments on this date that belong to the previous day's Isha. */
-  beforeFajr: PlacedTask[];
-}
-
-export interface LayoutInput {
-  day: PrayerDay;
-  /** Must include the next date's appointments; others' tasks are ignored. */
-  tasks: readonly TaskView[];
-  practices: readonly Practice[];
-  settings: Pick<Settings, 'prayerMin' | 'jumuahSitting'>;
-}
-
-const spanFrom = (start: Instant, minutes: number): Span => ({
-  start,
-  end: start + minutes * MINUTE,
-});
-
-function keptTime({day, settings}: LayoutInput, prayer: Prayer): Span {
-  const sitting = day.jumuah[settings.jumuahSitting] ?? day.jumuah[0];
-  if (prayer === 'dhuhr' && sitting !== undefined) {
-    return spanFrom(sitting, JUMUAH_MIN);
-  }
-  const {iqama, jamaa, adhan} = day.windows[prayer];
-  return spanFrom(iqama ?? jamaa ?? adhan, settings.prayerMin);
-}
-
-function placeTask(view: TaskView, prayer: Prayer, start: Instant): PlacedTask {
-  const {id, title, durationMin} = view.task;
-  const end = start + durationMin * MINUTE;
-  return {kind: 'task', view, id, title, prayer, start, end, ...UNCHECKED};
-}
-
-const UNCHECKED = {overrunMin: 0, overlap: null};
-
-function placePractice(practice: Practice, day: PrayerDay): PlacedPractice {
-  const {id, name: title, anchorPrayer: prayer, offsetMin} = practice;
-  const start = day.windows[prayer].adhan + offsetMin * MINUTE;
-  const span = spanFrom(start, PRACTICE_MIN);
-  return {kind: 'practice', practice, id, title, prayer, ...span, ...UNCHECKED};
-}
-
-const byId = (a: {id: string}, b: {id: string}) => (a.id < b.id ? -1 : 1);
-const byStart = (a: Placement, b: Placement) => a.start - b.start || byId(a, b);
-
-function byPriorityThenAge({task: a}: TaskView, {task: b}: TaskView): number {
-  const rank = PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority);
-  return rank || a.createdAt - b.createdAt || byId(a, b);
-}
-
-function findSlot(
-  task: Task,
-  window: PrayerWindow,
-  kept: Span,
-  busy: readonly Span[],
-): Instant {
-  const {notBefore} = task;
-  const held = notBefore && notBefore > window.adhan && notBefore <= window.end;
-  const earliest = held ? notBefore : window.adhan;
-  const afterPrayer = {start: Math.max(earliest, kept.end), end: window.end};
-  const beforePrayer = {start: earliest, end: Math.min(kept.start, window.end)};
-  const gap = [
-    ...gapsIn(afterPrayer, busy),
-    ...gapsIn(beforePrayer, busy),
-  ].find(each => lengthOf(each) >= task.durationMin * MINUTE);
-  return (
-    gap?.start ??
-    busy.reduce(
-      (last, span) =>
-        span.start < window.end ? Math.max(last, span.end) : last,
-      afterPrayer.start,
-    )
+/** The day's window tasks that have no start yet. */
+const waitingTasks = (input: LayoutInput): TaskView[] =>
+  input.tasks.filter(
+    ({task}) =>
+      task.date === input.day.date &&
+      task.anchorMode === 'window' &&
+      (heldTimeOf(input, task)?.start ?? null) === null,
   );
-}
 
-function longestOverlap(
-  item: PlacedItem,
-  all: readonly PlacedItem[],
-  kept: PerPrayer<Span>,
-): Overlap | null {
-  let longest: Overlap | null = null;
-  const minutesWith = (span: Span) => overlapOf(item, span) / MINUTE;
-  if (minutesWith(kept[item.prayer]) > 0) {
-    const minutes = minutesWith(kept[item.prayer]);
-    longest = {kind: 'prayer', prayer: item.prayer, minutes};
-  }
-  for (const other of all) {
-    const minutes = other === item ? 0 : minutesWith(other);
-    if (minutes > (longest?.minutes ?? 0)) {
-      longest = {kind: 'item', title: other.title, minutes};
-    }
-  }
-  return longest;
-}
-
-/** Gives every task and practice of a day its start and end. */
-export function layOutDay(input: LayoutInput): DayLayout {
+/** Gives each prayer its slot, and then each window task its start. */
+function fillWindows(input: LayoutInput, pinned: readonly PlacedItem[]) {
   const {day} = input;
-  const kept = perPrayer(prayer => keptTime(input, prayer));
-  const waiting = perPrayer<TaskView[]>(() => []);
-  const beforeFajr: PlacedTask[] = [];
-  const placed: PlacedItem[] = input.practices
-    .filter(practice => practice.active && practice.startDate <= day.date)
-    .map(practice => placePractice(practice, day));
+  const slots = perPrayer(prayer => slotFor(day, day.windows[prayer], pinned));
+  const busy: Span[] = [
+    ...Object.values(slots),
+    ...day.sleep,
+    ...pinned.filter(holdsTime),
+  ];
+  const lived = input.livedUntil.get(day.date) ?? 0;
+  const waiting = waitingTasks(input).sort(byTurn);
+  const placed: PlacedItem[] = [];
 
-  for (const view of input.tasks) {
-    const {anchorMode, anchorPrayer, date, fixedTime, offsetMin} = view.task;
-    if (anchorMode === 'fixed' && fixedTime) {
-      const start = instantOf(date, fixedTime, day.timeZone);
-      if (start >= day.windows.fajr.adhan && start < day.windows.isha.end) {
-        placed.push(placeTask(view, windowIn(day, start).prayer, start));
-      } else if (date === day.date && start < day.windows.fajr.adhan) {
-        beforeFajr.push(placeTask(view, 'isha', start));
+  const blocks = perPrayer((prayer): Block => {
+    const [window, slot] = [day.windows[prayer], slots[prayer]];
+    const noRoom: TaskView[] = [];
+    let gaps = gapsIn(wakingPart(day, window), [...busy, ...placed]);
+    for (const view of waiting.filter(
+      each => each.task.anchorPrayer === prayer,
+    )) {
+      const finishedWithoutTime = heldTimeOf(input, view.task);
+      const open = finishedWithoutTime
+        ? []
+        : gapsFrom(gaps, Math.max(lived, earliestStart(view, window)));
+      const start =
+        fittingStart(open, slot, view.task.durationMin) ??
+        overrunningStart(open, day, window);
+      if (start === undefined) {
+        noRoom.push(view);
+      } else {
+        const item = placeTask(view, day, start);
+        placed.push(item);
+        gaps = gapsWithout(gaps, item);
       }
-    } else if (
-      date === day.date &&
-      (anchorMode === 'offset' || anchorMode === 'before')
-    ) {
-      const sign = anchorMode === 'before' ? -1 : 1;
-      const start = day.windows[anchorPrayer].adhan + sign * offsetMin * MINUTE;
-      placed.push(placeTask(view, anchorPrayer, start));
-    } else if (date === day.date) {
-      waiting[anchorPrayer].push(view);
     }
-  }
-
-  const busy: Span[] = [...Object.values(kept), ...beforeFajr, ...placed];
-  for (const prayer of PRAYERS) {
-    for (const view of waiting[prayer].sort(byPriorityThenAge)) {
-      const start = findSlot(
-        view.task,
-        day.windows[prayer],
-        kept[prayer],
-        busy,
-      );
-      const item = placeTask(view, prayer, start);
-      placed.push(item);
-      busy.push(item);
-    }
-  }
-
-  placed.sort(byStart);
-  const neighbours = [...beforeFajr.sort(byStart), ...placed];
-  for (const item of placed) {
-    const {end} = day.windows[item.prayer];
-    item.overrunMin = Math.max(0, minutesBetween(end, item.end));
-    item.overlap = longestOverlap(item, neighbours, kept);
-  }
-
-  const blocks = perPrayer(prayer => {
-    const window = day.windows[prayer];
-    return {
-      window,
-      kept: kept[prayer],
-      items: placed.filter(item => item.prayer === prayer),
-      gaps: gapsIn({start: window.adhan, end: window.end}, busy),
-    };
+    return {window, slot, kept: slot, items: [], noRoom, gaps};
   });
-  return {day, blocks, beforeFajr};
+  return {slots, blocks, placed};
 }
 
+/** The previous day's window tasks that run past this day's Fajr. */
+function runningPastFajr(input: LayoutInput, pinned: readonly PlacedItem[]) {
+  const day = input.almanac(addDays(input.day.date, -1));
+  const eve = {...input, day};
+  const fajr = input.day.windows.fajr.adhan;
+  const mightReach = waitingTasks(eve).some(
+    ({task}) =>
+      wakingPart(day, day.windows[task.anchorPrayer]).end +
+        task.durationMin * MINUTE >
+      fajr,
+  );
+  return mightReach
+    ? fillWindows(eve, pinned).placed.filter(item => item.end > fajr)
+    : [];
+}
+
+function ownDateOf(item: PlacedItem, timeZone: string) {
+  if (item.kind === 'event') {
+    return dateAt(item.start, timeZone);
+  }
+  return item.kind === 'task' ? item.view.task.date : item.dueDate;
+}
+
+/** Gives the prayers, tasks, practices and events of a day their times. */
+export function layOutDay(input: LayoutInput): DayLayout {
+  const {day, almanac} = input;
+  const {date, timeZone} = day;
+  const pinned = pinnedItems(input).sort(byStart);
+  const fixed = [...pinned, ...runningPastFajr(input, pinned)].sort(byStart);
+  const {slots, blocks, placed} = fillWindows(input, fixed);
+  const all = [...fixed, ...placed].sort(byStart);
+
+  PRAYERS.forEach(prayer => markObstacles(prayer, slots[prayer]));
+  const morrow = almanac(addDays(date, 1));
+  const nextFajr = slotFor(morrow, morrow.windows.fajr, pinned);
+  markObstacles('fajr', {
+    ...nextFajr,
+    inTheWay: nextFajr.inTheWay.filter(item => item.date === date),
+  });
+  markOverlaps(all.filter(holdsTime), slots, date);
+
+  const layout: DayLayout = {
+    day,
+    blocks,
+    beforeFajr: [],
+    overnight: [],
+    allDay: [],
+  };
+  for (const item of all) {
+    if (item.date === date) {
+      blocks[item.prayer].items.push(item);
+      if (item.kind === 'task') {
+        markOverrun(item, day);
+      }
+    } else if (item.date < date && ownDateOf(item, timeZone) === date) {
+      layout.beforeFajr.push(item);
+    } else if (item.date < date && item.end > day.windows.fajr.adhan) {
+      layout.overnight.push(item);
+    }
+  }
+  const noon = instantOf(date, '12:00', timeZone);
+  layout.allDay = input.events.filter(
+    event => event.allDay && event.start <= noon && noon < event.end,
+  );
+  return layout;
+}
+
+/** All that has a time in the five blocks, in order. */
 export function itemsOf(layout: DayLayout): PlacedItem[] {
   return PRAYERS.flatMap(prayer => layout.blocks[prayer].items);
+}
+
+export function noRoomOf(layout: DayLayout): TaskView[] {
+  return PRAYERS.flatMap(prayer => layout.blocks[prayer].noRoom);
 }
 
 /** The block's unplanned minutes that are still ahead at `now`. */

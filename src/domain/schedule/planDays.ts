@@ -19,13 +19,15 @@ export const DAY_KINDS = [
   'practiceLog',
   'prayerLog',
   'pause',
+  'calendarEvent',
+  'heldTime',
+  'livedDay',
 ] as const;
 export type DayRows = Rows<(typeof DAY_KINDS)[number]>;
 
 /** What a day's layout depends on besides its rows. */
 export interface PlanContext {
   almanac: Almanac;
-  settings: LayoutInput['settings'];
   /** The signed-in account, if any. */
   userId: string | null;
 }
@@ -35,17 +37,31 @@ export function isMine({assigneeId}: Task, userId: string | null): boolean {
   return assigneeId === null || userId === null || assigneeId === userId;
 }
 
+const live = <T extends {deleted: boolean}>(rows: readonly T[]) =>
+  rows.filter(row => !row.deleted);
+
 export function layoutInput(
   rows: DayRows,
   date: IsoDate,
-  {almanac, settings, userId}: PlanContext,
+  {almanac, userId}: PlanContext,
 ): LayoutInput {
-  const tasks = tasksBetween(rows, addDays(date, -1), addDays(date, 1));
+  const day = almanac(date);
+  const tasks = tasksBetween(
+    rows,
+    addDays(date, -1),
+    addDays(date, 1),
+    day.hijriShift,
+  );
   return {
-    day: almanac(date),
+    day,
+    almanac,
     tasks: tasks.filter(view => isMine(view.task, userId)),
-    practices: rows.practice.filter(practice => !practice.deleted),
-    settings,
+    practices: live(rows.practice),
+    events: live(rows.calendarEvent),
+    heldTimes: new Map(live(rows.heldTime).map(held => [held.id, held])),
+    livedUntil: new Map(
+      live(rows.livedDay).map(each => [each.date, each.until]),
+    ),
   };
 }
 

@@ -1,4 +1,5 @@
 import type {Instant} from '../../model/basics';
+import {MINUTE} from '../time/dates';
 
 /** From `start` until just before `end`. */
 export interface Span {
@@ -24,4 +25,14 @@ export function gapsIn(within: Span, busy: readonly Span[]): Span[] {
     start = Math.max(start, span.end);
   }
   return start < within.end ? [...gaps, {start, end: within.end}] : gaps;
+}
+
+export const spanFrom = (start: Instant, minutes: number): Span => ({
+  start,
+  end: start + minutes * MINUTE,
+});
+
+/** Ordered gaps, less the stretch that is taken. */
+export function gapsWithout(gaps: readonly Span[], taken: Span): Span[] {
+  return gaps.flatMap(gap => gapsIn(gap, [taken]));
 }

@@ -65,3 +65,6 @@ export function minutesToClock(minutes: number): ClockTime {
 export function minutesBetween(from: Instant, to: Instant): number {
   return Math.round((to - from) / MINUTE);
 }
+
+export const wholeMinute = (instant: Instant) =>
+  Math.floor(instant / MINUTE) * MINUTE;

@@ -19,3 +19,16 @@ export function hijriDate(date: IsoDate, shift: number): HijriDate | null {
   const day = moment.utc(addDays(date, shift));
   return {day: day.iDate(), month: day.iMonth(), year: day.iYear()};
 }
+
+const RAMADAN = 8;
+/** Converting a date is slow, and every series asks about the same few. */
+const inRamadan = new Map<IsoDate, boolean>();
+
+/** Whether the date's daylight hours are in Ramadan. */
+export function isRamadan(date: IsoDate, shift: number): boolean {
+  const shifted = addDays(date, shift);
+  const answer =
+    inRamadan.get(shifted) ?? hijriDate(shifted, 0)?.month === RAMADAN;
+  inRamadan.set(shifted, answer);
+  return answer;
+}

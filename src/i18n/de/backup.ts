@@ -67,6 +67,8 @@ export const backup = {
       prayerLog: 'Gebetseinträge',
       dayReview: 'Rückblicke',
       placePeriod: 'Orte',
+      heldTime: 'Festgehaltene Uhrzeiten',
+      livedDay: 'Vergangene Tage',
       mosqueDay: 'Moscheezeiten',
       workCalendar: 'Arbeitskalender',
       calendarEvent: 'Kalendertermine',

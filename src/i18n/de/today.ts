@@ -7,6 +7,7 @@ export const today = {
   source: {
     calculated: 'Berechnet',
     mosque: 'Moschee',
+    own: 'Eigene Zeiten',
     unavailable: 'Berechnet – Moscheezeiten nicht verfügbar',
   },
   today: {

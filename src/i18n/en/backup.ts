@@ -67,6 +67,8 @@ export const backup = {
       prayerLog: 'Prayer logs',
       dayReview: 'Reviews',
       placePeriod: 'Places',
+      heldTime: 'Kept task times',
+      livedDay: 'Lived days',
       mosqueDay: 'Mosque times',
       workCalendar: 'Work calendars',
       calendarEvent: 'Calendar events',

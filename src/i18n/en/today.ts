@@ -7,6 +7,7 @@ export const today = {
   source: {
     calculated: 'Calculated',
     mosque: 'Mosque',
+    own: 'Own times',
     unavailable: 'Calculated – mosque times unavailable',
   },
   today: {

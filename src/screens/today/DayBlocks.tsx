@@ -48,24 +48,27 @@ export function DayBlocks({
         warning={clashWords(item)[0]}
         onOptions={onOptions}
       />
-    ) : (
+    ) : item.kind === 'practice' ? (
       <PracticeRow
         key={item.id}
         practice={item.practice}
-        date={day.date}
+        date={item.dueDate}
         time={time}
         rows={rows}
       />
-    );
+    ) : null;
   }
 
-  function rowsOf({window, items}: Block) {
+  function rowsOf({window, items, noRoom}: Block) {
     const list = items.map(rowOf);
     if (now >= window.adhan && now < window.end) {
       const begun = items.filter(item => item.start < now).length;
       list.splice(begun, 0, <NowLine key="now" now={now} />);
     }
-    return list;
+    return [
+      ...list,
+      ...noRoom.map(view => <PlanRow key={view.task.id} {...taskRow(view)} />),
+    ];
   }
 
   return (

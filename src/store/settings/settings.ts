@@ -1,11 +1,15 @@
-import {basisOf} from '../../domain/prayer/history';
+import {basisOf, sameBasis} from '../../domain/prayer/history';
 import {pick} from '../../domain/fields';
+import {MINUTE, wholeMinute} from '../../domain/time/dates';
 import {i18n} from '../../i18n';
 import {create, type Change} from '../../model/change';
 import {settingsSchema, type Settings} from '../../model/settings';
 import type {CoreServices} from '../../services/core';
 import type {Reader} from '../../services/db/engine/reader';
 import {readSettings, storeSettings} from '../../services/storedSettings';
+import {reportError} from '../../services/errorLog';
+import {readClock} from '../clock/clock';
+import {holdToday} from '../day/holdLivedTime';
 import type {AppThunk} from '../index';
 import {settingsChanged} from './slice';
 import {saveFailed} from '../write';
@@ -26,11 +30,13 @@ async function newPeriod(
   {now, newId}: CoreServices,
 ): Promise<Change[]> {
   const basis = settings.onboarded && basisOf(settings);
+  // Periods from the future were made under a wrong clock, and do not count.
   const [last] = await read.select(
     'placePeriod',
-    'WHERE deleted = 0 ORDER BY since DESC LIMIT 1',
+    'WHERE deleted = 0 AND since < ? ORDER BY since DESC LIMIT 1',
+    [wholeMinute(now()) + MINUTE],
   );
-  if (!basis || JSON.stringify(basis) === JSON.stringify(last?.basis)) {
+  if (!basis || sameBasis(basis, last?.basis)) {
     return [];
   }
   const since = Math.max(now(), (last?.since ?? 0) + 1);
@@ -52,18 +58,24 @@ export const loadSettings =
 export const updateSettings =
   (change: Partial<Settings>): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
-    const before = getState().settings;
+    dispatch(readClock());
+    const stateBefore = getState();
+    const before = stateBefore.settings;
     const store = (settings: Settings) =>
       storeSettings(services.storage, settings);
     try {
       const settings = settingsSchema.parse({...before, ...change});
       dispatch(show(change));
       await store(settings);
-      await services.repository.run(async ({read, commit}) =>
-        commit(await newPeriod(read, settings, services)),
-      );
+      await services.repository.run(async ({read, commit}) => {
+        const period = await newPeriod(read, settings, services);
+        const held =
+          period.length > 0 ? await holdToday(read, stateBefore) : [];
+        await commit([...held, ...period]);
+      });
       return true;
-    } catch {
+    } catch (error) {
+      reportError('settings', error);
       const keys = Object.keys(change) as (keyof Settings)[];
       dispatch(show(pick(before, keys)));
       dispatch(saveFailed());

@@ -14,7 +14,7 @@ import type {Task} from '../../model/task';
 import {findTask, loadDayRows} from '../../services/db/queries/dayQueries';
 import type {Reader} from '../../services/db/engine/reader';
 import type {AppThunk} from '../index';
-import {selectFormat, selectSettings, selectUserId} from '../selectors';
+import {selectFormat, selectUserId} from '../selectors';
 import {showToast} from '../toast/slice';
 import {stopTimerOn} from '../tracking/stopTimer';
 import {write} from '../write';
@@ -61,7 +61,6 @@ export const replanForToday =
         const rows = await loadDayRows(read, context.today, context.today);
         const plan = {
           ...context,
-          settings: selectSettings(state),
           userId: selectUserId(state),
         };
         return placeToday(

@@ -14,6 +14,7 @@ export const INDEXES = {
     "task (createdAt) WHERE later = 1 AND status = 'open' AND deleted = 0",
   checklistByTask: 'checklistItem (taskId)',
   pastPlanByDate: 'pastPlan (date)',
+  heldTimeByDate: 'heldTime (date)',
   timeEntryByEnd: 'timeEntry ("end")',
   timeEntryByTask: 'timeEntry (taskId)',
   practiceLogByDate: 'practiceLog (date)',

@@ -1,17 +1,17 @@
 import {
   checklistsByTask,
   isRule,
-  occurrenceOf,
+  occurrenceAt,
   parseOccurrenceId,
-  ruleOn,
   storedView,
   type TaskView,
 } from '../../../domain/series/recurrence';
 import type {DayRows} from '../../../domain/schedule/planDays';
-import {addDays} from '../../../domain/time/dates';
+import {DAY, addDays, utcMidnight} from '../../../domain/time/dates';
 import type {Instant, IsoDate} from '../../../model/basics';
 import type {Row, Rows} from '../../../model/entities';
 import type {Reader} from '../engine/reader';
+import {loadEvents} from './eventQueries';
 
 export async function withChecklists(
   read: Reader,
@@ -45,16 +45,41 @@ export async function loadDayRows(
   to: IsoDate,
 ): Promise<DayRows> {
   const dated = 'WHERE date BETWEEN ? AND ?';
-  const [tasks, practice, practiceLog, prayerLog, pause] = await Promise.all([
-    loadTaskRows(read, addDays(from, -1), addDays(to, 1)).then(rows =>
-      withChecklists(read, rows),
-    ),
+  const [eve, morrow] = [addDays(from, -1), addDays(to, 1)];
+  // Wide enough for any time zone, and for the nights on both sides.
+  const span = {
+    start: utcMidnight(eve) - DAY,
+    end: utcMidnight(morrow) + 2 * DAY,
+  };
+  const [
+    tasks,
+    practice,
+    practiceLog,
+    prayerLog,
+    pause,
+    calendarEvent,
+    heldTime,
+    livedDay,
+  ] = await Promise.all([
+    loadTaskRows(read, eve, morrow).then(rows => withChecklists(read, rows)),
     read.all('practice'),
-    read.select('practiceLog', dated, [from, to]),
+    read.select('practiceLog', dated, [from, morrow]),
     read.select('prayerLog', dated, [from, to]),
     read.all('pause'),
+    loadEvents(read, span),
+    read.select('heldTime', dated, [eve, morrow]),
+    read.select('livedDay', 'WHERE id BETWEEN ? AND ?', [eve, to]),
   ]);
-  return {...tasks, practice, practiceLog, prayerLog, pause};
+  return {
+    ...tasks,
+    practice,
+    practiceLog,
+    prayerLog,
+    pause,
+    calendarEvent,
+    heldTime,
+    livedDay,
+  };
 }
 
 /** The newest open tasks of earlier days. */
@@ -114,11 +139,16 @@ export async function findTask(
     return row.deleted || isRule(row) ? null : loadTaskView(read, row);
   }
   const slot = parseOccurrenceId(id);
-  const rules = slot ? await loadRules(read, slot.seriesId) : [];
-  const rule = slot && ruleOn(rules, slot.date);
-  if (!rule) {
+  if (!slot) {
     return null;
   }
-  const {checklist} = await loadTaskView(read, rule);
-  return occurrenceOf(rule, checklist, slot.date);
+  const rules = await withChecklists(
+    read,
+    await loadRules(read, slot.seriesId),
+  );
+  const checklists = checklistsByTask(rules.checklistItem);
+  return occurrenceAt(
+    rules.task.map(rule => storedView(rule, checklists)),
+    slot.date,
+  );
 }

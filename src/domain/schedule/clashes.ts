@@ -1,0 +1,69 @@
+import type {IsoDate, PerPrayer, Prayer} from '../../model/basics';
+import {followingPrayer, type PrayerDay} from '../prayer/prayerDay';
+import {MINUTE, minutesBetween} from '../time/dates';
+import type {Overlap, PlacedItem, PlacedTask, PrayerSlot} from './dayLayout';
+import {canPrayDuring} from './prayerSlots';
+import {lengthOf, overlapOf} from './spans';
+
+export function markOverrun(item: PlacedTask, day: PrayerDay) {
+  const {anchorMode, anchorPrayer, anchorPoint, date} = item.view.task;
+  const afterOwnPrayer =
+    anchorMode === 'offset' && anchorPoint !== 'lastThird' && date === day.date;
+  const {prayer, end} =
+    day.windows[afterOwnPrayer ? anchorPrayer : item.prayer];
+  const bedtime =
+    day.sleep.find(sleep => lengthOf(sleep) > 0 && sleep.start > item.start)
+      ?.start ?? Infinity;
+  const byBedtime = anchorMode === 'window' && bedtime < end;
+  const minutes = minutesBetween(byBedtime ? bedtime : end, item.end);
+  if (minutes > 0 && !canPrayDuring(item)) {
+    item.overrunMin = minutes;
+    item.overruns = byBedtime ? 'bedtime' : followingPrayer(prayer);
+  }
+}
+
+/** Tells the items that are in a prayer's way what they do to it. */
+export function markObstacles(prayer: Prayer, {state, inTheWay}: PrayerSlot) {
+  for (const item of inTheWay) {
+    (state === 'noTime' ? item.noTimeFor : item.moves).push(prayer);
+  }
+}
+
+/**
+ * Names one thing that each item overlaps, in one pass over the items in order
+ * of their start: an item that overlaps any other overlaps the next one, or
+ * the earlier one that reaches furthest.
+ */
+export function markOverlaps(
+  sorted: readonly PlacedItem[],
+  slots: PerPrayer<PrayerSlot>,
+  date: IsoDate,
+) {
+  let furthest: PlacedItem | undefined;
+  sorted.forEach((item, index) => {
+    const overlaps: Overlap[] = [];
+    const slot = slots[item.prayer];
+    if (item.date === date && slot.state !== 'noTime' && !canPrayDuring(item)) {
+      overlaps.push({
+        kind: 'prayer',
+        prayer: item.prayer,
+        minutes: overlapOf(item, slot) / MINUTE,
+      });
+    }
+    for (const other of [furthest, sorted[index + 1]]) {
+      if (other) {
+        overlaps.push({
+          kind: 'item',
+          title: other.title,
+          minutes: overlapOf(item, other) / MINUTE,
+        });
+      }
+    }
+    item.overlap = overlaps.reduce<Overlap | null>(
+      (longest, each) =>
+        each.minutes > (longest?.minutes ?? 0) ? each : longest,
+      null,
+    );
+    furthest = furthest && furthest.end >= item.end ? furthest : item;
+  });
+}

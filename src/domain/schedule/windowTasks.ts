@@ -1,0 +1,61 @@
+import type {Instant} from '../../model/basics';
+import {PRIORITIES} from '../../model/task';
+import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
+import type {TaskView} from '../series/recurrence';
+import {MINUTE, wholeMinute} from '../time/dates';
+import {lengthOf, type Span} from './spans';
+
+export function byPriorityThenAge(
+  {task: a}: TaskView,
+  {task: b}: TaskView,
+): number {
+  const rank = PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority);
+  return rank || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+}
+
+/** Tasks that joined a running window line up behind those that were in it. */
+export const byTurn = (a: TaskView, b: TaskView) =>
+  (a.task.notBefore ?? 0) - (b.task.notBefore ?? 0) || byPriorityThenAge(a, b);
+
+/** The part of a window that tasks may start in. Isha's ends at bedtime. */
+export function wakingPart(
+  day: PrayerDay,
+  {prayer, adhan, end}: PrayerWindow,
+): Span {
+  const bedtime = prayer === 'isha' ? day.sleep[1].start : end;
+  return {start: adhan, end: Math.max(adhan, Math.min(end, bedtime))};
+}
+
+export function earliestStart({task}: TaskView, window: PrayerWindow): Instant {
+  const {notBefore} = task;
+  // It means nothing once a journey or a later rule has put the window before it.
+  return notBefore !== null && notBefore < window.end
+    ? wholeMinute(notBefore)
+    : 0;
+}
+
+export function gapsFrom(gaps: readonly Span[], earliest: Instant): Span[] {
+  return gaps
+    .filter(gap => gap.end > earliest)
+    .map(gap => (gap.start < earliest ? {...gap, start: earliest} : gap));
+}
+
+/** The first long enough gap after the prayer's slot, else one before it. */
+export function fittingStart(
+  gaps: readonly Span[],
+  slot: Span,
+  minutes: number,
+): Instant | undefined {
+  const long = (gap: Span) => lengthOf(gap) >= minutes * MINUTE;
+  return (gapsFrom(gaps, slot.end).find(long) ?? gaps.find(long))?.start;
+}
+
+/** A gap that only the next adhan or bedtime ends, which a task may run past. */
+export function overrunningStart(
+  gaps: readonly Span[],
+  day: PrayerDay,
+  window: PrayerWindow,
+): Instant | undefined {
+  const limits = [window.end, ...day.sleep.map(sleep => sleep.start)];
+  return gaps.find(gap => limits.includes(gap.end))?.start;
+}
