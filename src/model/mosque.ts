@@ -40,8 +40,8 @@ export const timetableDaySchema = z.object({
 });
 export type TimetableDay = z.infer<typeof timetableDaySchema>;
 
-/** A published day as cached on the device. Its id is `<mosqueId>/<date>`. */
-export const mosqueDaySchema = z.object({
+/** A day as the server gives it. Its id is `<mosqueId>/<date>`. */
+export const publishedDaySchema = z.object({
   id: idSchema,
   mosqueId: idSchema,
   date: dateSchema,
@@ -49,6 +49,15 @@ export const mosqueDaySchema = z.object({
   times: timetableDaySchema,
   publishedAt: instantSchema,
 });
+
+/** The user's own sheet may give iqamas alone, over other adhans. */
+const sheetDaySchema = timetableDaySchema.extend(
+  perPrayer(() => publishedPrayerSchema.partial()),
+);
+export type SheetDay = z.infer<typeof sheetDaySchema>;
+
+/** A day on the device: the followed mosque's, or of the user's own sheet. */
+const mosqueDaySchema = publishedDaySchema.extend({times: sheetDaySchema});
 export type MosqueDay = z.infer<typeof mosqueDaySchema>;
 
 export const MOSQUE_KINDS = {

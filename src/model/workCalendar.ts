@@ -2,13 +2,48 @@ import {z} from 'zod';
 import {idSchema, instantSchema} from './basics';
 import type {KindEntries} from './kind';
 
-const workCalendarSchema = z.object({id: idSchema, name: z.string().max(200)});
+/** A planner has one work calendar, stored under this id. */
+export const WORK_CALENDAR_ID = 'work';
+export const MAX_EVENT_TITLE = 200;
 
-/** One occurrence of an event in another calendar, which is only read. */
+/** Why a calendar could not be fetched or read. */
+const CALENDAR_FAILURES = [
+  'notCalendar',
+  'cutOff',
+  'tooLarge',
+  'tooMany',
+  'unreachable',
+  'blocked',
+  'timedOut',
+  'denied',
+  'gone',
+  'serverError',
+  'noAddress',
+] as const;
+export type CalendarFailure = (typeof CALENDAR_FAILURES)[number];
+
+/** A subscription's address is a secret, so the keychain holds it. */
+const workCalendarSchema = z.object({
+  id: idSchema,
+  name: z.string().max(MAX_EVENT_TITLE),
+  subscribed: z.boolean(),
+  /** When its events were last read. */
+  readAt: instantSchema,
+  /** Why the last refresh failed, if it did. */
+  failure: z.enum(CALENDAR_FAILURES).nullable(),
+  /** How many of its events could not be read with certainty. */
+  doubts: z.int().min(0),
+  /** The series whose new occurrences start as "I can pray during this". */
+  prayableSeries: z.array(idSchema),
+});
+export type WorkCalendar = z.infer<typeof workCalendarSchema>;
+
+/** One occurrence of an event. Its id stays the same when it is moved. */
 const calendarEventSchema = z.object({
   id: idSchema,
-  calendarId: idSchema,
-  title: z.string().max(200),
+  /** Null unless it repeats. */
+  seriesId: idSchema.nullable(),
+  title: z.string().max(MAX_EVENT_TITLE),
   start: instantSchema,
   end: instantSchema,
   allDay: z.boolean(),

@@ -1,7 +1,7 @@
 import type {Locale} from '../../model/basics';
 import type {Place} from '../../model/settings';
 import {foldText} from '../fold';
-import {DEGREE} from '../prayer/sun';
+import {distanceKm} from './distance';
 
 /** `lines` has a city a line, largest first; see scripts/build-cities.js. */
 export interface CityData {
@@ -16,17 +16,6 @@ export interface City extends Place {
 }
 
 const RESULTS = 6;
-const KM_PER_DEGREE = 111.2;
-
-export function distanceKm(
-  a: Pick<Place, 'lat' | 'lng'>,
-  b: Pick<Place, 'lat' | 'lng'>,
-): number {
-  const apart = Math.abs(a.lng - b.lng);
-  const east =
-    Math.min(apart, 360 - apart) * Math.cos(((a.lat + b.lat) / 2) * DEGREE);
-  return Math.hypot(a.lat - b.lat, east) * KM_PER_DEGREE;
-}
 
 export function createGazetteer({zones, countries, lines}: CityData) {
   const entries = lines.split('\n').map(line => {

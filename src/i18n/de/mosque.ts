@@ -29,6 +29,43 @@ export const mosque = {
         'Ein anderer Admin hat Zeiten veröffentlicht, die nicht zu deinen passen. Öffne den Monat neu, um beide zu sehen.',
     },
   },
+  ownTimes: {
+    title: 'Deine eigenen Zeiten',
+    open: 'Zeiten selbst eintragen',
+    detail: 'Iqama nach Regel oder der Plan deiner Moschee',
+    private: 'Ohne Konto. Sie bleiben auf diesem Gerät.',
+    hint: 'Gib eine Uhrzeit wie 13:30 oder Minuten nach dem Adhan wie +10 ein. Ein leeres Feld heißt: keine Iqama.',
+    adhanOnly: 'Adhan heute {{adhan}}',
+    preview: 'Adhan heute {{adhan}}, Iqama {{iqama}}',
+    misfit:
+      'Am {{date}} ist der Adhan um {{adhan}}. Diese Zeit passt dann nicht und entfällt.',
+    jumuahMisfit:
+      'Diese Zeiten liegen nicht der Reihe nach zwischen Fajr und Maghrib.',
+    saved: 'Deine Zeiten sind gespeichert',
+    rules: 'Iqama und Jumu’ah nach Regel',
+    table: 'Dein Gebetsplan',
+    tableDetail: 'Einzelne Tage ansehen und korrigieren',
+    sheetUntil: 'Dein Plan reicht bis zum {{date}}',
+    runsOut:
+      'Dein Gebetsplan endet am {{date}}. Importiere den nächsten, damit seine Zeiten weiter gelten.',
+    ranOut:
+      'Dein Gebetsplan ist am {{date}} abgelaufen. Importiere den nächsten, um seine Zeiten wieder zu sehen.',
+    resting:
+      'Sie gelten für {{city}} und ruhen, solange du woanders bist. Entferne sie, um Zeiten für diesen Ort einzutragen.',
+    remove: 'Eigene Zeiten entfernen',
+    removeText:
+      'Deine Regeln und die kommenden Tage deines Plans werden entfernt. Vergangene Tage behalten ihre Zeiten.',
+    takeDays_one: '1 Tag verwenden',
+    takeDays_other: '{{count}} Tage verwenden',
+    imported_one: '1 Tag importiert',
+    imported_other: '{{count}} Tage importiert',
+    leftOut_one:
+      'An 1 Tag kann eine Zeit nicht stimmen. Er gilt erst, wenn du ihn in deinem Gebetsplan korrigierst.',
+    leftOut_other:
+      'An {{count}} Tagen kann eine Zeit nicht stimmen. Sie gelten erst, wenn du sie in deinem Gebetsplan korrigierst.',
+    allPast:
+      'Alle Tage dieser Tabelle sind vorbei. Sie endet am {{date}}, und vergangene Tage behalten ihre Zeiten.',
+  },
   mosqueAdmin: {
     section: 'Für Moscheen',
     open: 'Zeiten einer Moschee veröffentlichen',

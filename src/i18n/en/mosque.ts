@@ -27,6 +27,42 @@ export const mosque = {
         'Another admin has published times that do not fit yours. Open the month again to see both.',
     },
   },
+  ownTimes: {
+    title: 'Your own times',
+    open: 'Set the times yourself',
+    detail: 'Iqama by rule, or your mosque’s sheet',
+    private: 'No account needed. They stay on this device.',
+    hint: 'Type a time like 13:30, or minutes after the adhan like +10. Leave a prayer empty for no iqama.',
+    adhanOnly: 'Adhan today {{adhan}}',
+    preview: 'Adhan today {{adhan}}, iqama {{iqama}}',
+    misfit:
+      'On {{date}} the adhan is at {{adhan}}, so this time does not fit and is left out.',
+    jumuahMisfit: 'These times are not in order between Fajr and Maghrib.',
+    saved: 'Your times are saved',
+    rules: 'Iqama and Jumu’ah by rule',
+    table: 'Your table',
+    tableDetail: 'See and correct single days',
+    sheetUntil: 'Your sheet runs until {{date}}',
+    runsOut:
+      'Your timetable ends on {{date}}. Import the next sheet to keep its times.',
+    ranOut:
+      'Your timetable ended on {{date}}. Import the next sheet to get its times back.',
+    resting:
+      'These are for {{city}}, and rest while you are elsewhere. Remove them to set times for this place.',
+    remove: 'Remove your own times',
+    removeText:
+      'Your rules and the coming days of your sheet are removed. Past days keep their times.',
+    takeDays_one: 'Use 1 day',
+    takeDays_other: 'Use {{count}} days',
+    imported_one: '1 day imported',
+    imported_other: '{{count}} days imported',
+    leftOut_one:
+      '1 day has a time that cannot be right, and is not in use. Correct it in your table.',
+    leftOut_other:
+      '{{count}} days have a time that cannot be right, and are not in use. Correct them in your table.',
+    allPast:
+      'All days of this sheet have passed. It ends on {{date}}, and past days keep their times.',
+  },
   mosqueAdmin: {
     section: 'For mosques',
     open: 'Publish a mosque’s times',

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {idSchema} from '../basics';
-import {mosqueDaySchema, mosqueSchema, timetableDaySchema} from '../mosque';
+import {publishedDaySchema, mosqueSchema, timetableDaySchema} from '../mosque';
 import {addressSchema} from './accounts';
 import {idParams, oneLine, personParams, type Route} from './route';
 
@@ -39,7 +39,7 @@ export const MOSQUE_ROUTES = {
     open: true,
     params: idParams,
     query: z.object({month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/)}),
-    reply: z.array(mosqueDaySchema),
+    reply: z.array(publishedDaySchema),
   },
   myMosques: {
     method: 'GET',

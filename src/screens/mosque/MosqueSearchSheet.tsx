@@ -4,7 +4,7 @@ import {AppText} from '../../components/basics/AppText';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
-import {distanceKm} from '../../domain/places/cities';
+import {distanceKm} from '../../domain/places/distance';
 import {useServices} from '../../queries/useStore';
 import type {Mosque} from '../../model/mosque';
 import type {Place} from '../../model/settings';

@@ -4,16 +4,13 @@ import {Chip} from '../../components/forms/Chip';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
-import {distanceKm} from '../../domain/places/cities';
+import {inSameArea} from '../../domain/places/distance';
 import {usualMethod} from '../../domain/places/customs';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import type {Place} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';
 import {PlaceChooser} from './PlaceChooser';
-
-/** Within this distance the user's mosque is still their mosque. */
-const SAME_AREA_KM = 30;
 
 export function PlaceField() {
   const {t} = useTranslation();
@@ -28,7 +25,7 @@ export function PlaceField() {
     setChanging(false);
     if (await dispatch(updateSettings({place: chosen, ...preset}))) {
       setAskingMosque(
-        mosque !== null && distanceKm(mosque, chosen) > SAME_AREA_KM,
+        mosque !== null && !inSameArea(mosque, chosen),
       );
     }
   }

@@ -1,0 +1,6 @@
+export const places = {
+  places: {
+    listFailed:
+      'Die Liste der Orte ließ sich nicht laden. Versuch es noch einmal oder gib Koordinaten ein.',
+  },
+};

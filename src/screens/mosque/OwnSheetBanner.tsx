@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/basics/Banner';
+import {ownTimesAt} from '../../domain/prayer/dayCalls';
+import {datesOf, nearEnd} from '../../domain/timetable/ownSheet';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector, useFormat} from '../../queries/useStore';
+import {selectToday} from '../../store/selectors';
+
+/** Says so for a week before and after the user's own sheet runs out. */
+export function OwnSheetBanner() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const days = useAppSelector(state => state.times.mosqueDays);
+  const own = useAppSelector(({settings}) =>
+    ownTimesAt(settings.place, settings.ownTimes),
+  );
+  const last = own && nearEnd(datesOf(days, own.id), today);
+  return last ? (
+    <Banner
+      kind="warning"
+      text={t(last < today ? 'ownTimes.ranOut' : 'ownTimes.runsOut', {
+        date: format.date(last, 'long'),
+      })}
+      action={{
+        label: t('timetable.import'),
+        onPress: () => navigation.navigate('TimesSetup'),
+      }}
+    />
+  ) : null;
+}

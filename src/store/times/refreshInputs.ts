@@ -1,0 +1,7 @@
+import type {AppThunk} from '../index';
+import {refreshMosque} from '../mosque/cache';
+
+/** For a background run. What cannot be refreshed stays as it is. */
+export const refreshInputs = (): AppThunk<Promise<void>> => async dispatch => {
+  await Promise.allSettled([dispatch(refreshMosque())]);
+};
