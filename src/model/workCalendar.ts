@@ -2,8 +2,6 @@ import {z} from 'zod';
 import {idSchema, instantSchema} from './basics';
 import type {KindEntries} from './kind';
 
-/** A planner has one work calendar, stored under this id. */
-export const WORK_CALENDAR_ID = 'work';
 export const MAX_EVENT_TITLE = 200;
 
 /** Why a calendar could not be fetched or read. */
@@ -22,7 +20,7 @@ const CALENDAR_FAILURES = [
 ] as const;
 export type CalendarFailure = (typeof CALENDAR_FAILURES)[number];
 
-/** A subscription's address is a secret, so the keychain holds it. */
+/** A planner has at most one. The keychain holds its address, by its id. */
 const workCalendarSchema = z.object({
   id: idSchema,
   name: z.string().max(MAX_EVENT_TITLE),

@@ -10,7 +10,14 @@ import type {MosqueDay, SheetDay, TimetableDay} from '../../model/mosque';
 import type {OwnTimes} from '../../model/ownTimes';
 import type {Place, TimesBasis} from '../../model/settings';
 import {inSameArea} from '../places/distance';
-import {DAY, FRIDAY, MINUTE, addDays, clockToMinutes, weekdayOf} from '../time/dates';
+import {
+  DAY,
+  FRIDAY,
+  MINUTE,
+  addDays,
+  clockToMinutes,
+  weekdayOf,
+} from '../time/dates';
 import {clockAt, instantOf} from '../time/zones';
 import {rowMinutes} from '../timetable/cells';
 import {layRules} from '../timetable/ownRules';

@@ -1,10 +1,6 @@
 import {perPrayer, type IsoDate} from '../../model/basics';
 import {calculateDay, type DayInput} from '../prayer/calculate';
-import {
-  FRIDAY,
-  datesOfMonth,
-  weekdayOf,
-} from '../time/dates';
+import {FRIDAY, datesOfMonth, weekdayOf} from '../time/dates';
 import {clockAt} from '../time/zones';
 import {
   columnKey,

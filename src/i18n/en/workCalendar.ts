@@ -17,7 +17,8 @@ export const workCalendar = {
     fromAddress: 'Subscribed · updated {{when}}',
     when: '{{date}}, {{time}}',
     refresh: 'Refresh now',
-    stale: 'The work calendar could not be refreshed. Its events are from {{when}}.',
+    stale:
+      'The work calendar could not be refreshed. Its events are from {{when}}.',
     why: 'See why',
     read_one: '1 event read',
     read_other: '{{count}} events read',

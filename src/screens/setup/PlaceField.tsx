@@ -24,9 +24,7 @@ export function PlaceField() {
     const preset = (!onboarded || !place) && {method: usualMethod(country)};
     setChanging(false);
     if (await dispatch(updateSettings({place: chosen, ...preset}))) {
-      setAskingMosque(
-        mosque !== null && !inSameArea(mosque, chosen),
-      );
+      setAskingMosque(mosque !== null && !inSameArea(mosque, chosen));
     }
   }
 

@@ -34,7 +34,9 @@ export function EventSheet({event, onClose}: EventSheetProps) {
   const option = (scope: 'one' | 'series') => (
     <OptionRow
       icon={canPrayDuring ? 'calendar-lock' : 'mosque'}
-      label={t(canPrayDuring ? 'workCalendar.cannotPray' : 'workCalendar.canPray')}
+      label={t(
+        canPrayDuring ? 'workCalendar.cannotPray' : 'workCalendar.canPray',
+      )}
       detail={seriesId ? t(`workCalendar.scope.${scope}`) : undefined}
       onPress={() => {
         onClose();

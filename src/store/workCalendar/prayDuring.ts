@@ -1,5 +1,5 @@
 import {patch} from '../../model/change';
-import {WORK_CALENDAR_ID, type CalendarEvent} from '../../model/workCalendar';
+import type {CalendarEvent} from '../../model/workCalendar';
 import {loadEventSeries} from '../../services/db/queries/eventQueries';
 import {write} from '../write';
 
@@ -10,16 +10,14 @@ export const setPrayDuring = (
   scope: 'one' | 'series',
 ) =>
   write(async read => {
-    if (scope === 'one' || seriesId === null) {
+    const [calendar] = await read.all('workCalendar');
+    if (scope === 'one' || seriesId === null || !calendar) {
       return [patch('calendarEvent', id, {canPrayDuring})];
     }
-    const calendar = await read.find('workCalendar', WORK_CALENDAR_ID);
-    const others = (calendar?.prayableSeries ?? []).filter(
-      each => each !== seriesId,
-    );
+    const others = calendar.prayableSeries.filter(each => each !== seriesId);
     const events = await loadEventSeries(read, seriesId);
     return [
-      patch('workCalendar', WORK_CALENDAR_ID, {
+      patch('workCalendar', calendar.id, {
         prayableSeries: canPrayDuring ? [...others, seriesId] : others,
       }),
       ...events.map(event => patch('calendarEvent', event.id, {canPrayDuring})),
