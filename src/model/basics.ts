@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {knownZoneName} from './zoneName';
 
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export const prayerSchema = z.enum(PRAYERS);
@@ -42,13 +43,7 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(timeZone => {
-    try {
-      return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
-    } catch {
-      return false;
-    }
-  });
+  .refine(zone => knownZoneName(zone) !== undefined);
 
 export const LOCALES = ['en', 'de'] as const;
 export type Locale = (typeof LOCALES)[number];

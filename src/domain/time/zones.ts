@@ -1,4 +1,5 @@
 import type {ClockTime, Instant, IsoDate} from '../../model/basics';
+import {knownZoneName} from '../../model/zoneName';
 import {
   DAY,
   MINUTE,
@@ -29,7 +30,7 @@ function rulesOf(timeZone: string): ZoneRules {
   let rules = zones.get(timeZone);
   if (!rules) {
     const format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: knownZoneName(timeZone) ?? timeZone,
       hour12: false,
       year: 'numeric',
       month: 'numeric',

@@ -7,6 +7,7 @@ import {editor} from './editor';
 import {insights} from './insights';
 import {mosque} from './mosque';
 import {paywall} from './paywall';
+import {places} from './places';
 import {practices} from './practices';
 import {projects} from './projects';
 import {recovery} from './recovery';
@@ -20,6 +21,7 @@ import {sheetProblems} from './sheetProblems';
 import {time} from './time';
 import {timetable} from './timetable';
 import {today} from './today';
+import {workCalendar} from './workCalendar';
 
 export const en = {
   ...account,
@@ -31,6 +33,7 @@ export const en = {
   ...insights,
   ...mosque,
   ...paywall,
+  ...places,
   ...practices,
   ...projects,
   ...recovery,
@@ -44,4 +47,5 @@ export const en = {
   ...time,
   ...timetable,
   ...today,
+  ...workCalendar,
 };
