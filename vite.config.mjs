@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {reactCompiler} from './scripts/react-compiler.mjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
@@ -27,6 +28,7 @@ export default defineConfig({
     },
   },
   plugins: [
+    reactCompiler(),
     react(),
     VitePWA({
       injectRegister: 'script-defer',

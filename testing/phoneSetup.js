@@ -22,3 +22,15 @@ jest.mock('@legendapp/list/react-native', () => {
     });
   return {...real, LegendList};
 });
+
+// The query cache's timers for dropping unused results must not keep Jest alive.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delay) => {
+    const timer = setTimeout(run, delay);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval,
+  clearInterval,
+});

@@ -46,6 +46,8 @@ export function RootStack() {
           navigation.dispatch(
             StackActions.push('TaskEditor', {taskId: request.taskId}),
           );
+        } else if (request.screen === 'Paywall') {
+ navigation.navigate('Paywall', {feature: request.feature});
         } else if (request.screen === 'Review') {
           navigation.navigate('Review', {date: request.date});
         } else {

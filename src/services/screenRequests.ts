@@ -1,9 +1,11 @@
+import type {PremiumFeature} from '../domain/access';
 import type {IsoDate} from '../model/basics';
 
 /** A screen that something outside the screens, like a notification, opens. */
 export type ScreenRequest =
   | {screen: 'Today' | 'Review'; date: IsoDate}
-  | {screen: 'TaskEditor'; taskId: string};
+  | {screen: 'TaskEditor'; taskId: string}
+ | {screen: 'Paywall'; feature: PremiumFeature};
 
 let waiting: ScreenRequest | null = null;
 let open: ((request: ScreenRequest) => void) | null = null;

@@ -3,7 +3,7 @@ import {readClock} from './clock/clock';
 import {servicesOf, type AppStore} from './index';
 import {loadSettings} from './settings/settings';
 import {loadTimes} from './times/times';
-import {rowsStored} from './writes/slice';
+import {plannerReplaced, rowsStored} from './writes/slice';
 
 /** Loads what every screen needs, and follows the database from then on. */
 export async function startPlanner(store: AppStore): Promise<void> {
@@ -11,7 +11,8 @@ export async function startPlanner(store: AppStore): Promise<void> {
   store.dispatch(readClock());
   await store.dispatch(loadSettings());
   await store.dispatch(loadTimes(utcDate(now())));
-  repository.onWrite(({kinds}) => {
+  repository.onWrite(({kinds, origin}) => {
+    if (origin === 'replaced') {store.dispatch(plannerReplaced());}
     store.dispatch(rowsStored(kinds));
     if (kinds.includes('mosqueDay') || kinds.includes('placePeriod')) {
       store.dispatch(loadTimes());

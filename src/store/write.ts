@@ -2,8 +2,11 @@ import {i18n} from '../i18n';
 import type {Change} from '../model/change';
 import type {Reader} from '../services/db/engine/reader';
 import {reportError} from '../services/errorLog';
+import {requestScreen} from '../services/screenRequests';
 import type {AppThunk} from './index';
-import {showToast} from './toast/slice';
+import {editsReadOnlyProject} from './projects/readOnly';
+import {selectAccess} from './selectors';
+import {hideToast, showToast} from './toast/slice';
 import {writeBegan, writeFailed} from './writes/slice';
 
 export const saveFailed = () =>
@@ -17,18 +20,26 @@ export const saveFailed = () =>
 export const write =
   (
     plan: Change[] | ((read: Reader) => Promise<Change[]>),
+    {isUndo = false} = {},
   ): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, {repository}) => {
+  async (dispatch, getState, {repository}) => {
     try {
-      await repository.run(async ({read, commit}) => {
+      return await repository.run(async ({read, commit}) => {
         const changes = Array.isArray(plan) ? plan : await plan(read);
+        const access = selectAccess(getState());
+        // What an undo takes back was allowed, so the undo is too.
+        if (!isUndo && (await editsReadOnlyProject(read, changes, access))) {
+          dispatch(hideToast());
+          requestScreen({screen: 'Paywall', feature: 'projects'});
+          return false;
+        }
         dispatch(writeBegan(changes));
         await commit(changes).catch(error => {
           dispatch(writeFailed());
           throw error;
         });
+ return true;
       });
-      return true;
     } catch (error) {
       reportError('write', error);
       dispatch(saveFailed());

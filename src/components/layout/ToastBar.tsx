@@ -76,7 +76,7 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
           style={styles.action}
           onPress={() => {
             dispatch(hideToast());
-            dispatch(write(changes));
+            dispatch(write(changes, {isUndo: changes === undo}));
           }}>
           <AppText variant="strong" tone="inverseAction">
             {label}

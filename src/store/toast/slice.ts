@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Change} from '../../model/change';
+import {plannerReplaced} from '../writes/slice';
 
 export interface Toast {
   text: string;
@@ -32,6 +33,8 @@ export const toastSlice = createSlice({
       state.openSheets += payload;
     },
   },
+  // Its actions would write to rows that are gone.
+  extraReducers: on => on.addCase(plannerReplaced, state => {state.current = null;}),
 });
 
 export const {showToast, hideToast, sheetCounted} = toastSlice.actions;

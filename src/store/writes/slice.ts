@@ -11,9 +11,11 @@ interface WritesState {
   journal: {number: number; changes: Change[]}[];
   /** Rises whenever rows of the kind are stored. */
   revisions: Partial<Record<Kind, number>>;
+  /** How often the whole planner was replaced, as by an import. */
+  replacements: number;
 }
 
-const initialState: WritesState = {count: 0, journal: [], revisions: {}};
+const initialState: WritesState = {count: 0, journal: [], revisions: {}, replacements: 0};
 
 export const writesSlice = createSlice({
   name: 'writes',
@@ -27,6 +29,10 @@ export const writesSlice = createSlice({
     writeFailed(state) {
       state.journal.pop();
     },
+    plannerReplaced(state) {
+      state.replacements++;
+      state.journal = [];
+    },
     rowsStored(state, {payload}: PayloadAction<Kind[]>) {
       for (const kind of payload) {
         state.revisions[kind] = (state.revisions[kind] ?? 0) + 1;
@@ -35,4 +41,4 @@ export const writesSlice = createSlice({
   },
 });
 
-export const {writeBegan, writeFailed, rowsStored} = writesSlice.actions;
+export const {writeBegan, writeFailed, plannerReplaced, rowsStored} = writesSlice.actions;
