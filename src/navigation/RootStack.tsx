@@ -47,7 +47,7 @@ export function RootStack() {
             StackActions.push('TaskEditor', {taskId: request.taskId}),
           );
         } else if (request.screen === 'Paywall') {
- navigation.navigate('Paywall', {feature: request.feature});
+          navigation.navigate('Paywall', {feature: request.feature});
         } else if (request.screen === 'Review') {
           navigation.navigate('Review', {date: request.date});
         } else {

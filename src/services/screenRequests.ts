@@ -5,7 +5,7 @@ import type {IsoDate} from '../model/basics';
 export type ScreenRequest =
   | {screen: 'Today' | 'Review'; date: IsoDate}
   | {screen: 'TaskEditor'; taskId: string}
- | {screen: 'Paywall'; feature: PremiumFeature};
+  | {screen: 'Paywall'; feature: PremiumFeature};
 
 let waiting: ScreenRequest | null = null;
 let open: ((request: ScreenRequest) => void) | null = null;

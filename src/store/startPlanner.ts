@@ -12,7 +12,9 @@ export async function startPlanner(store: AppStore): Promise<void> {
   await store.dispatch(loadSettings());
   await store.dispatch(loadTimes(utcDate(now())));
   repository.onWrite(({kinds, origin}) => {
-    if (origin === 'replaced') {store.dispatch(plannerReplaced());}
+    if (origin === 'replaced') {
+      store.dispatch(plannerReplaced());
+    }
     store.dispatch(rowsStored(kinds));
     if (kinds.includes('mosqueDay') || kinds.includes('placePeriod')) {
       store.dispatch(loadTimes());

@@ -38,7 +38,7 @@ export const write =
           dispatch(writeFailed());
           throw error;
         });
- return true;
+        return true;
       });
     } catch (error) {
       reportError('write', error);

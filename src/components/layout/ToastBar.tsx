@@ -27,7 +27,8 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
   const insets = useSafeAreaInsets();
   const {running} = useRunningEntry();
   const toast = useAppSelector(({toast: {current, openSheets}}) =>
-    openSheets > 0 === inSheet && (!inSheet || current?.isError)
+    openSheets > 0 === inSheet &&
+    (!inSheet || current?.isError || current?.undo)
       ? current
       : null,
   );

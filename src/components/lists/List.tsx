@@ -48,7 +48,7 @@ interface ListProps<T> {
   /** As tall as its rows, up to the room that there is. For sheets. */
   fit?: boolean;
   onEndReached?(): void;
-  onScroll?(): void;
+  onScroll?(offset: number): void;
   ref?: Ref<ListHandle>;
 }
 
@@ -110,7 +110,9 @@ export function List<T>({
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
-      onScroll={onScroll}
+      onScroll={
+        onScroll && (event => onScroll(event.nativeEvent.contentOffset.y))
+      }
       {...TAPS_PASS_KEYBOARD}
       style={fit ? styles.fit : styles.fill}
       contentContainerStyle={{

@@ -52,7 +52,10 @@ export function openSharedQuery<T>(store: AppStore, spec: QuerySpec<T>) {
   const {key, kinds, load, isRows} = spec;
   const writesNow = () => store.getState().writes;
   const revision = () =>
-    kinds.reduce((sum, kind) => sum + (writesNow().revisions[kind] ?? 0), writesNow().replacements);
+    kinds.reduce(
+      (sum, kind) => sum + (writesNow().revisions[kind] ?? 0),
+      writesNow().replacements,
+    );
 
   const isShared = kinds.length > 0;
   const observer = new QueryObserver<Reading<T>>(clientOf(store), {

@@ -19,7 +19,10 @@ const titlesOf = live => live.data?.task.map(task => task.title);
 
 async function openTasks() {
   const app = await openPlanner();
-  const ids = [await app.addTask({title: 'A'}), await app.addTask({title: 'B'})];
+  const ids = [
+    await app.addTask({title: 'A'}),
+    await app.addTask({title: 'B'}),
+  ];
   const load = jest.fn(async read => ({task: await read.all('task')}));
   const useTasks = () => useLiveRows(['tasks'], ['task'], load);
   const wrapper = props => <Provider store={app.store} {...props} />;

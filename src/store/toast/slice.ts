@@ -34,7 +34,10 @@ export const toastSlice = createSlice({
     },
   },
   // Its actions would write to rows that are gone.
-  extraReducers: on => on.addCase(plannerReplaced, state => {state.current = null;}),
+  extraReducers: on =>
+    on.addCase(plannerReplaced, state => {
+      state.current = null;
+    }),
 });
 
 export const {showToast, hideToast, sheetCounted} = toastSlice.actions;

@@ -15,7 +15,12 @@ interface WritesState {
   replacements: number;
 }
 
-const initialState: WritesState = {count: 0, journal: [], revisions: {}, replacements: 0};
+const initialState: WritesState = {
+  count: 0,
+  journal: [],
+  revisions: {},
+  replacements: 0,
+};
 
 export const writesSlice = createSlice({
   name: 'writes',
@@ -41,4 +46,5 @@ export const writesSlice = createSlice({
   },
 });
 
-export const {writeBegan, writeFailed, plannerReplaced, rowsStored} = writesSlice.actions;
+export const {writeBegan, writeFailed, plannerReplaced, rowsStored} =
+  writesSlice.actions;
