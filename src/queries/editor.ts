@@ -1,6 +1,6 @@
 import {shallowEqual} from 'react-redux';
-import {ruleOn, type TaskView} from '../domain/series/recurrence';
-import type {Repeat} from '../model/repeat';
+import type {TaskView} from '../domain/series/recurrence';
+import {scheduleAt} from '../domain/series/saveChanges';
 import type {Task} from '../model/task';
 import type {Reader} from '../services/db/engine/reader';
 import {findTask, loadRules} from '../services/db/queries/dayQueries';
@@ -9,19 +9,16 @@ import {useLiveQuery} from './cache/useLiveQuery';
 
 const LETTERS_BEFORE_OFFERING = 2;
 
-export interface Found {
+export interface Found extends Pick<Task, 'repeat' | 'untilDate'> {
   view: TaskView;
-  repeat: Repeat | null;
 }
 
 async function findWithRule(read: Reader, id?: string): Promise<Found | null> {
   const view = id ? await findTask(read, id) : null;
-  const {seriesId, occurrenceDate} = view?.task ?? {};
+  const seriesId = view?.task.seriesId;
   const rules = seriesId ? await loadRules(read, seriesId) : [];
-  const rule = occurrenceDate
-    ? (ruleOn(rules, occurrenceDate) ?? rules.at(-1))
-    : null;
-  return view && {view, repeat: rule?.repeat ?? null};
+  const views = rules.map(task => ({task, checklist: []}));
+  return view && {view, ...scheduleAt(views, view.task.date)};
 }
 
 /** The task that the editor opens, read once. */

@@ -138,3 +138,13 @@ const keyOf = (repeat: Repeat | null) =>
 
 export const sameRepeat = (a: Repeat | null, b: Repeat | null) =>
   keyOf(a) === keyOf(b);
+
+function paceOf(repeat: Repeat | null) {
+  const times = repeat?.unit === 'week' ? repeat.weekdays.length : 1;
+  const unit = repeat?.unit === 'monthByWeekday' ? 'month' : repeat?.unit;
+  return [unit, repeat?.interval, repeat?.ramadanOnly, times].join();
+}
+
+/** Whether two repeats come equally often, whatever their days. */
+export const samePace = (a: Repeat | null, b: Repeat | null) =>
+  paceOf(a) === paceOf(b);

@@ -2,8 +2,8 @@ import {LAST_DATE, type IsoDate} from '../../model/basics';
 import type {Rows} from '../../model/entities';
 import type {ChecklistItem, Task} from '../../model/task';
 import {addDays, dateRange} from '../time/dates';
+import {isRamadan} from '../time/hijri';
 import {isInPattern, nextInPattern} from './pattern';
-import {isRamadan} from './ramadan';
 import {covers, inListOrder, itemIdIn, ruleAt, type RuleView} from './rules';
 
 /** A task as it is shown and acted on: a one-off task or an occurrence. */
@@ -36,7 +36,7 @@ function isInSeason(rule: Schedule, date: IsoDate, hijriShift: number) {
   const atNight = rule.anchorMode !== 'fixed' && rule.anchorPrayer === 'isha';
   return (
     !rule.repeat?.ramadanOnly ||
-    isRamadan(addDays(date, hijriShift + Number(atNight)))
+    isRamadan(atNight ? addDays(date, 1) : date, hijriShift)
   );
 }
 
@@ -109,6 +109,7 @@ export function occurrenceOf(
       repeat: null,
       untilDate: null,
       editedAt: null,
+      notBefore: date === rule.date ? rule.notBefore : null,
       carriesOver: false,
     },
     checklist: ruleChecklist.map(item => ({

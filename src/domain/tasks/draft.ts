@@ -4,6 +4,7 @@ import {NEW_PLACEMENT} from '../../model/placement';
 import type {Repeat} from '../../model/repeat';
 import type {Task, Timing} from '../../model/task';
 import {differences, pick} from '../fields';
+import {keepBoth} from '../mergeText';
 import {dayAt, windowAt, type Almanac} from '../prayer/prayerDay';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays} from '../time/dates';
@@ -191,9 +192,12 @@ export function rebaseDraft(
   const added = current.checklist.filter(
     item => !atOpening.has(item.id) && !mine.has(item.id),
   );
+  const bothWroteNotes =
+    typed.notes !== opened.notes && current.notes !== opened.notes;
   return {
     ...current,
     ...differences(opened, typed),
+    ...(bothWroteNotes && {notes: keepBoth(typed.notes, current.notes)}),
     checklist: [...kept, ...added],
   };
 }

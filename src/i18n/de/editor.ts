@@ -47,6 +47,8 @@ export const editor = {
     deleteTitle: '„{{title}}“ löschen?',
     deleteText:
       'Checkliste, Notizen und erfasste Zeit gehen mit. Das lässt sich nicht rückgängig machen.',
+    ownerOnly: 'Nur wer das Projekt besitzt, kann Aufgaben herausnehmen.',
+    seriesEnded: 'Die Serie endet hier',
     scopeTitle: 'Diese Aufgabe wiederholt sich',
     scopeSave: 'Welche sollen sich ändern? Erledigte bleiben, wie sie sind.',
     scopeDelete: 'Diese Aufgabe wiederholt sich. Erledigte bleiben erhalten.',

@@ -47,6 +47,8 @@ export const editor = {
     deleteTitle: 'Delete “{{title}}”?',
     deleteText:
       'Its checklist, notes and tracked time go with it. This cannot be undone.',
+    ownerOnly: 'Only the project’s owner can take a task out of it.',
+    seriesEnded: 'The series ends here',
     scopeTitle: 'This task repeats',
     scopeSave: 'Which tasks should change? Finished ones stay as they are.',
     scopeDelete: 'This task repeats. Finished ones are kept.',

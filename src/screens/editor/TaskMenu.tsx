@@ -9,7 +9,6 @@ import {useAppDispatch} from '../../queries/useStore';
 import type {Task} from '../../model/task';
 import {removeTask, type Scope} from '../../store/tasks/edit';
 import {restoreTask, tickTask} from '../../store/tasks/status';
-import {showToast} from '../../store/toast/slice';
 
 interface TaskMenuProps {
   task: Task;
@@ -39,7 +38,6 @@ export function TaskMenu({
 
   async function erase(scope: Scope) {
     if (await dispatch(removeTask(id, scope))) {
-      dispatch(showToast({text: t('task.deleted')}));
       onDeleted();
     }
   }

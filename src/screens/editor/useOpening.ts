@@ -74,7 +74,11 @@ function openingOf(
   }
   const state = params.taskId
     ? found &&
-      openEditor(params.taskId, false, draftOf(found.view, found.repeat))
+      openEditor(
+        params.taskId,
+        false,
+        draftOf(found.view, found.repeat, found.untilDate),
+      )
     : newTaskState(store, params, found);
   return state && {draftKey, task, restored: false, state};
 }

@@ -20,6 +20,7 @@ export function usePlanned(
   draft: TaskDraft,
   context: PlanContext,
 ) {
+  'use no memo';
   const services = useServices();
   const now = useAppSelector(selectNow);
   const rows = useRowsAround(draft.date).data;

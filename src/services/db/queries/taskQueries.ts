@@ -1,42 +1,55 @@
 import {foldText} from '../../../domain/fold';
-import {checklistsByTask, storedView} from '../../../domain/series/recurrence';
-import type {Series} from '../../../domain/series/seriesChanges';
+import {
+  checklistsByTask,
+  occurrenceId,
+  parseOccurrenceId,
+  storedView,
+} from '../../../domain/series/recurrence';
+import type {Series} from '../../../domain/series/series';
 import type {IsoDate} from '../../../model/basics';
-import {loadRules, withChecklists} from './dayQueries';
 import type {Reader} from '../engine/reader';
+import {loadRules, withChecklists} from './dayQueries';
 
-/** A series as an edit of the occurrence at `slot` sees it, from `since` on. */
+export async function loadEntriesOf(read: Reader, taskIds: readonly string[]) {
+  const entries = await read.selectIn('timeEntry', 'taskId', taskIds);
+  return entries.filter(entry => !entry.deleted);
+}
+
+/** A series, with the rows that stand for or stand on a date from `since` on. */
 export async function loadSeries(
   read: Reader,
-  seriesId: string,
-  slot: IsoDate,
+  id: string,
   since: IsoDate,
 ): Promise<Series> {
   const [rules, stored] = await Promise.all([
-    loadRules(read, seriesId),
-    read.select('task', 'WHERE seriesId = ? AND occurrenceDate >= ?', [
-      seriesId,
-      since,
-    ]),
+    loadRules(read, id),
+    // By id, since a task that has left the series still holds its slot.
+    read.select(
+      'task',
+      `WHERE seq IN (SELECT seq FROM task WHERE id BETWEEN ? AND ?
+        UNION ALL SELECT seq FROM task
+        WHERE seriesId = ? AND occurrenceDate < ? AND date >= ?)`,
+      [occurrenceId(id, since), occurrenceId(id, '9'), id, since, since],
+    ),
   ]);
-  const open = stored.filter(
-    task =>
-      !task.deleted &&
-      task.status === 'open' &&
-      (task.occurrenceDate ?? slot) > slot,
-  );
-  const checklists = checklistsByTask(
-    (await withChecklists(read, open)).checklistItem,
-  );
+  const [{checklistItem}, entries] = await Promise.all([
+    withChecklists(read, [...rules, ...stored]),
+    loadEntriesOf(
+      read,
+      stored.map(task => task.id),
+    ),
+  ]);
+  const checklists = checklistsByTask(checklistItem);
   return {
-    rules,
-    following: open.map(task => storedView(task, checklists)),
-    storedDates: new Set(stored.map(task => task.occurrenceDate ?? task.date)),
+    id,
+    rules: rules.map(rule => storedView(rule, checklists)),
+    rows: stored.map(task => ({
+      ...storedView(task, checklists),
+      slot: parseOccurrenceId(task.id)?.date ?? task.date,
+      deleted: task.deleted,
+      entries: entries.filter(entry => entry.taskId === task.id),
+    })),
   };
-}
-
-export function loadEntriesOf(read: Reader, taskId: string) {
-  return read.select('timeEntry', 'WHERE taskId = ? AND deleted = 0', [taskId]);
 }
 
 const TITLES_SCANNED = 12;

@@ -1,51 +1,23 @@
-import {itemsOf} from '../../domain/schedule/layOutDay';
-import {carriedOver} from '../../domain/schedule/planDays';
-import {BERLIN} from '../../domain/testing/builders';
-import {MINUTE, addDays, dateRange} from '../../domain/time/dates';
-import {clockAt} from '../../domain/time/zones';
-import {create} from '../../model/change';
-import {DAILY, weeklyOn} from '../../model/repeat';
-import {loadCarried} from '../../services/db/queries/dayQueries';
-import {openPlanner} from '../testing/openPlanner';
-import {write} from '../write';
-import {removeTask} from './edit';
-import {moveTask} from './move';
-import {restoreTask, tickTask} from './status';
+import {itemsOf} from '../../../domain/schedule/layOutDay';
+import {carriedOver} from '../../../domain/schedule/planDays';
+import {BERLIN} from '../../../domain/testing/builders';
+import {MINUTE, addDays, dateRange} from '../../../domain/time/dates';
+import {clockAt} from '../../../domain/time/zones';
+import {create} from '../../../model/change';
+import {DAILY, weeklyOn} from '../../../model/repeat';
+import {loadCarried} from '../../../services/db/queries/dayQueries';
+import {write} from '../../write';
+import {removeTask} from '../edit';
+import {moveTask} from '../move';
+import {MONDAY, day, withSeries} from './testing/withSeries';
+import {restoreTask, tickTask} from '../status';
 
-const MONDAY = '2027-01-11';
-const day = index => addDays(MONDAY, index);
-const steps = ['Read', 'Note'].map(text => ({id: text, text, done: false}));
-
-async function withSeries(fields = {}, options = {}) {
-  const planner = await openPlanner({at: `${MONDAY}T08:00+01:00`, ...options});
-  await planner.addTask({
-    title: 'Study',
-    repeat: DAILY,
-    checklist: steps,
-    ...fields,
-  });
-  const on = async date =>
-    itemsOf(await planner.layoutOf(date)).map(item => item.view);
-  const first = async date => (await on(date))[0];
-  return {
-    ...planner,
-    on,
-    first,
-    idOn: async date => (await first(date)).task.id,
-    titles: (from, to) =>
-      Promise.all(
-        dateRange(from, to).map(async date =>
-          (await on(date)).map(view => view.task.title).join('+'),
-        ),
-      ),
-    carried: async today =>
-      carriedOver(
-        await planner.read(read => loadCarried(read, today, null, 9)),
-        today,
-        null,
-      ),
-  };
-}
+const carried = async (app, today) =>
+  carriedOver(
+    await app.read(read => loadCarried(read, today, null, 9)),
+    today,
+    null,
+  );
 
 test('each occurrence has its own status and ticks, and looking writes nothing', async () => {
   const app = await withSeries();
@@ -74,7 +46,7 @@ test('a deleted occurrence stays deleted when the start moves earlier', async ()
     'following',
     DAILY,
   );
-  expect(await app.titles('2027-05-24', '2027-06-01')).toEqual([
+  expect(await app.column('2027-05-24', '2027-06-01')).toEqual([
     '',
     ...Array(5).fill('Study'),
     '',
@@ -89,9 +61,9 @@ test('missed occurrences do not pile up, but a restored one is carried over', as
   await app.dispatch(tickTask(id));
   app.resumeAt(`${day(4)}T08:00+01:00`);
   expect(await app.on(day(4))).toHaveLength(1);
-  expect(await app.carried(day(4))).toEqual([]);
+  expect(await carried(app, day(4))).toEqual([]);
   await app.dispatch(restoreTask(id));
-  expect(await app.carried(day(4))).toMatchObject([
+  expect(await carried(app, day(4))).toMatchObject([
     {task: {id, status: 'open', completedAt: null}},
   ]);
 });
@@ -111,7 +83,7 @@ test('"this and following" leaves earlier and finished occurrences, and own edit
     'following',
     DAILY,
   );
-  expect(await app.titles(MONDAY, day(4))).toEqual([
+  expect(await app.column(MONDAY, day(4))).toEqual([
     'Study',
     'Revise',
     'Study',
@@ -127,16 +99,16 @@ test('"this and following" leaves earlier and finished occurrences, and own edit
   ]);
 });
 
-test('deleting this and following keeps the earlier and the finished', async () => {
+test('deleting this and following keeps the earlier, the finished and the edited', async () => {
   const app = await withSeries();
   await app.dispatch(tickTask(await app.idOn(day(2))));
   await app.editTask(await app.idOn(day(3)), {notes: 'Edited'});
   await app.dispatch(removeTask(await app.idOn(day(1)), 'following'));
-  expect(await app.titles(MONDAY, day(4))).toEqual([
+  expect(await app.column(MONDAY, day(4))).toEqual([
     'Study',
     '',
     'Study',
-    '',
+    'Study',
     '',
   ]);
 });
@@ -150,7 +122,7 @@ test('a weekly series moves to another weekday', async () => {
     'following',
     weeklyOn(1),
   );
-  const titles = await app.titles(MONDAY, day(16));
+  const titles = await app.column(MONDAY, day(16));
   expect(titles.flatMap((title, index) => (title ? [index] : []))).toEqual([
     0, 9, 16,
   ]);
@@ -164,7 +136,7 @@ test('a series that stops repeating leaves this one as a one-off task', async ()
     'following',
     DAILY,
   );
-  expect(await app.titles(MONDAY, day(2))).toEqual(['Study', 'Study', '']);
+  expect(await app.column(MONDAY, day(2))).toEqual(['Study', 'Study', '']);
   expect(await app.first(day(1))).toMatchObject({
     task: {seriesId: null},
     checklist: [{text: 'Read'}, {text: 'Note'}],
@@ -175,7 +147,15 @@ test('a one-off task that becomes a series keeps its state and tracked time', as
   const app = await withSeries({repeat: null});
   const id = await app.idOn(MONDAY);
   await app.dispatch(
-    write([create('timeEntry', {id: 'entry', taskId: id, start: 1, end: 2})]),
+    write([
+      create('timeEntry', {
+        id: 'entry',
+        taskId: id,
+        start: 1,
+        end: 2,
+        keptTitle: null,
+      }),
+    ]),
   );
   await app.dispatch(tickTask(id));
   await app.editTask(id, {repeat: DAILY});
@@ -192,7 +172,7 @@ test('a one-off task that becomes a series keeps its state and tracked time', as
 test('a moved occurrence leaves its day, and the plan of that day is kept', async () => {
   const app = await withSeries();
   await app.dispatch(moveTask(await app.idOn(MONDAY), {date: day(1)}));
-  expect(await app.titles(MONDAY, day(1))).toEqual(['', 'Study+Study']);
+  expect(await app.column(MONDAY, day(1))).toEqual(['', 'Study+Study']);
   expect(await app.read(read => read.all('pastPlan'))).toMatchObject([
     {date: MONDAY, anchorPrayer: 'dhuhr'},
   ]);
