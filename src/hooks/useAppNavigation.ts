@@ -19,6 +19,8 @@ export type TabParams = {
 export interface EditorParams {
   taskId?: string;
   copyOf?: string;
+  title?: string;
+  later?: boolean;
   date?: IsoDate;
   prayer?: Prayer;
   projectId?: string;
