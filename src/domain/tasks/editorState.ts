@@ -1,5 +1,4 @@
 import type {EditorState, TaskDraft} from '../../model/editorState';
-import {DAILY, weeklyOn} from '../../model/repeat';
 import {
   TASK_LIMITS,
   checklistItemSchema,
@@ -12,7 +11,7 @@ import {
   type QuickEntryContext,
   type QuickPart,
 } from '../quickEntry/readQuickEntry';
-import {weekdayOf} from '../time/dates';
+import {repeatOn} from '../series/pattern';
 import {nextDateAhead, type EditContext} from './draft';
 
 /** Far past the title's limit, even with every part of the syntax. */
@@ -39,8 +38,15 @@ export function openEditor(
 
 export const RECURRENCES = ['none', 'daily', 'weekly'] as const;
 
-export const usualRepeat = (word: (typeof RECURRENCES)[number], date: string) =>
-  ({none: null, daily: DAILY, weekly: weeklyOn(weekdayOf(date))})[word];
+const UNITS = {
+  daily: 'day',
+  weekly: 'week',
+  monthly: 'month',
+  yearly: 'year',
+} as const;
+
+export const usualRepeat = (word: keyof typeof UNITS | 'none', date: string) =>
+  word === 'none' ? null : repeatOn(UNITS[word], date);
 
 type ReadingContext = QuickEntryContext & {moment?: EditContext};
 
