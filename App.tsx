@@ -6,7 +6,6 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {ToastBar} from './src/components/layout/ToastBar';
 import {useAppSelector} from './src/queries/useStore';
 import {AppFrame} from './src/navigation/AppFrame';
 import {RootStack} from './src/navigation/RootStack';
@@ -24,7 +23,6 @@ function Planner() {
       <RenderGuard>
         <RootStack />
       </RenderGuard>
-      <ToastBar />
     </AppFrame>
   );
 }

@@ -17,6 +17,14 @@ module.exports = [
   {
     rules: {
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Use Sheet: iOS drops or freezes Modals that meet.',
+        },
+      ],
       'react-native/no-unused-styles': 'off',
       'react-native/no-color-literals': 'error',
     },

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StatusBar, View, useColorScheme} from 'react-native';
+import {SheetHost} from '../components/sheets/SheetHost';
 import type {Settings} from '../model/settings';
 import {
   COLUMN,
@@ -30,7 +31,9 @@ export function AppFrame({theme = 'system', children}: AppFrameProps) {
   return (
     <PaletteContext value={dark ? darkPalette : lightPalette}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <Column>{children}</Column>
+      <SheetHost>
+        <Column>{children}</Column>
+      </SheetHost>
     </PaletteContext>
   );
 }

@@ -2,6 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {ToastBar} from '../components/layout/ToastBar';
 import type {TabParams} from '../hooks/useAppNavigation';
 import {useAppSelector} from '../queries/useStore';
 import {IbadatScreen} from '../screens/ibadat/IbadatScreen';
@@ -16,12 +18,22 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
+const withToast = ({children}: {children: ReactNode}) => (
+  <>
+    {children}
+    <ToastBar place="tab" />
+  </>
+);
+
 export function HomeTabs() {
   if (!useAppSelector(state => state.settings.onboarded)) {
     return <WelcomeScreen />;
   }
   return (
-    <Tabs.Navigator tabBar={tabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Navigator
+      tabBar={tabBar}
+      screenLayout={withToast}
+      screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Ibadat" component={IbadatScreen} />
       <Tabs.Screen name="Projects" component={ProjectsScreen} />

@@ -6,8 +6,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useMemo, useState, type ComponentType} from 'react';
+import {useEffect, useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shieldLastTap} from '../components/basics/lastTap';
 import type {StackParams} from '../hooks/useAppNavigation';
 import {useServices} from '../queries/useStore';
 import {NEW_TASK} from '../services/drafts';
@@ -25,10 +26,8 @@ export function RootStack() {
   const palette = usePalette();
   const navigation = useNavigationContainerRef<StackParams>();
   const [ready, setReady] = useState(false);
-  const theme = useMemo(() => {
-    const base = palette === darkPalette ? DarkTheme : DefaultTheme;
-    return {...base, colors: {...base.colors, background: palette.background}};
-  }, [palette]);
+  const base = palette === darkPalette ? DarkTheme : DefaultTheme;
+  const colors = {...base.colors, background: palette.background};
 
   /** Reopens the editor if the app was killed with something typed in it. */
   function onReady() {
@@ -64,11 +63,13 @@ export function RootStack() {
   return (
     <NavigationContainer
       ref={navigation}
-      theme={theme}
+      theme={{...base, colors}}
       linking={linking}
       documentTitle={{formatter: () => t('appName')}}
       onReady={onReady}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        screenListeners={{focus: shieldLastTap}}>
         <Stack.Screen name="Home" component={HomeTabs} />
         {Object.entries(STACK_ROUTES).map(([name, {screen}]) => (
           <Stack.Screen

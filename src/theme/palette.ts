@@ -6,6 +6,8 @@ export const lightPalette = {
   pale: '#E1FFD1',
   tint: '#F0FDF4',
   sage: '#A7F3D0',
+  /** The ground of appointments and calendar events. */
+  appointment: '#EEF3FA',
   /** For lines and marks only: too light for text. */
   accent: '#2C9B28',
   /** A chart's bars that do not lead. */
@@ -45,6 +47,7 @@ export const darkPalette: Palette = {
   pale: '#1D3521',
   tint: '#14261A',
   sage: '#2B5B43',
+  appointment: '#1A2632',
   accent: '#55B85A',
   softGreen: '#3A6B3F',
   primary: '#7BD67F',

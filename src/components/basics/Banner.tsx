@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radius, space, themedStyles} from '../../theme';
 import {AppText} from './AppText';
 import {Chip, ChipRow} from '../forms/Chip';
@@ -18,6 +19,7 @@ const KINDS = {
 
 export function Banner({text, kind = 'info', action}: BannerProps) {
   const styles = useStyles();
+  useAnnouncement(kind === 'info' ? null : text);
   return (
     <View style={[styles.banner, styles[kind]]}>
       <Icon name={KINDS[kind].icon} size={20} tone={KINDS[kind].tone} />

@@ -1,4 +1,4 @@
-import type {Ref} from 'react';
+import {useLayoutEffect, useRef, type Ref} from 'react';
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {TOUCH} from '../../theme';
+import {isLastTap, noteTap, shieldLastTap} from './lastTap';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
@@ -33,12 +34,25 @@ function spaceKey({role, disabled, onPress}: TouchProps) {
 /** Anything tappable: large enough for a thumb, and dimmed while pressed. */
 export function Touch(props: TouchProps) {
   const {style, onPress, ...rest} = props;
+  const tap = useRef<ReturnType<typeof noteTap>>(null);
+  // A control that its own tap removes leaves another under the finger.
+  useLayoutEffect(
+    () => () => {
+      if (isLastTap(tap.current)) {
+        shieldLastTap();
+      }
+    },
+    [],
+  );
   return (
     <Pressable
       role="button"
       {...rest}
       {...spaceKey(props)}
-      onPress={() => onPress()}
+      onPress={event => {
+        tap.current = noteTap(event);
+        onPress();
+      }}
       style={({pressed}) => [
         styles.target,
         style,

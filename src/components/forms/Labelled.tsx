@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {space} from '../../theme';
 import {AppText} from '../basics/AppText';
 
@@ -13,6 +14,7 @@ interface LabelledProps {
 
 /** A form's rhythm: the label above, the error or a hint below. */
 export function Labelled({label, hint, error, children, style}: LabelledProps) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (

@@ -1,4 +1,4 @@
-import type {Ref} from 'react';
+import {useLayoutEffect, useState, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {radius, sora, space, themedStyles, usePalette} from '../../theme';
 import {Labelled} from './Labelled';
@@ -18,10 +18,16 @@ export function TextField({
   hint,
   error,
   style,
+  value,
+  onChangeText,
   ...rest
 }: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
+  // In a sheet `value` arrives one commit late. A phone would put the old text
+  // back meanwhile, and lose the caret and the word being composed.
+  const [typed, setTyped] = useState<string>();
+  useLayoutEffect(() => setTyped(undefined), [typed]);
   return (
     <Labelled label={hideLabel ? undefined : label} hint={hint} error={error}>
       <TextInput
@@ -29,6 +35,11 @@ export function TextField({
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.muted}
         {...rest}
+        value={typed ?? value}
+        onChangeText={text => {
+          setTyped(value === undefined ? undefined : text);
+          onChangeText?.(text);
+        }}
         style={[
           styles.input,
           rest.multiline && styles.multiline,

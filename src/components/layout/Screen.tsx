@@ -7,6 +7,7 @@ import {useFocusInView} from '../../hooks/useFocusInView';
 import {space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';
+import {ToastBar} from './ToastBar';
 
 interface ScreenFrameProps {
   title: string;
@@ -78,6 +79,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {!tab && <ToastBar place="screen" />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

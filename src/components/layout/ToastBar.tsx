@@ -1,68 +1,45 @@
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useRunningEntry} from '../../queries/time';
+import {useInSight} from '../../hooks/useInSight';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
-import {hideToast} from '../../store/toast/slice';
+import {hideToast, type Toast} from '../../store/toast/slice';
 import {write} from '../../store/write';
-import {TOUCH, radius, softShadow, space, themedStyles} from '../../theme';
+import {radius, softShadow, space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';
 import {Touch} from '../basics/Touch';
+import {CoveredContext} from '../sheets/sheetContext';
 
 interface ToastBarProps {
-  inSheet?: boolean;
+  /** It floats over a tab's list. Elsewhere it takes room, and so covers no control. */
+  place: 'tab' | 'screen' | 'sheet';
 }
 
 const SHOWN_FOR = 6000;
 const ERROR_SHOWN_FOR = 12_000;
-/** Clears the tab bar and a form's footer. */
-const LIFT = 76;
 
-export function ToastBar({inSheet = false}: ToastBarProps) {
+function ShownToast({toast, place}: ToastBarProps & {toast: Toast}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const insets = useSafeAreaInsets();
-  const {running} = useRunningEntry();
-  const toast = useAppSelector(({toast: {current, openSheets}}) =>
-    openSheets > 0 === inSheet &&
-    (!inSheet || current?.isError || current?.undo)
-      ? current
-      : null,
-  );
+  const {text, undo, offer, isError} = toast;
 
   useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.text);
-      const timer = setTimeout(
-        () => dispatch(hideToast()),
-        toast.isError ? ERROR_SHOWN_FOR : SHOWN_FOR,
-      );
-      return () => clearTimeout(timer);
-    }
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(
+      () => dispatch(hideToast()),
+      toast.isError ? ERROR_SHOWN_FOR : SHOWN_FOR,
+    );
+    return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
-  if (!toast) {
-    return null;
-  }
-  const {text, undo, offer, isError} = toast;
   const actions = [
     ...(offer ? [offer] : []),
     ...(undo ? [{label: t('common.undo'), changes: undo}] : []),
   ];
   return (
-    <View
-      style={[
-        styles.toast,
-        inSheet
-          ? styles.inSheet
-          : [
-              styles.floating,
-              {bottom: insets.bottom + LIFT + (running ? TOUCH : 0)},
-            ],
-      ]}>
+    <View style={[styles.toast, place === 'tab' && styles.floating]}>
       <AppText
         role={isError ? 'alert' : 'status'}
         variant="label"
@@ -97,19 +74,30 @@ export function ToastBar({inSheet = false}: ToastBarProps) {
   );
 }
 
+/** Each tab, screen and sheet has one. The toast shows in the one on top. */
+export function ToastBar({place}: ToastBarProps) {
+  const covered = useContext(CoveredContext);
+  const onTop = useInSight() && !covered;
+  const toast = useAppSelector(state => (onTop ? state.toast.current : null));
+  // Mere news waits until the sheet has closed.
+  const waits = place === 'sheet' && !toast?.isError && !toast?.undo;
+  return toast && !waits ? <ShownToast toast={toast} place={place} /> : null;
+}
+
 const useStyles = themedStyles(color => ({
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
+    marginHorizontal: space.md,
+    marginVertical: space.sm,
     paddingLeft: space.md,
     borderRadius: radius.md,
     backgroundColor: color.inverse,
     ...softShadow(color),
   },
-  floating: {position: 'absolute', left: space.md, right: space.md},
-  inSheet: {marginHorizontal: space.md, marginBottom: space.md},
+  floating: {position: 'absolute', left: 0, right: 0, bottom: space.sm},
   text: {flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: space.ms},
   action: {paddingHorizontal: space.md},
 }));

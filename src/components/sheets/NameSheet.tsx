@@ -62,32 +62,6 @@ export function NameSheet({
       : null;
   }
 
-  if (asking === 'discard') {
-    return (
-      <ConfirmSheet
-        danger
-        title={t('naming.discardQuestion')}
-        confirmLabel={t('naming.discard')}
-        cancelLabel={t('naming.keepEditing')}
-        onConfirm={onClose}
-        onClose={() => setAsking(null)}
-      />
-    );
-  }
-  if (asking === 'delete' && removal) {
-    return (
-      <ConfirmSheet
-        danger
-        title={removal.question}
-        confirmLabel={t('common.delete')}
-        onConfirm={() => {
-          onClose();
-          removal.onConfirm();
-        }}
-        onClose={() => setAsking(null)}
-      />
-    );
-  }
   return (
     <Sheet
       title={title}
@@ -109,6 +83,28 @@ export function NameSheet({
           look="danger"
           label={t('common.delete')}
           onPress={() => setAsking('delete')}
+        />
+      )}
+      {asking === 'discard' && (
+        <ConfirmSheet
+          danger
+          title={t('naming.discardQuestion')}
+          confirmLabel={t('naming.discard')}
+          cancelLabel={t('naming.keepEditing')}
+          onConfirm={onClose}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {asking === 'delete' && removal && (
+        <ConfirmSheet
+          danger
+          title={removal.question}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => {
+            onClose();
+            removal.onConfirm();
+          }}
+          onClose={() => setAsking(null)}
         />
       )}
     </Sheet>

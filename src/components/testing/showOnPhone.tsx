@@ -4,6 +4,7 @@ import {act, render} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 import watchRenders from '../../../testing/watchRenders';
+import {SheetHost} from '../sheets/SheetHost';
 
 const Stack = createNativeStackNavigator();
 const ROUNDS_OF_READS = 4;
@@ -24,18 +25,20 @@ export async function showOnPhone({store}, screens, params?) {
   render(
     <GestureHandlerRootView>
       <Provider store={store}>
-        <NavigationContainer ref={navigation}>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
-            {Object.entries(screens).map(([name, screen], index) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={screen}
-                initialParams={index === 0 ? params : undefined}
-              />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <SheetHost>
+          <NavigationContainer ref={navigation}>
+            <Stack.Navigator screenOptions={{headerShown: false}}>
+              {Object.entries(screens).map(([name, screen], index) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={screen}
+                  initialParams={index === 0 ? params : undefined}
+                />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </SheetHost>
       </Provider>
     </GestureHandlerRootView>,
   );

@@ -17,6 +17,8 @@ export interface QuerySpec<T> {
   load(read: Reader): Promise<T>;
   /** The result is rows by kind, over which unstored changes are laid. */
   isRows: boolean;
+  /** How long the result outlives the last screen that used it. */
+  keptMs?: number;
 }
 
 /** A result, and the state of the database in which it was read. */
@@ -26,7 +28,6 @@ interface Reading<T> {
   revision: number;
 }
 
-/** How long a result outlives the last screen that used it. */
 const KEPT_MS = 30_000;
 
 const clients = new WeakMap<AppStore, QueryClient>();
@@ -49,7 +50,7 @@ function clientOf(store: AppStore) {
 
 /** A handle on the one cached result that all readers of a key share. */
 export function openSharedQuery<T>(store: AppStore, spec: QuerySpec<T>) {
-  const {key, kinds, load, isRows} = spec;
+  const {key, kinds, load, isRows, keptMs = KEPT_MS} = spec;
   const writesNow = () => store.getState().writes;
   const revision = () =>
     kinds.reduce(
@@ -72,7 +73,7 @@ export function openSharedQuery<T>(store: AppStore, spec: QuerySpec<T>) {
     enabled: false,
     networkMode: 'always',
     retry: false,
-    gcTime: isShared ? KEPT_MS : 0,
+    gcTime: isShared ? keptMs : 0,
     structuralSharing: false,
   });
 

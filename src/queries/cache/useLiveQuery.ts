@@ -32,7 +32,8 @@ export const useLiveQuery = <T>(
   key: QueryKey,
   kinds: readonly Kind[],
   load: (read: Reader) => Promise<T>,
-) => useFollowed({key, kinds, load, isRows: false});
+  {keptMs}: {keptMs?: number} = {},
+) => useFollowed({key, kinds, load, keptMs, isRows: false});
 
 /**
  * A live query for rows, which shows the user's changes before they are

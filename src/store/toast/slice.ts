@@ -13,11 +13,9 @@ export interface Toast {
 
 interface ToastState {
   current: Toast | null;
-  /** While a sheet is open, the toast shows in it and not under it. */
-  openSheets: number;
 }
 
-const initialState: ToastState = {current: null, openSheets: 0};
+const initialState: ToastState = {current: null};
 
 export const toastSlice = createSlice({
   name: 'toast',
@@ -29,9 +27,6 @@ export const toastSlice = createSlice({
     hideToast(state) {
       state.current = null;
     },
-    sheetCounted(state, {payload}: PayloadAction<1 | -1>) {
-      state.openSheets += payload;
-    },
   },
   // Its actions would write to rows that are gone.
   extraReducers: on =>
@@ -40,4 +35,4 @@ export const toastSlice = createSlice({
     }),
 });
 
-export const {showToast, hideToast, sheetCounted} = toastSlice.actions;
+export const {showToast, hideToast} = toastSlice.actions;
