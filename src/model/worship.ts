@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, instantSchema, prayerSchema} from './basics';
-import type {KindEntries} from './kind';
+import type {Fields, KindEntries} from './kind';
 import {nameSchema} from './project';
 import {weekdaysSchema} from './repeat';
 import {ANCHOR_POINTS, offsetSchema} from './task';
@@ -24,7 +24,7 @@ export const prayerLogSchema = z.object({
 export type PrayerLog = z.infer<typeof prayerLogSchema>;
 
 /** When a practice is due. */
-export const routineSchema = z.object({
+export const practiceRoutineSchema = z.object({
   anchorPrayer: prayerSchema,
   anchorMode: z.enum(['before', 'offset']),
   anchorPoint: z.enum(ANCHOR_POINTS),
@@ -33,19 +33,19 @@ export const routineSchema = z.object({
   /** False while it is stopped. */
   active: z.boolean(),
 });
-export type Routine = z.infer<typeof routineSchema>;
+export type PracticeRoutine = z.infer<typeof practiceRoutineSchema>;
 
 export const MAX_PAST_ROUTINES = 1000;
 
 export const practiceSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  ...routineSchema.shape,
+  ...practiceRoutineSchema.shape,
   /** The first day on which it is due. */
   startDate: dateSchema,
   /** What held before each change, oldest first, so that past days stay. */
   pastRoutines: z
-    .array(routineSchema.extend({until: dateSchema}))
+    .array(practiceRoutineSchema.extend({until: dateSchema}))
     .max(MAX_PAST_ROUTINES),
 });
 export type Practice = z.infer<typeof practiceSchema>;
@@ -57,6 +57,18 @@ export const PRACTICE_DEFAULTS = {
   weekdays: [0, 1, 2, 3, 4, 5, 6],
   pastRoutines: [],
 } satisfies Partial<Practice>;
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** In version 1 only the stamp of `active` tells when a practice was stopped. */
+function stopOfVersion1(row: Fields, stamps: Record<string, number>): Fields {
+  const stoppedAt = stamps.active ?? stamps['*'] ?? 0;
+  const until = new Date(stoppedAt - DAY_MS).toJSON()?.slice(0, 10);
+  const past = practiceSchema.shape.pastRoutines.safeParse([
+    {...row, active: true, until},
+  ]);
+  return row.active || !past.success ? {} : {pastRoutines: past.data};
+}
 
 /** Its id is `<practiceId>/<date>`. */
 export const practiceLogSchema = z.object({
@@ -84,6 +96,7 @@ export const pauseSchema = z.object({
   startDate: dateSchema,
   endDate: dateSchema.nullable(),
 });
+export type Pause = z.infer<typeof pauseSchema>;
 
 export const REVIEW_TEXT_LIMIT = 20_000;
 
@@ -100,7 +113,7 @@ export const WORSHIP_KINDS = {
   practice: {
     schema: practiceSchema,
     sharing: 'personal',
-    upgrades: {2: {adds: PRACTICE_DEFAULTS}},
+    upgrades: {2: {adds: PRACTICE_DEFAULTS, converts: stopOfVersion1}},
   },
   practiceLog: {
     schema: practiceLogSchema,

@@ -1,9 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {firstOpenDate} from '../domain/practices/days';
-import {listedPractices, type PracticeTiming} from '../domain/practices/list';
+import {listedPractices} from '../domain/practices/list';
 import type {RecentHistory} from '../domain/practices/streaks';
+import {describeWeekdays} from '../i18n/describeRepeat';
 import type {IsoDate} from '../model/basics';
+import type {PracticeRoutine} from '../model/worship';
 import {
+  loadBadges,
   loadLogRows,
   loadRunningPauses,
 } from '../services/db/queries/worshipQueries';
@@ -36,14 +39,23 @@ export function useRecentHistory(practiceId: string): Live<RecentHistory> {
   const logs = useLogRows(practiceId, firstOpenDate(today), today);
   const older = useLiveQuery(
     ['settledStreak', practiceId, today],
-    LOG_KINDS,
-    read => settledStreak(repository, read, practiceId, today),
+    ['practice', ...LOG_KINDS],
+    async read => {
+      const practice = await read.find('practice', practiceId);
+      return {
+        practice,
+        settled: practice
+          ? await settledStreak(repository, read, practice, today)
+          : 0,
+      };
+    },
   );
   const current = logs.current && older.current;
+  const {practice, settled = 0} = older.data ?? {};
   return {
     data:
-      current && logs.data && older.data !== undefined
-        ? {practiceId, today, rows: logs.data, settled: older.data}
+      current && logs.data && practice
+        ? {practice, today, rows: logs.data, settled}
         : undefined,
     current,
     failed: logs.failed || older.failed,
@@ -51,21 +63,48 @@ export function useRecentHistory(practiceId: string): Live<RecentHistory> {
   };
 }
 
-/** "30 min after Fajr". */
+/** "Fajr", "the Isha iqama" or "sunrise", as it reads after "before". */
+export function useMomentName() {
+  const {t} = useTranslation();
+  return ({anchorPrayer, anchorPoint}: PracticeRoutine) =>
+    t(`ibadat.moment.${anchorPoint}`, {prayer: t(`prayer.${anchorPrayer}`)});
+}
+
+/** "30 min after Fajr", with its weekdays unless it is due every day. */
 export function useTimingWords() {
   const {t} = useTranslation();
   const format = useFormat();
-  return ({anchorPrayer, offsetMin}: PracticeTiming) =>
-    t(offsetMin > 0 ? 'ibadat.after' : 'ibadat.atAdhan', {
-      prayer: t(`prayer.${anchorPrayer}`),
-      duration: format.duration(offsetMin),
-    });
+  const momentName = useMomentName();
+  return (routine: PracticeRoutine) => {
+    const {anchorPrayer, anchorMode, anchorPoint, offsetMin, weekdays} =
+      routine;
+    const when =
+      offsetMin === 0
+        ? t(`ibadat.at.${anchorPoint}`, {prayer: t(`prayer.${anchorPrayer}`)})
+        : t(`ibadat.${anchorMode}`, {
+            moment: momentName(routine),
+            duration: format.duration(offsetMin),
+          });
+    return weekdays.length < 7
+      ? `${describeWeekdays(weekdays, format)} · ${when}`
+      : when;
+  };
 }
 
 export const useBadges = (practiceId: string) =>
   useLiveQuery(['badges', practiceId], ['badge'], read =>
-    read.select('badge', 'WHERE practiceId = ? AND deleted = 0', [practiceId]),
+    loadBadges(read, practiceId),
   );
 
 export const useRunningPauseRows = () =>
   useLiveRows(['runningPauses'], ['pause'], loadRunningPauses);
+
+/** Every pause, the latest first. */
+export function usePauses() {
+  const {data} = useLiveRows(['pauses'], ['pause'], async read => ({
+    pause: await read.all('pause'),
+  }));
+  return (data?.pause ?? [])
+    .filter(pause => !pause.deleted)
+    .sort((a, b) => (a.startDate < b.startDate ? 1 : -1));
+}

@@ -1,14 +1,15 @@
 import type {IsoDate} from '../../model/basics';
 import type {Rows} from '../../model/entities';
-import type {Practice} from '../../model/worship';
+import type {Pause, Practice} from '../../model/worship';
 import {addDays, daysBetween} from '../time/dates';
+import {isPracticeDue} from './routine';
 
 /** How many days before today can still be made up. */
 export const MAKE_UP_DAYS = 7;
 
 export type LogRows = Rows<'practiceLog' | 'pause'>;
 
-/** `blank` is a day that was not due: before the start, or still to come. */
+/** `blank` is a day that was not due, or is still to come. */
 export type PracticeDay =
   'done' | 'madeUp' | 'excused' | 'open' | 'missed' | 'blank';
 
@@ -36,6 +37,13 @@ export function isExcused({pause}: Rows<'pause'>, date: IsoDate): boolean {
 export const runningPauses = ({pause}: Rows<'pause'>) =>
   pause.filter(each => !each.deleted && each.endDate === null);
 
+export function pauseProblem({startDate, endDate}: Pause, today: IsoDate) {
+  if ((endDate ?? startDate) > today) {
+    return 'inFuture';
+  }
+  return endDate !== null && endDate < startDate ? 'endsFirst' : null;
+}
+
 /** A day that was kept during a pause counts as kept. */
 export function practiceDay(
   rows: LogRows,
@@ -48,7 +56,7 @@ export function practiceDay(
   if (log && isKept(log.state)) {
     return log.state;
   }
-  if (date > today || date < practice.startDate) {
+  if (date > today || !isPracticeDue(practice, date)) {
     return 'blank';
   }
   if (isExcused(rows, date)) {

@@ -1,21 +1,46 @@
 import {PRAYERS} from '../../model/basics';
 import type {Rows} from '../../model/entities';
-import type {Practice} from '../../model/worship';
+import {
+  PRACTICE_DEFAULTS,
+  type Practice,
+  type PracticeRoutine,
+} from '../../model/worship';
 
-export type PracticeTiming = Pick<Practice, 'anchorPrayer' | 'offsetMin'>;
+const {anchorMode, anchorPoint, weekdays} = PRACTICE_DEFAULTS;
 
-/** Common practices, each timed to follow its prayer. */
-export const STARTERS = [
-  {key: 'morningAdhkar', anchorPrayer: 'fajr', offsetMin: 30},
-  {key: 'quran', anchorPrayer: 'fajr', offsetMin: 45},
-  {key: 'eveningAdhkar', anchorPrayer: 'asr', offsetMin: 30},
-  {key: 'witr', anchorPrayer: 'isha', offsetMin: 60},
-] as const;
+export const USUAL_ROUTINE: PracticeRoutine = {
+  anchorPrayer: 'fajr',
+  anchorMode,
+  anchorPoint,
+  offsetMin: 30,
+  weekdays,
+  active: true,
+};
+
+/** Common practices, by how they differ from the usual routine. */
+export const STARTERS = {
+  morningAdhkar: {},
+  quran: {offsetMin: 45},
+  kahf: {offsetMin: 60, weekdays: [5]},
+  eveningAdhkar: {anchorPrayer: 'asr'},
+  fasting: {anchorPrayer: 'maghrib', offsetMin: 0, weekdays: [1, 4]},
+  witr: {anchorPrayer: 'isha', offsetMin: 60},
+  tahajjud: {anchorPrayer: 'isha', anchorPoint: 'lastThird', offsetMin: 0},
+} satisfies Record<string, Partial<PracticeRoutine>>;
+export type StarterKey = keyof typeof STARTERS;
+
+/** The same on every device, so that two which take a starter end with one. */
+export const starterId = (key: StarterKey) => `starter/${key}`;
+export const isStarterId = (id: string) => id.startsWith('starter/');
+
+/** Stands in for the time of day, which needs a place and a date. */
+function rankOf(practice: Practice): number {
+  const {anchorPrayer, anchorPoint: point, offsetMin} = practice;
+  const afterAdhan = {adhan: 0, iqama: 15, sunrise: 90, lastThird: 400}[point];
+  const offset = practice.anchorMode === 'before' ? -offsetMin : offsetMin;
+  return PRAYERS.indexOf(anchorPrayer) * 1000 + afterAdhan + offset;
+}
 
 /** The practices in the order of the day. */
-export function listedPractices({practice}: Rows<'practice'>): Practice[] {
-  const rank = (each: Practice) => PRAYERS.indexOf(each.anchorPrayer);
-  return practice
-    .filter(each => !each.deleted)
-    .sort((a, b) => rank(a) - rank(b) || a.offsetMin - b.offsetMin);
-}
+export const listedPractices = ({practice}: Rows<'practice'>): Practice[] =>
+  practice.filter(each => !each.deleted).sort((a, b) => rankOf(a) - rankOf(b));

@@ -1,25 +1,56 @@
-import type {Instant, IsoDate} from '../../model/basics';
+import type {IsoDate} from '../../model/basics';
 import type {Rows} from '../../model/entities';
-import {BADGE_THRESHOLDS, type Badge} from '../../model/worship';
+import type {Practice} from '../../model/worship';
 import {addDays, dateRange} from '../time/dates';
 import {firstOpenDate, isExcused, isKept, type LogRows} from './days';
+import {isPracticeDay} from './routine';
+
+/** What a streak is counted from. */
+export interface KeptDays {
+  practice: Practice;
+  kept: ReadonlySet<IsoDate>;
+  pauses: Rows<'pause'>;
+}
+
+/** A day off, a stopped day and an excused one end no streak. */
+const breaksStreak = ({practice, kept, pauses}: KeptDays, date: IsoDate) =>
+  !kept.has(date) && isPracticeDay(practice, date) && !isExcused(pauses, date);
 
 /** Counts kept days from `to` back to `from`, until a missed one breaks it. */
 export function countBack(
-  kept: ReadonlySet<IsoDate>,
-  pauses: Rows<'pause'>,
+  days: KeptDays,
   from: IsoDate,
   to: IsoDate,
 ): {count: number; broken: boolean} {
   let count = 0;
   for (let date = to; date >= from; date = addDays(date, -1)) {
-    if (kept.has(date)) {
-      count += 1;
-    } else if (!isExcused(pauses, date)) {
+    if (breaksStreak(days, date)) {
       return {count, broken: true};
     }
+    count += Number(days.kept.has(date));
   }
   return {count, broken: false};
+}
+
+function keptDaysOf(practice: Practice, rows: LogRows): KeptDays {
+  const logs = rows.practiceLog.filter(
+    log => log.practiceId === practice.id && !log.deleted && isKept(log.state),
+  );
+  return {practice, kept: new Set(logs.map(log => log.date)), pauses: rows};
+}
+
+/** The longest streak in these rows, which may hold all of a practice's logs. */
+export function longestStreak(practice: Practice, rows: LogRows): number {
+  const days = keptDaysOf(practice, rows);
+  const dates = [...days.kept].sort();
+  let longest = 0;
+  let run = 0;
+  for (const [index, date] of dates.entries()) {
+    const {broken} = countBack(days, dates[index - 1] ?? date, date);
+    run = broken ? 1 : run + 1;
+    longest = Math.max(longest, run);
+  }
+  return longest;
 }
 
 /** The last day that the user can no longer change. */
@@ -28,7 +59,7 @@ export const lastSettledDate = (today: IsoDate) =>
 
 /** A practice's history, with all before the open days reduced to a number. */
 export interface RecentHistory {
-  practiceId: string;
+  practice: Practice;
   today: IsoDate;
   /** The pauses, and the logs from `firstOpenDate` on. */
   rows: LogRows;
@@ -36,48 +67,36 @@ export interface RecentHistory {
   settled: number;
 }
 
-function streaksOf({practiceId, today, rows, settled}: RecentHistory) {
-  const kept = new Set(
-    rows.practiceLog
-      .filter(log => log.practiceId === practiceId)
-      .filter(log => !log.deleted && isKept(log.state))
-      .map(log => log.date),
-  );
+function streaksOf({practice, today, rows, settled}: RecentHistory) {
+  const days = keptDaysOf(practice, rows);
   const until = (date: IsoDate) => {
-    const {count, broken} = countBack(kept, rows, firstOpenDate(today), date);
+    const {count, broken} = countBack(days, firstOpenDate(today), date);
     return broken ? count : count + settled;
   };
-  return {kept, until};
+  return {days, until};
 }
 
 /** Counts back from today if it is logged, else from yesterday. */
 export function currentStreak(history: RecentHistory): number {
-  const {kept, until} = streaksOf(history);
+  const {days, until} = streaksOf(history);
   const {today} = history;
-  return until(kept.has(today) ? today : addDays(today, -1));
+  return until(days.kept.has(today) ? today : addDays(today, -1));
 }
 
-/** The streak that ended only because yesterday was missed, or 0. */
-export function streakAtStake(history: RecentHistory): number {
-  const {kept, until} = streaksOf(history);
-  const yesterday = addDays(history.today, -1);
-  const missed = !kept.has(yesterday) && !isExcused(history.rows, yesterday);
-  return missed ? until(addDays(yesterday, -1)) : 0;
+/** The streak that ended only because its last due day was missed. */
+export function streakAtStake(history: RecentHistory) {
+  const {days, until} = streaksOf(history);
+  const {today} = history;
+  const date = dateRange(firstOpenDate(today), addDays(today, -1))
+    .reverse()
+    .find(each => days.kept.has(each) || breaksStreak(days, each));
+  const count = date && !days.kept.has(date) ? until(addDays(date, -1)) : 0;
+  return date && count > 0 ? {date, count} : null;
 }
 
 /** Making up a day can complete a streak that a later miss has ended. */
-export function badgesReached(history: RecentHistory, now: Instant): Badge[] {
-  const {practiceId, today} = history;
+export function longestRecentStreak(history: RecentHistory): number {
+  const {today} = history;
   const {until} = streaksOf(history);
-  const longest = Math.max(
-    ...dateRange(lastSettledDate(today), today).map(until),
-  );
-  return BADGE_THRESHOLDS.filter(threshold => threshold <= longest).map(
-    threshold => ({
-      id: `${practiceId}/${threshold}`,
-      practiceId,
-      threshold,
-      earnedAt: now,
-    }),
-  );
+  return Math.max(...dateRange(lastSettledDate(today), today).map(until));
 }

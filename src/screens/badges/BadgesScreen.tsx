@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Card} from '../../components/basics/Card';
@@ -6,9 +7,20 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
+import {List} from '../../components/lists/List';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {Practice} from '../../model/worship';
 import {usePractices} from '../../queries/practices';
+import {space} from '../../theme';
 import {BadgeShelf} from './BadgeShelf';
+
+const renderShelf = ({id, name}: Practice) => (
+  <Card role="group" aria-label={name}>
+    <Section title={name}>
+      <BadgeShelf practiceId={id} />
+    </Section>
+  </Card>
+);
 
 export function BadgesScreen() {
   const {t} = useTranslation();
@@ -18,8 +30,8 @@ export function BadgesScreen() {
     label: t('badges.toIbadat'),
     onPress: () => navigation.popTo('Home', {screen: 'Ibadat'}),
   };
-  return (
-    <Screen title={t('more.Badges')}>
+  const header = (
+    <View style={styles.header}>
       {live.data?.length === 0 ? (
         <EmptyState
           icon="medal-outline"
@@ -33,14 +45,23 @@ export function BadgesScreen() {
         </AppText>
       )}
       <Pending live={live} />
-      {live.data?.map(({id, name}) => (
-        <Card key={id} role="group" aria-label={name}>
-          <Section title={name}>
-            <BadgeShelf practiceId={id} />
-          </Section>
-        </Card>
-      ))}
-      {live.data?.length ? <Button look="plain" {...toIbadat} /> : null}
+    </View>
+  );
+  return (
+    <Screen scrolls={false} title={t('more.Badges')}>
+      <List
+        items={live.data ?? []}
+        keyOf={practice => practice.id}
+        renderItem={renderShelf}
+        rowHeight={160}
+        gap={space.md}
+        header={header}
+        footer={
+          live.data?.length ? <Button look="plain" {...toIbadat} /> : null
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({header: {paddingBottom: space.md}});

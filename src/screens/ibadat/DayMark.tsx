@@ -10,6 +10,7 @@ import {
   type LogRows,
   type PracticeDay,
 } from '../../domain/practices/days';
+import {isPracticeDay} from '../../domain/practices/routine';
 import {
   useAppDispatch,
   useAppSelector,
@@ -68,11 +69,12 @@ export function DayMark({practice, rows, date, caption}: DayMarkProps) {
   const today = useAppSelector(selectToday);
   const state = practiceDay(rows, practice, date, today);
   const kept = isKept(state);
-  const open = canLog(date, today);
+  const isItsDay = isPracticeDay(practice, date);
+  const open = canLog(date, today) && (isItsDay || kept);
   const cell = {
     'aria-label': t('ibadat.dayLabel', {
       date: format.date(date, 'full'),
-      state: t(`ibadat.state.${state}`),
+      state: t(`ibadat.state.${isItsDay || kept ? state : 'notDue'}`),
     }),
     style: styles.cell,
     children: (

@@ -1,22 +1,53 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {IconButton} from '../../components/basics/IconButton';
+import {List} from '../../components/lists/List';
 import {ListRow} from '../../components/lists/ListRow';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePractices, useTimingWords} from '../../queries/practices';
+import type {Practice} from '../../model/worship';
+import {space} from '../../theme';
 import {PauseBanner, PauseRow} from './PauseControls';
+import {PauseList} from './PauseList';
 import {PracticeCard} from './PracticeCard';
 import {Starters} from './Starters';
+
+interface PracticeItem {
+  practice: Practice;
+  /** Whether it is the first of the stopped ones. */
+  first: boolean;
+}
+
+function StoppedPractice({practice, first}: PracticeItem) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const timingWords = useTimingWords();
+  const row = (
+    <ListRow
+      title={practice.name}
+      detail={timingWords(practice)}
+      onPress={() => navigation.navigate('Practice', {practiceId: practice.id})}
+    />
+  );
+  return first ? <Section title={t('ibadat.stopped')}>{row}</Section> : row;
+}
+
+const renderPractice = (item: PracticeItem) =>
+  item.practice.active ? (
+    <PracticeCard practice={item.practice} />
+  ) : (
+    <StoppedPractice {...item} />
+  );
 
 export function IbadatScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const timingWords = useTimingWords();
   const live = usePractices();
   const practices = live.data ?? [];
   const stopped = practices.filter(practice => !practice.active);
@@ -45,8 +76,8 @@ export function IbadatScreen() {
     </>
   );
 
-  return (
-    <Screen tab title={t('tab.Ibadat')} actions={actions}>
+  const header = (
+    <View style={styles.header}>
       <Pending live={live} />
       <PauseBanner />
       {empty && (
@@ -56,11 +87,10 @@ export function IbadatScreen() {
           text={t('ibadat.emptyText')}
         />
       )}
-      {practices
-        .filter(practice => practice.active)
-        .map(practice => (
-          <PracticeCard key={practice.id} practice={practice} />
-        ))}
+    </View>
+  );
+  const footer = (
+    <View style={styles.footer}>
       {beganEmpty && <Starters taken={practices} />}
       {empty && (
         <Button
@@ -70,21 +100,33 @@ export function IbadatScreen() {
           onPress={add}
         />
       )}
-      {stopped.length > 0 && (
-        <Section title={t('ibadat.stopped')}>
-          {stopped.map(practice => (
-            <ListRow
-              key={practice.id}
-              title={practice.name}
-              detail={timingWords(practice)}
-              onPress={() =>
-                navigation.navigate('Practice', {practiceId: practice.id})
-              }
-            />
-          ))}
-        </Section>
-      )}
       {live.data && <PauseRow />}
+      <PauseList />
+    </View>
+  );
+
+  return (
+    <Screen tab scrolls={false} title={t('tab.Ibadat')} actions={actions}>
+      <List
+        items={[
+          ...practices
+            .filter(practice => practice.active)
+            .map(practice => ({practice, first: false})),
+          ...stopped.map((practice, index) => ({practice, first: index === 0})),
+        ]}
+        keyOf={item => item.practice.id}
+        typeOf={item => (item.practice.active ? 'card' : 'row')}
+        renderItem={renderPractice}
+        rowHeight={140}
+        gap={space.md}
+        header={header}
+        footer={footer}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {gap: space.md, paddingBottom: space.sm},
+  footer: {gap: space.md},
+});

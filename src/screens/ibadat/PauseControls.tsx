@@ -19,7 +19,7 @@ import {
 import {endPause, startPause} from '../../store/practices/pause';
 import {selectToday} from '../../store/selectors';
 
-interface PauseSheetProps {
+interface StartSheetProps {
   onClose(): void;
 }
 
@@ -42,7 +42,7 @@ export function PauseBanner() {
   ) : null;
 }
 
-function PauseSheet({onClose}: PauseSheetProps) {
+function StartSheet({onClose}: StartSheetProps) {
   const {t} = useTranslation();
   const dayName = useDayName();
   const dispatch = useAppDispatch();
@@ -51,8 +51,8 @@ function PauseSheet({onClose}: PauseSheetProps) {
   return (
     <Sheet title={t('pause.title')} onClose={onClose}>
       <AppText>{t('pause.text')}</AppText>
-      <Labelled label={t('pause.since')}>
-        <ChipRow scrolls label={t('pause.since')}>
+      <Labelled label={t('pause.startDate')}>
+        <ChipRow scrolls label={t('pause.startDate')}>
           {dateRange(firstOpenDate(today), today)
             .reverse()
             .map(date => (
@@ -88,7 +88,7 @@ export function PauseRow() {
         detail={t('pause.summary')}
         onPress={() => setOpen(true)}
       />
-      {open && <PauseSheet onClose={() => setOpen(false)} />}
+      {open && <StartSheet onClose={() => setOpen(false)} />}
     </>
   );
 }

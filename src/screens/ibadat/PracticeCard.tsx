@@ -11,9 +11,11 @@ import {
   isKept,
   practiceDay,
 } from '../../domain/practices/days';
+import {isPracticeDue} from '../../domain/practices/routine';
 import {currentStreak, streakAtStake} from '../../domain/practices/streaks';
 import {addDays, dateRange} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useDayName} from '../../hooks/useDayName';
 import {useRecentHistory, useTimingWords} from '../../queries/practices';
 import {
   useAppDispatch,
@@ -44,7 +46,8 @@ export function PracticeCard({practice}: PracticeCardProps) {
   const done = isKept(state);
   const streak = history ? currentStreak(history) : 0;
   const flame = streak > 0 ? 'warning' : 'muted';
-  const atStake = history ? streakAtStake(history) : 0;
+  const atStake = history && streakAtStake(history);
+  const dayName = useDayName();
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -68,21 +71,23 @@ export function PracticeCard({practice}: PracticeCardProps) {
             )}
           </View>
         </Touch>
-        <Touch
-          role="checkbox"
-          aria-checked={done}
-          aria-label={t('ibadat.doneToday', {name})}
-          onPress={() => dispatch(logPractice(practiceId, today, !done))}
-          style={styles.tick}>
-          <Icon
-            name={done ? 'check-circle' : 'circle-outline'}
-            size={36}
-            tone="primary"
-          />
-          <AppText variant="captionStrong" tone="primary">
-            {t('day.today')}
-          </AppText>
-        </Touch>
+        {(done || isPracticeDue(practice, today)) && (
+          <Touch
+            role="checkbox"
+            aria-checked={done}
+            aria-label={t('ibadat.doneToday', {name})}
+            onPress={() => dispatch(logPractice(practiceId, today, !done))}
+            style={styles.tick}>
+            <Icon
+              name={done ? 'check-circle' : 'circle-outline'}
+              size={36}
+              tone="primary"
+            />
+            <AppText variant="captionStrong" tone="primary">
+              {t('day.today')}
+            </AppText>
+          </Touch>
+        )}
       </View>
       <Pending live={live} />
       {history && (
@@ -101,9 +106,12 @@ export function PracticeCard({practice}: PracticeCardProps) {
           ))}
         </View>
       )}
-      {atStake > 0 && (
+      {atStake && (
         <AppText variant="small" tone="warning" style={styles.stake}>
-          {t('ibadat.atStake', {count: atStake})}
+          {t('ibadat.atStake', {
+            count: atStake.count,
+            day: dayName(atStake.date),
+          })}
         </AppText>
       )}
     </Card>

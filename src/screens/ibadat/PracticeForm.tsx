@@ -6,30 +6,23 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
-import {Stepper} from '../../components/forms/Stepper';
 import {TextField} from '../../components/forms/TextField';
-import {differences, pick} from '../../domain/fields';
-import {MINUTE} from '../../domain/time/dates';
+import {WeekdayPicker} from '../../components/forms/WeekdayPicker';
+import {differences} from '../../domain/fields';
+import {USUAL_ROUTINE} from '../../domain/practices/list';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormat,
-  useServices,
-} from '../../queries/useStore';
+import {useAppDispatch, useServices} from '../../queries/useStore';
 import {NAME_LIMIT, nameSchema} from '../../model/project';
-import {TASK_LIMITS} from '../../model/task';
-import type {Practice} from '../../model/worship';
+import {practiceRoutineSchema, type Practice} from '../../model/worship';
 import {
   addPractice,
   changePractice,
   deletePractice,
   type PracticeDraft,
 } from '../../store/practices/edit';
-import {selectAlmanac, selectToday} from '../../store/selectors';
-import {AnchorChoice} from './AnchorChoice';
 import {useStarters} from './Starters';
+import {TimingFields} from './TimingFields';
 
 interface PracticeFormProps {
   /** Undefined for a new one. */
@@ -37,25 +30,16 @@ interface PracticeFormProps {
   taken: Practice[];
 }
 
-const BLANK: PracticeDraft = {
-  name: '',
-  anchorPrayer: 'fajr',
-  offsetMin: 30,
-  active: true,
-};
-
 export function PracticeForm({practice, taken}: PracticeFormProps) {
   const {t} = useTranslation();
-  const format = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const starters = useStarters(taken);
-  const today = useAppSelector(selectToday);
-  const day = useAppSelector(selectAlmanac)?.(today) ?? null;
   const [newId] = useState(useServices().newId);
-  const [opened] = useState(
-    pick(practice ?? BLANK, ['name', 'anchorPrayer', 'offsetMin', 'active']),
-  );
+  const [opened] = useState<PracticeDraft>({
+    name: practice?.name ?? '',
+    ...practiceRoutineSchema.parse(practice ?? USUAL_ROUTINE),
+  });
   const [draft, setDraft] = useState(opened);
   const [invalidOffset, setInvalidOffset] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
@@ -82,7 +66,10 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
       finished.current = await dispatch(
         practice
           ? changePractice(practice.id, differences(opened, {...draft, name}))
-          : addPractice(newId, {...draft, name}),
+          : addPractice(
+              starters.find(each => each.draft.name === name)?.id ?? newId,
+              {...draft, name},
+            ),
       );
       if (finished.current) {
         guard.leave();
@@ -95,12 +82,6 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
     navigation.popTo('Home', undefined, {merge: true});
     dispatch(deletePractice(id));
   }
-
-  const start =
-    day &&
-    format.time(
-      day.windows[draft.anchorPrayer].adhan + draft.offsetMin * MINUTE,
-    );
 
   return (
     <Screen
@@ -117,31 +98,26 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
         <ChipRow scrolls label={t('ibadat.starters')}>
           {starters.map(starter => (
             <Chip
-              key={starter.name}
-              label={starter.name}
-              onPress={() => change(starter)}
+              key={starter.id}
+              label={starter.draft.name}
+              onPress={() => change(starter.draft)}
             />
           ))}
         </ChipRow>
       )}
-      <AnchorChoice
-        day={day}
-        value={draft.anchorPrayer}
-        onChange={anchorPrayer => change({anchorPrayer})}
+      <TimingFields
+        routine={draft}
+        invalidOffset={invalidOffset}
+        onInvalidOffset={setInvalidOffset}
+        onChange={change}
       />
-      <Labelled hint={start ? t('practiceForm.startsAt', {time: start}) : ''}>
-        <Stepper
-          label={t('practiceForm.offset', {
-            prayer: t(`prayer.${draft.anchorPrayer}`),
-          })}
-          value={draft.offsetMin}
-          min={0}
-          max={TASK_LIMITS.offsetMin}
-          step={5}
-          display={format.duration}
-          invalidText={invalidOffset}
-          onInvalid={setInvalidOffset}
-          onChange={offsetMin => change({offsetMin})}
+      <Labelled
+        label={t('practiceForm.weekdays')}
+        hint={practice && t('practiceForm.fromToday')}>
+        <WeekdayPicker
+          label={t('practiceForm.weekdays')}
+          weekdays={draft.weekdays}
+          onChange={weekdays => change({weekdays})}
         />
       </Labelled>
       {practice && (

@@ -6,11 +6,11 @@ import {
 } from '../../domain/practices/days';
 import {i18n} from '../../i18n';
 import type {IsoDate} from '../../model/basics';
-import {patch, upsert} from '../../model/change';
+import {create, patch, upsert} from '../../model/change';
 import type {PracticeLog} from '../../model/worship';
 import {readClock} from '../clock/clock';
 import type {AppThunk} from '../index';
-import {selectToday} from '../selectors';
+import {selectFormat, selectToday} from '../selectors';
 import {showToast} from '../toast/slice';
 import {writeWithBadges} from './awards';
 
@@ -32,23 +32,36 @@ export const logPractice =
       return false;
     }
     const id = practiceLogId(practiceId, date);
-    const keptAs = date === today ? 'done' : 'madeUp';
-    const state: PracticeLog['state'] = kept ? keptAs : 'missed';
     return dispatch(
       writeWithBadges(async read => {
-        const [practice, log] = await Promise.all([
+        const [practice, [log]] = await Promise.all([
           read.find('practice', practiceId),
-          read.find('practiceLog', id),
+          read.selectIn('practiceLog', 'id', [id]),
         ]);
-        if (!practice || isKept(log?.state) === kept) {
-          return {changes: [], practices: []};
+        const wasKept = log && !log.deleted && isKept(log.state);
+        if (!practice || Boolean(wasKept) === kept) {
+          return null;
         }
-        const entry = {id, practiceId, date, state};
-        const changes = [upsert('practiceLog', entry, {state, deleted: false})];
-        if (kept && date < practice.startDate) {
-          changes.push(patch('practice', practiceId, {startDate: date}));
+        if (wasKept) {
+          // A past day's row remembers "done", so that a slip costs nothing.
+          const state = date === today ? 'missed' : log.state;
+          const text = i18n.t('ibadat.unticked', {
+            name: practice.name,
+            date: selectFormat(getState()).date(date),
+          });
+          return {
+            changes: [patch('practiceLog', id, {state, deleted: true})],
+            practices: [practice],
+            toast: {text, undo: [create('practiceLog', log)]},
+          };
         }
-        return {changes, practices: kept ? [practice] : []};
+        const state =
+          date === today || log?.state === 'done' ? 'done' : 'madeUp';
+        const entry: PracticeLog = {id, practiceId, date, state};
+        return {
+          changes: [upsert('practiceLog', entry, {state, deleted: false})],
+          practices: [practice],
+        };
       }),
     );
   };

@@ -1,5 +1,6 @@
 import {lastSettledDate} from '../../domain/practices/streaks';
 import type {IsoDate} from '../../model/basics';
+import type {Practice} from '../../model/worship';
 import type {Reader} from '../../services/db/engine/reader';
 import type {
   Repository,
@@ -19,6 +20,7 @@ const reaches = ({origin, rows}: WriteReport, until: IsoDate) =>
   rows.some(
     ({kind, after: {row}}) =>
       kind === 'pause' ||
+      kind === 'practice' ||
       (kind === 'practiceLog' && 'date' in row && row.date <= until),
   );
 
@@ -44,7 +46,7 @@ function memoryOf(repository: Repository): Remembered {
 export async function settledStreak(
   repository: Repository,
   read: Reader,
-  practiceId: string,
+  practice: Practice,
   today: IsoDate,
 ): Promise<number> {
   const memory = memoryOf(repository);
@@ -54,8 +56,8 @@ export async function settledStreak(
     memory.streaks.clear();
   }
   const streak =
-    memory.streaks.get(practiceId) ??
-    (await loadStreakUntil(read, practiceId, until));
-  memory.streaks.set(practiceId, streak);
+    memory.streaks.get(practice.id) ??
+    (await loadStreakUntil(read, practice, until));
+  memory.streaks.set(practice.id, streak);
   return streak;
 }

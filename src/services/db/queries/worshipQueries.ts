@@ -1,7 +1,8 @@
 import type {LogRows} from '../../../domain/practices/days';
 import {countBack} from '../../../domain/practices/streaks';
 import {addDays} from '../../../domain/time/dates';
-import type {IsoDate} from '../../../model/basics';
+import {FIRST_DATE, LAST_DATE, type IsoDate} from '../../../model/basics';
+import type {Practice} from '../../../model/worship';
 import type {Reader} from '../engine/reader';
 
 const FIRST_STRETCH_DAYS = 64;
@@ -24,6 +25,12 @@ export async function loadLogRows(
   return {practiceLog, pause};
 }
 
+export const loadAllLogRows = (read: Reader, practiceId: string) =>
+  loadLogRows(read, practiceId, FIRST_DATE, LAST_DATE);
+
+export const loadBadges = (read: Reader, practiceId: string) =>
+  read.select('badge', 'WHERE practiceId = ? AND deleted = 0', [practiceId]);
+
 const loadPauses = (read: Reader, from: IsoDate, to: IsoDate) =>
   read.select(
     'pause',
@@ -39,7 +46,7 @@ export async function loadRunningPauses(read: Reader) {
 /** The streak at the end of a day. It reads back only as far as the break. */
 export async function loadStreakUntil(
   read: Reader,
-  practiceId: string,
+  practice: Practice,
   to: IsoDate,
   days = FIRST_STRETCH_DAYS,
 ): Promise<number> {
@@ -50,16 +57,20 @@ export async function loadStreakUntil(
       `SELECT group_concat(date) AS dates FROM practiceLog
         WHERE practiceId = ? AND date BETWEEN ? AND ?
         AND deleted = 0 AND state <> 'missed'`,
-      [practiceId, from, to],
+      [practice.id, from, to],
     ),
     loadPauses(read, from, to),
   ]);
   const kept = new Set(String(found?.dates).split(','));
-  const {count, broken} = countBack(kept, {pause}, from, to);
+  const {count, broken} = countBack(
+    {practice, kept, pauses: {pause}},
+    from,
+    to,
+  );
   return broken
     ? count
     : count +
-        (await loadStreakUntil(read, practiceId, addDays(from, -1), days * 4));
+        (await loadStreakUntil(read, practice, addDays(from, -1), days * 4));
 }
 
 /** The latest reviews before a date that have any text. */

@@ -1,4 +1,8 @@
-import {firstOpenDate, practiceLogId} from '../../../domain/practices/days';
+import {
+  firstOpenDate,
+  practiceDay,
+  practiceLogId,
+} from '../../../domain/practices/days';
 import {currentStreak} from '../../../domain/practices/streaks';
 import {dateRange} from '../../../domain/time/dates';
 import {create} from '../../../model/change';
@@ -31,6 +35,26 @@ export async function openWithWitr(options = {}) {
       active: true,
     }),
   );
+  const history = () =>
+    read(async reader => {
+      const practice = await reader.find('practice', 'witr');
+      return {
+        practice,
+        today: today(),
+        rows: await loadLogRows(
+          reader,
+          'witr',
+          firstOpenDate(today()),
+          today(),
+        ),
+        settled: await settledStreak(
+          services.repository,
+          reader,
+          practice,
+          today(),
+        ),
+      };
+    });
   return {
     ...planner,
     today,
@@ -40,24 +64,16 @@ export async function openWithWitr(options = {}) {
       dispatch(write(dateRange(from, to).map(doneLog))),
     all: kind => read(reader => reader.all(kind)),
     toast: () => store.getState().toast.current?.text,
-    streak: () =>
-      read(async reader =>
-        currentStreak({
-          practiceId: 'witr',
-          today: today(),
-          rows: await loadLogRows(
-            reader,
-            'witr',
-            firstOpenDate(today()),
-            today(),
-          ),
-          settled: await settledStreak(
-            services.repository,
-            reader,
-            'witr',
-            today(),
-          ),
-        }),
-      ),
+    history,
+    streak: async () => currentStreak(await history()),
+    undo: () =>
+      dispatch(write(store.getState().toast.current.undo, {isUndo: true})),
+    async days(from, to) {
+      const rows = await read(reader => loadLogRows(reader, 'witr', from, to));
+      const {practice} = await history();
+      return dateRange(from, to).map(date =>
+        practiceDay(rows, practice, date, today()),
+      );
+    },
   };
 }
