@@ -1,6 +1,4 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -39,20 +37,16 @@ export function App() {
   useEffect(open, []);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {store ? (
-          <Provider store={store}>
-            <Planner />
-          </Provider>
-        ) : (
-          <AppFrame>
-            <LaunchScreen state={state} onRetry={open} />
-          </AppFrame>
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {store ? (
+        <Provider store={store}>
+          <Planner />
+        </Provider>
+      ) : (
+        <AppFrame>
+          <LaunchScreen state={state} onRetry={open} />
+        </AppFrame>
+      )}
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({root: {flex: 1}});

@@ -7,4 +7,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro runs `import()` itself; Jest does not.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -7,5 +7,10 @@ i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
 
+// An update removes the files of screens that this page has not loaded yet.
+navigator.serviceWorker?.addEventListener('controllerchange', () =>
+  addEventListener('vite:preloadError', () => location.reload()),
+);
+
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});

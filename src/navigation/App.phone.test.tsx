@@ -20,12 +20,6 @@ jest.mock('react-native-wear-connectivity', () => ({}));
 jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('../services/gazetteer', () => ({
-  loadGazetteer: async () =>
-    require('../domain/places/cities').createGazetteer(
-      require('../assets/cities.json'),
-    ),
-}));
 
 const PATIENCE = {timeout: 20_000};
 const find = (role, name) => screen.findByRole(role, {name}, PATIENCE);

@@ -6,13 +6,27 @@ import type {ReactNode} from 'react';
 import {ToastBar} from '../components/layout/ToastBar';
 import type {TabParams} from '../hooks/useAppNavigation';
 import {useAppSelector} from '../queries/useStore';
-import {IbadatScreen} from '../screens/ibadat/IbadatScreen';
-import {InsightsScreen} from '../screens/insights/InsightsScreen';
-import {MoreScreen} from '../screens/more/MoreScreen';
-import {ProjectsScreen} from '../screens/projects/ProjectsScreen';
-import {WelcomeScreen} from '../screens/setup/WelcomeScreen';
 import {TodayScreen} from '../screens/today/TodayScreen';
+import {onFirstUse} from './onFirstUse';
 import {TabBar} from './TabBar';
+
+const IbadatScreen = onFirstUse(
+  async () => (await import('../screens/ibadat/IbadatScreen')).IbadatScreen,
+);
+const InsightsScreen = onFirstUse(
+  async () =>
+    (await import('../screens/insights/InsightsScreen')).InsightsScreen,
+);
+const MoreScreen = onFirstUse(
+  async () => (await import('../screens/more/MoreScreen')).MoreScreen,
+);
+const ProjectsScreen = onFirstUse(
+  async () =>
+    (await import('../screens/projects/ProjectsScreen')).ProjectsScreen,
+);
+const WelcomeScreen = onFirstUse(
+  async () => (await import('../screens/setup/WelcomeScreen')).WelcomeScreen,
+);
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
