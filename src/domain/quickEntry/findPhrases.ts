@@ -1,56 +1,57 @@
-import {oneOf, re, textRule} from './patterns';
+import {AS_TEXT, type Family, type Phrase, type Reading} from './phrase';
 import {toPlainText} from './plainText';
-import {ANCHOR_RULES} from './rules/anchors';
-import {CLOCK_RULES} from './rules/clockTimes';
-import {DATE_RULES} from './rules/dates';
-import {DURATION_RULES} from './rules/durations';
+import {ANCHORS} from './rules/anchors';
+import {CLOCK_RANGES} from './rules/clockRanges';
+import {CLOCK_TIMES, SPOKEN_TIMES} from './rules/clockTimes';
+import {DAYS_AWAY, NEAR_DAYS, WEEKDAYS} from './rules/dates';
+import {DAY_PARTS} from './rules/dayParts';
+import {DURATIONS} from './rules/durations';
+import {OPTIONS, QUOTES, REMINDERS} from './rules/options';
 import {markPrayers} from './rules/prayerWords';
-import {REPEAT_RULES} from './rules/repeats';
-import {PRIORITY_RULE, projectReader} from './rules/tags';
-import {WRITTEN_DATE_RULES} from './rules/writtenDates';
-import {
-  AS_TEXT,
-  type QuickEntryContext,
-  type Reading,
-  type Rule,
-} from './types';
+import {PRIORITIES} from './rules/priorities';
+import {projectReader} from './rules/projects';
+import {REPEAT_DAYS} from './rules/repeatDays';
+import {REPEAT_LIMITS} from './rules/repeatLimits';
+import {MONTHLY_DAYS, REPEATS} from './rules/repeats';
+import {MONTH_DATES, NUMERIC_DATES} from './rules/writtenDates';
+import type {QuickEntryContext} from './types';
 
-export interface Phrase extends Reading {
-  start: number;
-  end: number;
-}
-
-/**
- * Rules run only on a text that has their cue, which also spares the first
- * keystroke from compiling them all. Of two matches of equal length, the
- * earlier rule's counts.
- */
-const FAMILIES: readonly (readonly [RegExp, readonly Rule[]])[] = [
-  [/["!]/, [textRule('"[^"]{1,200}"'), PRIORITY_RULE]],
-  [/[A-Z]/, ANCHOR_RULES],
-  [/.../, [...REPEAT_RULES, ...DATE_RULES]],
-  [/\d/, WRITTEN_DATE_RULES],
-  [/\S \S|\d|@/, CLOCK_RULES],
-  [
-    /\d ?[hm]|[ ½¼¾](?:h|m|hrs?|mins?)\b|hour|minute|stunde|std/,
-    DURATION_RULES,
-  ],
+/** Of two matches of equal length, the earlier rule's counts. */
+const FAMILIES: readonly Family[] = [
+  QUOTES,
+  PRIORITIES,
+  OPTIONS,
+  REMINDERS,
+  ANCHORS,
+  REPEATS,
+  MONTHLY_DAYS,
+  REPEAT_DAYS,
+  NEAR_DAYS,
+  WEEKDAYS,
+  DAYS_AWAY,
+  MONTH_DATES,
+  NUMERIC_DATES,
+  REPEAT_LIMITS,
+  DAY_PARTS,
+  CLOCK_TIMES,
+  SPOKEN_TIMES,
+  CLOCK_RANGES,
+  DURATIONS,
 ];
 
 /** How many characters a rule sees on each side of its phrase. */
-const SIGHT = 40;
+export const SIGHT = 40;
 const BEFORE_A_WORD = ' ([,;';
-const CLAUSE_END = new RegExp(
-  re`^\s*(?:$|[,;:.!?()\]#–—]|-\s|${oneOf('with at in about mit am bei beim im zum zur wegen')}\s)`,
-  'i',
-);
 
 /** Goes through the words once, taking the longest phrase that starts at each. */
-function scan(text: string, context: QuickEntryContext): Phrase[] {
+export function findPhrases(
+  text: string,
+  context: QuickEntryContext,
+): Phrase[] {
   const {plain: unmarked, origin} = toPlainText(text);
   const plain = markPrayers(unmarked);
-  const rules = FAMILIES.flatMap(([cue, family]) =>
-    cue.test(plain) ? family : [],
+  const rules = FAMILIES.flatMap(family =>
+    family.cue.test(plain) ? family.rules : [],
   );
   const typedIndex = (index: number) => origin[index] ?? text.length;
   const readProject = projectReader(context.projects);
@@ -74,7 +75,8 @@ function scan(text: string, context: QuickEntryContext): Phrase[] {
       continue;
     }
     let best: Reading | typeof AS_TEXT | undefined;
-    for (const {pattern, read} of rules) {
+    for (const rule of rules) {
+      const pattern = rule.pattern();
       pattern.lastIndex = at;
       const match = pattern.exec(plain);
       const stop = pattern.lastIndex;
@@ -82,12 +84,11 @@ function scan(text: string, context: QuickEntryContext): Phrase[] {
         continue;
       }
       const end = typedIndex(stop);
-      const reading = read(match.slice(1), {
+      const reading = rule.read(match.slice(1), {
         context,
         before: plain.slice(Math.max(0, at - SIGHT), at),
         after: plain.slice(stop, stop + SIGHT),
         typed: text.slice(start, end),
-        typedAfter: text.slice(end, end + SIGHT),
       });
       if (reading) {
         best = reading;
@@ -95,40 +96,8 @@ function scan(text: string, context: QuickEntryContext): Phrase[] {
       }
     }
     if (best && best !== AS_TEXT) {
-      phrases.push({...best, start, end: done});
+      phrases.push({...best, fields: {...best.fields}, start, end: done});
     }
   }
   return phrases;
-}
-
-/** The phrases that mean a field, without those that are likely plain words. */
-export function findPhrases(
-  text: string,
-  context: QuickEntryContext,
-): Phrase[] {
-  const phrases = scan(text, context);
-  const touch = (left?: Phrase, right?: Phrase) =>
-    Boolean(
-      left && right && /^[\s,]*$/.test(text.slice(left.end, right.start)),
-    );
-  const namesDay = (phrase?: Phrase) =>
-    phrase?.kind === 'date' || phrase?.kind === 'recurrence';
-  const kept: Phrase[] = [];
-  // From the end, as in "Run 30 min daily" each phrase vouches for the one before.
-  for (let index = phrases.length - 1; index >= 0; index--) {
-    const phrase = phrases[index] as Phrase;
-    const previous = phrases[index - 1];
-    const next = kept[kept.length - 1];
-    const atEdge =
-      touch(phrase, next) ||
-      CLAUSE_END.test(text.slice(phrase.end, phrase.end + SIGHT));
-    const byDate =
-      (namesDay(previous) && touch(previous, phrase)) ||
-      (namesDay(next) && touch(phrase, next));
-    const holds = {edge: atEdge, date: byDate, either: atEdge || byDate};
-    if (phrase.needs === undefined || holds[phrase.needs]) {
-      kept.push(phrase);
-    }
-  }
-  return kept.reverse();
 }

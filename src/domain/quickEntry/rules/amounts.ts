@@ -1,8 +1,8 @@
-import {oneOf, re, vocabulary} from '../patterns';
+import {lazyPattern, oneOf, re, vocabulary} from '../patterns';
 
 const NUMBER_WORDS = vocabulary([
   [1, 'one eine[rnms]? eins?'],
-  [2, 'two zwei'],
+  [2, 'two zwei a_couple(?:_of)?'],
   [3, 'three drei'],
   [4, 'four vier'],
   [5, 'five fue?nf'],
@@ -38,6 +38,11 @@ export function toNumber(word = ''): number {
 
 const HOURS = oneOf(re`hours? hrs?\.? h stunden? std\.?`);
 const MINUTES = oneOf(re`minutes? minuten mins?\.? m`);
+/** Any text with a length of time in it matches this. */
+export const LENGTH_CUE =
+  /\d ?[hm]|[ ½¼¾](?:h|m|hrs?|mins?)\b|hour|min|stunde|std/;
+export const ROUGHLY = `(?:${oneOf(re`about around roughly approx\.? exactly
+  etwa ca\.? circa ungefae?hr genau`)} |~ ?)?`;
 export const TIME_UNIT = `(?:${HOURS}|${MINUTES})`;
 const DECIMAL = re`(?:\d{1,4}[.,]\d{1,2}|${COUNT})`;
 
@@ -70,7 +75,7 @@ const FORMS: readonly Form[] = [
 ];
 
 const WHOLE_FORMS = FORMS.map(
-  ([source, read]) => [new RegExp(`^(?:${source})$`), read] as const,
+  ([source, read]) => [lazyPattern(`^(?:${source})$`), read] as const,
 );
 
 /** A length of time. It captures nothing. The lookahead keeps out "einem". */
@@ -81,7 +86,7 @@ export const LENGTH = `(?!einem )(?:${FORMS.map(([source]) =>
 /** Reads a match of `LENGTH`, or a bare number, as whole minutes. */
 export function toMinutes(length = ''): number {
   for (const [pattern, read] of WHOLE_FORMS) {
-    const match = pattern.exec(length);
+    const match = pattern().exec(length);
     if (match) {
       return Math.round(read(match[1], match[2]));
     }

@@ -1,8 +1,23 @@
 import {TASK_LIMITS} from '../../../model/task';
-import {endsIn, oneOf, re, rule, textRule} from '../patterns';
-import {AS_TEXT, type Reading, type Rule} from '../types';
-import {LENGTH, toMinutes} from './amounts';
-import {ROUGHLY} from './anchors';
+import {addDays, clockToMinutes, minutesToClock} from '../../time/dates';
+import {
+  endsIn,
+  mentions,
+  oneOf,
+  re,
+  refusalRule,
+  rule,
+  textRule,
+} from '../patterns';
+import {
+  AS_TEXT,
+  refusal,
+  type Family,
+  type Position,
+  type Reading,
+} from '../phrase';
+import {LENGTH, LENGTH_CUE, ROUGHLY, toMinutes} from './amounts';
+import {calendarDate} from './dayWords';
 
 export function isValidDuration(minutes: number): boolean {
   return (
@@ -10,48 +25,76 @@ export function isValidDuration(minutes: number): boolean {
   );
 }
 
-function lasting(
-  length?: string,
-  needs?: Reading['needs'],
-): Reading | typeof AS_TEXT {
+function lasting(length?: string, needs?: Position): Reading {
   const durationMin = toMinutes(length);
   return isValidDuration(durationMin)
     ? {kind: 'duration', fields: {durationMin}, needs}
-    : AS_TEXT;
+    : refusal('duration', {kind: 'duration', needs});
 }
 
-const FOR = oneOf('for fue?r lasting takes duration:? dauer:? dauert');
+const FOR = oneOf(`for fue?r lasting (?:it_)?(?:should_|will_)?takes? duration:?
+  dauer:? dauert`);
 
-/** "in 20 min", "every 2 hours" and "cut to 5 min" are not durations. */
-const OTHER_SENSE = endsIn(re`in within every each by to of than under over
-  after before at the a first last next only per or and alle nach vor um auf
-  von bis als unter ue?ber die der ersten letzten oder und binnen -`);
+/** "Within 20 min" and "cut to 5 min" are not durations. */
+const hasOtherSense = endsIn(re`in within every each by to of than under over
+  after before at the a an my first last next only per or and alle nach vor um
+  auf von bis als unter ue?ber die der das ein eine[nm]? ersten letzten oder und
+  binnen`);
+const isAboutMetres = mentions(re`swim run sprint dash buy order cable rope
+  schwimmen laufen kaufen bestellen \w*kabel`);
 
-/** "20 Min lesen": only a German verb follows, so it is not "2 Std Video". */
-const ONLY_A_VERB =
-  /^(?: +[a-zäöüß]+(?:en|ern|eln)){1,2}\s*(?:$|[,.#!]|(?:nach|vor|um|am|morgen|heute|jeden|täglich)\b)/;
-
-export const DURATION_RULES: readonly Rule[] = [
-  rule(`${FOR} ${ROUGHLY}(${LENGTH})(?: lang)?`, ([length], {after}) =>
-    // "for 2 hour workshop" describes a thing, not the task.
-    lasting(
-      length,
-      /^(?!an? |one |1 |half).* (?:hour|minute)$|^an? half/.test(
-        length ?? '',
-      ) && after !== ''
-        ? 'edge'
-        : undefined,
+export const DURATIONS: Family = {
+  cue: LENGTH_CUE,
+  rules: [
+    rule(
+      `${FOR} ${ROUGHLY}(${LENGTH})(?: lang| long)?`,
+      ([length = ''], {after}) =>
+        // "For 2 hour workshop" describes a thing, not the task.
+        lasting(
+          length,
+          /^(?!an? |one |1 |half).* (?:hour|minute)$|^an? half/.test(length) &&
+            after !== ''
+            ? 'edge'
+            : undefined,
+        ),
     ),
-  ),
-  rule(`${ROUGHLY}(${LENGTH}) lang`, ([length]) => lasting(length)),
-  rule(`${ROUGHLY}(${LENGTH})`, ([length = ''], scene) => {
-    const couldBeMetres = /^[\d.,]+ ?m$|^[a-z]+ ?[mh]$/.test(length);
-    if (couldBeMetres || OTHER_SENSE.test(scene.before)) {
-      return null;
-    }
-    const isAdverb =
-      scene.context.locale === 'de' && ONLY_A_VERB.test(scene.typedAfter);
-    return lasting(length, isAdverb ? undefined : 'edge');
-  }),
-  textRule(re`(?:${FOR} )?\d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`),
-];
+    rule(`${ROUGHLY}(${LENGTH})( lang| of)?`, ([length = '', tail], scene) => {
+      const minutes = toMinutes(length);
+      const couldBeMetres =
+        /^[a-z]+ ?[mh]$/.test(length) ||
+        (/^[\d.,]+ ?m$/.test(length) &&
+          (minutes % 5 !== 0 || Boolean(tail) || isAboutMetres(scene)));
+      if (couldBeMetres || hasOtherSense(scene.before)) {
+        return null;
+      }
+      if (!isValidDuration(minutes)) {
+        return AS_TEXT;
+      }
+      // German puts it anywhere; in English "edit 2 hour video" names a thing.
+      const isSure =
+        tail || scene.before === '' || scene.context.locale === 'de';
+      return lasting(length, isSure ? undefined : 'edgeOrAfterPhrase');
+    }),
+    rule(`in ${ROUGHLY}(${LENGTH})`, ([length], {context}) => {
+      const needs = context.locale === 'de' ? undefined : 'edge';
+      if (!context.clock) {
+        return refusal('time', {needs});
+      }
+      const minutes = clockToMinutes(context.clock) + toMinutes(length);
+      const date = addDays(
+        calendarDate(context),
+        Math.floor(minutes / (24 * 60)),
+      );
+      return {
+        kind: 'time',
+        fields: {anchorMode: 'fixed', fixedTime: minutesToClock(minutes), date},
+        needs,
+      };
+    }),
+    refusalRule(
+      'duration',
+      re`${FOR} \d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`,
+    ),
+    textRule(re`\d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`),
+  ],
+};

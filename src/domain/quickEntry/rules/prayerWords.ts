@@ -1,14 +1,14 @@
 import type {Prayer} from '../../../model/basics';
-import {oneOf, re, vocabulary} from '../patterns';
+import {lazyPattern, oneOf, re, vocabulary} from '../patterns';
 
-export type Salah = Prayer | 'jumuah';
+export type Moment = Prayer | 'jumuah' | 'taraweeh' | 'sunrise' | 'lastThird';
 
 const GEBET = re`[-\s]?gebet(?:e?s)?`;
 
-const NAMES = vocabulary<Salah>([
+const NAMES = vocabulary<Moment>([
   [
     'fajr',
-    `f[ae](?:jj?|dj|dsch|dz|g|c)[aeiu]?r fojor s[ou]u?bu?h sabah
+    `f[ae](?:jj?|dj|dsch|dz|g|c)[aeiu]?r fojor s[ou]u?bu?h sabah imsak dawn(?!_pray)
      (?:morning|dawn)_prayers? (?:morgen|frue?h)${GEBET} (?:ال)?فجر`,
   ],
   [
@@ -25,6 +25,7 @@ const NAMES = vocabulary<Salah>([
   [
     'maghrib',
     `ma(?:gh?|ghh)a?r(?:i|e|ee)bh? magrhib maghrb mahgrib aksh?am akscham
+     iftaa?ri? sunset sundown sonnenuntergang fastenbrechen
      (?:sunset|evening)_prayers? abend${GEBET} (?:ال)?مغرب`,
   ],
   [
@@ -37,37 +38,49 @@ const NAMES = vocabulary<Salah>([
     `(?:j|dj|dsch|dz)(?:u|ou|o)mm?(?:u|ou|o)?'?a'?a?[ht]? cuma
      friday_prayers? freitags?${GEBET} (?:ال)?جمعه`,
   ],
+  ['taraweeh', 't[ae]ra{1,2}[wv](?:i|ee|ie)h?'],
+  ['sunrise', 'sun[-_]?rise sonnenaufgang sh(?:u|ou)r(?:u|oo|ou)[qk] schuruk'],
+  [
+    'lastThird',
+    `(?:last|final)_(?:third|1/3)(?:_of_(?:the_)?night|(?!_of))
+     letzte[nms]?_(?:nachtdrittel|drittel(?:_der_nacht|(?!_de[rs])))`,
+  ],
 ]);
 
 const SALAH = oneOf('sala{1,2}[th]h? s[oh]o?lat nama{1,2}zi? prayers?');
 const LEAD = re`(?:(?:the|dem|der|den|zum) )?(?:(?:praying|${SALAH}(?:ul|u)?)[ -](?:e[ -])?)?(?:(?:[aeu]l|a[dz]h?)[ -]?)?`;
-const TRAIL = re`(?:[ -]${SALAH}|${GEBET}|[ -](?:time|zeit))?`;
+/** The last group is the Turkish ending in "ikindiden sonra". */
+const TRAIL = re`(?:[ -]${SALAH}|${GEBET}|[ -](?:time|zeit))?(?:'?n?[dt][ae]n(?= (?:sonra|once)))?`;
 
-const MENTION = new RegExp(
+const MENTION = lazyPattern(
   `(?<![a-z'])${LEAD}(${NAMES.any})${TRAIL}(?![a-z'])`,
   'g',
 );
 
-const MARKS = vocabulary<Salah>([
+const MARKS = vocabulary<Moment>([
   ['fajr', 'F+'],
   ['dhuhr', 'D+'],
   ['asr', 'A+'],
   ['maghrib', 'M+'],
   ['isha', 'I+'],
   ['jumuah', 'J+'],
+  ['taraweeh', 'T+'],
+  ['sunrise', 'S+'],
+  ['lastThird', 'L+'],
 ]);
 
 /**
- * Overwrites each mention of a prayer with its capital initial, at the same
+ * Overwrites each mention of a moment with its capital initial, at the same
  * length: "after the asr prayer" becomes "after AAAAAAAAAAAAAA". The spellings
  * are thus compiled once, and not again in each rule.
  */
 export function markPrayers(plain: string): string {
-  return plain.replace(MENTION, (mention, name: string) =>
+  return plain.replace(MENTION(), (mention, name: string) =>
     (NAMES.find(name) ?? '').charAt(0).toUpperCase().repeat(mention.length),
   );
 }
 
-/** Captures a marked prayer. */
-export const PRAYER = `(${MARKS.any})`;
-export const toSalah = MARKS.find;
+export const MARKED = '[A-Z]+';
+
+/** The first marked moment in a piece of plain text. */
+export const toMoment = (text = '') => MARKS.find(/[A-Z]/.exec(text)?.[0]);

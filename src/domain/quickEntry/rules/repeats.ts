@@ -1,83 +1,250 @@
-import {oneOf, re, rule, textRule} from '../patterns';
-import {AS_TEXT, type Reading, type Rule} from '../types';
-import {COUNT} from './amounts';
+import {MAX_INTERVAL} from '../../../model/repeat';
+import {endsIn, oneOf, re, refusalRule, rule, vocabulary} from '../patterns';
+import {AS_TEXT, refusal, type Family, type Reading} from '../phrase';
+import type {Recurrence} from '../types';
+import {COUNT, TIME_UNIT, toNumber} from './amounts';
 import {
+  calendarDate,
   DAY_PART,
-  FULL_WEEKDAY,
+  EVERY,
+  MONTH,
+  monthPeriod,
   toDayPart,
+  toMonth,
   toWeekday,
   WEEKDAY,
-  WEEKDAY_DE,
-  WEEKDAY_EN,
 } from './dayWords';
+import {PERIOD, toPeriod} from './periods';
+import {nextDate, ORDINAL} from './writtenDates';
 
-const EVERY = '(?:an )?(?:every|each|jede[nrm]?)';
-const OF_DAY = `(?: ?(${DAY_PART})s?)?`;
-const PERIODS = oneOf(
-  'days? weeks? months? years? tage?n? wochen? monate?n? jahre?n?',
-);
-const DAILY = `(?:${EVERY} (?:single )?(?:day|tag)|once (?:a|per) day|(?:einmal )?tae?glich|tae?gl\\.)`;
-const WEEKLY = `(?:${EVERY} (?:week|woche)|once (?:a|per) week|einmal (?:pro|die|in der) woche|(?:einmal )?woe?chentlich)`;
-const ANY_REPEAT = `(?:${DAILY}|${WEEKLY}|daily|everyday|weekly|${EVERY} (?:${WEEKDAY}|${DAY_PART})|${FULL_WEEKDAY}s)`;
-const A_DAY = re`(?:${EVERY} |on |am )?${WEEKDAY}s?\.?`;
-const SOME_DAYS = `${A_DAY}(?:(?:,? (?:and|or|to|through|und|oder|bis|&) |, ?| ?[-/+] ?)${A_DAY})`;
+const NTHS = vocabulary([
+  [1, 'first 1st erste[nrms]? 1\\.'],
+  [2, 'second 2nd other alternate zweite[nrms]? 2\\.'],
+  [3, 'third 3rd dritte[nrms]? 3\\.'],
+  [4, 'fourth 4th vierte[nrms]? 4\\.'],
+  [-1, 'last letzte[nrms]?'],
+]);
+const NTH = NTHS.any;
 
-const daily = (more?: Partial<Reading>): Reading => ({
-  kind: 'recurrence',
-  fields: {recurrence: 'daily'},
-  ...more,
-});
+type Rate = readonly [Recurrence, number];
 
-const weekly = (more?: Partial<Reading>): Reading => ({
-  kind: 'recurrence',
-  fields: {recurrence: 'weekly'},
-  ...more,
-});
+/** In English these are also adjectives, as in "daily standup". */
+const ENGLISH_RATES = vocabulary<Rate>([
+  [['daily', 1], 'daily everyday nightly'],
+  [['weekly', 1], 'weekly'],
+  [['weekly', 2], 'bi-?weekly fortnightly'],
+  [['monthly', 1], 'monthly'],
+  [['monthly', 3], 'quarterly'],
+  [['monthly', 6], 'half[-_]yearly'],
+  [['yearly', 1], 'yearly annually'],
+]);
+const GERMAN_RATES = vocabulary<Rate>([
+  [['daily', 1], re`tae?glich tae?gl\.? tae?g\. tgl\.?`],
+  [['weekly', 1], re`woe?chentlich woe?chtl\.? woe?chentl\.?`],
+  [
+    ['weekly', 2],
+    '(?:zwei|2-?)woe?chentlich (?:vierzehn|14[-_]?)tae?g(?:ig|lich)',
+  ],
+  [['monthly', 1], re`monatlich monatl\.? mtl\.?`],
+  [['monthly', 2], 'zweimonatlich'],
+  [['monthly', 3], 'vierteljae?hrlich quartalsweise'],
+  [['monthly', 6], 'halbjae?hrlich'],
+  [['yearly', 1], re`jae?hrlich jae?hrl\.?`],
+]);
+const RATE = `(?:${ENGLISH_RATES.any}|${GERMAN_RATES.any})`;
+const REPEAT = '(?:(?:repeat(?:s|ing)?|recurring) )?';
+const ONCE = oneOf('once einmal 1_?x 1[-_]?mal');
+const PER = `(?: ${oneOf('an? per every each pro die in_der am im')} | ?/ ?)`;
+const SEVERAL_TIMES = `(?:twice|thrice|mehrmals|(?!ein ?mal|1 ?[xm-])(?:\\d-)?(?:${COUNT}|a few|several) ?(?:times|x|-?mal))`;
+const isATopic = endsIn('about ue?ber');
+const isAnAdjective = endsIn('the an? my our das zum im fue?r for of');
 
-const onWeekday = (name?: string, part?: string, needs?: Reading['needs']) =>
-  weekly({weekday: toWeekday(name), dayPart: toDayPart(part), needs});
+function repeating(
+  [recurrence, interval]: Rate,
+  more?: Partial<Reading>,
+): Reading {
+  return interval < 1 || interval > MAX_INTERVAL
+    ? refusal('repeat')
+    : {
+        kind: 'recurrence',
+        fields: {recurrence, ...(interval > 1 && {interval})},
+        ...more,
+      };
+}
 
-export const REPEAT_RULES: readonly Rule[] = [
-  rule(DAILY, () => daily()),
-  rule(WEEKLY, () => weekly()),
-  rule(`${EVERY} (${DAY_PART})`, ([part]) => daily({dayPart: toDayPart(part)})),
-  // Also adjectives ("daily standup") and names ("Guardian Weekly").
-  rule('(?:repeats? )?(?:daily|everyday|(weekly))', ([isWeekly], scene) =>
-    /(?:^| )(?:the|a|my|our|das|zum|im|fue?r|for) $/.test(scene.before) ||
-    (/^[A-Z][a-z]/.test(scene.typed) && scene.before !== '')
-      ? AS_TEXT
-      : (isWeekly ? weekly : daily)({needs: 'edge'}),
-  ),
-  rule(
-    re`(?:${EVERY}|(?:${WEEKLY}|weekly|immer)(?: on| am)?) (${WEEKDAY})(?:s|\.)?${OF_DAY}`,
-    ([name = '', part], {typed}) =>
-      name.length === 2 && !/^(?:an )?jede/i.test(typed)
-        ? null
-        : onWeekday(name, part, name.length < 6 ? 'edge' : undefined),
-  ),
-  rule(`(${WEEKDAY_DE})s${OF_DAY}`, ([name, part]) => onWeekday(name, part)),
-  rule(`(${WEEKDAY_DE})(${DAY_PART})s`, ([name, part]) =>
-    onWeekday(name, part),
-  ),
-  rule(`(on )?(${WEEKDAY_EN})s`, ([on, name], {before}) =>
-    /(?:^| )(?:for|of|about|the|hate|love|except) $/.test(before)
-      ? AS_TEXT
-      : onWeekday(name, undefined, on ? undefined : 'edge'),
-  ),
-  // A series repeats each day or on one weekday, and has no exceptions or end.
-  textRule(`(?:${EVERY} |(?:weekly|woe?chentlich|immer) )${SOME_DAYS}{1,6}`),
-  textRule(`${EVERY} ${DAY_PART} (?:and|und|&) (?:${EVERY} )?${DAY_PART}`),
-  textRule(
-    re`(?:${A_DAY} )?(?:${EVERY}|alle) (?:other|second|third|first|last|zweite[nr]?|dritte[nr]?|erste[nr]?|letzte[nr]?|\d{1,2}(?:st|nd|rd|th|\.)|${COUNT}) (?:${PERIODS}(?: ${A_DAY})?|${WEEKDAY})`,
-  ),
-  textRule(
-    re`(?:${EVERY} (?:month|year|monat|jahr)|monthly|yearly|monatlich|jae?hrlich|biweekly|fortnightly) (?:${A_DAY}|(?:on|am) (?:the )?\d{1,2}(?:st|nd|rd|th|\.)?(?:\d{1,2}\.)?)`,
-  ),
-  textRule(
-    re`${ANY_REPEAT},? (?:except|but not|but|until|till|ausser|bis) (?:${A_DAY}|tomorrow|morgen|(?:zum )?\d{1,2}\.\d{1,2}\.\d{0,4}|(?:zum )?\d{1,2}(?:st|nd|rd|th|\.)? (?!uhr)[a-z]{3,9}|[a-z]{3,9} \d{1,2}(?:st|nd|rd|th)?|ramadan|eid|weekends?)`,
-  ),
-  textRule(`${ANY_REPEAT} (?:for|fue?r) ${COUNT} ${PERIODS}`),
-  textRule(
-    `(?:twice|${COUNT} ?(?:times|x)|(?!einmal|1 )${COUNT}[ -]?mal|bi|semi|almost|not|nicht) ${ANY_REPEAT}`,
-  ),
-];
+export const REPEATS: Family = {
+  cue: /every|each|jede|alle |(?:i|k|h|t|r|l)ly\b|lich|t(?:ae?)?gl?\b|tl\b|ae?gig|ahrl|weise|once|twice|thrice|times|mal|\d ?x|alternate| all/,
+  rules: [
+    rule(
+      `${REPEAT}(?:${ONCE} )?(?:${EVERY}|alle) (?:single |(${NTH}) |(${COUNT}) ?)?(${PERIOD})`,
+      ([nth, count, unit], {typed, before}) => {
+        if (isATopic(before)) {
+          return AS_TEXT;
+        }
+        const times = nth ? (NTHS.find(nth) ?? 1) : count ? toNumber(count) : 1;
+        // "Alle Tage zählen" names no repeat.
+        return /^alle \S+$/i.test(typed) && !count
+          ? null
+          : repeating(toPeriod(times, unit));
+      },
+    ),
+    rule(`${ONCE}${PER}(${PERIOD})`, ([unit]) => repeating(toPeriod(1, unit))),
+    rule(`(?:on )?alternate (${PERIOD})`, ([unit]) =>
+      repeating(toPeriod(2, unit)),
+    ),
+    rule(`(?:${ONCE} )?(${GERMAN_RATES.any})`, ([word]) =>
+      repeating(GERMAN_RATES.find(word) as Rate),
+    ),
+    rule(
+      `(${REPEAT}(?:once )?|on a )(${ENGLISH_RATES.any})( basis)?`,
+      ([lead, word, basis], scene) => {
+        // "Guardian Weekly" is a name, and in German "Daily" is a meeting.
+        const isName =
+          /^[A-Z][a-z]+$/.test(scene.typed) &&
+          (scene.context.locale === 'de' ||
+            (word === 'weekly' && scene.before !== '' && scene.after === ''));
+        return !basis &&
+          (isAnAdjective(scene.before) || isName || lead === 'on a ')
+          ? AS_TEXT
+          : repeating(ENGLISH_RATES.find(word) as Rate, {
+              needs: lead ? undefined : 'edge',
+              dayPart: word === 'nightly' ? 'night' : undefined,
+            });
+      },
+    ),
+    rule(`${EVERY} (${NTH} )?(${DAY_PART})`, ([nth, part]) => {
+      const dayPart = toDayPart(part);
+      return nth
+        ? repeating(['daily', NTHS.find(nth.trim()) ?? 1], {dayPart})
+        : {kind: 'recurrence', fields: {}, implies: 'daily', dayPart};
+    }),
+    refusalRule(
+      'repeat',
+      `${EVERY} ${DAY_PART} (?:and|und|&) (?:${EVERY} )?${DAY_PART}`,
+    ),
+    refusalRule('repeat', `${SEVERAL_TIMES}(?:${PER}${PERIOD}| ${RATE})`),
+    refusalRule(
+      'repeat',
+      `(?:almost|not|fast|nicht) (?:${GERMAN_RATES.any}|jeden tag)|(?:almost|not) (?:daily|every day)`,
+    ),
+    refusalRule(
+      'repeat',
+      `(?:${EVERY}|alle) (?:(?:${COUNT}|half|halbe|other|few|paar) ?)?${TIME_UNIT}|(?:halb)?stue?ndlich`,
+    ),
+    refusalRule(
+      'repeat',
+      re`(?:${EVERY}|alle) (?:few|several|paar|\d+ ?(?:-|to|or|bis|oder) ?\d+) ${PERIOD}`,
+    ),
+    refusalRule(
+      'repeat',
+      `${EVERY} ${oneOf('ramad[h]?an eid summer winter spring autumn term semester sommer hijri_month islamic_month')}|hourly|(?:bi|semi)-?(?:monthly|annually)`,
+      {needs: 'edge'},
+    ),
+    refusalRule(
+      'repeat',
+      `(?:after|before|nach|vor) (?:${EVERY}|all|allen) ${oneOf('prayers? sala+[th] namaz meals? (?:pflicht)?gebet(?:en)? mahlzeit')}`,
+    ),
+  ],
+};
+
+const OF_MONTH = `(?: (?:of|in) (?:the|every|each|a) month| im monat| (?:des|jedes|jeden|eines) monats?| eines jeden monats)`;
+const ON_THE = '(?:(?:immer )?(?:on|am|zum) )?(?:the )?';
+const isRecurring = (typed: string) => /every|each|jede|immer/i.test(typed);
+
+/** "The 1st of the month" alone is one day, and with "every" a series. */
+const monthly = (
+  fields: Reading['fields'],
+  typed: string,
+  more?: Partial<Reading>,
+): Reading =>
+  isRecurring(typed)
+    ? {kind: 'recurrence', fields, implies: 'monthly', ...more}
+    : {kind: 'date', fields, ...more};
+
+export const MONTHLY_DAYS: Family = {
+  cue: /every|each|jede|immer|month|monat|alternate/,
+  rules: [
+    rule(
+      `(?:(${EVERY}) |${ON_THE})(${NTH}) (${WEEKDAY})s?(${OF_MONTH})?(?: (${DAY_PART}))?`,
+      ([every, word = '', name, ofMonth, part]) => {
+        const nth = NTHS.find(word) ?? 1;
+        const common = {kind: 'recurrence', dayPart: toDayPart(part)} as const;
+        if (nth === 2 && !ofMonth && (every || word === 'alternate')) {
+          return {
+            ...common,
+            fields: {recurrence: 'weekly', interval: 2},
+            onDays: [toWeekday(name)],
+          };
+        }
+        return {
+          ...common,
+          fields: {nth},
+          weekday: toWeekday(name),
+          implies: 'monthly',
+          alone: every || ofMonth ? undefined : 'text',
+        };
+      },
+    ),
+    rule(
+      re`(?:(${EVERY}) |${ON_THE})(?:(${NTH})|(${ORDINAL}))( day| tag)?(${OF_MONTH})?`,
+      (
+        [every, word, digits = '', , ofMonth],
+        {context, typed, before, after},
+      ) => {
+        const isOrdinal = word !== undefined || /\D$/.test(digits);
+        const isSeries = ofMonth || (isOrdinal && isRecurring(typed));
+        // "Monthly on the first" and "on the last day" lean on another phrase.
+        const leansOnRepeat =
+          (word && /^(?:on|am|zum) /i.test(typed)) ||
+          (isOrdinal && /(?:month|monthly|monat\S*) $/.test(before));
+        if (!isSeries && !leansOnRepeat) {
+          return null;
+        }
+        const from = calendarDate(context);
+        const day = word ? (NTHS.find(word) ?? 1) : parseInt(digits, 10);
+        const date =
+          day < 0 ? monthPeriod(from.slice(0, 7))[1] : nextDate(from, day);
+        const isSure = ofMonth || /[a-z]{3}en$/.test(after);
+        return date
+          ? monthly({date}, typed, {
+              isMonthEnd: day < 0,
+              needs: isSure ? undefined : 'edge',
+              alone: isSeries ? undefined : 'text',
+            })
+          : refusal('repeat');
+      },
+    ),
+    rule(
+      `(?:at |am |zum )?(?:the )?(?:(end|ende)|start|beginning|anfang)(?: of (?:every|each) month| jede[ns] monats)|(?:jede[ns]|immer am|immer zum) monats(?:(ende)|anfang|ersten)`,
+      ([end, ende], {context, typed}) => {
+        const from = calendarDate(context);
+        const isMonthEnd = Boolean(end ?? ende);
+        const date = isMonthEnd
+          ? monthPeriod(from.slice(0, 7))[1]
+          : nextDate(from, 1);
+        return monthly({date}, typed, {isMonthEnd});
+      },
+    ),
+    rule(
+      re`${EVERY} (?:(${ORDINAL})(?: of)? (${MONTH})|(${MONTH}) (${ORDINAL}))`,
+      ([day, month, monthFirst, dayLast = ''], {context}) => {
+        const date = nextDate(
+          calendarDate(context),
+          parseInt(day ?? dayLast, 10),
+          toMonth(month ?? monthFirst),
+        );
+        return date
+          ? {kind: 'recurrence', fields: {date}, implies: 'yearly'}
+          : refusal('repeat');
+      },
+    ),
+    refusalRule(
+      'repeat',
+      `(?:${EVERY} |${ON_THE})(?:${NTH}|${ORDINAL})(?:(?:,| and| und| &) (?:the )?(?:${NTH}|${ORDINAL})){1,3}(?: ${WEEKDAY}s?${OF_MONTH}?|${OF_MONTH})`,
+    ),
+    refusalRule(
+      'repeat',
+      `(?:${EVERY} |${ON_THE})${NTH} ${oneOf('working_day business_day weekday weekend werktag arbeitstag wochenende')}${OF_MONTH}`,
+    ),
+  ],
+};

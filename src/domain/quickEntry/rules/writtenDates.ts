@@ -1,29 +1,29 @@
-import * as german from 'chrono-node/de';
-import * as english from 'chrono-node/en';
 import {dateSchema, type IsoDate} from '../../../model/basics';
-import {addMonths} from '../../time/dates';
-import {re, textRule} from '../patterns';
-import {AS_TEXT, type Rule} from '../types';
+import {addMonths, weekdayOf} from '../../time/dates';
+import {re} from '../patterns';
+import type {Family} from '../phrase';
 import {TIME_UNIT} from './amounts';
-import {dateRule, LEAD, type Day} from './dateRule';
-import {FULL_WEEKDAY, onOrAfter, toWeekday, WEEKDAY} from './dayWords';
+import {dateRule, type Day} from './dateRule';
+import {
+  FULL_WEEKDAY,
+  MONTH,
+  monthPeriod,
+  toMonth,
+  toWeekday,
+  WEEKDAY,
+} from './dayWords';
 
-const ORDINAL = re`\d{1,2}(?:st|nd|rd|th|\.)?`;
-/** Only narrows the words that chrono-node is asked about. */
-const MONTH_LIKE = re`(?:ja|fe|ma|mr|ap|ju|au|se|o[ck]|no|de)[a-z]{1,7}`;
+export const ORDINAL = re`\d{1,2}(?:st|nd|rd|th|\.)?`;
 const NAMED_DAY = re`(?:${WEEKDAY}\.?,? )?(?:(?:the|den|dem|am) )?`;
 const YEAR = re`(?:,? (20\d\d|19\d\d))?`;
 const NO_UNIT = re`(?! ?(?:${TIME_UNIT}|[ap]m|uhr)\b)`;
-
-/** Keeps chrono-node from reading the clock. */
-const ANY_DAY = new Date(0);
 const YEARS_TO_A_LEAP_DAY = 8;
 
 const validDate = (month: string, day: number) =>
   dateSchema.safeParse(`${month}-${String(day).padStart(2, '0')}`).data;
 
 /** The first date from `today` on with this day, and month and year if given. */
-function nextDate(
+export function nextDate(
   today: IsoDate,
   day: number,
   month?: number,
@@ -47,103 +47,128 @@ function nextDate(
   return undefined;
 }
 
-/**
- * The month (1 to 12) that a plain word names, in either language. chrono-node
- * is asked for no more, as its date arithmetic depends on the device's zone.
- */
-function readMonth(word: string): number | undefined {
-  const inEnglish = `15 ${word} 2020`;
-  const inGerman = `15. ${word.replace(/^mae?rz$/, 'märz')} 2020`;
-  const result =
-    english.strict
-      .parse(inEnglish, ANY_DAY)
-      .find(({text}) => text === inEnglish) ??
-    german.strict.parse(inGerman, ANY_DAY).find(({text}) => text === inGerman);
-  return result?.start.get('month') ?? undefined;
-}
-
 const yearOf = (year?: string) =>
   year === undefined ? undefined : Number(year.padStart(4, '20'));
 
-function writtenDate(
-  day: number,
-  name: string | undefined,
-  year: string | undefined,
+const writtenDate = (
+  [day = '', month, year]: readonly (string | undefined)[],
   from: IsoDate,
   isSure: boolean,
-): Day | null {
-  const month = readMonth(name ?? '');
-  return month
-    ? {
-        date: nextDate(from, day, month, yearOf(year)),
-        needs: isSure || year ? undefined : 'edge',
-      }
-    : null;
+): Day => ({
+  date: nextDate(from, parseInt(day, 10), toMonth(month), yearOf(year)),
+  needs: isSure || year ? undefined : 'edge',
+});
+
+/** The running month, or the next one, with this name. */
+function namedMonth(from: IsoDate, name?: string) {
+  const months = ((toMonth(name) ?? 1) - +from.slice(5, 7) + 12) % 12;
+  return monthPeriod(addMonths(from.slice(0, 7), months));
 }
 
-export const WRITTEN_DATE_RULES: readonly Rule[] = [
-  dateRule(
-    re`${NAMED_DAY}(${ORDINAL})(?: of | |(?=[a-z]{3}))(${MONTH_LIKE})\.?${YEAR}`,
-    ([day = '', month = '', year], {lead, from}) =>
-      writtenDate(
-        parseInt(day, 10),
-        month,
-        year,
-        from,
-        lead !== undefined || /\D$/.test(day),
-      ),
-  ),
-  dateRule(
-    re`${NAMED_DAY}(${MONTH_LIKE})\.? (?:the )?(\d{1,2})(st|nd|rd|th)?${NO_UNIT}${YEAR}`,
-    ([month, day, suffix, year], {lead, from}) =>
-      writtenDate(Number(day), month, year, from, Boolean(lead ?? suffix)),
-  ),
-  dateRule(re`(\d{4})-(\d\d)-(\d\d)`, ([year, month, day], {from}) => ({
-    date: nextDate(from, Number(day), Number(month), Number(year)),
-  })),
-  dateRule(
-    re`${NAMED_DAY}(\d{1,2})\.(\d{1,2})(\.(\d{4}|\d\d)?)?(?! ?uhr)`,
-    ([day = '', month = '', dot, year], {lead, from, context}) => {
-      // "1.5" is a number and "1.2.30" a version.
-      const isDate =
-        dot === undefined
-          ? /am$|zum|dem/.test(lead ?? '')
-          : lead !== undefined ||
-            year?.length === 4 ||
-            (context.locale === 'de' && (!year || day.length === 2));
-      return isDate ? {date: nextDate(from, +day, +month, yearOf(year))} : null;
-    },
-  ),
-  dateRule(
-    re`(\d{1,2})/(\d{1,2})(?:/(\d{4}|\d\d))?`,
-    ([first = '', second = '', year], {lead, from, context}) => {
-      if (!lead && !year) {
-        return null;
-      }
-      const [day, month] = +second > 12 ? [+second, +first] : [+first, +second];
-      const isAmbiguous = context.locale === 'en' && day <= 12 && day !== month;
-      return isAmbiguous
-        ? AS_TEXT
-        : {date: nextDate(from, day, month, yearOf(year)), needs: 'edge'};
-    },
-  ),
-  dateRule(
-    re`(?:(${FULL_WEEKDAY}),? )?(?:the |den )?(\d{1,2})(?:st|nd|rd|th|\.)`,
-    ([name, day], {lead, from, typed}) => {
-      if (
-        !name &&
-        (!lead || (/^(?:on|by|due)/.test(lead) && typed.endsWith('.')))
-      ) {
-        return null;
-      }
-      const date = nextDate(from, Number(day));
-      const agrees =
-        !name || (date && onOrAfter(date, toWeekday(name)) === date);
-      return {date: agrees ? date : undefined, needs: 'edge'};
-    },
-  ),
-  // A task has one date.
-  textRule(
-    re`(?:(?:${LEAD}|from|vom) )?${ORDINAL} ?(?:-|to|bis|and|und) ?${ORDINAL} (?:jan|feb|ma[eryi]|apr|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]{0,6}`,
-  ),
-];
+export const MONTH_DATES: Family = {
+  cue: /(?:\b|\d)(?:jae?n|feb|ma[eryi]|mrz|apr|ju[nl]|aug|sep|o[ck]t|nov|de[cz])/,
+  rules: [
+    dateRule(
+      re`${NAMED_DAY}(${ORDINAL})(?: of | |(?=[a-z]{3}))(${MONTH})\.?${YEAR}`,
+      (groups, {lead, from}) =>
+        writtenDate(
+          groups,
+          from,
+          lead !== undefined || /\D$/.test(groups[0] ?? ''),
+        ),
+    ),
+    dateRule(
+      re`${NAMED_DAY}(${MONTH})\.? (?:the )?(\d{1,2})(st|nd|rd|th)?${NO_UNIT}${YEAR}`,
+      ([month, day, suffix, year], {lead, from}) =>
+        writtenDate([day, month, year], from, Boolean(lead ?? suffix)),
+    ),
+    dateRule(
+      `(?:at )?(?:the )?(?:(end of|ende)|start of|beginning of|anfang) (${MONTH})`,
+      ([end, month], {from}) => ({
+        date: end
+          ? namedMonth(from, month)[1]
+          : nextDate(from, 1, toMonth(month)),
+      }),
+    ),
+    dateRule(`(?:in|im|during|throughout) (${MONTH})`, ([month], {from}) => {
+      const period = namedMonth(from, month);
+      return {date: period[0], period, alone: 'text'};
+    }),
+    dateRule(
+      re`(?:the )?(${ORDINAL}) ?(-|to|bis(?: zum)?|and|und) ?(?:the )?(${ORDINAL})(?: of)? (${MONTH})`,
+      ([first = '', link = '', last = '', month], {from}) => {
+        const end = nextDate(from, parseInt(last, 10), toMonth(month));
+        const start = end && validDate(end.slice(0, 7), parseInt(first, 10));
+        return start && start < end && !link.endsWith('nd')
+          ? {date: start, period: [start, end], alone: 'date'}
+          : {date: undefined};
+      },
+    ),
+  ],
+};
+
+export const NUMERIC_DATES: Family = {
+  cue: /\d(?:[./]|-\d\d-|st|nd|rd|th)/,
+  rules: [
+    dateRule(re`(\d{4})-(\d\d)-(\d\d)`, ([year, month, day], {from}) => ({
+      date: nextDate(from, Number(day), Number(month), Number(year)),
+    })),
+    dateRule(
+      re`${NAMED_DAY}(\d{1,2})\.(\d{1,2})(\.(\d{4}|\d\d)?)?(?! ?(?:uhr|[ap]m\b))`,
+      ([day = '', month = '', dot, year], {lead, from, context}) => {
+        // "1.5" is a number, "14.30" a time and "1.2.30" a version.
+        const isDate =
+          dot === undefined
+            ? /am$|zum|dem/.test(lead ?? '')
+            : lead !== undefined ||
+              year?.length === 4 ||
+              (context.locale === 'de' &&
+                +month <= 12 &&
+                (!year || day.length === 2));
+        return isDate
+          ? {date: nextDate(from, +day, +month, yearOf(year))}
+          : null;
+      },
+    ),
+    dateRule(
+      re`(?:(${WEEKDAY}),? )?(\d{1,2})/(\d{1,2})(?:/(\d{4}|\d\d))?`,
+      ([name, first = '', second = '', year], {lead, from, context}) => {
+        const dayFirst = nextDate(from, +first, +second, yearOf(year));
+        const monthFirst = nextDate(from, +second, +first, yearOf(year));
+        const [date, other] = [
+          ...new Set(
+            context.locale === 'de' ? [dayFirst] : [dayFirst, monthFirst],
+          ),
+        ].filter(
+          each => each && (!name || weekdayOf(each) === toWeekday(name)),
+        );
+        // "1/2" is a fraction and "24/7" a saying.
+        const isSure = Boolean(lead ?? year ?? name);
+        const isLikely = date && !other && second.length === 2;
+        return isSure || isLikely
+          ? {date: other ? undefined : date, needs: 'edge'}
+          : null;
+      },
+    ),
+    dateRule(
+      re`(?:(${FULL_WEEKDAY}),? )?(?:the |den )?(\d{1,2})(?:st|nd|rd|th|\.)`,
+      ([name, day], {lead, from, typed, after}) => {
+        const isGerman = typed.endsWith('.');
+        if (
+          !name &&
+          (!lead || (isGerman && !/^(?:am|ab|bis|vom|fa|spa)/.test(lead)))
+        ) {
+          return null;
+        }
+        const date = nextDate(from, Number(day));
+        const agrees = !name || (date && weekdayOf(date) === toWeekday(name));
+        // "Am 3. Miete zahlen" is a date, "am 15. Geburtstag" is not.
+        const isBeforeAVerb = isGerman && /[a-z]{3}(?:en|ern|eln)$/.test(after);
+        return {
+          date: agrees ? date : undefined,
+          needs: isBeforeAVerb ? undefined : 'edge',
+        };
+      },
+    ),
+  ],
+};

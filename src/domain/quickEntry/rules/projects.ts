@@ -1,22 +1,5 @@
-import type {Priority} from '../../../model/task';
 import {foldText} from '../../fold';
-import {rule, vocabulary} from '../patterns';
-import type {QuickEntryContext, Rule} from '../types';
-
-const PRIORITY_WORDS = vocabulary<Priority>([
-  ['high', 'high hi h urgent important hoch wichtig dringend p?1'],
-  ['medium', 'medium med mid m normal mittel p?2'],
-  ['low', 'low lo l niedrig gering p?3'],
-  ['none', 'none keine'],
-]);
-
-export const PRIORITY_RULE: Rule = rule(
-  `!(${PRIORITY_WORDS.any})`,
-  ([word]) => ({
-    kind: 'priority',
-    fields: {priority: PRIORITY_WORDS.find(word)},
-  }),
-);
+import type {QuickEntryContext} from '../types';
 
 /** How far past a `#` a name is looked for. */
 const TAG_REACH = 120;
