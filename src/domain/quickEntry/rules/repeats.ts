@@ -186,11 +186,8 @@ export const MONTHLY_DAYS: Family = {
       },
     ),
     rule(
-      re`(?:(${EVERY}) |${ON_THE})(?:(${NTH})|(${ORDINAL}))( day| tag)?(${OF_MONTH})?`,
-      (
-        [every, word, digits = '', , ofMonth],
-        {context, typed, before, after},
-      ) => {
+      re`(?:${EVERY} |${ON_THE})(?:(${NTH})|(${ORDINAL}))(?: day| tag)?(${OF_MONTH})?`,
+      ([word, digits = '', ofMonth], {context, typed, before, after}) => {
         const isOrdinal = word !== undefined || /\D$/.test(digits);
         const isSeries = ofMonth || (isOrdinal && isRecurring(typed));
         // "Monthly on the first" and "on the last day" lean on another phrase.
