@@ -15,7 +15,7 @@ export function CalendarBanner() {
       text={t('workCalendar.stale', {when: readTime(calendar)})}
       action={{
         label: t('workCalendar.why'),
-        onPress: () => navigation.navigate('Settings'),
+        onPress: () => navigation.navigate('WorkCalendar'),
       }}
     />
   ) : null;

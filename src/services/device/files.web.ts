@@ -1,4 +1,4 @@
-import type {PickedFile, TextFile} from './textFile';
+import {asText, type Picked, type TextFile} from './textFile';
 
 const DOWNLOAD_GRACE = 60_000;
 
@@ -9,7 +9,7 @@ export async function saveTextFile({name, mimeType, text}: TextFile) {
   return true;
 }
 
-export async function pickTextFile(maxBytes: number): Promise<PickedFile> {
+export async function pickFile(maxBytes: number): Promise<Picked<{bytes: Uint8Array}>> {
   const input = Object.assign(document.createElement('input'), {type: 'file'});
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
@@ -22,5 +22,7 @@ export async function pickTextFile(maxBytes: number): Promise<PickedFile> {
   }
   return file.size > maxBytes
     ? 'tooLarge'
-    : {name: file.name, text: await file.text()};
+    : {name: file.name, bytes: new Uint8Array(await file.arrayBuffer())};
 }
+
+export const pickTextFile = (maxBytes: number) => pickFile(maxBytes).then(asText);
