@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {foldText} from '../../src/domain/fold';
+import {addMonths} from '../../src/domain/time/dates';
 import {checkOrder} from '../../src/domain/timetable/checkOrder';
 import type {MOSQUE_ROUTES} from '../../src/model/api/mosques';
 import type {Mosque, TimetableDay} from '../../src/model/mosque';
@@ -108,14 +109,14 @@ export function mosqueHandlers(
 
     getMosque: ({params}) => getMosque(params.id),
 
-    async getMosqueDays({params, query: {month}}) {
+    async getMosqueDays({params, query: {month, months = 1}}) {
       const {id: mosqueId, timeZone} = await getMosque(params.id);
       const days = await db
         .selectFrom('mosqueDay')
         .selectAll()
         .where('mosqueId', '=', mosqueId)
         .where('date', '>=', `${month}-01`)
-        .where('date', '<=', `${month}-31`)
+        .where('date', '<', `${addMonths(month, months)}-01`)
         .orderBy('date')
         .execute();
       return days.map(day => ({
@@ -148,25 +149,33 @@ export function mosqueHandlers(
         update(trx, id, {...body, words: wordsOf(body)}),
       ),
 
-    publishMosqueDays: ({params: {id}, body: {days}, caller}) =>
+    deleteMosque: ({params: {id}, caller}) =>
+      asAdmin(id, caller, async (trx, admins) => {
+        if (admins.length > 1) {
+          throw new Refusal('forbidden', 'The mosque has other admins');
+        }
+        await trx.deleteFrom('mosque').where('id', '=', id).execute();
+        return {};
+      }),
+
+    publishMosqueDays: ({params: {id}, body: {days, withdrawn = []}, caller}) =>
       asAdmin(id, caller, async trx => {
         refuseImpossible(days);
         const publishedAt = now();
+        await trx
+          .deleteFrom('mosqueDay')
+          .where('mosqueId', '=', id)
+          .where('date', 'in', [...withdrawn, ...days.map(day => day.date)])
+          .execute();
         const rows = days.map(day => ({
           mosqueId: id,
           date: day.date,
           times: JSON.stringify(day),
           publishedAt,
         }));
-        await trx
-          .insertInto('mosqueDay')
-          .values(rows)
-          .onConflict(conflict =>
-            conflict
-              .columns(['mosqueId', 'date'])
-              .doUpdateSet({times: sql`excluded.times`, publishedAt}),
-          )
-          .execute();
+        if (rows.length > 0) {
+          await trx.insertInto('mosqueDay').values(rows).execute();
+        }
         return update(trx, id, {publishedAt});
       }),
 

@@ -16,6 +16,7 @@ const ownRulesSchema = z.object({
   jumuah: ruleSchema,
 });
 export type OwnRules = z.infer<typeof ownRulesSchema>;
+export const NO_RULES: OwnRules = {...perPrayer(() => ''), jumuah: ''};
 
 /** A mosque's times as the user sets them. They never leave the device. */
 export const ownTimesSchema = z.object({

@@ -67,8 +67,8 @@ function farFromNeighbours(
         return {date, value, wall, solar: wall - offset / MINUTE};
       });
 
-      return column.flatMap(({date, value, ...own}): CellProblem[] => {
-        const near = column.filter(
+      return column.flatMap(({date, value, ...own}, at): CellProblem[] => {
+        const near = column.slice(Math.max(0, at - NEIGHBOUR_DAYS), at + NEIGHBOUR_DAYS + 1).filter(
           other => Math.abs(daysBetween(date, other.date)) <= NEIGHBOUR_DAYS,
         );
         const gapBy = (scale: 'wall' | 'solar') =>

@@ -7,6 +7,8 @@ import type {Site} from './cells';
 /** An adhan's place in the day, in minutes from the row's midnight. */
 export interface Expected {
   usual: number;
+  /** By each of the common conventions. */
+  calculated: number[];
   earliest: number;
   latest: number;
 }
@@ -29,17 +31,19 @@ const LEEWAY: PerPrayer<number> = {
   isha: 35,
 };
 
-/** Where each adhan may fall, whichever method the mosque follows. */
-export function expectedTimes(date: IsoDate, site: Site): PerPrayer<Expected> {
+type ExpectedDay = PerPrayer<Expected> & {sunrise: number};
+
+function calculateExpected(date: IsoDate, {lat, lng, timeZone}: Site): ExpectedDay {
   const days = CONVENTIONS.map(rules =>
-    calculateDay({...site, date, ...rules}),
+    calculateDay({lat, lng, timeZone, date, ...rules}),
   );
   const onRow = (instant: number) =>
-    (instant + zoneOffset(instant, site.timeZone) - utcMidnight(date)) / MINUTE;
+    (instant + zoneOffset(instant, timeZone) - utcMidnight(date)) / MINUTE;
   const noon = onRow(days[0]?.dhuhr ?? 0);
 
-  return perPrayer(prayer => {
-    const times = days.map(day => onRow(day[prayer]));
+  const adhans = perPrayer(prayer => {
+    const calculated = days.map(day => onRow(day[prayer]));
+    const times = [...calculated];
     const usual = times[0] ?? noon;
     // Where twilight lasts all night, mosques put it anywhere up to midnight.
     if (days[1]?.estimated[prayer] || days[2]?.estimated[prayer]) {
@@ -48,8 +52,25 @@ export function expectedTimes(date: IsoDate, site: Site): PerPrayer<Expected> {
     }
     return {
       usual,
+      calculated,
       earliest: Math.min(...times) - LEEWAY[prayer],
       latest: Math.max(...times) + LEEWAY[prayer],
     };
   });
+  return {...adhans, sunrise: onRow(days[0]?.sunrise ?? 0)};
+}
+
+/** A sheet is read again at each choice that the user makes about it. */
+const KEPT_DAYS = 2000;
+const kept = new Map<string, ExpectedDay>();
+
+/** Where each adhan may fall, whichever method the mosque follows. */
+export function expectedTimes(date: IsoDate, site: Site): ExpectedDay {
+  const key = `${date} ${site.lat} ${site.lng} ${site.timeZone}`;
+  const day = kept.get(key) ?? calculateExpected(date, site);
+  if (kept.size >= KEPT_DAYS) {
+    kept.clear();
+  }
+  kept.set(key, day);
+  return day;
 }

@@ -12,6 +12,7 @@ import {
 import {isClock} from './clock';
 import {draftOf, readDraft} from './readDraft';
 import {cellByRule, readRules, ruleOn} from './rules';
+import {pickDays} from './tableEdit';
 
 /** A month of calculated adhans. */
 export function calculatedDraft(
@@ -39,18 +40,19 @@ export function fillByRule(
   draft: Draft,
   column: Column,
   text: string,
-  {month, ...site}: Site & {month: string},
+  {month, since = '', ...site}: Site & {month: string; since?: IsoDate},
 ): Filling {
   const rules = readRules(text, column);
   if (!rules?.length) {
     return {refused: 'badRule'};
   }
 
-  const {tidy} = readDraft(draft, site);
+  const ofMonth = pickDays(draft, date => date.startsWith(month));
+  const {tidy} = readDraft(ofMonth, site);
   const key = columnKey(column);
   const changes: Draft = {};
   let covered = false;
-  for (const date of datesOfMonth(month)) {
+  for (const date of datesOfMonth(month).filter(each => each >= since)) {
     const rule = ruleOn(rules, date);
     if (!rule || (column.kind === 'jumuah' && weekdayOf(date) !== FRIDAY)) {
       continue;
@@ -64,6 +66,6 @@ export function fillByRule(
 
   const dates = Object.keys(changes);
   return dates.length > 0
-    ? {draft: readDraft(mergeDrafts(draft, changes), site).tidy, dates}
+    ? {draft: {...draft, ...readDraft(mergeDrafts(ofMonth, changes), site).tidy}, dates}
     : {refused: covered ? 'needsAdhan' : 'noDays'};
 }

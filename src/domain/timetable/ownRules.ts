@@ -1,4 +1,4 @@
-import {perPrayer, type IsoDate} from '../../model/basics';
+import {PRAYERS, perPrayer, type IsoDate} from '../../model/basics';
 import type {TimetableDay} from '../../model/mosque';
 import type {OwnRules} from '../../model/ownTimes';
 import {FRIDAY, clockToMinutes, weekdayOf} from '../time/dates';
@@ -8,6 +8,11 @@ import {cellByRule, readRules, ruleOn} from './rules';
 
 export const columnOfRule = (name: keyof OwnRules): Column =>
   name === 'jumuah' ? JUMUAH : {prayer: name, kind: 'iqama'};
+
+export const RULE_NAMES = [...PRAYERS, 'jumuah'] as const;
+
+export const unclearRules = (typed: OwnRules) =>
+  RULE_NAMES.filter(name => !readRules(typed[name], columnOfRule(name)));
 
 /**
  * Gives a function that lays the rules over a day. It does not ask whether a

@@ -2,6 +2,7 @@ import {PRAYERS, perPrayer, type IsoDate} from '../../model/basics';
 import {
   MAX_SITTINGS,
   type PublishedPrayer,
+  type SheetDay,
   type TimetableDay,
 } from '../../model/mosque';
 import {clockToMinutes, minutesToClock} from '../time/dates';
@@ -107,8 +108,8 @@ export function readDraft(draft: Draft, site: Site): DraftReading {
 }
 
 /** Published days as cells to edit. */
-export function draftOf(days: readonly TimetableDay[]): Draft {
-  const rowOf = (day: TimetableDay): DraftRow =>
+export function draftOf(days: readonly SheetDay[]): Draft {
+  const rowOf = (day: SheetDay): DraftRow =>
     Object.fromEntries(
       [
         ...PRAYERS.flatMap(prayer =>

@@ -1,158 +1,97 @@
-import {PRAYERS, type IsoDate} from '../../model/basics';
+import type {IsoDate} from '../../model/basics';
 import type {TimetableDay} from '../../model/mosque';
-import {dateRange} from '../time/dates';
-import {columnKey, type Draft, type Site} from './cells';
+import {datesOfMonth, twoDigits} from '../time/dates';
+import type {Draft} from './cells';
 import type {CellProblem, SheetProblem} from './problems';
-import {readDraft} from './readDraft';
-import type {ColumnChoices} from './sheet/findColumns';
-import {readTable, type SheetRow} from './sheet/readTable';
-import {splitLines} from './sheet/splitLines';
-import {splitTables} from './sheet/splitTables';
-
-/** A year with every column takes about 50,000. */
-export const MAX_SHEET_LENGTH = 500_000;
-const MAX_LINES = 5000;
-const MAX_COLUMNS = 100;
-
-export interface TimetableOptions extends Site, ColumnChoices {
-  /** `YYYY-MM`. The sheet's other months are left out. */
-  month: string;
-}
+import {dateOf, joinRows} from './sheet/joinRows';
+import {readRows} from './sheet/readRows';
+import type {ProposedColumn, SheetOptions, SheetRow} from './sheet/readTable';
 
 export interface TimetableReading {
-  /** The month's days that have all five adhans. */
+  /** The days that have all five adhans. */
   days: TimetableDay[];
   problems: (SheetProblem | CellProblem)[];
-  /** Every cell of the month, also unreadable ones and lone iqamas. */
+  /** Every cell, also unreadable ones and lone iqamas. */
   draft: Draft;
   /** Whether `asrMadhab` made a difference. */
   hasBothAsrs: boolean;
+  /** Whether `plainKind` made a difference. */
+  hasPlainColumns: boolean;
+  /** The columns of a sheet that does not name them, for the user to confirm. */
+  proposal?: ProposedColumn[];
+  /** If not, `month` decided what the sheet is for. */
+  namesYear: boolean;
 }
 
-function refusal(problems: SheetProblem[]): TimetableReading {
-  return {days: [], problems, draft: {}, hasBothAsrs: false};
-}
+/** Further from the wanted year, a date is more likely a slip than a plan. */
+const YEARS_BACK = 1;
+const YEARS_AHEAD = 2;
 
-/** Joins the rows by date. Of two that disagree, the first is kept. */
-function gather(rows: SheetRow[]) {
-  const draft: Draft = {};
-  const lines = new Map<IsoDate, number>();
-  const problems: SheetProblem[] = [];
-  for (const {date, line, cells} of rows) {
-    const earlier = draft[date] ?? {};
-    const differs = Object.entries(cells).some(
-      ([key, text]) => (earlier[key] ?? text) !== text,
-    );
-    if (differs) {
-      problems.push({code: 'repeatedDay', line, date});
-    } else {
-      draft[date] = {...earlier, ...cells};
-      lines.set(date, lines.get(date) ?? line);
-    }
-  }
-  return {draft, lines, problems};
-}
+const datesOf = (rows: SheetRow[], years: number): IsoDate[] =>
+  rows.flatMap(row => dateOf(row, years) ?? []).sort();
 
-/** Days, columns and cells that the sheet leaves out. */
-function omissions(draft: Draft): SheetProblem[] {
-  const dates = Object.keys(draft).sort();
-  const problems = dateRange(dates[0] ?? '', dates[dates.length - 1] ?? '')
-    .filter(date => !draft[date])
-    .map((date): SheetProblem => ({code: 'missingDay', date}));
-
-  for (const prayer of PRAYERS) {
-    for (const kind of ['adhan', 'jamaa', 'iqama'] as const) {
-      const key = columnKey({prayer, kind});
-      const empty = dates.filter(date => !draft[date]?.[key]);
-      if (kind === 'adhan' && empty.length === dates.length) {
-        problems.push({code: 'missingColumn', prayer, kind});
-      } else if (kind !== 'adhan' && empty.length > dates.length / 3) {
-        // A sheet may give a time only on the day that it changes.
-        if (empty.length < dates.length) {
-          problems.push({code: 'emptyCells', prayer, kind, date: empty[0]});
-        }
-      }
-    }
-  }
-  return problems;
-}
-
-/** The sun moves daily, so round times that stand still are congregations. */
-function looksLikeIqama(days: TimetableDay[]): boolean {
-  const isSet = (prayer: 'dhuhr' | 'asr' | 'isha') =>
-    days.every(
-      ({[prayer]: times}) =>
-        /[05]$/.test(times.adhan) && !times.jamaa && !times.iqama,
-    );
-  return days.length >= 7 && isSet('dhuhr') && isSet('asr') && isSet('isha');
-}
+const otherYear = (year: number, years: number): SheetProblem[] =>
+  years === 0 ? [] : [{code: 'otherYear', value: String(year)}];
 
 /**
- * Reads a month from a mosque's own sheet: CSV, or cells copied from a
- * spreadsheet. Whatever is not read with certainty is named in `problems`.
+ * Reads every month of a mosque's sheet: CSV, or cells copied from a spreadsheet
+ * or a PDF. Whatever is not read with certainty is named in `problems`. A sheet
+ * that ended in an earlier year is moved to the year of `month`.
  */
+export function readSheet(text: string, options: SheetOptions): TimetableReading {
+  const {wanted, rows, problems, ...notes} = readRows(text, options);
+  const given = rows.map(row => row.date.year).sort();
+  const usual = given[given.length >> 1] ?? wanted.year;
+  const isOld =
+    notes.namesYear && !given.includes(wanted.year) && usual < wanted.year;
+  const years = isOld ? wanted.year - usual : 0;
+  const isNear = ({date}: SheetRow) =>
+    date.year + years >= wanted.year - YEARS_BACK &&
+    date.year + years <= wanted.year + YEARS_AHEAD;
+  const far = rows
+    .filter(row => !isNear(row))
+    .map(({line, dateCell: value}): SheetProblem => ({code: 'farDate', line, value}));
+
+  const near = rows.filter(isNear);
+  const dates = datesOf(near, years);
+  const joined = joinRows(near, years, [dates[0], dates.at(-1)], options);
+  return {
+    ...notes,
+    ...joined,
+    problems: [...problems, ...otherYear(usual, years), ...joined.problems, ...far],
+  };
+}
+
+/** Reads only `month` from a sheet, from another year if it has no other. */
 export function readTimetable(
   text: string,
-  {month, lat, lng, timeZone, ...choices}: TimetableOptions,
+  options: SheetOptions,
 ): TimetableReading {
-  if (text.length > MAX_SHEET_LENGTH) {
-    return refusal([{code: 'tooLarge'}]);
-  }
-  if (text.includes('\0') || text.startsWith('%PDF')) {
-    return refusal([{code: 'notText'}]);
-  }
-  const split = splitLines(text);
-  if (
-    split.lines.length > MAX_LINES ||
-    split.lines.some(line => line.cells.length > MAX_COLUMNS)
-  ) {
-    return refusal([{code: 'tooLarge'}]);
-  }
-  const {tables, problems: notes} = splitTables(split.lines);
-  const readings = tables.map(table => readTable(table, month, choices));
-  const problems = [
-    ...split.problems,
-    ...notes,
-    ...readings.flatMap(reading => reading.problems),
-  ];
+  const {wanted, rows, problems, ...notes} = readRows(text, options);
+  const ofMonth = rows.filter(row => row.date.month === wanted.month);
+  const year = ofMonth.some(row => row.date.year === wanted.year)
+    ? wanted.year
+    : (ofMonth.at(-1)?.date.year ?? wanted.year);
+  const years = wanted.year - year;
 
-  const found = readings.flatMap(reading => reading.rows);
-  const wantedYear = Number(month.slice(0, 4));
-  const year = found.some(row => row.year === wantedYear)
-    ? wantedYear
-    : found[found.length - 1]?.year;
-  if (year === undefined) {
-    const value = readings.find(reading => reading.firstMonth)?.firstMonth;
-    if (value || tables.length === 0) {
-      problems.push(value ? {code: 'otherMonth', value} : {code: 'noTimes'});
-    }
-    return refusal(problems);
+  const dates = datesOf(rows, years);
+  const due = datesOfMonth(options.month).filter(
+    date => date >= (dates[0] ?? '') && date <= (dates.at(-1) ?? ''),
+  );
+  const first = rows[0]?.date;
+  if (first && ofMonth.length === 0 && due.length === 0) {
+    const value = `${first.year}-${twoDigits(first.month + 1)}`;
+    problems.push({code: 'otherMonth', value});
   }
-  if (year !== wantedYear) {
-    problems.push({code: 'otherYear', value: String(year)});
-  }
-
-  const gathered = gather(found.filter(row => row.year === year));
-  const gaps = omissions(gathered.draft);
-  const read = readDraft(gathered.draft, {lat, lng, timeZone});
-  if (looksLikeIqama(read.days)) {
-    problems.push({code: 'looksLikeIqama'});
-  }
-  const isNamedOnce = ({code, prayer}: CellProblem) =>
-    code === 'noAdhan' &&
-    gaps.some(gap => gap.code === 'missingColumn' && gap.prayer === prayer);
-
+  const joined = joinRows(
+    ofMonth.filter(row => row.date.year === year),
+    years,
+    [due[0], due.at(-1)],
+    options,
+  );
   return {
-    days: read.days,
-    problems: [
-      ...problems,
-      ...gathered.problems,
-      ...gaps,
-      ...read.problems
-        .filter(problem => !isNamedOnce(problem))
-        .map(problem => ({...problem, line: gathered.lines.get(problem.date)})),
-    ],
-    draft: read.tidy,
-    hasBothAsrs: readings.some(reading => reading.hasBothAsrs),
+    ...notes,
+    ...joined,
+    problems: [...problems, ...otherYear(year, years), ...joined.problems],
   };
 }

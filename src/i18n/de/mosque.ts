@@ -5,8 +5,9 @@ export const mosque = {
     optional:
       'Freiwillig und ohne Konto. Ihre Zeiten für Adhan, Jamaa und Iqama ersetzen die berechneten.',
     searchLabel: 'Name der Moschee oder Stadt',
+    searchHint: 'Nur was du hier eintippst, geht an den Server.',
     noneFound:
-      'Keine Moschee passt zu „{{query}}“. Versuch einen anderen Namen oder Ort. Fehlt deine, kann jemand aus der Gemeinde sie in den Einstellungen anlegen.',
+      'Keine Moschee passt zu „{{query}}“. Versuch einen anderen Namen oder Ort, oder trag ihre Zeiten selbst ein.',
     published: '{{city}} · zuletzt veröffentlicht am {{date}}',
     neverPublished: '{{city}} · noch keine Zeiten veröffentlicht',
     cachedUntil:
@@ -22,7 +23,7 @@ export const mosque = {
       unknownAccount:
         'Zu dieser E-Mail-Adresse gibt es kein Konto. Die Person muss erst in der App eines anlegen.',
       lastAdmin:
-        'Eine Moschee braucht einen Admin. Füge erst einen weiteren hinzu.',
+        'Eine Moschee braucht einen Admin. Füge erst einen weiteren hinzu oder entferne die Moschee.',
       limitReached:
         'Ein Konto kann 20 Moscheen verwalten, und eine Moschee kann 20 Admins haben.',
       impossibleTimes:
@@ -41,6 +42,9 @@ export const mosque = {
       'Am {{date}} ist der Adhan um {{adhan}}. Diese Zeit passt dann nicht und entfällt.',
     jumuahMisfit:
       'Diese Zeiten liegen nicht der Reihe nach zwischen Fajr und Maghrib.',
+    badRule: 'Gib eine Uhrzeit wie 13:30 oder Minuten nach dem Adhan wie +10 ein.',
+    notSaved: 'Noch nicht gespeichert: Eine der Regeln ist unklar.',
+    missingColumn: 'Dafür enthält die Tabelle keine Zeiten. Deine bisherigen werden übernommen.',
     saved: 'Deine Zeiten sind gespeichert',
     rules: 'Iqama und Jumu’ah nach Regel',
     table: 'Dein Gebetsplan',
@@ -97,6 +101,8 @@ export const mosque = {
       'Admins können Zeiten veröffentlichen und Admins hinzufügen oder entfernen.',
     badEmail: 'Gib eine Adresse wie name@example.org ein.',
     addAdmin: 'Admin hinzufügen',
+    removeMosque: 'Diese Moschee entfernen',
+    removeMosqueText: 'Die Moschee und alle veröffentlichten Zeiten werden endgültig gelöscht. Wer ihr folgt, sieht berechnete Zeiten. Um sie stattdessen zu übergeben, füge einen weiteren Admin hinzu.',
     removeTitle: '{{name}} als Admin entfernen?',
     removeText: 'Die veröffentlichten Zeiten bleiben.',
   },

@@ -5,8 +5,9 @@ export const mosque = {
     optional:
       'Optional, with no account. Its adhan, jamaa and iqama times replace the calculated ones.',
     searchLabel: 'Mosque name or city',
+    searchHint: 'Only what you type here is sent to the server.',
     noneFound:
-      'No mosque matches “{{query}}”. Try another name or city. If yours is missing, someone from the mosque can add it in Settings.',
+      'No mosque matches “{{query}}”. Try another name or city, or set its times yourself.',
     published: '{{city}} · last published {{date}}',
     neverPublished: '{{city}} · no times published yet',
     cachedUntil: 'Its times up to {{date}} are on this device, also offline.',
@@ -20,7 +21,7 @@ export const mosque = {
       notFound: 'The server does not know this mosque.',
       unknownAccount:
         'No account has this email. Ask them to create one in the app first.',
-      lastAdmin: 'A mosque needs one admin. Add another first.',
+      lastAdmin: 'A mosque needs one admin. Add another first, or remove the mosque.',
       limitReached:
         'An account can manage 20 mosques, and a mosque can have 20 admins.',
       impossibleTimes:
@@ -38,6 +39,9 @@ export const mosque = {
     misfit:
       'On {{date}} the adhan is at {{adhan}}, so this time does not fit and is left out.',
     jumuahMisfit: 'These times are not in order between Fajr and Maghrib.',
+    badRule: 'Type a time like 13:30, or minutes after the adhan like +10.',
+    notSaved: 'Not saved yet: one of the rules is not clear.',
+    missingColumn: 'The sheet has no times for this, so the ones that you have now are taken.',
     saved: 'Your times are saved',
     rules: 'Iqama and Jumu’ah by rule',
     table: 'Your table',
@@ -93,6 +97,8 @@ export const mosque = {
     emailHint: 'Admins can publish times, and add or remove admins.',
     badEmail: 'Enter an address like name@example.org.',
     addAdmin: 'Add admin',
+    removeMosque: 'Remove this mosque',
+    removeMosqueText: 'The mosque and all of its published times are deleted for good. Its followers get calculated times. To hand it over instead, add another admin.',
     removeTitle: 'Remove {{name}} as admin?',
     removeText: 'The times that are published stay.',
   },

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {idSchema} from '../basics';
+import {dateSchema, idSchema} from '../basics';
 import {publishedDaySchema, mosqueSchema, timetableDaySchema} from '../mosque';
 import {addressSchema} from './accounts';
-import {idParams, oneLine, personParams, type Route} from './route';
+import {doneSchema, idParams, oneLine, personParams, type Route} from './route';
 
 export const mosqueDraftSchema = mosqueSchema
   .omit({id: true, publishedAt: true})
@@ -10,6 +10,8 @@ export const mosqueDraftSchema = mosqueSchema
     name: oneLine(mosqueSchema.shape.name),
     city: oneLine(mosqueSchema.shape.city),
   });
+
+export const MAX_DAYS_AT_ONCE = 366;
 
 const adminsSchema = z.array(
   z.object({userId: idSchema, name: z.string(), email: z.string()}),
@@ -35,10 +37,10 @@ export const MOSQUE_ROUTES = {
   getMosqueDays: {
     method: 'GET',
     url: '/mosques/:id/days',
-    summary: "Read a month's published days",
+    summary: 'Read the published days of a month, or of several from it on',
     open: true,
     params: idParams,
-    query: z.object({month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/)}),
+    query: z.object({month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/), months: z.coerce.number().int().min(1).max(36).optional()}),
     reply: z.array(publishedDaySchema),
   },
   myMosques: {
@@ -62,12 +64,22 @@ export const MOSQUE_ROUTES = {
     body: mosqueDraftSchema,
     reply: mosqueSchema,
   },
+  deleteMosque: {
+    method: 'DELETE',
+    url: '/mosques/:id',
+    summary: 'Remove a mosque with its times, as its only admin',
+    params: idParams,
+    reply: doneSchema,
+  },
   publishMosqueDays: {
     method: 'PUT',
     url: '/mosques/:id/days',
-    summary: 'Publish days, replacing those of the same dates',
+    summary: 'Publish days in place of those of the same dates, or withdraw days',
     params: idParams,
-    body: z.object({days: z.array(timetableDaySchema).min(1).max(366)}),
+    body: z.object({
+      days: z.array(timetableDaySchema).max(MAX_DAYS_AT_ONCE),
+      withdrawn: z.array(dateSchema).max(MAX_DAYS_AT_ONCE).optional(),
+    }).refine(({days, withdrawn = []}) => days.length + withdrawn.length > 0),
     reply: mosqueSchema,
   },
   getMosqueAdmins: {

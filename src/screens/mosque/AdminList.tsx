@@ -10,6 +10,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useServices} from '../../queries/useStore';
 import {addressSchema} from '../../model/api/accounts';
 import {selectUserId} from '../../store/selectors';
+import {RemoveMosque} from './RemoveMosque';
 import {FailureBanner, RequestState} from './RequestState';
 import {useRequest, useSending} from '../../hooks/useRequest';
 
@@ -79,6 +80,7 @@ export function AdminList({mosqueId: id}: {mosqueId: string}) {
         busy={busy}
         onPress={add}
       />
+      {answer.data?.length === 1 && <RemoveMosque id={id} />}
       {leaving && (
         <ConfirmSheet
           danger

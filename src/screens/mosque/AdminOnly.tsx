@@ -5,13 +5,12 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../queries/useStore';
-import {selectUserId} from '../../store/selectors';
 
 /** Shows its screen to a signed-in user, and asks others to sign in. */
 export function AdminOnly({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  return useAppSelector(selectUserId) ? (
+  return useAppSelector(state => state.account.account !== null) ? (
     children
   ) : (
     <Screen title={t('mosqueAdmin.title')}>

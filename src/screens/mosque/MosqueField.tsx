@@ -5,8 +5,8 @@ import {Chip} from '../../components/forms/Chip';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
-import {Segmented} from '../../components/forms/Segmented';
-import {FRIDAY, weekdayOf} from '../../domain/time/dates';
+import {datesOf} from '../../domain/timetable/ownSheet';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {
   useAppDispatch,
   useAppSelector,
@@ -15,24 +15,21 @@ import {
 import {selectSettings, selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';
 import {MosqueSearchSheet} from './MosqueSearchSheet';
+import {SittingField} from './SittingField';
 import {useMosqueDetail} from './useMosqueDetail';
 
 export function MosqueField() {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const detailOf = useMosqueDetail();
-  const {mosque, place, jumuahSitting} = useAppSelector(selectSettings);
+  const {mosque, place, ownTimes} = useAppSelector(selectSettings);
   const today = useAppSelector(selectToday);
   const cached = useAppSelector(state => state.times.mosqueDays);
   const [searching, setSearching] = useState(false);
 
-  const ahead = cached
-    .filter(day => day.mosqueId === mosque?.id && day.date >= today)
-    .sort((a, b) => (a.date < b.date ? -1 : 1));
-  const last = ahead[ahead.length - 1];
-  const friday = ahead.find(day => weekdayOf(day.date) === FRIDAY);
-  const sittings = friday?.times.jumuah ?? [];
+  const last = mosque && datesOf(cached, mosque.id).at(-1);
 
   const drop = mosque && (
     <Chip
@@ -48,8 +45,8 @@ export function MosqueField() {
       {mosque ? (
         <Labelled
           hint={
-            last
-              ? t('mosque.cachedUntil', {date: format.date(last.date, 'long')})
+            last && last >= today
+              ? t('mosque.cachedUntil', {date: format.date(last, 'long')})
               : t('mosque.nothingCached')
           }>
           <ListRow
@@ -69,19 +66,13 @@ export function MosqueField() {
           />
         </Labelled>
       )}
-      {sittings.length > 1 && (
-        <Labelled label={t('mosque.sitting')}>
-          <Segmented
-            label={t('mosque.sitting')}
-            options={sittings.map((time, value) => ({
-              value,
-              label: format.clock(time),
-            }))}
-            value={jumuahSitting < sittings.length ? jumuahSitting : 0}
-            onChange={value => dispatch(updateSettings({jumuahSitting: value}))}
-          />
-        </Labelled>
-      )}
+      <ListRow
+        icon="clock-edit-outline"
+        title={t(ownTimes ? 'ownTimes.title' : 'ownTimes.open')}
+        detail={t('ownTimes.detail')}
+        onPress={() => navigation.navigate('OwnTimes')}
+      />
+      <SittingField />
       {searching && place && (
         <MosqueSearchSheet
           place={place}

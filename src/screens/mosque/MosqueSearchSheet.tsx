@@ -1,16 +1,18 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
+import {Button} from '../../components/basics/Button';
 import {OptionRow} from '../../components/forms/OptionRow';
-import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
+import {Sheet} from '../../components/sheets/Sheet';
 import {distanceKm} from '../../domain/places/distance';
-import {useServices} from '../../queries/useStore';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useRequest} from '../../hooks/useRequest';
 import type {Mosque} from '../../model/mosque';
 import type {Place} from '../../model/settings';
+import {useServices} from '../../queries/useStore';
 import {RequestState} from './RequestState';
 import {useMosqueDetail} from './useMosqueDetail';
-import {useRequest} from '../../hooks/useRequest';
 
 interface MosqueSearchSheetProps {
   place: Place;
@@ -20,7 +22,7 @@ interface MosqueSearchSheetProps {
 
 const TYPING_PAUSE = 250;
 
-/** Starts with the user's city. Distances are worked out on the device. */
+/** Only what is typed is sent. Distances are worked out on the device. */
 export function MosqueSearchSheet({
   place,
   onChoose,
@@ -28,17 +30,17 @@ export function MosqueSearchSheet({
 }: MosqueSearchSheetProps) {
   const {t} = useTranslation();
   const {api} = useServices();
+  const navigation = useAppNavigation();
   const detailOf = useMosqueDetail();
   const [typed, setTyped] = useState('');
-  const [settled, setSettled] = useState('');
+  const [q, setQ] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed.trim()), TYPING_PAUSE);
+    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const q = settled || place.cityLabel;
   const answer = useRequest(
-    useCallback(() => api.searchMosques({query: {q}}), [api, q]),
+    useCallback(async () => (q ? api.searchMosques({query: {q}}) : []), [api, q]),
   );
   const found = answer.data
     ?.map(mosque => ({mosque, km: distanceKm(mosque, place)}))
@@ -48,14 +50,14 @@ export function MosqueSearchSheet({
     <Sheet title={t('mosque.find')} onClose={onClose}>
       <TextField
         label={t('mosque.searchLabel')}
-        placeholder={place.cityLabel}
+        hint={q ? undefined : t('mosque.searchHint')}
         value={typed}
         onChangeText={setTyped}
         maxLength={120}
         autoCorrect={false}
         enterKeyHint="search"
       />
-      <RequestState answer={answer} />
+      {q ? <RequestState answer={answer} /> : null}
       {found?.map(({mosque, km}) => (
         <OptionRow
           key={mosque.id}
@@ -68,11 +70,21 @@ export function MosqueSearchSheet({
           }}
         />
       ))}
-      {found?.length === 0 && (
+      {q && found?.length === 0 ? (
         <AppText variant="label" tone="muted" aria-live="polite">
           {t('mosque.noneFound', {query: q})}
         </AppText>
-      )}
+      ) : null}
+      {q && (found || answer.failure) ? (
+        <Button
+          look={found?.length ? 'plain' : 'filled'}
+          label={t('ownTimes.open')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('OwnTimes');
+          }}
+        />
+      ) : null}
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
-import {ownTimesAt} from '../../domain/prayer/dayCalls';
 import {datesOf, nearEnd} from '../../domain/timetable/ownSheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useFormat} from '../../queries/useStore';
+import {selectOwnTimes} from '../../store/mosque/ownTimes';
 import {selectToday} from '../../store/selectors';
 
 /** Says so for a week before and after the user's own sheet runs out. */
@@ -13,9 +13,7 @@ export function OwnSheetBanner() {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const days = useAppSelector(state => state.times.mosqueDays);
-  const own = useAppSelector(({settings}) =>
-    ownTimesAt(settings.place, settings.ownTimes),
-  );
+  const own = useAppSelector(selectOwnTimes);
   const last = own && nearEnd(datesOf(days, own.id), today);
   return last ? (
     <Banner
@@ -25,7 +23,7 @@ export function OwnSheetBanner() {
       })}
       action={{
         label: t('timetable.import'),
-        onPress: () => navigation.navigate('TimesSetup'),
+        onPress: () => navigation.navigate('OwnTimes'),
       }}
     />
   ) : null;

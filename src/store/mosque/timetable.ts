@@ -1,24 +1,33 @@
 import {z} from 'zod';
+import {mergeDrafts, type Draft} from '../../domain/timetable/cells';
 import {
-  checkMonth,
   changesIn,
+  checkTable,
+  monthsOf,
+  pickDays,
+  pickEdit,
   rebaseEdit,
-  type MonthEdit,
-} from '../../domain/timetable/monthEdit';
-import {draftOf} from '../../domain/timetable/readDraft';
+  withMissingAdhans,
+  type TableEdit,
+} from '../../domain/timetable/tableEdit';
 import {i18n} from '../../i18n';
+import type {IsoDate} from '../../model/basics';
 import {mosqueSchema, type Mosque} from '../../model/mosque';
 import {ApiError} from '../../services/api/apiError';
-import type {Api} from '../../services/api/createApi';
+import type {KeyValueStore} from '../../services/core';
+import {reportError} from '../../services/errorLog';
 import type {AppThunk} from '../index';
-import {selectUserId} from '../selectors';
 import {showToast} from '../toast/slice';
-import {refreshMosque} from './cache';
+import {selectStandIn} from './ownTimes';
+import {shelfOf} from './shelves';
 
-/** One month of one mosque, as its admin has it. */
-export interface OpenMonth extends MonthEdit {
+/** A timetable in the editor: the open month, and all that have changes. */
+export interface OpenTable extends TableEdit {
   mosque: Mosque;
-  month: string;
+  isOwn: boolean;
+  /** The first date that can be changed. */
+  since: IsoDate;
+  months: string[];
 }
 
 const draftSchema = z.record(z.string(), z.record(z.string(), z.string()));
@@ -29,73 +38,147 @@ const keptSchema = z.object({
   draft: draftSchema,
 });
 
-const keyOf =
-  (mosqueId: string, month: string): AppThunk<string> =>
-  (_dispatch, getState) =>
-    `timetable/${selectUserId(getState())}/${mosqueId}/${month}`;
-
-async function fetchPublished(api: Api, id: string, month: string) {
-  const days = await api.getMosqueDays({params: {id}, query: {month}});
-  return draftOf(days.map(day => day.times));
+async function readKept(storage: KeyValueStore, key: string, open: string) {
+  const json = async (name: string): Promise<unknown> =>
+    JSON.parse((await storage.getItem(`${key}/${name}`)) ?? 'null');
+  const changed = z.array(z.string()).safeParse(await json('months')).data;
+  const months = [...new Set([open, ...(changed ?? [])])];
+  const kept = await Promise.all(months.map(json));
+  return kept.flatMap(each => keptSchema.safeParse(each).data ?? []);
 }
 
-/** The published month under the changes kept here, or offline those alone. */
-export const openMonth =
-  (id: string, month: string): AppThunk<Promise<OpenMonth>> =>
-  async (dispatch, _getState, {api, storage}) => {
-    const stored = await storage.getItem(dispatch(keyOf(id, month)));
-    const kept = keptSchema.safeParse(JSON.parse(stored ?? 'null')).data;
+/** What is published under the changes kept here, or offline those alone. */
+export const openTable =
+  (id: string, month: string): AppThunk<Promise<OpenTable>> =>
+  async (dispatch, _getState, {storage}) => {
+    const shelf = dispatch(shelfOf(id));
+    const {isOwn, since} = shelf;
+    const kept = await readKept(storage, shelf.storageKey, month);
+    const months = [...new Set([month, ...kept.map(each => each.month)])];
+    const edit = pickEdit(
+      {
+        published: Object.assign({}, ...kept.map(each => each.published)),
+        draft: Object.assign({}, ...kept.map(each => each.draft)),
+      },
+      date => date >= since,
+    );
     try {
       const [mosque, published] = await Promise.all([
-        api.getMosque({params: {id}}),
-        fetchPublished(api, id, month),
+        shelf.mosque(),
+        shelf.read(months),
       ]);
-      const edit = kept ?? {published, draft: published};
-      return {mosque, month, ...rebaseEdit(edit, published)};
+      return {mosque, isOwn, since, months, ...rebaseEdit(edit, published)};
     } catch (error) {
-      if (kept) {
-        return kept;
+      const mosque = kept.find(each => each.month === month)?.mosque;
+      if (mosque) {
+        return {mosque, isOwn, since, months, ...edit};
       }
       throw error;
     }
   };
 
-/** Keeps unpublished changes on the device, through a kill. */
-export const keepMonth =
-  (open: OpenMonth): AppThunk<Promise<void>> =>
+/** Lays cells of any months over the table. */
+export const addCells =
+  (open: OpenTable, cells: Draft): AppThunk<Promise<OpenTable>> =>
+  async (dispatch, getState) => {
+    const wanted = pickDays(
+      open.isOwn ? withMissingAdhans(cells, selectStandIn(getState())) : cells,
+      date => date >= open.since,
+    );
+    const added = monthsOf(wanted).filter(each => !open.months.includes(each));
+    // Offline they start empty, and publishing lays them over what is there.
+    const more = await dispatch(shelfOf(open.mosque.id))
+      .read(added)
+      .catch(() => ({}));
+    return {
+      ...open,
+      months: [...open.months, ...added],
+      published: {...open.published, ...more},
+      draft: mergeDrafts({...open.draft, ...more}, wanted),
+    };
+  };
+
+/** Keeps the unpublished changes of these months on the device, through a kill. */
+export const keepTable =
+  (open: OpenTable, months = open.months): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {storage}) => {
-    const key = dispatch(keyOf(open.mosque.id, open.month));
+    const {mosque} = open;
+    const {storageKey} = dispatch(shelfOf(mosque.id));
+    const changed = monthsOf(changesIn(open));
+    const keep = (name: string, value: object | false) =>
+      value
+        ? storage.setItem(`${storageKey}/${name}`, JSON.stringify(value))
+        : storage.removeItem(`${storageKey}/${name}`);
     try {
-      await (Object.keys(changesIn(open)).length > 0
-        ? storage.setItem(key, JSON.stringify(open))
-        : storage.removeItem(key));
-    } catch {
+      await Promise.all([
+        keep('months', changed.length > 0 && changed),
+        ...months.map(month => {
+          const edit = pickEdit(open, date => date.startsWith(month));
+          return keep(month, changed.includes(month) && {mosque, month, ...edit});
+        }),
+      ]);
+    } catch (error) {
+      reportError('keep timetable', error);
       dispatch(showToast({text: i18n.t('timetable.notKept'), isError: true}));
     }
   };
 
+const check =
+  (open: OpenTable, edit: TableEdit = open): AppThunk<ReturnType<typeof checkTable>> =>
+  (_dispatch, getState) =>
+    checkTable(
+      edit,
+      open.mosque,
+      open.isOwn ? selectStandIn(getState()) : undefined,
+    );
+
 /**
  * Sends the changed cells on top of what is published now, so that another
- * admin's changes to other cells stay. Gives the month as published.
+ * admin's changes to other cells stay. Gives the table as published.
  */
-export const publishMonth =
-  (open: OpenMonth): AppThunk<Promise<OpenMonth>> =>
-  async (dispatch, _getState, {api}) => {
-    const {month, published} = open;
-    const {id} = open.mosque;
+export const publishTable =
+  (open: OpenTable): AppThunk<Promise<OpenTable>> =>
+  async dispatch => {
+    const shelf = dispatch(shelfOf(open.mosque.id));
+    const own = dispatch(check(open));
     const latest = rebaseEdit(
-      {published, draft: checkMonth(open, open.mosque).tidy},
-      await fetchPublished(api, id, month),
+      {published: open.published, draft: own.tidy},
+      await shelf.read(open.months),
     );
-    const {changedDays: days, errors, tidy} = checkMonth(latest, open.mosque);
+    const draft = pickDays(latest.draft, date => !own.withdrawn.includes(date));
+    const {changedDays, withdrawn, errors, tidy} = dispatch(
+      check(open, {...latest, draft}),
+    );
     if (errors.length > 0) {
       throw new ApiError('impossibleTimes');
     }
-    const mosque =
-      days.length > 0
-        ? await api.publishMosqueDays({params: {id}, body: {days}})
-        : open.mosque;
-    // A failure here is made up for by the next refresh.
-    dispatch(refreshMosque()).catch(() => undefined);
-    return {mosque, month, published: tidy, draft: tidy};
+    await shelf.write(changedDays, withdrawn);
+    return {...open, published: tidy, draft: tidy};
+  };
+
+/**
+ * Puts a sheet's sound days to use at once. Those with an error wait in the
+ * table as unsaved changes. Gives the number of the first, and the others.
+ */
+export const importSoundDays =
+  (id: string, month: string, cells: Draft): AppThunk<Promise<{count: number; flawed: IsoDate[]}>> =>
+  async dispatch => {
+    const open = await dispatch(addCells(await dispatch(openTable(id, month)), cells));
+    const {errors, changedDays, tidy} = dispatch(check(open));
+    const flawed = [...new Set(errors.map(error => error.date))];
+    const isSound = (date: IsoDate) =>
+      !!cells[date] && date >= open.since && !flawed.includes(date);
+    await dispatch(shelfOf(id)).write(
+      changedDays.filter(day => isSound(day.date)),
+      [],
+    );
+    const sound = pickDays(tidy, isSound);
+    await dispatch(
+      keepTable({
+        ...open,
+        published: {...open.published, ...sound},
+        draft: {...open.draft, ...sound},
+      }),
+    );
+    return {count: Object.keys(sound).length, flawed};
   };

@@ -8,6 +8,7 @@ import {
   ERASE_ALL_EVENTS,
   loadEventsAfter,
 } from '../../services/db/queries/eventQueries';
+import {holdLivedTime} from '../day/holdLivedTime';
 import type {AppThunk} from '../index';
 import {readEvents, storeCalendar} from './storeCalendar';
 
@@ -102,18 +103,16 @@ export const refreshCalendar =
 
 export const removeCalendar =
   ({id, subscribed}: WorkCalendar): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, {repository, calendarFeed}) => {
+  async (_dispatch, getState, {repository, calendarFeed}) => {
     if (subscribed) {
       await calendarFeed.secrets.removeItem(addressKey(id));
     }
     await repository.run(async ({read, commit}) => {
       const notice = await loadEventsAfter(read, '', 1);
-      await commit(
-        [
-          patch('workCalendar', id, {deleted: true, name: ''}),
-          ...notice.map(event => remove('calendarEvent', event.id)),
-        ],
-        [ERASE_ALL_EVENTS],
-      );
+      const changes = [
+        patch('workCalendar', id, {deleted: true, name: ''}),
+        ...notice.map(event => remove('calendarEvent', event.id)),
+      ];
+      await commit(await holdLivedTime(read, getState(), changes), [ERASE_ALL_EVENTS]);
     });
   };

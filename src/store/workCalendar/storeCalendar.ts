@@ -13,6 +13,7 @@ import {
   putEvents,
 } from '../../services/db/queries/eventQueries';
 import {inSlices} from '../../services/workCalendar/inSlices';
+import {holdLivedTime} from '../day/holdLivedTime';
 import type {AppThunk} from '../index';
 import {selectTimeZone, selectToday} from '../selectors';
 
@@ -102,7 +103,8 @@ export const storeCalendar =
           current && current.id !== id
             ? [remove('workCalendar', current.id)]
             : [];
-        await commit([calendar, ...replaced, ...notice], statements);
+        const changes = [calendar, ...replaced, ...notice];
+ await commit(await holdLivedTime(read, getState(), changes), statements);
       }
     });
   };

@@ -22,19 +22,12 @@ export interface ColumnChoices {
 
 export interface Layout {
   times: (Column & {index: number})[];
-  /** The columns that may hold the date. */
-  rest: SheetColumn[];
   hasBothAsrs: boolean;
+  hasPlainColumns: boolean;
   problems: SheetProblem[];
 }
 
-/** The columns of a sheet with no header, by how many times a row has. */
-const USUAL_ORDER: Record<number, Label['name'][]> = {
-  5: [...PRAYERS],
-  6: ['fajr', 'other', 'dhuhr', 'asr', 'maghrib', 'isha'],
-};
-
-function describeColumns({header, rows}: Table): SheetColumn[] {
+export function describeColumns({header, rows}: Table): SheetColumn[] {
   const width = rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
   const lastNamed = header
     .map(line => line.cells.some(cell => readLabel(cell).name))
@@ -112,17 +105,20 @@ function sittingsAmong(columns: SheetColumn[]): SheetColumn[] {
   return openings.length > 0 ? openings : all;
 }
 
+/** Whether the header names prayers, and over the columns that hold them. */
+export function namesItsColumns({header}: Table, columns: SheetColumn[]) {
+  const isPrayer = ({name}: Label) => !!name && name !== 'other';
+  const outOfLine =
+    columns.some(column => column.holdsTimes && !column.name) &&
+    (header[0]?.cells ?? []).slice(columns.length).map(readLabel).some(isPrayer);
+  return columns.some(column => isPrayer(column) || column.standsFor) && !outOfLine;
+}
+
 export function findColumns(
   table: Table,
+  described: SheetColumn[],
   {asrMadhab = 'standard', plainKind = 'adhan'}: ColumnChoices,
 ): Layout {
-  const described = describeColumns(table);
-  if (table.header.length === 0) {
-    const timed = described.filter(column => column.holdsTimes);
-    timed.forEach((column, index) => {
-      column.name = USUAL_ORDER[timed.length]?.[index];
-    });
-  }
   const columns = chooseAsr(described, asrMadhab);
 
   const givesAdhans = columns.some(column => column.kind === 'adhan');
@@ -162,22 +158,15 @@ export function findColumns(
       name !== 'jumuah' &&
       !times.some(time => time.index === index),
   );
-  // Prayers named over columns that hold no times: the header is out of line.
-  const misaligned = (table.header[0]?.cells ?? [])
-    .slice(described.length)
-    .some(cell => PRAYERS.some(prayer => readLabel(cell).name === prayer));
-  const usable = times.length > 0 && !(misaligned && unused.length > 0);
 
   return {
-    times: usable ? times : [],
-    rest: columns.filter(column => !column.holdsTimes && !column.name),
+    times,
+    hasPlainColumns: columns.some(({name, kind}) => !kind && PRAYERS.some(prayer => prayer === name)),
     hasBothAsrs: columns.length < described.length,
-    problems: usable
-      ? unused.map(({title, index}) => ({
-          code: 'unknownColumn',
-          line,
-          value: title || String(index + 1),
-        }))
-      : [{code: 'noHeader', line}],
+    problems: unused.map(({title, index}) => ({
+      code: 'unknownColumn',
+      line,
+      value: title || String(index + 1),
+    })),
   };
 }

@@ -7,7 +7,8 @@ import {wordsOf} from './labels';
 import type {Table} from './splitTables';
 
 /** A row's date. It may not exist, like 30 February. Months count from 0. */
-export type RowDate = Required<DateParts>;
+export type RowDate = Required<DateParts> & {hasYear: boolean};
+export type Month = Pick<RowDate, 'year' | 'month'>;
 
 interface Candidate {
   column: SheetColumn;
@@ -47,7 +48,7 @@ function readMonthCell(cell: string): number | undefined {
 function complete(
   parts: (DateParts | null)[],
   {heading}: Table,
-  wanted: Omit<RowDate, 'day'>,
+  wanted: Month,
 ) {
   const bare = parts.every(part => part?.month === undefined);
   const overruns = parts.filter((part, at) => runsOver(parts[at - 1], part));
@@ -66,7 +67,8 @@ function complete(
     yearsOn += at > 0 && month === MONTHS_IN_YEAR - 1 && next === 0 ? 1 : 0;
     month = next;
     const titled = heading?.year && heading.year + yearsOn;
-    return {day: part.day, month, year: part.year ?? titled ?? wanted.year};
+    const year = part.year ?? titled;
+    return {day: part.day, month, year: year ?? wanted.year, hasYear: !!year};
   });
   const unclear = bare && !heading && !wholeYear && overruns.length > 0;
   return {dates, unclear, bare};
@@ -94,7 +96,7 @@ function outranks(a: Candidate, b: Candidate): number {
 export function findDates(
   table: Table,
   columns: SheetColumn[],
-  wanted: Omit<RowDate, 'day'>,
+  wanted: Month,
 ): Candidate | undefined {
   const cellsOf = ({index}: SheetColumn) =>
     table.rows.map(row => row.cells[index] ?? '');

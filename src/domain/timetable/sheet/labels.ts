@@ -81,6 +81,8 @@ const ENDING = /\b(ends?|ende|until|fin)\b/;
 export function wordsOf(text: string): string {
   return foldText(
     text
+      // What is left of a letter in a file that is not UTF-8.
+      .replace(/\uFFFD/g, '')
       .replace(/([a-z])([A-Z])/g, '$1 $2')
       .replace(/([a-z])(?=\d)|(\d)(?=[a-z])/gi, '$1$2 '),
   );

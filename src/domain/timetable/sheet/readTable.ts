@@ -1,30 +1,56 @@
-import {dateSchema, type IsoDate} from '../../../model/basics';
-import {FRIDAY, twoDigits, weekdayOf} from '../../time/dates';
-import {JUMUAH, columnKey, type DraftRow} from '../cells';
+import type {IsoDate} from '../../../model/basics';
+import {FRIDAY, utcDate, weekdayOf} from '../../time/dates';
+import {JUMUAH, columnKey, type Column, type DraftRow, type Site} from '../cells';
 import {isClock, splitClocks} from '../clock';
 import type {SheetProblem} from '../problems';
 import {weekdayIn} from './dateCell';
-import {findColumns, type ColumnChoices, type Layout} from './findColumns';
-import {findDates, type RowDate} from './findDates';
+import {
+  describeColumns,
+  findColumns,
+  namesItsColumns,
+  type ColumnChoices,
+  type Layout,
+  type SheetColumn,
+} from './findColumns';
+import {findDates, type Month, type RowDate} from './findDates';
+import {proposeColumns, usualColumns} from './proposeColumns';
 import type {Line} from './splitLines';
 import type {Table} from './splitTables';
 
+export interface SheetOptions extends Site, ColumnChoices {
+  /** `YYYY-MM`: what a sheet is for if it does not name its month or year. */
+  month: string;
+  /** What the columns of times hold, for a sheet that does not name them. */
+  columns?: (Column | null)[];
+}
+
 export interface SheetRow {
-  date: IsoDate;
-  /** The year that the sheet gives, which may not be the wanted one. */
-  year: number;
+  /** With a day of 0 if it cannot be read, in the month of a row near it. */
+  date: RowDate;
+  dateCell: string;
+  weekday?: number;
   line: number;
-  cells: DraftRow;
+  /** Its times, of which Jumu'ah counts only if the date is a Friday. */
+  cellsOn(date: IsoDate): DraftRow;
+  /** What is doubtful about its table's columns. */
+  doubts: SheetProblem[];
+}
+
+/** A column that the sheet does not name: its first time, and what it holds. */
+export interface ProposedColumn {
+  sample: string;
+  column: Column | null;
 }
 
 interface TableReading {
   rows: SheetRow[];
   problems: SheetProblem[];
-  hasBothAsrs: boolean;
-  /** The `YYYY-MM` that the table begins in. */
-  firstMonth?: string;
+  hasBothAsrs?: boolean;
+  hasPlainColumns?: boolean;
+  proposal?: ProposedColumn[];
 }
 
+const SAMPLE_ROWS = 15;
 const NO_TIME = /^([-–—_.x/]*|n\/?a|none|null|keine?)$/i;
 
 /** A spreadsheet that takes 6.30 and 7.00 for numbers saves them as 6.3 and 7. */
@@ -56,62 +82,91 @@ function cellsOf({cells}: Line, date: IsoDate, {times}: Layout): DraftRow {
   return row;
 }
 
-/** Takes the rows of one `YYYY-MM` from a table, whichever year they give. */
+function propose(
+  {rows}: Table,
+  timed: SheetColumn[],
+  dates: (RowDate | null)[],
+  options: SheetOptions,
+) {
+  const step = Math.ceil(rows.length / SAMPLE_ROWS);
+  const samples = rows.flatMap(({cells}, at) => {
+    const date = dates[at];
+    return date && at % step === 0
+      ? {
+          date: utcDate(Date.UTC(date.year, date.month, date.day)),
+          cells: timed.map(({index}) => cells[index] ?? ''),
+        }
+      : [];
+  });
+  const {length} = timed;
+  const {asrMadhab = 'standard', plainKind = 'adhan'} = options;
+  const usual = usualColumns(length, plainKind);
+  const columns =
+    options.columns?.length === length
+      ? options.columns
+      : (usual ?? proposeColumns(samples, length, asrMadhab, options));
+  const proposal = timed.map(({index}, at) => ({
+    sample: rows.find(row => row.cells[index])?.cells[index] ?? '',
+    column: columns[at] ?? null,
+  }));
+  const named = timed.map((each, at): SheetColumn => {
+    const {prayer = 'other', kind} = columns[at] ?? {};
+    return kind === 'jumuah' ? {...each, name: kind} : {...each, name: prayer, kind};
+  });
+  return {proposal, named, isGuess: !usual};
+}
+
+/** Reads the rows of one table, with the dates that it gives them. */
 export function readTable(
   table: Table,
-  month: string,
-  choices: ColumnChoices,
+  wanted: Month,
+  options: SheetOptions,
 ): TableReading {
-  const wanted = {year: +month.slice(0, 4), month: +month.slice(5, 7) - 1};
-  const layout = findColumns(table, choices);
-  const found = findDates(table, layout.rest, wanted);
-  const {hasBothAsrs} = layout;
-  if (layout.times.length === 0) {
-    return {rows: [], problems: layout.problems, hasBothAsrs};
-  }
+  const refuse = (code: SheetProblem['code']) => ({
+    rows: [],
+    problems: [{code, line: table.rows[0]?.number}],
+  });
+  const described = describeColumns(table);
+  const isNamed = namesItsColumns(table, described);
+  const columns = isNamed ? described : describeColumns({...table, header: []});
+  const rest = columns.filter(
+    column => !column.holdsTimes && !column.name,
+  );
+  const found = findDates(table, rest, wanted);
   if (!found || found.unclear) {
-    const code = found ? 'unclearMonth' : 'noDates';
-    const problems: SheetProblem[] = [{code, line: table.rows[0]?.number}];
-    return {rows: [], problems, hasBothAsrs};
+    return refuse(found ? 'unclearMonth' : 'noDates');
   }
 
-  const rows: SheetRow[] = [];
-  const problems: SheetProblem[] = [];
-  const isWanted = (date?: RowDate | null) => date?.month === wanted.month;
-  table.rows.forEach((line, at) => {
-    const {[at - 1]: before, [at]: own, [at + 1]: after} = found.dates;
-    if (own ? !isWanted(own) : !isWanted(before) && !isWanted(after)) {
-      return;
-    }
-    const date = `${month}-${twoDigits(own?.day ?? 0)}`;
-    if (!own || !dateSchema.safeParse(date).success) {
-      const value = line.cells[found.column.index];
-      problems.push({code: 'badDate', line: line.number, value});
-      return;
-    }
-    const cells = cellsOf(line, date, layout);
-    rows.push({date, year: own.year, line: line.number, cells});
+  const timed = columns.filter(column => column.holdsTimes);
+  const guess = isNamed ? undefined : propose(table, timed, found.dates, options);
+  const layout = findColumns(table, guess?.named ?? columns, options);
+  if (layout.times.length === 0) {
+    return {...refuse('noHeader'), proposal: guess?.proposal};
+  }
+  const doubts: SheetProblem[] = guess?.isGuess
+    ? [{code: 'proposedColumns'}, ...layout.problems]
+    : layout.problems;
 
-    const weekday = layout.rest
+  let near = found.dates.find(Boolean);
+  const rows = table.rows.flatMap((line, at) => {
+    const own = found.dates[at];
+    near = own ?? near;
+    const weekday = rest
       .filter(column => column.calendar !== 'hijri')
       .map(({index}) => weekdayIn(line.cells[index] ?? ''))
       .find(each => each !== undefined);
-    if (
-      own.year === wanted.year &&
-      (weekday ?? weekdayOf(date)) !== weekdayOf(date) &&
-      !problems.some(problem => problem.code === 'otherWeekday')
-    ) {
-      problems.push({code: 'otherWeekday', line: line.number, date});
-    }
+    return near
+      ? {
+          date: own ?? {...near, day: 0},
+          dateCell: line.cells[found.column.index] ?? '',
+          weekday,
+          line: line.number,
+          cellsOn: (date: IsoDate) => cellsOf(line, date, layout),
+          doubts,
+        }
+      : [];
   });
-
-  const first = found.dates.find(Boolean);
-  return {
-    rows,
-    problems: rows.length > 0 ? [...layout.problems, ...problems] : problems,
-    hasBothAsrs,
-    firstMonth: first
-      ? `${first.year}-${twoDigits(first.month + 1)}`
-      : undefined,
-  };
+  const {hasBothAsrs} = layout;
+  const hasPlainColumns = guess ? !guess.isGuess : layout.hasPlainColumns;
+  return {rows, problems: [], hasBothAsrs, hasPlainColumns, proposal: guess?.proposal};
 }

@@ -1,13 +1,17 @@
 import Papa from 'papaparse';
+import {monthNamed} from '../calendarWords';
 import {isClock} from '../clock';
 import type {SheetProblem} from '../problems';
-import {readLabel} from './labels';
+import {readLabel, wordsOf} from './labels';
 
 export interface Line {
   /** From 1, as an editor counts. */
   number: number;
   cells: string[];
 }
+
+export const MAX_LINES = 5000;
+export const MAX_COLUMNS = 100;
 
 const EXCEL_HINT = /^\uFEFF?"?sep=.*/i;
 const LONGEST_CELL = 200;
@@ -17,8 +21,6 @@ const DITTO_MARK =
 export const isDitto = (cell: string) => DITTO_MARK.test(cell);
 export const isTimeCell = (cell: string) => isDitto(cell) || isClock(cell);
 
-/** A ditto mark that was not escaped, which would open a quoted field. */
-const BARE_DITTO = /([,;|\t] *)"(?= *(?:[,;|\t]|$))/gm;
 const TIME_THEN_GAP =
   /\d(?: ?(?:[ap]\.?m\.?|uhr))?["' ]{0,20}?([,;|\t]| (?=["\d]))["' ]{0,20}(?:[\d./-]{8,10}[ t])?\d\d?[:.,h]\d\d/gi;
 
@@ -31,20 +33,66 @@ function separatorOf(text: string): string | undefined {
   return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
-/** Text copied from a PDF: all before the first time or prayer is one cell. */
+/** "1 Fri 23 Rajab" is a day of the month and a Hijri date, in either order. */
+function splitDates(words: string[]): string[] {
+  const numbers = words.flatMap((word, at) => (/^\d\d?$/.test(word) ? at : []));
+  const namesMonth = words.some(word => monthNamed(wordsOf(word)) !== undefined);
+  const second = numbers.length === 2 && !namesMonth ? numbers[1] : undefined;
+  return [words.slice(0, second), words.slice(second ?? words.length)].map(
+    part => part.join(' '),
+  );
+}
+
+/** Text copied from a PDF: the date is all before the first time or prayer. */
 function splitAtSpaces(line: string): string[] {
   const words = line
     .trim()
     .replace(/\s+/g, ' ')
     .split(/ (?![ap]\.?m\b|uhr\b)/i);
-  const first = words.findIndex(
-    (word, index) =>
-      (index > 0 && isTimeCell(word) && !/^\d{4}$/.test(word)) ||
-      (readLabel(word).name && !/\d/.test(line)),
-  );
+  const isHeader = !/\d/.test(line) && words.length <= MAX_COLUMNS;
+  const first = words
+    .slice(0, MAX_COLUMNS)
+    .findIndex((word, index) =>
+      isHeader && readLabel(word).name
+        ? true
+        : index > 0 && isTimeCell(word) && !/^\d{4}$/.test(word),
+    );
   return first < 0
     ? [line.trim()]
-    : [words.slice(0, first).join(' '), ...words.slice(first)];
+    : [...splitDates(words.slice(0, first)), ...words.slice(first)];
+}
+
+/** Marks each quote that is a whole cell. Quoted cells are passed over whole. */
+function withMarkedDittos(text: string, delimiter: string): string {
+  const gap = `[${delimiter}]`;
+  const cell = new RegExp(
+    `(${gap}) *"(?= *(?:${gap}|$))|(?:^|${gap})"[^"]*(?:""[^"]*)*"`,
+    'gm',
+  );
+  return text.replace(cell, (whole, before?: string) =>
+    before ? before + DITTO : whole,
+  );
+}
+
+/**
+ * A quote that stands alone is a ditto mark to whoever typed it, and opens a
+ * quoted cell to the parser. The parser's reading holds if it has no error and
+ * more rows of the table's width.
+ */
+function parseCells(text: string, separator: string | undefined) {
+  const parse = (source: string) =>
+    Papa.parse<string[]>(source, {delimiter: separator, newline: '\n'});
+  const plain = parse(text);
+  const marked = withMarkedDittos(text, plain.meta.delimiter);
+  if (marked === text) {
+    return plain;
+  }
+  const dittoed = parse(marked);
+  const width = plain.data.find(row => row.slice(1).some(isClock))?.length;
+  const wholeRows = ({data}: typeof plain) =>
+    data.filter(row => row.length === width).length;
+  const isValid = !plain.errors.some(error => error.type === 'Quotes');
+  return isValid && wholeRows(plain) > wholeRows(dittoed) ? plain : dittoed;
 }
 
 /** The sheet's lines that are not blank. */
@@ -52,15 +100,12 @@ export function splitLines(sheet: string): {
   lines: Line[];
   problems: SheetProblem[];
 } {
-  const text = sheet
-    .replace(EXCEL_HINT, '')
-    .replace(/\r\n?/g, '\n')
-    .replace(BARE_DITTO, `$1${DITTO}`);
-  const delimiter = separatorOf(text);
+  const text = sheet.replace(EXCEL_HINT, '').replace(/\r\n?/g, '\n');
+  const separator = separatorOf(text);
   const {data, errors} =
-    delimiter === ' '
+    separator === ' '
       ? {data: text.split('\n').map(splitAtSpaces), errors: []}
-      : Papa.parse<string[]>(text, {delimiter, newline: '\n'});
+      : parseCells(text, separator);
 
   let next = 1;
   const lines = data.map(cells => {
@@ -72,7 +117,7 @@ export function splitLines(sheet: string): {
       cells: kept.slice(0, kept.map(Boolean).lastIndexOf(true) + 1),
     };
   });
-  const broken = errors.find(error => error.code === 'MissingQuotes');
+  const broken = errors.find(error => error.type === 'Quotes');
   return {
     lines: lines.filter(line => line.cells.length > 0),
     problems: broken

@@ -101,6 +101,16 @@ export function DaySheet({
       )}
       {notesOn(each => each.kind === 'jumuah')}
       <Button label={t('common.done')} onPress={onClose} />
+      {Object.keys(row).length > 0 && (
+        <Button
+          look="danger"
+          label={t('timetable.clearDay')}
+          onPress={() => {
+            onChange(Object.fromEntries(Object.keys(row).map(key => [key, ''])));
+            onClose();
+          }}
+        />
+      )}
     </Sheet>
   );
 }

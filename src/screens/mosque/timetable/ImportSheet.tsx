@@ -1,128 +1,102 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {AppText} from '../../../components/basics/AppText';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
 import {Labelled} from '../../../components/forms/Labelled';
-import {ListRow} from '../../../components/lists/ListRow';
-import {Icon} from '../../../components/basics/Icon';
 import {Segmented} from '../../../components/forms/Segmented';
 import {Sheet} from '../../../components/sheets/Sheet';
-import {TextField} from '../../../components/forms/TextField';
-import {
-  columnKey,
-  type Draft,
-  type TimeKind,
+import type {
+  Column,
+  Draft,
+  Site,
+  TimeKind,
 } from '../../../domain/timetable/cells';
-import {
-  MAX_SHEET_LENGTH,
-  readTimetable,
-} from '../../../domain/timetable/readTimetable';
-import {useAppSelector} from '../../../queries/useStore';
+import {readSheet} from '../../../domain/timetable/readTimetable';
+import {isOfConcern} from '../../../domain/timetable/sheetConcerns';
+import type {IsoDate} from '../../../model/basics';
 import {MADHABS} from '../../../model/settings';
-import {pickTextFile} from '../../../services/device/files';
-import type {OpenMonth} from '../../../store/mosque/timetable';
+import {useAppSelector, useFormat} from '../../../queries/useStore';
+import {ColumnProposal} from './ColumnProposal';
 import {KindChoice} from './KindChoice';
+import {MonthArrows} from './MonthArrows';
 import {ProblemList} from './ProblemList';
-
-/** A pasted sheet, or a file with its name. */
-export interface Source {
-  text: string;
-  name?: string;
-  plainKind?: TimeKind;
-}
+import {SheetSource, type Source} from './SheetSource';
 
 interface ImportSheetProps {
-  open: OpenMonth;
-  source: Source;
-  onSource(source: Source): void;
+  site: Site;
+  /** What a sheet is first taken to be for, if it does not say. */
+  month: string;
+  /** The table that the sheet goes into. */
+  table: {isOwn: boolean; since: IsoDate; draft: Draft};
   onImport(cells: Draft, kind: TimeKind): void;
   onClose(): void;
 }
 
 export function ImportSheet({
-  open: {mosque, month, draft},
-  source,
-  onSource,
+  site: {lat, lng, timeZone},
+  month: openMonth,
+  table,
   onImport,
   onClose,
 }: ImportSheetProps) {
   const {t} = useTranslation();
+  const format = useFormat();
   const ownMadhab = useAppSelector(state => state.settings.asrMadhab);
+  const [source, setSource] = useState<Source>({text: ''});
+  const [month, setMonth] = useState(openMonth);
   const [asrMadhab, setAsrMadhab] = useState(ownMadhab);
-  const {plainKind = 'adhan'} = source;
-  const [refusal, setRefusal] = useState<'tooLarge' | 'notText'>();
-  const text = useDeferredValue(source.text);
-  const reading = useMemo(
-    () =>
-      text.trim() || source.name
-        ? readTimetable(text, {...mosque, month, asrMadhab, plainKind})
-        : null,
-    [text, source.name, mosque, month, asrMadhab, plainKind],
-  );
+  const [plainKind, setPlainKind] = useState<TimeKind>('adhan');
+  const [columns, setColumns] = useState<(Column | null)[]>();
+  const {text, name} = useDeferredValue(source);
+  const reading =
+    text.trim() || name
+      ? readSheet(text, {lat, lng, timeZone, month, asrMadhab, plainKind, columns})
+      : undefined;
 
-  const count = Object.keys(reading?.draft ?? {}).length;
-  // A sheet of iqamas lacks nothing if the table has the adhans.
-  const problems = reading?.problems.filter(
-    ({code, prayer, kind}) =>
-      !(code === 'missingColumn' && prayer && kind) ||
-      !Object.values(draft).some(row => row[columnKey({prayer, kind})]),
+  const dates = Object.keys(reading?.draft ?? {}).sort();
+  const count = dates.filter(date => date >= table.since).length;
+  const [first, last] = [dates[0], dates.at(-1)].map(
+    date => date && format.date(date, 'year'),
   );
-
-  async function chooseFile() {
-    const file = await pickTextFile(MAX_SHEET_LENGTH).catch(
-      () => 'notText' as const,
-    );
-    if (typeof file === 'object') {
-      setRefusal(undefined);
-      onSource(file);
-    } else if (file !== 'cancelled') {
-      setRefusal(file);
-    }
-  }
+  const problems = reading?.problems.filter(problem =>
+    isOfConcern(problem, reading.draft, table),
+  );
+  const take = t(table.isOwn ? 'ownTimes.takeDays' : 'timetable.takeDays', {
+    count,
+  });
 
   return (
     <Sheet title={t('timetable.import')} onClose={onClose}>
-      {source.name === undefined ? (
-        <>
-          <Button
-            look="outlined"
-            icon="file-table-outline"
-            label={t('timetable.chooseFile')}
-            onPress={chooseFile}
-          />
-          <TextField
-            multiline
-            label={t('timetable.paste')}
-            hint={reading ? undefined : t('timetable.pasteHint')}
-            value={source.text}
-            onChangeText={pasted => onSource({...source, text: pasted})}
-            autoCapitalize="none"
-            autoCorrect={false}
-            style={styles.pasted}
-          />
-        </>
-      ) : (
-        <ListRow
-          icon="file-table-outline"
-          title={source.name}
-          detail={t('timetable.otherFile')}
-          end={<Icon name="close" tone="muted" />}
-          onPress={() => onSource({text: ''})}
-        />
+      <SheetSource
+        source={source}
+        onChange={next => {
+          setSource(next);
+          setColumns(undefined);
+        }}
+      />
+      {first ? (
+        <AppText variant="strong" tone="heading">
+          {t('timetable.range', {count: dates.length, first, last})}
+        </AppText>
+      ) : null}
+      {first && !reading?.namesYear ? (
+        <Labelled label={t('timetable.whichMonth')}>
+          <MonthArrows month={month} onChange={setMonth} />
+        </Labelled>
+      ) : null}
+      {reading?.proposal && (
+        <ColumnProposal proposal={reading.proposal} onChange={setColumns} />
       )}
-      {refusal && (
-        <Banner kind="error" text={t(`timetableProblem.${refusal}`)} />
-      )}
-      {count > 0 && (
+      {first && reading?.hasPlainColumns && !columns ? (
         <Labelled label={t('timetable.plainKind')}>
           <KindChoice
             label={t('timetable.plainKind')}
             value={plainKind}
-            onChange={kind => onSource({...source, plainKind: kind})}
+            onChange={setPlainKind}
           />
         </Labelled>
-      )}
+      ) : null}
       {reading?.hasBothAsrs && (
         <Labelled label={t('timetable.whichAsr')}>
           <Segmented
@@ -136,10 +110,13 @@ export function ImportSheet({
           />
         </Labelled>
       )}
-      <ProblemList problems={problems ?? []} />
+      <ProblemList problems={problems ?? []} isOwn={table.isOwn} />
+      {last && count === 0 ? (
+        <Banner kind="warning" text={t('ownTimes.allPast', {date: last})} />
+      ) : null}
       {reading && count > 0 && (
         <Button
-          label={t('timetable.takeDays', {count})}
+          label={reading.proposal ? t('timetable.confirmColumns', {take}) : take}
           onPress={() => {
             onClose();
             onImport(reading.draft, plainKind);
@@ -149,5 +126,3 @@ export function ImportSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({pasted: {maxHeight: 140, fontSize: 13}});

@@ -1,23 +1,26 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Touch} from '../../../components/basics/Touch';
-import {FRIDAY, datesOfMonth, weekdayOf} from '../../../domain/time/dates';
+import {FRIDAY, weekdayOf} from '../../../domain/time/dates';
 import {
   JUMUAH,
   columnKey,
   type TimeKind,
 } from '../../../domain/timetable/cells';
-import type {MonthCheck} from '../../../domain/timetable/monthEdit';
+import type {TableCheck} from '../../../domain/timetable/tableEdit';
 import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../../model/basics';
 import {radius, space, themedStyles} from '../../../theme';
 
 interface MonthGridProps {
-  month: string;
+  dates: IsoDate[];
   kind: TimeKind;
-  check: MonthCheck;
+  check: TableCheck;
   onOpen(date: IsoDate): void;
+  header: ReactNode;
+  footer: ReactNode;
 }
 
 /** Six cells share a phone's width, so their text can grow only a little. */
@@ -28,13 +31,16 @@ const CELL_TEXT = {
 };
 const MARKS = {error: '!', warning: '?', text: ''};
 
-export function MonthGrid({month, kind, check, onOpen}: MonthGridProps) {
+/** The prayers' names, which stay in sight. */
+const STICKY = [1];
+
+export function MonthGrid({dates, kind, check, onOpen, header, footer}: MonthGridProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
 
   function cellOf(date: IsoDate, key: string) {
-    const has = (problems: MonthCheck['errors']) =>
+    const has = (problems: TableCheck['errors']) =>
       problems.some(each => each.date === date && columnKey(each) === key);
     const doubt = has(check.warnings) ? 'warning' : 'text';
     const tone = has(check.errors) ? 'error' : doubt;
@@ -43,8 +49,9 @@ export function MonthGrid({month, kind, check, onOpen}: MonthGridProps) {
   }
 
   return (
-    <View>
-      <View aria-hidden style={[styles.cells, styles.head]}>
+    <ScrollView stickyHeaderIndices={STICKY} contentContainerStyle={styles.content}>
+      <View style={styles.around}>{header}</View>
+<View aria-hidden><View style={[styles.cells, styles.head]}>
         <View style={styles.date} />
         {PRAYERS.map(prayer => (
           <AppText
@@ -56,8 +63,8 @@ export function MonthGrid({month, kind, check, onOpen}: MonthGridProps) {
             {t(`prayer.${prayer}`)}
           </AppText>
         ))}
-      </View>
-      {datesOfMonth(month).map(date => {
+      </View></View>
+      {dates.map(date => {
         const cells = PRAYERS.map(prayer => ({
           prayer,
           ...cellOf(date, columnKey({prayer, kind})),
@@ -110,11 +117,14 @@ export function MonthGrid({month, kind, check, onOpen}: MonthGridProps) {
           </Touch>
         );
       })}
-    </View>
+      <View style={styles.around}>{footer}</View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(color => ({
+  content: {paddingHorizontal: space.md},
+  around: {gap: space.md, paddingVertical: space.md},
   head: {
     paddingVertical: space.sm,
     borderRadius: radius.sm,

@@ -10,6 +10,7 @@ import {
   type CellProblem,
   type SheetProblem,
 } from '../../../domain/timetable/problems';
+import {joinRuns} from '../../../domain/timetable/sheetConcerns';
 import {useFormat} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {space} from '../../../theme';
@@ -19,6 +20,8 @@ type Problem = CellProblem | SheetProblem;
 
 interface ProblemListProps {
   problems: readonly Problem[];
+  /** The user's own table has calculated times where a sheet has none. */
+  isOwn?: boolean;
   /** Makes each problem a button that opens its day. */
   onOpen?(date: IsoDate): void;
 }
@@ -28,28 +31,25 @@ const FIRST_SHOWN = 5;
 /** What is wrong, without saying where. */
 export function useProblemText() {
   const {t} = useTranslation();
-  const format = useFormat();
   return (problem: Problem) =>
     t(`timetableProblem.${problem.code}`, {
-      value:
-        problem.code === 'otherMonth'
-          ? format.date(`${problem.value}-01`, 'month')
-          : problem.value,
+      value: problem.value,
       expected: 'expected' in problem ? problem.expected : undefined,
     });
 }
 
-export function ProblemList({problems, onOpen}: ProblemListProps) {
+export function ProblemList({problems: all, isOwn, onOpen}: ProblemListProps) {
+  const problems = joinRuns(all);
   const {t} = useTranslation();
   const format = useFormat();
   const nameOf = useColumnName();
   const textOf = useProblemText();
   const [limit, setLimit] = useState(FIRST_SHOWN);
 
-  const placeOf = ({line, date, prayer, kind}: Problem) =>
+  const placeOf = ({line, date, until, prayer, kind}: (typeof problems)[number]) =>
     [
       line && t('timetable.line', {line}),
-      date && format.date(date),
+      date && [date, until ?? []].flat().map(each => format.date(each)).join(' – '),
       prayer && kind && nameOf({prayer, kind}),
     ]
       .filter(Boolean)
@@ -73,7 +73,7 @@ export function ProblemList({problems, onOpen}: ProblemListProps) {
                   {place}
                 </AppText>
               ) : null}
-              <AppText variant="small">{textOf(problem)}</AppText>
+              <AppText variant="small">{isOwn && problem.code === 'missingColumn' ? t('ownTimes.missingColumn') : textOf(problem)}</AppText>
             </View>
           </View>
         );

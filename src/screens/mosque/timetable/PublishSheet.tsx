@@ -3,16 +3,20 @@ import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {datesOfMonth} from '../../../domain/time/dates';
-import type {MonthCheck} from '../../../domain/timetable/monthEdit';
-import {useFormat} from '../../../queries/useStore';
-import type {IsoDate} from '../../../model/basics';
-import {FailureBanner} from '../RequestState';
+import {
+  checkTable,
+  type StandIn,
+} from '../../../domain/timetable/tableEdit';
 import {useSending} from '../../../hooks/useRequest';
+import type {IsoDate} from '../../../model/basics';
+import {useFormat} from '../../../queries/useStore';
+import type {OpenTable} from '../../../store/mosque/timetable';
+import {FailureBanner} from '../RequestState';
 import {ProblemList} from './ProblemList';
 
 interface PublishSheetProps {
-  month: string;
-  check: MonthCheck;
+  open: OpenTable;
+  standIn?: StandIn;
   onOpenDay(date: IsoDate): void;
   onPublish(): Promise<void>;
   onClose(): void;
@@ -20,8 +24,8 @@ interface PublishSheetProps {
 
 /** Errors stop publishing; warnings are shown and can be overruled. */
 export function PublishSheet({
-  month,
-  check: {errors, warnings, changedDays, tidy},
+  open,
+  standIn,
   onOpenDay,
   onPublish,
   onClose,
@@ -29,9 +33,14 @@ export function PublishSheet({
   const {t} = useTranslation();
   const format = useFormat();
   const {busy, failure, send} = useSending();
-  const empty = datesOfMonth(month).filter(date => !tidy[date]).length;
-  const title = t('timetable.publishTitle', {
-    month: format.date(`${month}-01`, 'month'),
+  const {errors, warnings, changedDates, changedDays, withdrawn, tidy} =
+    checkTable(open, open.mosque, standIn);
+  const months = [...new Set(changedDates.map(date => date.slice(0, 7)))];
+  const empty = months.flatMap(datesOfMonth).filter(date => !tidy[date]).length;
+  const ends = [...new Set([months[0], months.at(-1)])];
+  const words = open.isOwn ? 'own' : 'mosque';
+  const title = t(`timetable.${words}.publishTitle`, {
+    month: ends.flatMap(each => (each ? format.date(`${each}-01`, 'month') : [])).join(' – '),
   });
 
   if (errors.length > 0) {
@@ -44,12 +53,15 @@ export function PublishSheet({
       </Sheet>
     );
   }
+  const effects = [
+    changedDays.length > 0 &&
+      t(`timetable.${words}.publishText`, {count: changedDays.length}),
+    withdrawn.length > 0 && t('timetable.withdrawn', {count: withdrawn.length}),
+    empty > 0 && !open.isOwn && t('timetable.emptyDays', {count: empty}),
+  ];
   return (
     <Sheet title={title} onClose={() => !busy && onClose()}>
-      <AppText>
-        {t('timetable.publishText', {count: changedDays.length})}
-        {empty > 0 && ` ${t('timetable.emptyDays', {count: empty})}`}
-      </AppText>
+      <AppText>{effects.filter(Boolean).join(' ')}</AppText>
       {warnings.length > 0 && (
         <AppText variant="strong" tone="warning">
           {t('timetable.lookAgain', {count: warnings.length})}
@@ -59,7 +71,7 @@ export function PublishSheet({
       <FailureBanner failure={failure} />
       <Button
         label={t(
-          warnings.length ? 'timetable.publishAnyway' : 'timetable.publish',
+          `timetable.${words}.${warnings.length ? 'publishAnyway' : 'publish'}`,
         )}
         busy={busy}
         onPress={() => send(onPublish)}

@@ -16,18 +16,19 @@ import {
 import {fillByRule} from '../../../domain/timetable/fill';
 import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type Prayer} from '../../../model/basics';
-import type {OpenMonth} from '../../../store/mosque/timetable';
+import type {OpenTable} from '../../../store/mosque/timetable';
 import {KindChoice} from './KindChoice';
 import {useColumnName} from './useColumnName';
 
 interface RuleSheetProps {
-  open: OpenMonth;
+  open: OpenTable;
+  month: string;
   onFill(draft: Draft, kind: TimeKind): void;
   onClose(): void;
 }
 
 /** Stays open after a rule, since a month takes one for each prayer. */
-export function RuleSheet({open, onFill, onClose}: RuleSheetProps) {
+export function RuleSheet({open, month, onFill, onClose}: RuleSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const nameOf = useColumnName();
@@ -39,8 +40,8 @@ export function RuleSheet({open, onFill, onClose}: RuleSheetProps) {
   const column: Column = prayer === 'jumuah' ? JUMUAH : {prayer, kind};
 
   function apply() {
-    const {draft, mosque, month} = open;
-    const filled = fillByRule(draft, column, rule, {...mosque, month});
+    const {draft, mosque, since} = open;
+    const filled = fillByRule(draft, column, rule, {...mosque, month, since});
     if ('refused' in filled) {
       setReport(undefined);
       setError(t(`timetable.refused.${filled.refused}`));

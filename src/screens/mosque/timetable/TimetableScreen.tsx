@@ -1,49 +1,42 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PeriodArrows} from '../../../components/layout/PeriodArrows';
 import {Screen} from '../../../components/layout/Screen';
-import {addMonths} from '../../../domain/time/dates';
 import {
   useAppNavigation,
   type ScreenProps,
 } from '../../../hooks/useAppNavigation';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormat,
-} from '../../../queries/useStore';
+import {useRequest} from '../../../hooks/useRequest';
 import {dateSchema} from '../../../model/basics';
-import {openMonth} from '../../../store/mosque/timetable';
+import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
+import {openTable} from '../../../store/mosque/timetable';
 import {selectToday} from '../../../store/selectors';
 import {AdminOnly} from '../AdminOnly';
 import {RequestState} from '../RequestState';
-import {useRequest} from '../../../hooks/useRequest';
-import type {Source} from './ImportSheet';
+import {MonthArrows} from './MonthArrows';
 import {MonthEditor} from './MonthEditor';
 
-function Timetable({route: {params}}: ScreenProps<'Timetable'>) {
+interface TimetableProps {
+  id: string;
+  month?: string;
+  isOwn: boolean;
+}
+
+function Timetable({id, month: wanted, isOwn}: TimetableProps) {
   const {t} = useTranslation();
-  const format = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [openedOn] = useState(useAppSelector(selectToday));
-  const [source, setSource] = useState<Source>({text: ''});
-  const mosqueId = params?.mosqueId ?? '-';
-  const first = dateSchema.safeParse(`${params?.month}-01`).data ?? openedOn;
+  const first = dateSchema.safeParse(`${wanted}-01`).data ?? openedOn;
   const month = first.slice(0, 7);
   const answer = useRequest(
-    useCallback(
-      () => dispatch(openMonth(mosqueId, month)),
-      [dispatch, mosqueId, month],
-    ),
+    useCallback(() => dispatch(openTable(id, month)), [dispatch, id, month]),
   );
-
+  const showMonth = (next: string) => navigation.setParams({month: next});
   const arrows = (
-    <PeriodArrows
-      label={format.date(first, 'month')}
-      previousLabel={t('timetable.previousMonth')}
-      nextLabel={t('timetable.nextMonth')}
-      onStep={step => navigation.setParams({month: addMonths(month, step)})}
+    <MonthArrows
+      month={month}
+      atStart={isOwn && `${month}-01` <= openedOn}
+      onChange={showMonth}
     />
   );
 
@@ -51,9 +44,9 @@ function Timetable({route: {params}}: ScreenProps<'Timetable'>) {
     <MonthEditor
       key={month}
       opened={answer.data}
+      month={month}
       monthArrows={arrows}
-      source={source}
-      onSource={setSource}
+      onMonth={showMonth}
     />
   ) : (
     <Screen title={t('timetable.title')}>
@@ -63,10 +56,10 @@ function Timetable({route: {params}}: ScreenProps<'Timetable'>) {
   );
 }
 
-export function TimetableScreen(props: ScreenProps<'Timetable'>) {
-  return (
-    <AdminOnly>
-      <Timetable {...props} />
-    </AdminOnly>
-  );
+/** A mosque's table for its admins, or the user's own, which needs no account. */
+export function TimetableScreen({route: {params}}: ScreenProps<'Timetable'>) {
+  const id = params?.mosqueId ?? '-';
+  const isOwn = useAppSelector(state => state.settings.ownTimes?.id === id);
+  const table = <Timetable id={id} month={params?.month} isOwn={isOwn} />;
+  return isOwn ? table : <AdminOnly>{table}</AdminOnly>;
 }
