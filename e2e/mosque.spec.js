@@ -158,7 +158,7 @@ test('an admin adds a mosque, fills a month, corrects it and publishes', async (
 
   await button(page, 'Import a sheet').click();
   const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose a CSV file').click();
+  await button(page, 'Choose an Excel or CSV file').click();
   await (
     await choosing
   ).setFiles({

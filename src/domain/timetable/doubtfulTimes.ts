@@ -68,9 +68,11 @@ function farFromNeighbours(
       });
 
       return column.flatMap(({date, value, ...own}, at): CellProblem[] => {
-        const near = column.slice(Math.max(0, at - NEIGHBOUR_DAYS), at + NEIGHBOUR_DAYS + 1).filter(
-          other => Math.abs(daysBetween(date, other.date)) <= NEIGHBOUR_DAYS,
-        );
+        const near = column
+          .slice(Math.max(0, at - NEIGHBOUR_DAYS), at + NEIGHBOUR_DAYS + 1)
+          .filter(
+            other => Math.abs(daysBetween(date, other.date)) <= NEIGHBOUR_DAYS,
+          );
         const gapBy = (scale: 'wall' | 'solar') =>
           middleOf(
             near.map(other => other[scale]),

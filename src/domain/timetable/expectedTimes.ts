@@ -33,7 +33,10 @@ const LEEWAY: PerPrayer<number> = {
 
 type ExpectedDay = PerPrayer<Expected> & {sunrise: number};
 
-function calculateExpected(date: IsoDate, {lat, lng, timeZone}: Site): ExpectedDay {
+function calculateExpected(
+  date: IsoDate,
+  {lat, lng, timeZone}: Site,
+): ExpectedDay {
   const days = CONVENTIONS.map(rules =>
     calculateDay({lat, lng, timeZone, date, ...rules}),
   );

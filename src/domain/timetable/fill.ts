@@ -66,6 +66,12 @@ export function fillByRule(
 
   const dates = Object.keys(changes);
   return dates.length > 0
-    ? {draft: {...draft, ...readDraft(mergeDrafts(ofMonth, changes), site).tidy}, dates}
+    ? {
+        draft: {
+          ...draft,
+          ...readDraft(mergeDrafts(ofMonth, changes), site).tidy,
+        },
+        dates,
+      }
     : {refused: covered ? 'needsAdhan' : 'noDays'};
 }

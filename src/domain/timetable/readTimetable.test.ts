@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {timetableDaySchema} from '../../model/mosque';
 import {addMonths, weekdayOf} from '../time/dates';
-import {MAX_SHEET_LENGTH, readTimetable} from './readTimetable';
+import {readTimetable} from './readTimetable';
+import {MAX_SHEET_LENGTH} from './sheet/readRows';
 import {
   BERLIN,
   JANUARY,
@@ -441,7 +442,7 @@ describe('problems', () => {
     ['tooLarge', 'x'.repeat(MAX_SHEET_LENGTH + 1)],
     ['tooLarge', '6:15,'.repeat(500)],
     [
-      'noHeader',
+      'proposedColumns',
       sheetOf('', JAMAAS, day => [day.date, ...inPairs(day, 'jamaa')]),
     ],
     ['noDates', sheetOf(FIVE, ADHANS, day => timesOf(day))],

@@ -1,6 +1,6 @@
 import type {IsoDate} from '../../model/basics';
 import type {TimetableDay} from '../../model/mosque';
-import {datesOfMonth, twoDigits} from '../time/dates';
+import {dateRange, twoDigits} from '../time/dates';
 import type {Draft} from './cells';
 import type {CellProblem, SheetProblem} from './problems';
 import {dateOf, joinRows} from './sheet/joinRows';
@@ -27,8 +27,12 @@ export interface TimetableReading {
 const YEARS_BACK = 1;
 const YEARS_AHEAD = 2;
 
-const datesOf = (rows: SheetRow[], years: number): IsoDate[] =>
-  rows.flatMap(row => dateOf(row, years) ?? []).sort();
+/** Every date from the rows' first to their last. */
+function rangeOf(rows: SheetRow[], years: number): IsoDate[] {
+  const dates = rows.flatMap(row => dateOf(row, years) ?? []).sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  return first && last ? dateRange(first, last) : [];
+}
 
 const otherYear = (year: number, years: number): SheetProblem[] =>
   years === 0 ? [] : [{code: 'otherYear', value: String(year)}];
@@ -38,7 +42,10 @@ const otherYear = (year: number, years: number): SheetProblem[] =>
  * or a PDF. Whatever is not read with certainty is named in `problems`. A sheet
  * that ended in an earlier year is moved to the year of `month`.
  */
-export function readSheet(text: string, options: SheetOptions): TimetableReading {
+export function readSheet(
+  text: string,
+  options: SheetOptions,
+): TimetableReading {
   const {wanted, rows, problems, ...notes} = readRows(text, options);
   const given = rows.map(row => row.date.year).sort();
   const usual = given[given.length >> 1] ?? wanted.year;
@@ -50,15 +57,23 @@ export function readSheet(text: string, options: SheetOptions): TimetableReading
     date.year + years <= wanted.year + YEARS_AHEAD;
   const far = rows
     .filter(row => !isNear(row))
-    .map(({line, dateCell: value}): SheetProblem => ({code: 'farDate', line, value}));
+    .map(({line, dateCell: value}): SheetProblem => ({
+      code: 'farDate',
+      line,
+      value,
+    }));
 
   const near = rows.filter(isNear);
-  const dates = datesOf(near, years);
-  const joined = joinRows(near, years, [dates[0], dates.at(-1)], options);
+  const joined = joinRows(near, years, rangeOf(near, years), options);
   return {
     ...notes,
     ...joined,
-    problems: [...problems, ...otherYear(usual, years), ...joined.problems, ...far],
+    problems: [
+      ...problems,
+      ...otherYear(usual, years),
+      ...joined.problems,
+      ...far,
+    ],
   };
 }
 
@@ -74,9 +89,8 @@ export function readTimetable(
     : (ofMonth.at(-1)?.date.year ?? wanted.year);
   const years = wanted.year - year;
 
-  const dates = datesOf(rows, years);
-  const due = datesOfMonth(options.month).filter(
-    date => date >= (dates[0] ?? '') && date <= (dates.at(-1) ?? ''),
+  const due = rangeOf(rows, years).filter(date =>
+    date.startsWith(options.month),
   );
   const first = rows[0]?.date;
   if (first && ofMonth.length === 0 && due.length === 0) {
@@ -86,7 +100,7 @@ export function readTimetable(
   const joined = joinRows(
     ofMonth.filter(row => row.date.year === year),
     years,
-    [due[0], due.at(-1)],
+    due,
     options,
   );
   return {

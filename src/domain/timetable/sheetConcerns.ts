@@ -22,7 +22,9 @@ export function isOfConcern(
       : !hasColumn(table.draft, columnKey({prayer, kind}));
   }
   const isOfOneDay = code !== 'otherWeekday' && code !== 'emptyCells';
-  return code !== 'proposedColumns' && !(isOfOneDay && date && date < table.since);
+  return (
+    code !== 'proposedColumns' && !(isOfOneDay && date && date < table.since)
+  );
 }
 
 /** Tells of missing days in a row, or of far dates, as one problem. */
@@ -31,7 +33,12 @@ export function joinRuns(problems: readonly Problem[]) {
   for (const problem of problems) {
     const last = joined.at(-1);
     const lastDate = last?.code === 'missingDay' && (last.until ?? last.date);
-    if (last && lastDate && problem.code === 'missingDay' && problem.date === addDays(lastDate, 1)) {
+    if (
+      last &&
+      lastDate &&
+      problem.code === 'missingDay' &&
+      problem.date === addDays(lastDate, 1)
+    ) {
       last.until = problem.date;
     } else if (problem.code !== 'farDate' || last?.code !== 'farDate') {
       joined.push({...problem});

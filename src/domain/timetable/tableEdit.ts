@@ -1,6 +1,12 @@
 import {PRAYERS, perPrayer, type IsoDate} from '../../model/basics';
 import type {SheetDay} from '../../model/mosque';
-import {columnKey, mergeDrafts, type Draft, type DraftRow, type Site} from './cells';
+import {
+  columnKey,
+  mergeDrafts,
+  type Draft,
+  type DraftRow,
+  type Site,
+} from './cells';
 import {isError} from './problems';
 import {readDraft} from './readDraft';
 
@@ -59,7 +65,10 @@ export function withMissingAdhans(sheet: Draft, standIn: StandIn): Draft {
   }
   const filled = rows.map(([date, row]) => {
     const adhans = standIn(date);
-    return [date, {...row, ...Object.fromEntries(missing.map(key => [key, adhans[key]]))}];
+    return [
+      date,
+      {...row, ...Object.fromEntries(missing.map(key => [key, adhans[key]]))},
+    ];
   });
   return Object.fromEntries(filled);
 }
@@ -86,7 +95,10 @@ export function checkTable(
     site,
   );
   const noAdhans = Object.fromEntries(ADHAN_KEYS.map(key => [key, '']));
-  const tidy = mergeDrafts(read.tidy, withRows(() => noAdhans));
+  const tidy = mergeDrafts(
+    read.tidy,
+    withRows(() => noAdhans),
+  );
 
   const changes = changesIn({published, draft: tidy});
   const changedDates = Object.keys(changes).sort();
@@ -97,7 +109,10 @@ export function checkTable(
       .filter(day => changes[day.date])
       .map((day): SheetDay =>
         lent.includes(day.date)
-          ? {...day, ...perPrayer(prayer => ({...day[prayer], adhan: undefined}))}
+          ? {
+              ...day,
+              ...perPrayer(prayer => ({...day[prayer], adhan: undefined})),
+            }
           : day,
       ),
     withdrawn: changedDates.filter(date => !tidy[date]),

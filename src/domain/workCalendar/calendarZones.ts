@@ -75,7 +75,9 @@ export function zoneFinder(definitions: readonly string[]) {
     const defined = !iana && definedZone(bodies.get(id) ?? '');
     const isPlainName = /^(UTC|GMT|[CEW]ET)$/i.test(id);
     const name = iana ?? (isPlainName ? id : findIana(id)[0]);
-    return defined || (name && knownZoneName(name) ? namedZone(name) : undefined);
+    return (
+      defined || (name && knownZoneName(name) ? namedZone(name) : undefined)
+    );
   }
 
   const found = new Map<string, Zone | undefined>();

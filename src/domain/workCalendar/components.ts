@@ -29,7 +29,7 @@ export function* splitCalendar(file: string) {
   let open: RegExpExecArray | undefined;
   let ended = false;
   const markers = new RegExp(MARKER);
-  for (let marker; (marker = markers.exec(text)); ) {
+  for (let marker; (marker = markers.exec(text));) {
     const body = open && text.slice(open.index + open[0].length, marker.index);
     const name = open?.[2]?.toUpperCase();
     if (body && name === 'VCALENDAR') {

@@ -107,7 +107,10 @@ function* seriesOccurrences(
       yield occurrenceOf(series, ids, start, length);
     } else if (!moved.change.cancelled) {
       const shift = instantAt(moved.change.start) - moved.since;
-      yield occurrenceOf(moved.change, ids, {...start, wall: start.wall + shift});
+      yield occurrenceOf(moved.change, ids, {
+        ...start,
+        wall: start.wall + shift,
+      });
     }
   }
 }
@@ -131,7 +134,10 @@ export function* occurrencesOf(
 ): Generator<Occurrence> {
   const id = shortened(uid);
   const originals = entries.filter(entry => !entry.replaces);
-  const newest = originals.reduce((most, each) => Math.max(most, each.sequence), 0);
+  const newest = originals.reduce(
+    (most, each) => Math.max(most, each.sequence),
+    0,
+  );
   // Some programs give different events one UID. Their starts tell them apart.
   const mains = latest(
     originals.filter(entry => entry.sequence === newest),

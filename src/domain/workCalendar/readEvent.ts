@@ -80,7 +80,10 @@ export function readEvent(
 
   const [first] = named(properties, 'dtstart');
   const start = momentOf(first?.[3], first?.[1] ?? {});
-  const each = <T>(name: string, read: (value: unknown, params: Property[1]) => T) =>
+  const each = <T>(
+    name: string,
+    read: (value: unknown, params: Property[1]) => T,
+  ) =>
     named(properties, name).flatMap(([, params, , ...values]) =>
       values.filter(Boolean).map(value => read(value, params)),
     );

@@ -23,7 +23,7 @@ function* datesOf(
   }
   rule.until = toIcalTime(last);
   const iterator = new Bounded({rule, dtstart: toIcalTime(first)});
-  for (let time; (time = iterator.next()); ) {
+  for (let time; (time = iterator.next());) {
     yield time;
   }
 }

@@ -30,4 +30,11 @@ export function toIcalTime(wall: WallTime): ICAL.Time {
 }
 
 export const fromIcalTime = (time: ICAL.Time): WallTime =>
-  Date.UTC(time.year, time.month - 1, time.day, time.hour, time.minute, time.second);
+  Date.UTC(
+    time.year,
+    time.month - 1,
+    time.day,
+    time.hour,
+    time.minute,
+    time.second,
+  );

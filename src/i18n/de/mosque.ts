@@ -42,9 +42,11 @@ export const mosque = {
       'Am {{date}} ist der Adhan um {{adhan}}. Diese Zeit passt dann nicht und entfällt.',
     jumuahMisfit:
       'Diese Zeiten liegen nicht der Reihe nach zwischen Fajr und Maghrib.',
-    badRule: 'Gib eine Uhrzeit wie 13:30 oder Minuten nach dem Adhan wie +10 ein.',
+    badRule:
+      'Gib eine Uhrzeit wie 13:30 oder Minuten nach dem Adhan wie +10 ein.',
     notSaved: 'Noch nicht gespeichert: Eine der Regeln ist unklar.',
-    missingColumn: 'Dafür enthält die Tabelle keine Zeiten. Deine bisherigen werden übernommen.',
+    missingColumn:
+      'Dafür enthält die Tabelle keine Zeiten. Deine bisherigen werden übernommen.',
     saved: 'Deine Zeiten sind gespeichert',
     rules: 'Iqama und Jumu’ah nach Regel',
     table: 'Dein Gebetsplan',
@@ -102,7 +104,8 @@ export const mosque = {
     badEmail: 'Gib eine Adresse wie name@example.org ein.',
     addAdmin: 'Admin hinzufügen',
     removeMosque: 'Diese Moschee entfernen',
-    removeMosqueText: 'Die Moschee und alle veröffentlichten Zeiten werden endgültig gelöscht. Wer ihr folgt, sieht berechnete Zeiten. Um sie stattdessen zu übergeben, füge einen weiteren Admin hinzu.',
+    removeMosqueText:
+      'Die Moschee und alle veröffentlichten Zeiten werden endgültig gelöscht. Wer ihr folgt, sieht berechnete Zeiten. Um sie stattdessen zu übergeben, füge einen weiteren Admin hinzu.',
     removeTitle: '{{name}} als Admin entfernen?',
     removeText: 'Die veröffentlichten Zeiten bleiben.',
   },

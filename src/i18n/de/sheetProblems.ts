@@ -20,8 +20,10 @@ export const sheetProblems = {
       'Hier beginnt ein Anführungszeichen, das nicht am Ende seiner Zelle schließt. Zeilen darunter können deshalb fehlen.',
     noHeader:
       'Es ist unklar, welche Spalte was enthält. Setz eine Kopfzeile darüber, etwa Datum, Fajr, Fajr Iqama, Dhuhr.',
-    proposedColumns: 'Die Spalten haben keine Namen. Prüfe diesen Vorschlag und tippe an, was nicht stimmt.',
-    farDate: '„{{value}}“ liegt Jahre entfernt. Zeilen mit solchen Daten wurden ausgelassen.',
+    proposedColumns:
+      'Die Spalten haben keine Namen. Prüfe diesen Vorschlag und tippe an, was nicht stimmt.',
+    farDate:
+      '„{{value}}“ liegt Jahre entfernt. Zeilen mit solchen Daten wurden ausgelassen.',
     noDates:
       'Keine Spalte enthält das Datum oder den Tag des Monats. Hidschri-Daten allein reichen nicht.',
     unclearMonth:
@@ -35,8 +37,7 @@ export const sheetProblems = {
     unknownColumn:
       'Die Spalte „{{value}}“ wurde ausgelassen. Um sie zu nutzen, nenne sie etwa „Asr Iqama“.',
     missingColumn: 'Dafür enthält die Tabelle keine Zeiten.',
-    skippedLine:
-      '„{{value}}“ wurde ausgelassen. Trag Jumu’ah als Regel ein.',
+    skippedLine: '„{{value}}“ wurde ausgelassen. Trag Jumu’ah als Regel ein.',
     badDate:
       '„{{value}}“ ist kein gültiges Datum. Die Zeile wurde ausgelassen.',
     repeatedDay:

@@ -21,7 +21,8 @@ export const mosque = {
       notFound: 'The server does not know this mosque.',
       unknownAccount:
         'No account has this email. Ask them to create one in the app first.',
-      lastAdmin: 'A mosque needs one admin. Add another first, or remove the mosque.',
+      lastAdmin:
+        'A mosque needs one admin. Add another first, or remove the mosque.',
       limitReached:
         'An account can manage 20 mosques, and a mosque can have 20 admins.',
       impossibleTimes:
@@ -41,7 +42,8 @@ export const mosque = {
     jumuahMisfit: 'These times are not in order between Fajr and Maghrib.',
     badRule: 'Type a time like 13:30, or minutes after the adhan like +10.',
     notSaved: 'Not saved yet: one of the rules is not clear.',
-    missingColumn: 'The sheet has no times for this, so the ones that you have now are taken.',
+    missingColumn:
+      'The sheet has no times for this, so the ones that you have now are taken.',
     saved: 'Your times are saved',
     rules: 'Iqama and Jumu’ah by rule',
     table: 'Your table',
@@ -98,7 +100,8 @@ export const mosque = {
     badEmail: 'Enter an address like name@example.org.',
     addAdmin: 'Add admin',
     removeMosque: 'Remove this mosque',
-    removeMosqueText: 'The mosque and all of its published times are deleted for good. Its followers get calculated times. To hand it over instead, add another admin.',
+    removeMosqueText:
+      'The mosque and all of its published times are deleted for good. Its followers get calculated times. To hand it over instead, add another admin.',
     removeTitle: 'Remove {{name}} as admin?',
     removeText: 'The times that are published stay.',
   },

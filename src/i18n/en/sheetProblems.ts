@@ -19,7 +19,8 @@ export const sheetProblems = {
       'A quotation mark opens here and does not close at the end of its cell, so rows below it may not have been read.',
     noHeader:
       'It is not clear which column is which. Put a header above them, such as Date, Fajr, Fajr iqama, Dhuhr.',
-    proposedColumns: 'The sheet does not name its columns. Check this proposal, and tap any that is wrong.',
+    proposedColumns:
+      'The sheet does not name its columns. Check this proposal, and tap any that is wrong.',
     farDate: '“{{value}}” is years away. Rows with such dates were left out.',
     noDates:
       'No column holds the date or the day of the month. Hijri dates alone are not enough.',

@@ -40,7 +40,10 @@ export const MOSQUE_ROUTES = {
     summary: 'Read the published days of a month, or of several from it on',
     open: true,
     params: idParams,
-    query: z.object({month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/), months: z.coerce.number().int().min(1).max(36).optional()}),
+    query: z.object({
+      month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+      months: z.coerce.number().int().min(1).max(36).optional(),
+    }),
     reply: z.array(publishedDaySchema),
   },
   myMosques: {
@@ -74,12 +77,15 @@ export const MOSQUE_ROUTES = {
   publishMosqueDays: {
     method: 'PUT',
     url: '/mosques/:id/days',
-    summary: 'Publish days in place of those of the same dates, or withdraw days',
+    summary:
+      'Publish days in place of those of the same dates, or withdraw days',
     params: idParams,
-    body: z.object({
-      days: z.array(timetableDaySchema).max(MAX_DAYS_AT_ONCE),
-      withdrawn: z.array(dateSchema).max(MAX_DAYS_AT_ONCE).optional(),
-    }).refine(({days, withdrawn = []}) => days.length + withdrawn.length > 0),
+    body: z
+      .object({
+        days: z.array(timetableDaySchema).max(MAX_DAYS_AT_ONCE),
+        withdrawn: z.array(dateSchema).max(MAX_DAYS_AT_ONCE).optional(),
+      })
+      .refine(({days, withdrawn = []}) => days.length + withdrawn.length > 0),
     reply: mosqueSchema,
   },
   getMosqueAdmins: {

@@ -40,7 +40,10 @@ export function MosqueSearchSheet({
   }, [typed]);
 
   const answer = useRequest(
-    useCallback(async () => (q ? api.searchMosques({query: {q}}) : []), [api, q]),
+    useCallback(
+      async () => (q ? api.searchMosques({query: {q}}) : []),
+      [api, q],
+    ),
   );
   const found = answer.data
     ?.map(mosque => ({mosque, km: distanceKm(mosque, place)}))

@@ -2,7 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segmented} from '../../components/forms/Segmented';
 import {FRIDAY, addDays, startOfWeek} from '../../domain/time/dates';
-import {useAppDispatch, useAppSelector, useFormat} from '../../queries/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {selectAlmanac, selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';
 
@@ -14,12 +18,16 @@ export function SittingField() {
   const almanac = useAppSelector(selectAlmanac);
   const today = useAppSelector(selectToday);
   const chosen = useAppSelector(state => state.settings.jumuahSitting);
-  const sittings = almanac?.(startOfWeek(addDays(today, 6), FRIDAY)).jumuah ?? [];
+  const sittings =
+    almanac?.(startOfWeek(addDays(today, 6), FRIDAY)).jumuah ?? [];
   return sittings.length > 1 ? (
     <Labelled label={t('mosque.sitting')}>
       <Segmented
         label={t('mosque.sitting')}
-        options={sittings.map((time, value) => ({value, label: format.time(time)}))}
+        options={sittings.map((time, value) => ({
+          value,
+          label: format.time(time),
+        }))}
         value={chosen < sittings.length ? chosen : 0}
         onChange={jumuahSitting => dispatch(updateSettings({jumuahSitting}))}
       />

@@ -8,7 +8,10 @@ export function OutcomeBanners({outcome}: {outcome: CalendarOutcome}) {
   const {t} = useTranslation();
   if ('failure' in outcome) {
     return (
-      <Banner kind="error" text={t(`workCalendar.failure.${outcome.failure}`)} />
+      <Banner
+        kind="error"
+        text={t(`workCalendar.failure.${outcome.failure}`)}
+      />
     );
   }
   const problems = outcome.problems.slice(0, MOST_NAMED).map(({code, value}) =>

@@ -145,7 +145,9 @@ export function WorkCalendarScreen() {
           title={t('workCalendar.remove')}
           text={t('workCalendar.removeText')}
           confirmLabel={t('mosque.remove')}
-          onConfirm={() => run('remove', () => dispatch(removeCalendar(calendar)))}
+          onConfirm={() =>
+            run('remove', () => dispatch(removeCalendar(calendar)))
+          }
           onClose={() => setRemoving(false)}
         />
       )}

@@ -38,14 +38,18 @@ async function readCopy(uri: string, maxBytes: number) {
   const path = decodeURIComponent(copy.localUri.replace('file://', ''));
   try {
     const {size} = await RNFS.stat(path);
-    return size > maxBytes ? null : fromBase64(await RNFS.readFile(path, 'base64'));
+    return size > maxBytes
+      ? null
+      : fromBase64(await RNFS.readFile(path, 'base64'));
   } finally {
     await RNFS.unlink(path);
   }
 }
 
 /** Lets the user choose a file, and reads it. */
-export async function pickFile(maxBytes: number): Promise<Picked<{bytes: Uint8Array}>> {
+export async function pickFile(
+  maxBytes: number,
+): Promise<Picked<{bytes: Uint8Array}>> {
   try {
     const [{uri, name, size}] = await pick();
     const bytes = (size ?? 0) > maxBytes ? null : await readCopy(uri, maxBytes);
@@ -61,4 +65,5 @@ export async function pickFile(maxBytes: number): Promise<Picked<{bytes: Uint8Ar
   }
 }
 
-export const pickTextFile = (maxBytes: number) => pickFile(maxBytes).then(asText);
+export const pickTextFile = (maxBytes: number) =>
+  pickFile(maxBytes).then(asText);

@@ -9,7 +9,9 @@ export async function saveTextFile({name, mimeType, text}: TextFile) {
   return true;
 }
 
-export async function pickFile(maxBytes: number): Promise<Picked<{bytes: Uint8Array}>> {
+export async function pickFile(
+  maxBytes: number,
+): Promise<Picked<{bytes: Uint8Array}>> {
   const input = Object.assign(document.createElement('input'), {type: 'file'});
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
@@ -25,4 +27,5 @@ export async function pickFile(maxBytes: number): Promise<Picked<{bytes: Uint8Ar
     : {name: file.name, bytes: new Uint8Array(await file.arrayBuffer())};
 }
 
-export const pickTextFile = (maxBytes: number) => pickFile(maxBytes).then(asText);
+export const pickTextFile = (maxBytes: number) =>
+  pickFile(maxBytes).then(asText);

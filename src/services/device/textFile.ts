@@ -5,9 +5,7 @@ export interface TextFile {
 }
 
 export type Picked<Content> =
-  | ({name: string} & Content)
-  | 'cancelled'
-  | 'tooLarge';
+  ({name: string} & Content) | 'cancelled' | 'tooLarge';
 
 /** UTF-8, or UTF-16 after its byte-order mark. A bad byte becomes U+FFFD. */
 export async function decodeText(bytes: Uint8Array): Promise<string> {

@@ -60,7 +60,9 @@ export const refreshMosque =
     ]).catch(error => {
       const isRemoved =
         error instanceof ApiError && error.failure === 'notFound';
-      return isRemoved ? ([null, []] as [null, MosqueDay[]]) : Promise.reject(error);
+      return isRemoved
+        ? ([null, []] as [null, MosqueDay[]])
+        : Promise.reject(error);
     });
     await dispatch(storeDays(id, days));
 

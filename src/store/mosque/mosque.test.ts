@@ -1,7 +1,7 @@
 import {startTestServer} from '../../../server/testing/testServer';
 import {clockAt} from '../../domain/time/zones';
 import {mergeDrafts} from '../../domain/timetable/cells';
-import {checkMonth} from '../../domain/timetable/monthEdit';
+import {checkTable} from '../../domain/timetable/tableEdit';
 import {
   BERLIN,
   later,
@@ -13,7 +13,7 @@ import {updateSettings} from '../settings/settings';
 import {openPlanner} from '../testing/openPlanner';
 import {refreshMosque} from './cache';
 import {startMosque} from './start';
-import {keepMonth, openMonth, publishMonth} from './timetable';
+import {keepTable, openTable, publishTable} from './timetable';
 
 const JANUARY = monthOfDays('2027-01', ['iqama']);
 let server, admin, mosque;
@@ -152,9 +152,9 @@ describe('the cache', () => {
 describe('the editor', () => {
   async function editing(cells) {
     const phone = await device(admin);
-    const opened = await phone.dispatch(openMonth(mosque.id, '2027-01'));
+    const opened = await phone.dispatch(openTable(mosque.id, '2027-01'));
     const open = {...opened, draft: mergeDrafts(opened.draft, cells)};
-    await phone.dispatch(keepMonth(open));
+    await phone.dispatch(keepTable(open));
     return {phone, open};
   }
   const onServer = async day =>
@@ -168,11 +168,11 @@ describe('the editor', () => {
   test('typed cells survive a kill and a failed publish, also offline', async () => {
     const {phone, open} = await editing({'2027-01-20': {'fajr.jamaa': '6:4'}});
     admin.network = 'offline';
-    await expect(phone.dispatch(publishMonth(open))).rejects.toMatchObject({
+    await expect(phone.dispatch(publishTable(open))).rejects.toMatchObject({
       failure: 'offline',
     });
     const again = await device(admin, {storage: phone.storage});
-    expect(await again.dispatch(openMonth(mosque.id, '2027-01'))).toEqual(open);
+    expect(await again.dispatch(openTable(mosque.id, '2027-01'))).toEqual(open);
   });
 
   test("publishing keeps another admin's change to the same day", async () => {
@@ -181,7 +181,7 @@ describe('the editor', () => {
     });
     const theirs = withAsrIqama(25);
     await publish(theirs);
-    const done = await phone.dispatch(publishMonth(open));
+    const done = await phone.dispatch(publishTable(open));
 
     expect(await onServer(20)).toEqual({
       ...theirs[19],
@@ -189,7 +189,7 @@ describe('the editor', () => {
       isha: {adhan: theirs[19].isha.adhan},
     });
     expect(await onServer(21)).toEqual(theirs[20]);
-    expect(checkMonth(done, mosque).changedDates).toEqual([]);
+    expect(checkTable(done, mosque).changedDates).toEqual([]);
   });
 
   test('an emptied adhan is an error, and nothing is sent', async () => {
@@ -197,10 +197,10 @@ describe('the editor', () => {
       '2027-01-20': {'asr.adhan': ''},
       '2027-01-21': {'dhuhr.iqama': '13:15'},
     });
-    expect(checkMonth(open, mosque).errors).toEqual([
+    expect(checkTable(open, mosque).errors).toEqual([
       {code: 'noAdhan', date: '2027-01-20', prayer: 'asr', kind: 'adhan'},
     ]);
-    await expect(phone.dispatch(publishMonth(open))).rejects.toBeDefined();
+    await expect(phone.dispatch(publishTable(open))).rejects.toBeDefined();
     expect(await onServer(21)).toEqual(JANUARY[20]);
   });
 });

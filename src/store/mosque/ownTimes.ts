@@ -85,8 +85,12 @@ export const saveOwnTimes =
   (rules?: OwnRules): AppThunk<Promise<OwnTimes | null>> =>
   async (dispatch, getState, {newId}) => {
     const {place, ownTimes: before} = getState().settings;
-    const ownTimes =
-      place && {id: newId(), place, ...before, rules: rules ?? before?.rules ?? NO_RULES};
+    const ownTimes = place && {
+      id: newId(),
+      place,
+      ...before,
+      rules: rules ?? before?.rules ?? NO_RULES,
+    };
     return ownTimes && (await dispatch(updateSettings({ownTimes})))
       ? ownTimes
       : null;

@@ -4,7 +4,11 @@ import {draftOf} from '../../domain/timetable/readDraft';
 import {pickDays} from '../../domain/timetable/tableEdit';
 import {MAX_DAYS_AT_ONCE} from '../../model/api/mosques';
 import {FIRST_DATE, type IsoDate} from '../../model/basics';
-import {timetableDaySchema, type Mosque, type SheetDay} from '../../model/mosque';
+import {
+  timetableDaySchema,
+  type Mosque,
+  type SheetDay,
+} from '../../model/mosque';
 import type {OwnTimes} from '../../model/ownTimes';
 import {inChunks} from '../../services/db/engine/database';
 import type {AppThunk} from '../index';
@@ -35,12 +39,19 @@ const serverShelf =
     storageKey: `timetable/${selectUserId(getState())}/${id}`,
     mosque: () => api.getMosque({params: {id}}),
     async read(months) {
-      const replies = [...months].sort().reduce<string[]>(
-        // One request brings a year.
-        (starts, month) =>
-          month < addMonths(starts.at(-1) ?? '1000-01', 12) ? starts : [...starts, month],
-        [],
-      ).map(month => api.getMosqueDays({params: {id}, query: {month, months: 12}}));
+      const replies = [...months]
+        .sort()
+        .reduce<string[]>(
+          // One request brings a year.
+          (starts, month) =>
+            month < addMonths(starts.at(-1) ?? '1000-01', 12)
+              ? starts
+              : [...starts, month],
+          [],
+        )
+        .map(month =>
+          api.getMosqueDays({params: {id}, query: {month, months: 12}}),
+        );
       const days = (await Promise.all(replies)).flat();
       return inMonths(draftOf(days.map(day => day.times)), months);
     },
@@ -51,7 +62,10 @@ const serverShelf =
         await api.publishMosqueDays({params, body: {days: chunk}});
       }
       for (const chunk of inChunks(withdrawn, MAX_DAYS_AT_ONCE)) {
-        await api.publishMosqueDays({params, body: {days: [], withdrawn: chunk}});
+        await api.publishMosqueDays({
+          params,
+          body: {days: [], withdrawn: chunk},
+        });
       }
       // A failure here is made up for by the next refresh.
       dispatch(refreshMosque()).catch(() => undefined);

@@ -114,7 +114,10 @@ export const keepTable =
         keep('months', changed.length > 0 && changed),
         ...months.map(month => {
           const edit = pickEdit(open, date => date.startsWith(month));
-          return keep(month, changed.includes(month) && {mosque, month, ...edit});
+          return keep(
+            month,
+            changed.includes(month) && {mosque, month, ...edit},
+          );
         }),
       ]);
     } catch (error) {
@@ -124,7 +127,10 @@ export const keepTable =
   };
 
 const check =
-  (open: OpenTable, edit: TableEdit = open): AppThunk<ReturnType<typeof checkTable>> =>
+  (
+    open: OpenTable,
+    edit: TableEdit = open,
+  ): AppThunk<ReturnType<typeof checkTable>> =>
   (_dispatch, getState) =>
     checkTable(
       edit,
@@ -161,9 +167,15 @@ export const publishTable =
  * table as unsaved changes. Gives the number of the first, and the others.
  */
 export const importSoundDays =
-  (id: string, month: string, cells: Draft): AppThunk<Promise<{count: number; flawed: IsoDate[]}>> =>
+  (
+    id: string,
+    month: string,
+    cells: Draft,
+  ): AppThunk<Promise<{count: number; flawed: IsoDate[]}>> =>
   async dispatch => {
-    const open = await dispatch(addCells(await dispatch(openTable(id, month)), cells));
+    const open = await dispatch(
+      addCells(await dispatch(openTable(id, month)), cells),
+    );
     const {errors, changedDays, tidy} = dispatch(check(open));
     const flawed = [...new Set(errors.map(error => error.date))];
     const isSound = (date: IsoDate) =>

@@ -13,8 +13,7 @@ import type {AppThunk} from '../index';
 import {readEvents, storeCalendar} from './storeCalendar';
 
 export type CalendarOutcome =
-  | {count: number; problems: EventProblem[]}
-  | {failure: CalendarFailure};
+  {count: number; problems: EventProblem[]} | {failure: CalendarFailure};
 
 const addressKey = (id: string) => `calendar/${id}`;
 
@@ -113,6 +112,8 @@ export const removeCalendar =
         patch('workCalendar', id, {deleted: true, name: ''}),
         ...notice.map(event => remove('calendarEvent', event.id)),
       ];
-      await commit(await holdLivedTime(read, getState(), changes), [ERASE_ALL_EVENTS]);
+      await commit(await holdLivedTime(read, getState(), changes), [
+        ERASE_ALL_EVENTS,
+      ]);
     });
   };

@@ -10,6 +10,10 @@ export function startWorkCalendar(store: AppStore) {
       .dispatch(refreshCalendar())
       .catch(error => reportError('refresh calendar', error));
     // Only a lost connection is likely to be over within minutes.
-    return !(outcome && 'failure' in outcome && outcome.failure === 'unreachable');
+    return !(
+      outcome &&
+      'failure' in outcome &&
+      outcome.failure === 'unreachable'
+    );
   });
 }

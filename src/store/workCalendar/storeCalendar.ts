@@ -23,10 +23,9 @@ const REPEAT_DAYS = {back: 366, ahead: 731};
 /** Reads a calendar's text without holding up the screen. */
 export const readEvents =
   (text: string): AppThunk<Promise<CalendarReading>> =>
-  async (_dispatch, getState) => {
-    const {readCalendarInSteps} = await import(
-      '../../domain/workCalendar/readCalendar'
-    );
+  async (_dispatch, getState, {lull}) => {
+    const {readCalendarInSteps} =
+      await import('../../domain/workCalendar/readCalendar');
     const today = selectToday(getState());
     return inSlices(
       readCalendarInSteps(text, {
@@ -38,13 +37,14 @@ export const readEvents =
           to: addDays(today, REPEAT_DAYS.ahead),
         },
       }),
+      lull,
     );
   };
 
 /** A page at a time, so that the screens' reads get their turn. */
 async function storedEvents(repository: Repository) {
   const events = new Map<string, CalendarEvent>();
-  for (let after: string | undefined = ''; after !== undefined; ) {
+  for (let after: string | undefined = ''; after !== undefined;) {
     const id: string = after;
     const page = await repository.read(read => loadEventsAfter(read, id, PAGE));
     page.forEach(event => events.set(event.id, event));
@@ -70,7 +70,7 @@ export const storeCalendar =
     /** Whether it is still wanted, given the calendar as it now stands. */
     isWanted: (current?: WorkCalendar) => boolean = () => true,
   ): AppThunk<Promise<void>> =>
-  async (_dispatch, getState, {repository, now}) => {
+  async (_dispatch, getState, {repository, now, lull}) => {
     const [before] = await repository.read(read => read.all('workCalendar'));
     const timeZone = selectTimeZone(getState());
     const {put, erase} = await inSlices(
@@ -78,6 +78,7 @@ export const storeCalendar =
         prayableSeries: before?.prayableSeries ?? [],
         livedUntil: instantOf(selectToday(getState()), '00:00', timeZone),
       }),
+      lull,
     );
     // Too many rows go past the writer to make each a change. One of them is
     // one as well, which tells the screens to read events again.
@@ -85,7 +86,7 @@ export const storeCalendar =
       ...put.slice(0, 1).map(event => create('calendarEvent', event)),
       ...erase.slice(0, 1).map(gone => remove('calendarEvent', gone)),
     ];
-    const statements = await inSlices(statementsFor(put, erase));
+    const statements = await inSlices(statementsFor(put, erase), lull);
 
     await repository.run(async ({read, commit}) => {
       const [current] = await read.all('workCalendar');
@@ -104,7 +105,10 @@ export const storeCalendar =
             ? [remove('workCalendar', current.id)]
             : [];
         const changes = [calendar, ...replaced, ...notice];
- await commit(await holdLivedTime(read, getState(), changes), statements);
+        await commit(
+          await holdLivedTime(read, getState(), changes),
+          statements,
+        );
       }
     });
   };

@@ -110,8 +110,13 @@ export function namesItsColumns({header}: Table, columns: SheetColumn[]) {
   const isPrayer = ({name}: Label) => !!name && name !== 'other';
   const outOfLine =
     columns.some(column => column.holdsTimes && !column.name) &&
-    (header[0]?.cells ?? []).slice(columns.length).map(readLabel).some(isPrayer);
-  return columns.some(column => isPrayer(column) || column.standsFor) && !outOfLine;
+    (header[0]?.cells ?? [])
+      .slice(columns.length)
+      .map(readLabel)
+      .some(isPrayer);
+  return (
+    columns.some(column => isPrayer(column) || column.standsFor) && !outOfLine
+  );
 }
 
 export function findColumns(
@@ -161,7 +166,9 @@ export function findColumns(
 
   return {
     times,
-    hasPlainColumns: columns.some(({name, kind}) => !kind && PRAYERS.some(prayer => prayer === name)),
+    hasPlainColumns: columns.some(
+      ({name, kind}) => !kind && PRAYERS.some(prayer => prayer === name),
+    ),
     hasBothAsrs: columns.length < described.length,
     problems: unused.map(({title, index}) => ({
       code: 'unknownColumn',

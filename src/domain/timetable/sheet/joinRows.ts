@@ -1,6 +1,6 @@
 import {PRAYERS, dateSchema, type IsoDate} from '../../../model/basics';
 import type {TimetableDay} from '../../../model/mosque';
-import {dateRange, twoDigits, weekdayOf} from '../../time/dates';
+import {twoDigits, weekdayOf} from '../../time/dates';
 import {columnKey, type Draft, type Site} from '../cells';
 import type {CellProblem, SheetProblem} from '../problems';
 import {readDraft} from '../readDraft';
@@ -76,15 +76,15 @@ function looksLikeIqama(days: TimetableDay[]): boolean {
   return days.length >= 7 && isSet('dhuhr') && isSet('asr') && isSet('isha');
 }
 
-/** Makes days of rows, and names each date of `range` that has none. */
+/** Makes days of rows, and names each `due` date that has none. */
 export function joinRows(
   rows: SheetRow[],
   years: number,
-  range: [IsoDate?, IsoDate?],
+  due: IsoDate[],
   site: Site,
 ) {
   const gathered = gather(rows, years);
-  const missing = dateRange(range[0] ?? '', range[1] ?? '')
+  const missing = due
     .filter(date => !gathered.draft[date])
     .map((date): SheetProblem => ({code: 'missingDay', date}));
   const gaps = rows.length > 0 ? omissions(gathered.draft) : [];

@@ -26,7 +26,10 @@ const sunriseAfter = (prayer: Prayer): Slot[] =>
 /** Sheets give all adhans and then all jamaas, or each prayer's together. */
 const ORDERS: Slot[][] = [
   [
-    ...PRAYERS.flatMap(prayer => [...adhansOf(prayer), ...sunriseAfter(prayer)]),
+    ...PRAYERS.flatMap(prayer => [
+      ...adhansOf(prayer),
+      ...sunriseAfter(prayer),
+    ]),
     ...PRAYERS.map(jamaaOf),
   ],
   PRAYERS.flatMap(prayer => [
@@ -77,7 +80,11 @@ const cheapest = (fits: Fit[]) =>
   fits.reduce((best, fit) => (fit.cost < best.cost ? fit : best));
 
 /** Gives the columns slots in this order, at the least cost. */
-function align(order: Slot[], count: number, cost: (slot: Slot, column: number) => number) {
+function align(
+  order: Slot[],
+  count: number,
+  cost: (slot: Slot, column: number) => number,
+) {
   // The best fit of the columns so far, by how many slots it may have used.
   let fits: Fit[] = Array(order.length + 1).fill({cost: 0, slots: []});
   for (let column = 0; column < count; column++) {
@@ -118,7 +125,8 @@ export function proposeColumns(
     );
   const {slots} = cheapest(ORDERS.map(order => align(order, count, cost)));
   const hasBothAsrs = slots.some(slot => slot?.role === 'secondAsr');
-  const unwanted = hasBothAsrs && asrMadhab === 'hanafi' ? 'adhan' : 'secondAsr';
+  const unwanted =
+    hasBothAsrs && asrMadhab === 'hanafi' ? 'adhan' : 'secondAsr';
   return slots.map(slot =>
     !slot ||
     slot.role === 'sunrise' ||

@@ -43,7 +43,7 @@ function withYears(rows: SheetRow[], wanted: number): SheetRow[] {
 function split(text: string) {
   const refuse = (code: SheetProblem['code']) => ({
     tables: [],
-    problems: [{code}],
+    problems: [{code}] as SheetProblem[],
   });
   if (text.length > MAX_SHEET_LENGTH) {
     return refuse('tooLarge');

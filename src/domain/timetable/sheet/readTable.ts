@@ -1,6 +1,12 @@
 import type {IsoDate} from '../../../model/basics';
 import {FRIDAY, utcDate, weekdayOf} from '../../time/dates';
-import {JUMUAH, columnKey, type Column, type DraftRow, type Site} from '../cells';
+import {
+  JUMUAH,
+  columnKey,
+  type Column,
+  type DraftRow,
+  type Site,
+} from '../cells';
 import {isClock, splitClocks} from '../clock';
 import type {SheetProblem} from '../problems';
 import {weekdayIn} from './dateCell';
@@ -111,7 +117,9 @@ function propose(
   }));
   const named = timed.map((each, at): SheetColumn => {
     const {prayer = 'other', kind} = columns[at] ?? {};
-    return kind === 'jumuah' ? {...each, name: kind} : {...each, name: prayer, kind};
+    return kind === 'jumuah'
+      ? {...each, name: kind}
+      : {...each, name: prayer, kind};
   });
   return {proposal, named, isGuess: !usual};
 }
@@ -129,16 +137,16 @@ export function readTable(
   const described = describeColumns(table);
   const isNamed = namesItsColumns(table, described);
   const columns = isNamed ? described : describeColumns({...table, header: []});
-  const rest = columns.filter(
-    column => !column.holdsTimes && !column.name,
-  );
+  const rest = columns.filter(column => !column.holdsTimes && !column.name);
   const found = findDates(table, rest, wanted);
   if (!found || found.unclear) {
     return refuse(found ? 'unclearMonth' : 'noDates');
   }
 
   const timed = columns.filter(column => column.holdsTimes);
-  const guess = isNamed ? undefined : propose(table, timed, found.dates, options);
+  const guess = isNamed
+    ? undefined
+    : propose(table, timed, found.dates, options);
   const layout = findColumns(table, guess?.named ?? columns, options);
   if (layout.times.length === 0) {
     return {...refuse('noHeader'), proposal: guess?.proposal};
@@ -168,5 +176,11 @@ export function readTable(
   });
   const {hasBothAsrs} = layout;
   const hasPlainColumns = guess ? !guess.isGuess : layout.hasPlainColumns;
-  return {rows, problems: [], hasBothAsrs, hasPlainColumns, proposal: guess?.proposal};
+  return {
+    rows,
+    problems: [],
+    hasBothAsrs,
+    hasPlainColumns,
+    proposal: guess?.proposal,
+  };
 }

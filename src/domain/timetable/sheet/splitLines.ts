@@ -36,7 +36,9 @@ function separatorOf(text: string): string | undefined {
 /** "1 Fri 23 Rajab" is a day of the month and a Hijri date, in either order. */
 function splitDates(words: string[]): string[] {
   const numbers = words.flatMap((word, at) => (/^\d\d?$/.test(word) ? at : []));
-  const namesMonth = words.some(word => monthNamed(wordsOf(word)) !== undefined);
+  const namesMonth = words.some(
+    word => monthNamed(wordsOf(word)) !== undefined,
+  );
   const second = numbers.length === 2 && !namesMonth ? numbers[1] : undefined;
   return [words.slice(0, second), words.slice(second ?? words.length)].map(
     part => part.join(' '),

@@ -9,7 +9,11 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useSending} from '../../../hooks/useRequest';
 import type {IsoDate} from '../../../model/basics';
 import type {Place} from '../../../model/settings';
-import {useAppDispatch, useAppSelector, useFormat} from '../../../queries/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../../queries/useStore';
 import {saveOwnTimes} from '../../../store/mosque/ownTimes';
 import {importSoundDays} from '../../../store/mosque/timetable';
 import {selectToday} from '../../../store/selectors';
@@ -34,12 +38,17 @@ export function OwnSheetSection({place}: {place: Place}) {
   const importCells = (cells: Draft) =>
     send(async () => {
       const id = (await dispatch(saveOwnTimes()))?.id;
-      setResult(id ? await dispatch(importSoundDays(id, month, cells)) : undefined);
+      setResult(
+        id ? await dispatch(importSoundDays(id, month, cells)) : undefined,
+      );
     });
 
   function showTable(date: IsoDate) {
     setResult(undefined);
-    navigation.navigate('Timetable', {mosqueId: own?.id, month: date.slice(0, 7)});
+    navigation.navigate('Timetable', {
+      mosqueId: own?.id,
+      month: date.slice(0, 7),
+    });
   }
 
   return (
@@ -51,12 +60,17 @@ export function OwnSheetSection({place}: {place: Place}) {
         busy={busy}
         onPress={() => setImporting(true)}
       />
-      {result && <Banner text={t('ownTimes.imported', {count: result.count})} />}
+      {result && (
+        <Banner text={t('ownTimes.imported', {count: result.count})} />
+      )}
       {result && firstFlawed && (
         <Banner
           kind="warning"
           text={t('ownTimes.leftOut', {count: result.flawed.length})}
-          action={{label: t('ownTimes.table'), onPress: () => showTable(firstFlawed)}}
+          action={{
+            label: t('ownTimes.table'),
+            onPress: () => showTable(firstFlawed),
+          }}
         />
       )}
       {own && (

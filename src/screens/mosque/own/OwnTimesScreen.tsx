@@ -92,7 +92,9 @@ export function OwnTimesScreen() {
       {place && ownTimes ? (
         <>
           <Banner
-            text={t('ownTimes.resting', {city: placeName(ownTimes.place, locale)})}
+            text={t('ownTimes.resting', {
+              city: placeName(ownTimes.place, locale),
+            })}
           />
           <RemoveOwnTimes own={ownTimes} />
         </>

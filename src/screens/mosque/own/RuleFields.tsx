@@ -16,7 +16,12 @@ interface RuleFieldsProps {
 }
 
 /** A rule for each prayer's iqama and for Jumu'ah, with what it gives. */
-export function RuleFields({rules, unclear, onChange, onSubmit}: RuleFieldsProps) {
+export function RuleFields({
+  rules,
+  unclear,
+  onChange,
+  onSubmit,
+}: RuleFieldsProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const nameOf = useColumnName();
@@ -48,7 +53,9 @@ export function RuleFields({rules, unclear, onChange, onSubmit}: RuleFieldsProps
   return RULE_NAMES.map(name => (
     <TextField
       key={name}
-      label={name === 'jumuah' ? t('jumuah') : nameOf({prayer: name, kind: 'iqama'})}
+      label={
+        name === 'jumuah' ? t('jumuah') : nameOf({prayer: name, kind: 'iqama'})
+      }
       hint={hintOf(name)}
       error={unclear.includes(name) ? t('ownTimes.badRule') : null}
       value={rules[name]}

@@ -106,7 +106,9 @@ export function DaySheet({
           look="danger"
           label={t('timetable.clearDay')}
           onPress={() => {
-            onChange(Object.fromEntries(Object.keys(row).map(key => [key, ''])));
+            onChange(
+              Object.fromEntries(Object.keys(row).map(key => [key, ''])),
+            );
             onClose();
           }}
         />

@@ -51,7 +51,15 @@ export function ImportSheet({
   const {text, name} = useDeferredValue(source);
   const reading =
     text.trim() || name
-      ? readSheet(text, {lat, lng, timeZone, month, asrMadhab, plainKind, columns})
+      ? readSheet(text, {
+          lat,
+          lng,
+          timeZone,
+          month,
+          asrMadhab,
+          plainKind,
+          columns,
+        })
       : undefined;
 
   const dates = Object.keys(reading?.draft ?? {}).sort();
@@ -116,7 +124,9 @@ export function ImportSheet({
       ) : null}
       {reading && count > 0 && (
         <Button
-          label={reading.proposal ? t('timetable.confirmColumns', {take}) : take}
+          label={
+            reading.proposal ? t('timetable.confirmColumns', {take}) : take
+          }
           onPress={() => {
             onClose();
             onImport(reading.draft, plainKind);

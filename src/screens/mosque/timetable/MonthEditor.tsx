@@ -54,7 +54,8 @@ export function MonthEditor({
 }: MonthEditorProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {method, asrMadhab, nightRule, ownTimes} = useAppSelector(selectSettings);
+  const {method, asrMadhab, nightRule, ownTimes} =
+    useAppSelector(selectSettings);
   const ownAdhans = useAppSelector(selectStandIn);
   const editor = useTableEditor(opened);
   const {open} = editor;
@@ -66,8 +67,15 @@ export function MonthEditor({
 
   const standIn = isOwn ? ownAdhans : undefined;
   const checkMonth = (wanted: string) =>
-    checkTable(pickEdit(open, date => date.startsWith(wanted)), mosque, standIn);
-  const problemsIn = ({errors, warnings}: typeof check) => [...errors, ...warnings];
+    checkTable(
+      pickEdit(open, date => date.startsWith(wanted)),
+      mosque,
+      standIn,
+    );
+  const problemsIn = ({errors, warnings}: typeof check) => [
+    ...errors,
+    ...warnings,
+  ];
   const check = checkMonth(month);
   const toCheck = problemsIn(check).length;
   const changed =
@@ -123,7 +131,11 @@ export function MonthEditor({
           />
         )}
       </ChipRow>
-      <KindChoice label={t('timetable.shown')} value={kind} onChange={setKind} />
+      <KindChoice
+        label={t('timetable.shown')}
+        value={kind}
+        onChange={setKind}
+      />
     </>
   );
 
@@ -192,7 +204,10 @@ export function MonthEditor({
           })}
           confirmLabel={t('timetable.fillAdhans')}
           onConfirm={() =>
-            add(calculatedDraft(month, {...mosque, method, asrMadhab, nightRule}), 'adhan')
+            add(
+              calculatedDraft(month, {...mosque, method, asrMadhab, nightRule}),
+              'adhan',
+            )
           }
           onClose={closeTool}
         />

@@ -34,7 +34,14 @@ const MARKS = {error: '!', warning: '?', text: ''};
 /** The prayers' names, which stay in sight. */
 const STICKY = [1];
 
-export function MonthGrid({dates, kind, check, onOpen, header, footer}: MonthGridProps) {
+export function MonthGrid({
+  dates,
+  kind,
+  check,
+  onOpen,
+  header,
+  footer,
+}: MonthGridProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -49,21 +56,25 @@ export function MonthGrid({dates, kind, check, onOpen, header, footer}: MonthGri
   }
 
   return (
-    <ScrollView stickyHeaderIndices={STICKY} contentContainerStyle={styles.content}>
+    <ScrollView
+      stickyHeaderIndices={STICKY}
+      contentContainerStyle={styles.content}>
       <View style={styles.around}>{header}</View>
-<View aria-hidden><View style={[styles.cells, styles.head]}>
-        <View style={styles.date} />
-        {PRAYERS.map(prayer => (
-          <AppText
-            key={prayer}
-            {...CELL_TEXT}
-            variant="captionStrong"
-            tone="heading"
-            style={[styles.cell, prayer === 'maghrib' && styles.wide]}>
-            {t(`prayer.${prayer}`)}
-          </AppText>
-        ))}
-      </View></View>
+      <View aria-hidden>
+        <View style={[styles.cells, styles.head]}>
+          <View style={styles.date} />
+          {PRAYERS.map(prayer => (
+            <AppText
+              key={prayer}
+              {...CELL_TEXT}
+              variant="captionStrong"
+              tone="heading"
+              style={[styles.cell, prayer === 'maghrib' && styles.wide]}>
+              {t(`prayer.${prayer}`)}
+            </AppText>
+          ))}
+        </View>
+      </View>
       {dates.map(date => {
         const cells = PRAYERS.map(prayer => ({
           prayer,

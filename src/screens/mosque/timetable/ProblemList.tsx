@@ -46,10 +46,20 @@ export function ProblemList({problems: all, isOwn, onOpen}: ProblemListProps) {
   const textOf = useProblemText();
   const [limit, setLimit] = useState(FIRST_SHOWN);
 
-  const placeOf = ({line, date, until, prayer, kind}: (typeof problems)[number]) =>
+  const placeOf = ({
+    line,
+    date,
+    until,
+    prayer,
+    kind,
+  }: (typeof problems)[number]) =>
     [
       line && t('timetable.line', {line}),
-      date && [date, until ?? []].flat().map(each => format.date(each)).join(' – '),
+      date &&
+        [date, until ?? []]
+          .flat()
+          .map(each => format.date(each))
+          .join(' – '),
       prayer && kind && nameOf({prayer, kind}),
     ]
       .filter(Boolean)
@@ -73,7 +83,11 @@ export function ProblemList({problems: all, isOwn, onOpen}: ProblemListProps) {
                   {place}
                 </AppText>
               ) : null}
-              <AppText variant="small">{isOwn && problem.code === 'missingColumn' ? t('ownTimes.missingColumn') : textOf(problem)}</AppText>
+              <AppText variant="small">
+                {isOwn && problem.code === 'missingColumn'
+                  ? t('ownTimes.missingColumn')
+                  : textOf(problem)}
+              </AppText>
             </View>
           </View>
         );

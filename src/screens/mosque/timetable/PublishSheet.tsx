@@ -3,10 +3,7 @@ import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {datesOfMonth} from '../../../domain/time/dates';
-import {
-  checkTable,
-  type StandIn,
-} from '../../../domain/timetable/tableEdit';
+import {checkTable, type StandIn} from '../../../domain/timetable/tableEdit';
 import {useSending} from '../../../hooks/useRequest';
 import type {IsoDate} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
@@ -40,7 +37,9 @@ export function PublishSheet({
   const ends = [...new Set([months[0], months.at(-1)])];
   const words = open.isOwn ? 'own' : 'mosque';
   const title = t(`timetable.${words}.publishTitle`, {
-    month: ends.flatMap(each => (each ? format.date(`${each}-01`, 'month') : [])).join(' – '),
+    month: ends
+      .flatMap(each => (each ? format.date(`${each}-01`, 'month') : []))
+      .join(' – '),
   });
 
   if (errors.length > 0) {
