@@ -29,6 +29,8 @@ export interface EditorParams {
 export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   TimesSetup: undefined;
+  OwnTimes: undefined;
+  WorkCalendar: undefined;
   TaskEditor: EditorParams | undefined;
   Calendar: undefined;
   Search: undefined;

@@ -23,6 +23,10 @@ export const STACK_ROUTES: StackRoutes = {
         (await import('../screens/setup/TimesSetupScreen')).TimesSetupScreen,
     ),
   },
+  OwnTimes: {
+path: 'own-times', screen: onFirstUse(async () => (await import('../screens/mosque/own/OwnTimesScreen')).OwnTimesScreen)},
+  WorkCalendar: {
+path: 'work-calendar', screen: onFirstUse(async () => (await import('../screens/workCalendar/WorkCalendarScreen')).WorkCalendarScreen)},
   SignIn: {
     path: 'sign-in',
     screen: onFirstUse(

@@ -9,6 +9,7 @@ import {openDrafts} from './drafts';
 import {keepErrorLog} from './errorLog';
 import {createNotifier} from './reminders/notifier';
 import {createCloudServices} from './sync/cloudServices';
+import {calendarFeed} from './workCalendar/calendarFeed';
 
 export type Services = Awaited<ReturnType<typeof openServices>>;
 
@@ -27,6 +28,7 @@ export async function openServices(onWait?: () => void) {
     drafts: await openDrafts(core.storage),
     billing: createLocalBilling(core.storage),
     ...createCloudServices(core),
+    calendarFeed,
     lull,
     notifier: createNotifier(),
     companion: openCompanionLink(),

@@ -8,6 +8,7 @@ import {startMosque} from './mosque/start';
 import {startPremium} from './premium/start';
 import {startReminders} from './reminders/start';
 import {startPlanner} from './startPlanner';
+import {startWorkCalendar} from './workCalendar/start';
 
 async function start(onWait?: () => void): Promise<AppStore> {
   const store = createAppStore(await openServices(onWait));
@@ -16,6 +17,7 @@ async function start(onWait?: () => void): Promise<AppStore> {
   await startAccount(store);
   store.dispatch(keepClockRunning());
   startMosque(store);
+  startWorkCalendar(store);
   startReminders(store);
   startCompanions(store);
   return store;

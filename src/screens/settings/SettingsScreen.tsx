@@ -6,6 +6,7 @@ import {AccountSection} from '../account/AccountSection';
 import {MosqueAdminSection} from '../mosque/MosqueAdminSection';
 import {PremiumSection} from '../paywall/PremiumSection';
 import {NotificationSection} from '../reminders/NotificationSection';
+import {WorkCalendarSection} from '../workCalendar/WorkCalendarSection';
 import {AboutSection} from './AboutSection';
 import {AppearanceSection} from './AppearanceSection';
 import {BackupSection} from '../backup/BackupSection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
     <Screen title={t('more.Settings')}>
       <View style={styles.sections}>
         <TimesSection />
+        <WorkCalendarSection />
         <AppearanceSection />
         <NotificationSection />
         <AccountSection />
