@@ -24,9 +24,20 @@ export const STACK_ROUTES: StackRoutes = {
     ),
   },
   OwnTimes: {
-path: 'own-times', screen: onFirstUse(async () => (await import('../screens/mosque/own/OwnTimesScreen')).OwnTimesScreen)},
+    path: 'own-times',
+    screen: onFirstUse(
+      async () =>
+        (await import('../screens/mosque/own/OwnTimesScreen')).OwnTimesScreen,
+    ),
+  },
   WorkCalendar: {
-path: 'work-calendar', screen: onFirstUse(async () => (await import('../screens/workCalendar/WorkCalendarScreen')).WorkCalendarScreen)},
+    path: 'work-calendar',
+    screen: onFirstUse(
+      async () =>
+        (await import('../screens/workCalendar/WorkCalendarScreen'))
+          .WorkCalendarScreen,
+    ),
+  },
   SignIn: {
     path: 'sign-in',
     screen: onFirstUse(

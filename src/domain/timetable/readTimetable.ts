@@ -48,7 +48,7 @@ export function readSheet(
 ): TimetableReading {
   const {wanted, rows, problems, ...notes} = readRows(text, options);
   const given = rows.map(row => row.date.year).sort();
-  const usual = given[given.length >> 1] ?? wanted.year;
+  const usual = given[Math.floor(given.length / 2)] ?? wanted.year;
   const isOld =
     notes.namesYear && !given.includes(wanted.year) && usual < wanted.year;
   const years = isOld ? wanted.year - usual : 0;

@@ -68,7 +68,9 @@ function costOf({prayer, role}: Slot, text: string, date: IsoDate, site: Site) {
 }
 
 function median(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? Infinity;
+  return (
+    [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? Infinity
+  );
 }
 
 interface Fit {
