@@ -1,20 +1,24 @@
 import {useEffect, useState} from 'react';
 import type {Instant} from '../model/basics';
-import {useServices} from '../queries/useStore';
+import {useAppSelector, useServices} from '../queries/useStore';
+import {selectNow} from '../store/selectors';
 
 const SECOND = 1000;
 
 /** The time, to the second. Call it only in the leaf that shows seconds. */
 export function useSecond(): Instant {
   const {now} = useServices();
-  const [, redraw] = useState(0);
-  const instant = now();
+  const minute = useAppSelector(selectNow);
+  const [instant, setInstant] = useState(now);
+  // The store's minute changes on a resume too, before any timer has fired.
   useEffect(() => {
-    const timer = setTimeout(
-      () => redraw(count => count + 1),
-      SECOND - (now() % SECOND),
-    );
+    let timer: ReturnType<typeof setTimeout>;
+    const tick = () => {
+      setInstant(now());
+      timer = setTimeout(tick, SECOND - (now() % SECOND));
+    };
+    tick();
     return () => clearTimeout(timer);
-  });
+  }, [now, minute]);
   return instant - (instant % SECOND);
 }

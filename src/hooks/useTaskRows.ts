@@ -1,40 +1,65 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {followingPrayer} from '../domain/prayer/prayerDay';
-import type {PlacedItem} from '../domain/schedule/layOutDay';
+import type {PlacedItem} from '../domain/schedule/dayLayout';
 import type {TaskView} from '../domain/series/recurrence';
+import type {Prayer} from '../model/basics';
+import {useProjects} from '../queries/projects';
+import {useAppDispatch, useAppSelector, useFormat} from '../queries/useStore';
+import {selectAlmanac} from '../store/selectors';
 import {tickTask, untickTask} from '../store/tasks/status';
 import {useAppNavigation} from './useAppNavigation';
-import {useProjects} from '../queries/projects';
-import {useAppDispatch, useFormat} from '../queries/useStore';
+import {usePrayerName} from './usePrayerName';
 
-/** Words for what a placed item runs into, the overrun first. */
+/** Words for what a placed item runs into, the gravest first. */
 export function useClashWords() {
   const {t} = useTranslation();
   const format = useFormat();
-  return ({overrunMin, overlap, prayer}: PlacedItem): string[] => {
-    const words = [];
-    if (overrunMin > 0) {
-      const next = t(`prayer.${followingPrayer(prayer)}`);
+  const prayerName = usePrayerName();
+  const almanac = useAppSelector(selectAlmanac);
+
+  return ({
+    date,
+    noTimeFor,
+    moves,
+    overruns,
+    overrunMin,
+    overlap,
+  }: PlacedItem): string[] => {
+    const name = (prayer: Prayer) =>
+      prayerName(almanac?.(date).windows[prayer] ?? {prayer, isJumuah: false});
+    function names(prayers: Prayer[]) {
+      const all = prayers.map(name);
+      const last = all.pop();
+      return all.length > 0
+        ? t('common.and', {first: all.join(', '), last})
+        : last;
+    }
+
+    const moved =
+      moves.length > 0 ? [t('task.movesPrayer', {prayers: names(moves)})] : [];
+    const words: string[] = [];
+    if (noTimeFor.length > 0) {
       words.push(
-        t('task.overruns', {
-          prayer: next,
-          duration: format.duration(overrunMin),
-        }),
+        [t('task.leavesNoTime', {prayers: names(noTimeFor)}), ...moved].join(
+          ' · ',
+        ),
+      );
+    } else if (overruns) {
+      const duration = format.duration(overrunMin);
+      words.push(
+        overruns === 'bedtime'
+          ? t('task.pastBedtime', {duration})
+          : t('task.overruns', {prayer: name(overruns), duration}),
       );
     }
     if (overlap) {
       const duration = format.duration(overlap.minutes);
       words.push(
         overlap.kind === 'prayer'
-          ? t('task.overlapsPrayer', {
-              prayer: t(`prayer.${overlap.prayer}`),
-              duration,
-            })
+          ? t('task.overlapsPrayer', {prayer: name(overlap.prayer), duration})
           : t('task.overlaps', {title: overlap.title, duration}),
       );
     }
-    return words;
+    return words.length > 0 ? words : moved;
   };
 }
 
@@ -45,14 +70,10 @@ export function useTaskRows() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {byId} = useProjects();
-  const handlers = useMemo(
-    () => ({
-      onOpen: (taskId: string) => navigation.navigate('TaskEditor', {taskId}),
-      onToggle: (id: string, done: boolean) =>
-        dispatch(done ? tickTask(id) : untickTask(id)),
-    }),
-    [dispatch, navigation],
-  );
+  const onOpen = (taskId: string) =>
+    navigation.navigate('TaskEditor', {taskId});
+  const onToggle = (id: string, done: boolean) =>
+    dispatch(done ? tickTask(id) : untickTask(id));
 
   return (
     {task, checklist}: Pick<TaskView, 'task' | 'checklist'>,
@@ -65,14 +86,15 @@ export function useTaskRows() {
       format.duration(task.durationMin),
       project?.name,
       checklist.length > 0 && `${ticked}/${checklist.length}`,
-      task.priority !== 'none' && t(`priority.${task.priority}`),
       task.seriesId && t('task.repeats'),
     ];
     return {
-      ...handlers,
+      onOpen,
+      onToggle,
       id: task.id,
       title: task.title,
       done: task.status === 'done',
+      priority: task.priority,
       color: project?.color,
       detail: detail.filter(Boolean).join(' · '),
     };

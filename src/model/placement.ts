@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {instantSchema} from './basics';
+import {dateSchema, instantSchema} from './basics';
 
 /** The fields of a task that the scheduler keeps, and no form shows. */
 export const placementSchema = z.object({
@@ -10,10 +10,13 @@ export const placementSchema = z.object({
   notBefore: instantSchema.nullable(),
   /** Whether it stands in "Carried over" while open on a past day. */
   carriesOver: z.boolean(),
+  /** The day on which it was restored, and on which Today shows it. */
+  restoredOn: dateSchema.nullable(),
 });
 
 /** Those of a new one-off task. Rows of version 1 get the ones that they lack. */
 export const NEW_PLACEMENT: z.infer<typeof placementSchema> = {
   notBefore: null,
   carriesOver: true,
+  restoredOn: null,
 };

@@ -1,14 +1,17 @@
 import {useEffect} from 'react';
-import {DAY_KINDS} from '../domain/schedule/planDays';
+import {DAY_KINDS, carriedOver, laterTasks} from '../domain/schedule/planDays';
 import {addDays} from '../domain/time/dates';
-import type {Instant, IsoDate} from '../model/basics';
+import type {IsoDate} from '../model/basics';
 import {
-  loadCarried,
-  loadCaughtUp,
-  loadDayRows,
-} from '../services/db/queries/dayQueries';
+  countBacklog,
+  loadBacklog,
+  loadRestored,
+  type BacklogScope,
+} from '../services/db/queries/backlogQueries';
+import {loadDayRows} from '../services/db/queries/dayQueries';
+import {selectAlmanac, selectToday, selectUserId} from '../store/selectors';
 import {loadTimes} from '../store/times/times';
-import {useLiveRows} from './cache/useLiveQuery';
+import {useLiveQuery, useLiveRows} from './cache/useLiveQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
 
 /** The rows that `planDay` needs for each of these days. */
@@ -31,22 +34,53 @@ export function useDayRows(from: IsoDate, to: IsoDate) {
 export const useRowsAround = (date: IsoDate) =>
   useDayRows(addDays(date, -1), addDays(date, 1));
 
-/** Open tasks of earlier days, and those that were done `since`. */
-export const useCarriedRows = (
-  today: IsoDate,
-  since: Instant,
-  limit: number,
-  userId: string | null,
-) =>
-  useLiveRows(
-    ['carried', today, since, limit, userId],
-    ['task', 'checklistItem'],
-    async read => {
-      const open = await loadCarried(read, today, userId, limit);
-      const done = await loadCaughtUp(read, today, since);
-      return {
-        task: [...open.task, ...done.task],
-        checklistItem: [...open.checklistItem, ...done.checklistItem],
-      };
-    },
+function useBacklogScope(): BacklogScope {
+  const today = useAppSelector(selectToday);
+  const userId = useAppSelector(selectUserId);
+  const day = useAppSelector(selectAlmanac)?.(today);
+  return {
+    today,
+    userId,
+    since: day?.windows.fajr.adhan ?? 0,
+    hijriShift: day?.hijriShift ?? 0,
+  };
+}
+
+const TASK_KINDS = ['task', 'checklistItem'] as const;
+
+/** How many tasks are carried over, and how many wait in Later. */
+export function useBacklogCounts() {
+  const scope = useBacklogScope();
+  return useLiveQuery(['backlogCounts', scope], ['task'], read =>
+    countBacklog(read, scope),
   );
+}
+
+/** Both lists by priority. What was ticked today stays in them. */
+export function useBacklog() {
+  const scope = useBacklogScope();
+  const {today, userId, since, hijriShift} = scope;
+  const live = useLiveRows(['backlog', scope], TASK_KINDS, read =>
+    loadBacklog(read, scope),
+  );
+  return {
+    live,
+    carried: live.data
+      ? carriedOver(live.data, today, userId, since, hijriShift)
+      : [],
+    later: live.data ? laterTasks(live.data, userId, since) : [],
+  };
+}
+
+/** The open tasks of earlier days that were restored today. */
+export function useRestoredTasks() {
+  const {today, userId} = useBacklogScope();
+  const rows = useLiveRows(['restored', today], TASK_KINDS, read =>
+    loadRestored(read, today),
+  ).data;
+  return rows
+    ? carriedOver(rows, today, userId).filter(
+        view => view.task.restoredOn === today,
+      )
+    : [];
+}

@@ -1,4 +1,4 @@
-import {useState, type Ref} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
 import {TOUCH, radius, sora, themedStyles} from '../../theme';
@@ -8,16 +8,21 @@ import {Labelled} from './Labelled';
 
 interface StepperProps {
   label: string;
+  /** Drawn in place of the label, which still names the field. */
+  heading?: ReactNode;
   value: number;
   min: number;
   max: number;
   step?: number;
+  /** Accepts "7.5" and "7,5" too. */
+  decimal?: boolean;
   /** How the value reads while it is not being typed. */
   display?(value: number): string;
   onChange(value: number): void;
   /**
-   * Told of typed text that is out of range, and of null once it is not. With
-   * this the text stays for the user to correct; without, leaving resets it.
+   * For a form with its own Save: each valid key then counts at once, and this
+   * is told of text that is refused, and of null once it no longer is. Without
+   * it, typed text counts on leaving the field.
    */
   onInvalid?(text: string | null): void;
   /** The text that `onInvalid` last gave. */
@@ -26,32 +31,57 @@ interface StepperProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A whole number that can be stepped or typed. */
-export function Stepper(props: StepperProps) {
-  const {
-    label,
-    value,
-    min,
-    max,
-    step = 1,
-    display = String,
-    onChange,
-    onInvalid,
-    invalidText,
-  } = props;
+const LONG_TEXT = 10;
+
+/** A number that can be stepped or typed. */
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  decimal,
+  display = String,
+  onChange,
+  onInvalid,
+  invalidText,
+  heading,
+  inputRef,
+  style,
+}: StepperProps) {
   const {t} = useTranslation();
   const styles = useStepperStyles();
   const [typed, setTyped] = useState<string | null>(null);
-  const isValid = (text: string) =>
-    /^\s*[-+]?\d+\s*$/.test(text) && +text >= min && +text <= max;
+
+  function numberIn(written: string): number | null {
+    const pattern = decimal ? /^[-+]?\d+([.,]\d+)?$/ : /^[-+]?\d+$/;
+    const number = Number(written.replace(',', '.'));
+    return pattern.test(written.trim()) && number >= min && number <= max
+      ? number
+      : null;
+  }
+
   const text = typed ?? invalidText ?? null;
-  const invalid = text !== null && !isValid(text);
+  const invalid = text !== null && numberIn(text) === null;
+  const keypad = decimal ? 'decimal' : 'numeric';
 
   function type(next: string) {
+    const number = numberIn(next);
     setTyped(next);
-    onInvalid?.(isValid(next) ? null : next);
-    if (isValid(next)) {
-      onChange(Number(next));
+    onInvalid?.(number === null ? next : null);
+    if (onInvalid && number !== null) {
+      onChange(number);
+    }
+  }
+
+  /** A refused text stays in the field, with its error. */
+  function commit() {
+    const number = numberIn(typed ?? '');
+    if (number !== null && number !== value) {
+      onChange(number);
+    }
+    if (number !== null || onInvalid) {
+      setTyped(null);
     }
   }
 
@@ -63,9 +93,14 @@ export function Stepper(props: StepperProps) {
 
   return (
     <Labelled
-      label={label}
-      error={invalid ? t('common.wholeNumber', {min, max}) : null}
-      style={props.style}>
+      label={heading ? undefined : label}
+      error={
+        invalid
+          ? t(decimal ? 'common.number' : 'common.wholeNumber', {min, max})
+          : null
+      }
+      style={style}>
+      {heading}
       <View style={[styles.box, invalid && styles.invalid]}>
         <IconButton
           icon="minus"
@@ -77,23 +112,29 @@ export function Stepper(props: StepperProps) {
         />
         <View style={styles.middle}>
           <TextInput
-            ref={props.inputRef}
+            ref={inputRef}
             aria-label={label}
             aria-invalid={invalid}
             accessibilityHint={display(value)}
             // Phones' number pads have no minus sign.
-            inputMode={min < 0 ? 'text' : 'numeric'}
+            inputMode={min < 0 ? 'text' : keypad}
             selectTextOnFocus
             value={text ?? String(value)}
-            onFocus={() => setTyped(invalidText ?? String(value))}
-            onBlur={() => setTyped(null)}
+            onFocus={() => setTyped(text ?? String(value))}
+            onBlur={commit}
+            returnKeyType="done"
             onChangeText={type}
             style={styles.input}
           />
           {/* It covers the number: swapping the text would undo its selection. */}
           {text === null && (
             <View aria-hidden style={styles.cover}>
-              <AppText variant="strong" tone="heading" numberOfLines={1}>
+              <AppText
+                variant={
+                  display(value).length > LONG_TEXT ? 'smallStrong' : 'strong'
+                }
+                tone="heading"
+                style={styles.shown}>
                 {display(value)}
               </AppText>
             </View>
@@ -131,6 +172,7 @@ export const useStepperStyles = themedStyles(color => ({
     pointerEvents: 'none',
     backgroundColor: color.surface,
   },
+  shown: {textAlign: 'center'},
   input: {
     width: '100%',
     minHeight: TOUCH,

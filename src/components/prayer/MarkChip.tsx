@@ -1,20 +1,24 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {PrayerWindow} from '../../domain/prayer/prayerDay';
+import {usePrayerName} from '../../hooks/usePrayerName';
+import {PRAYER_MARKS, type PrayerMark} from '../../model/worship';
 import {
   useAppDispatch,
   useAppSelector,
   useFormat,
 } from '../../queries/useStore';
-import {PRAYER_MARKS, type PrayerMark} from '../../model/worship';
-import {markPrayer} from '../../store/day/prayerLog';
-import {selectNow, selectToday} from '../../store/selectors';
-import {Chip} from '../forms/Chip';
+import {markAsUsual, markPrayer} from '../../store/day/prayerLog';
+import {selectAlmanac, selectNow, selectToday} from '../../store/selectors';
+import {radius, space, themedStyles, type Tone} from '../../theme';
+import {AppText} from '../basics/AppText';
+import {Icon, type Glyph} from '../basics/Icon';
+import {Touch} from '../basics/Touch';
 import {ChoiceSheet} from '../sheets/ChoiceSheet';
-import type {Glyph} from '../basics/Icon';
 
 interface MarkChipProps {
-  window: Pick<PrayerWindow, 'date' | 'prayer' | 'adhan'>;
+  window: PrayerWindow;
   mark: PrayerMark;
 }
 
@@ -22,43 +26,68 @@ export const MARK_GLYPHS: Record<PrayerMark, Glyph> = {
   onTime: 'check-bold',
   jamaa: 'account-group',
   late: 'clock-outline',
-  missed: 'minus-thick',
+  missed: 'close-thick',
   unset: 'circle-outline',
 };
 
+const TONES = {
+  upcoming: 'heading',
+  due: 'primary',
+  onTime: 'onPrimary',
+  jamaa: 'onPrimary',
+  late: 'warning',
+  missed: 'error',
+} satisfies Record<string, Tone>;
+
 /**
- * A prayer's status, which opens the sheet that sets it. Today's later prayers
- * can be marked too, as a traveller may join two.
+ * A prayer's status. One tap marks a due prayer as usual; any other tap, or a
+ * long one, opens the choice. Today's later prayers can be marked too, as a
+ * traveller may join two.
  */
-export function MarkChip({window: {date, prayer, adhan}, mark}: MarkChipProps) {
+export function MarkChip({window, mark}: MarkChipProps) {
   const {t} = useTranslation();
   const format = useFormat();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
+  const name = usePrayerName()(window);
   const [open, setOpen] = useState(false);
+  const {date, prayer, adhan} = window;
   const due = useAppSelector(state => selectNow(state) >= adhan);
   const laterDay = useAppSelector(state => date > selectToday(state));
-  const name = t(`prayer.${prayer}`);
-  const unset = due
-    ? ({label: t('markSheet.open'), look: 'action'} as const)
-    : {label: t('markSheet.upcoming')};
-  const kept = mark === 'onTime' || mark === 'jamaa';
-  const chip =
+  const zone = useAppSelector(state => selectAlmanac(state)?.(date).timeZone);
+  const waiting = due ? 'due' : 'upcoming';
+  const look = mark === 'unset' ? waiting : mark;
+  const label =
     mark === 'unset'
-      ? unset
-      : ({label: t(`mark.${mark}`), look: kept ? 'filled' : 'chosen'} as const);
+      ? t(due ? 'markSheet.open' : 'markSheet.upcoming')
+      : t(`mark.${mark}`);
 
   return (
     <>
-      <Chip
-        {...chip}
-        spoken={t('markSheet.label', {prayer: name, status: chip.label})}
+      <Touch
+        aria-label={t('markSheet.label', {prayer: name, status: label})}
         disabled={laterDay && mark === 'unset'}
-        onPress={() => setOpen(true)}
-      />
+        onPress={() =>
+          look === 'due'
+            ? dispatch(markAsUsual(date, prayer, name))
+            : setOpen(true)
+        }
+        onLongPress={() => setOpen(true)}>
+        <View style={[styles.chip, styles[look]]}>
+          {(mark === 'late' || mark === 'missed') && (
+            <Icon name={MARK_GLYPHS[mark]} size={14} tone={TONES[mark]} />
+          )}
+          <AppText
+            variant={look === 'upcoming' ? 'caption' : 'captionStrong'}
+            tone={TONES[look]}>
+            {label}
+          </AppText>
+        </View>
+      </Touch>
       {open && (
         <ChoiceSheet
           title={t('markSheet.title', {prayer: name})}
-          subtitle={`${format.date(date)} · ${format.time(adhan)}`}
+          subtitle={`${format.date(date)} · ${format.time(adhan, zone)}`}
           options={PRAYER_MARKS.map(value => ({
             value,
             label: t(`mark.${value}`),
@@ -72,3 +101,21 @@ export function MarkChip({window: {date, prayer, adhan}, mark}: MarkChipProps) {
     </>
   );
 }
+
+const useStyles = themedStyles(color => ({
+  chip: {
+    minHeight: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.ms,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+  },
+  upcoming: {borderColor: color.outline},
+  due: {borderColor: color.primary},
+  onTime: {borderColor: color.primary, backgroundColor: color.primary},
+  jamaa: {borderColor: color.primary, backgroundColor: color.primary},
+  late: {borderColor: color.warning, backgroundColor: color.warningTint},
+  missed: {borderColor: color.error, backgroundColor: color.errorTint},
+}));

@@ -1,8 +1,7 @@
-import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {useCompact} from '../../hooks/useCompact';
+import {usePrayerName} from '../../hooks/usePrayerName';
 import {useFormat} from '../../queries/useStore';
 import {PRAYERS, type PerPrayer, type Prayer} from '../../model/basics';
 import type {PrayerMark} from '../../model/worship';
@@ -19,26 +18,28 @@ interface PrayerStripProps {
   onPress?(prayer: Prayer): void;
   /** Makes the five a group of radio buttons with this label. */
   choiceLabel?: string;
+  /** Prayers that cannot be chosen. */
+  disabled?: readonly Prayer[];
 }
 
-/** Five cells share a phone's width, so their text can grow only a little. */
-const CELL_TEXT = {
-  maxFontSizeMultiplier: 1.3,
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-};
+/** Above this text size, five cells no longer fit side by side. */
+const WRAPS_FROM = 1.3;
+const CELL_WIDTH = 58;
 
-export const PrayerStrip = memo(function Strip({
+export function PrayerStrip({
   day,
   outlined,
   marks,
   onPress,
   choiceLabel,
+  disabled,
 }: PrayerStripProps) {
-  const {t} = useTranslation();
+  const prayerName = usePrayerName();
   const format = useFormat();
   const styles = useStyles();
   const compact = useCompact();
+  const {fontScale} = useWindowDimensions();
+  const wide = fontScale > WRAPS_FROM && {minWidth: CELL_WIDTH * fontScale};
   const group = choiceLabel
     ? ({role: 'radiogroup', 'aria-label': choiceLabel} as const)
     : null;
@@ -46,15 +47,15 @@ export const PrayerStrip = memo(function Strip({
   return (
     <View {...group} style={[styles.strip, compact && styles.compact]}>
       {PRAYERS.map(prayer => {
-        const name = t(`prayer.${prayer}`);
+        const name = prayerName(day.windows[prayer]);
         const time = format.time(day.windows[prayer].adhan, day.timeZone);
         const mark = marks?.[prayer] ?? 'unset';
         const cell = {
           'aria-label': `${name} ${time}`,
-          style: [styles.cell, prayer === outlined && styles.outlined],
+          style: [styles.cell, wide, prayer === outlined && styles.outlined],
           children: (
             <>
-              <AppText {...CELL_TEXT} variant="captionStrong" tone="heading">
+              <AppText variant="captionStrong" tone="heading">
                 {name}
               </AppText>
               <View>
@@ -66,10 +67,9 @@ export const PrayerStrip = memo(function Strip({
                 )}
               </View>
               <AppText
-                {...CELL_TEXT}
                 variant="caption"
                 tone="heading"
-                style={compact && format.twelveHours && styles.tight}>
+                style={compact && format.twelveHours && !wide && styles.tight}>
                 {time}
               </AppText>
             </>
@@ -80,6 +80,7 @@ export const PrayerStrip = memo(function Strip({
             key={prayer}
             {...cell}
             {...(group && {role: 'radio', 'aria-checked': prayer === outlined})}
+            disabled={disabled?.includes(prayer)}
             onPress={() => onPress(prayer)}
           />
         ) : (
@@ -88,11 +89,12 @@ export const PrayerStrip = memo(function Strip({
       })}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(color => ({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 6,
     borderRadius: radius.lg,
     backgroundColor: color.pale,
@@ -101,10 +103,9 @@ const useStyles = themedStyles(color => ({
   compact: {padding: space.xs},
   cell: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: 6,
+    gap: 2,
+    paddingVertical: 5,
     paddingHorizontal: 2,
     borderWidth: 2,
     borderColor: color.clear,

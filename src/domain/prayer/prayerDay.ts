@@ -21,7 +21,6 @@ import {
   weekdayOf,
   wholeMinute,
 } from '../time/dates';
-import {calculateDay} from './calculate';
 import {callsUnder, type Call, type TimesSource} from './dayCalls';
 import {sleepEndingOn} from './sleep';
 
@@ -81,19 +80,16 @@ export function createAlmanac(
   const routine = basis.routine ?? DEFAULT_ROUTINE;
 
   return oncePerDate(date => {
-    const {calls, source, jumuah} = callsOn(date);
+    const {calls, source, jumuah, sunrise} = callsOn(date);
     const nextDate = addDays(date, 1);
     const nextFajr = callsOn(nextDate).calls.fajr.adhan;
-    const {sunrise} = calculateDay({date, ...basis.place, ...basis});
     const atJumuah = routine.attendsJumuah && weekdayOf(date) === FRIDAY;
     const windows = perPrayer(prayer => {
       const {adhan} = calls[prayer];
       const next =
         prayer === 'isha' ? nextFajr : calls[followingPrayer(prayer)].adhan;
       const end = Math.max(next, adhan + MINUTE);
-      // A timetable's Fajr may lie after the calculated sunrise, by a mistake.
-      const endsAtSunrise = prayer === 'fajr' && sunrise > adhan;
-      const lastsUntil = endsAtSunrise ? Math.min(sunrise, end) : end;
+      const lastsUntil = prayer === 'fajr' ? Math.min(sunrise, end) : end;
       const isJumuah = atJumuah && prayer === 'dhuhr';
       return {...calls[prayer], date, prayer, end, lastsUntil, isJumuah};
     });

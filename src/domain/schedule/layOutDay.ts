@@ -8,8 +8,8 @@ import {heldTimeOf} from './heldTimes';
 import {holdsTime, pinnedItems, placeTask} from './pinnedItems';
 import {slotFor} from './prayerSlots';
 import {gapsIn, gapsWithout, overlapOf, type Span} from './spans';
+import {byTurn} from './taskOrder';
 import {
-  byTurn,
   earliestStart,
   fittingStart,
   gapsFrom,
@@ -131,6 +131,7 @@ export function layOutDay(input: LayoutInput): DayLayout {
       layout.overnight.push(item);
     }
   }
+  // Noon lies within the event even if its midnights are another zone's.
   const noon = instantOf(date, '12:00', timeZone);
   layout.allDay = input.events.filter(
     event => event.allDay && event.start <= noon && noon < event.end,

@@ -1,10 +1,12 @@
-import type {IsoDate, Prayer} from '../../model/basics';
+import type {Instant, IsoDate, Prayer} from '../../model/basics';
 import type {Rows} from '../../model/entities';
 import type {Task} from '../../model/task';
 import type {PrayerMark} from '../../model/worship';
 import type {Almanac} from '../prayer/prayerDay';
-import {addDays} from '../time/dates';
+import {addDays, daysBetween} from '../time/dates';
 import {layOutDay, type DayLayout, type LayoutInput} from './layOutDay';
+import {missedOccurrences} from './missedOccurrences';
+import {byAge, byPriority, byPriorityThenAge} from './taskOrder';
 import {
   checklistsByTask,
   storedView,
@@ -73,26 +75,54 @@ export function planDay(
   return layOutDay(layoutInput(rows, date, context));
 }
 
-/** Earlier days' tasks that are open or were done `since`, newest first. */
+const isOpenSince = ({status, completedAt}: Task, since: Instant) =>
+  status === 'open' || (completedAt ?? 0) >= since;
+
+/**
+ * Earlier days' tasks that are open or were done `since`, by priority and then
+ * the newest first.
+ */
 export function carriedOver(
   rows: Rows<'task' | 'checklistItem'>,
   today: IsoDate,
   userId: string | null,
   since = Infinity,
+  hijriShift = 0,
 ): TaskView[] {
-  const carried = rows.task.filter(
-    task =>
-      !task.deleted &&
-      task.carriesOver &&
-      !task.later &&
-      (task.status === 'open' || (task.completedAt ?? 0) >= since) &&
-      task.date < today &&
-      isMine(task, userId),
-  );
   const checklists = checklistsByTask(rows.checklistItem);
-  return carried
-    .sort((a, b) => (a.date + a.id < b.date + b.id ? 1 : -1))
+  const carried = live(rows.task)
+    .filter(task => task.carriesOver)
     .map(task => storedView(task, checklists));
+  const missed = missedOccurrences(rows, today, hijriShift).filter(
+    view => !view.task.carriesOver,
+  );
+  return [...carried, ...missed]
+    .filter(
+      ({task}) =>
+        !task.later &&
+        task.date < today &&
+        isOpenSince(task, since) &&
+        isMine(task, userId),
+    )
+    .sort(
+      ({task: a}, {task: b}) =>
+        byPriority(a, b) || daysBetween(a.date, b.date) || byAge(a, b),
+    );
+}
+
+/** Tasks with no date that are open or were done `since`, by priority. */
+export function laterTasks(
+  rows: Rows<'task' | 'checklistItem'>,
+  userId: string | null,
+  since = Infinity,
+): TaskView[] {
+  const checklists = checklistsByTask(rows.checklistItem);
+  return live(rows.task)
+    .filter(
+      task => task.later && isOpenSince(task, since) && isMine(task, userId),
+    )
+    .map(task => storedView(task, checklists))
+    .sort(byPriorityThenAge);
 }
 
 export function prayerLogId(date: IsoDate, prayer: Prayer): string {

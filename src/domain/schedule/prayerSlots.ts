@@ -1,5 +1,5 @@
+import type {Instant} from '../../model/basics';
 import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
-import {MINUTE} from '../time/dates';
 import {congregationTime} from './anchors';
 import type {
   PlacedEvent,
@@ -34,36 +34,43 @@ function canObstruct(
   return anchorMode === 'fixed' || (anchorMode !== 'window' && !own);
 }
 
+const keptMinutes = (day: PrayerDay, window: PrayerWindow) =>
+  window.isJumuah ? JUMUAH_MIN : day.routine.prayerMin;
+
+/** The prayer at its own time. It needs a minute even where none is kept. */
+export const usualSlot = (day: PrayerDay, window: PrayerWindow): Span =>
+  spanFrom(
+    congregationTime(day, window),
+    Math.max(1, keptMinutes(day, window)),
+  );
+
 /** When to pray, given the pinned items in order of their start. */
 export function slotFor(
   day: PrayerDay,
   window: PrayerWindow,
   pinned: readonly PlacedItem[],
 ): PrayerSlot {
-  const minutes = window.isJumuah ? JUMUAH_MIN : day.routine.prayerMin;
-  // A prayer needs a free moment even where no minutes are kept for it.
-  const needed = Math.max(1, minutes);
+  const slotAt = (start: Instant) => spanFrom(start, keptMinutes(day, window));
   const obstacles = pinned.filter(item => canObstruct(item, window));
   const within = (span: Span) =>
     obstacles.filter(item => overlapOf(item, span) > 0);
 
-  const usual = congregationTime(day, window);
-  const atUsual = within(spanFrom(usual, needed));
-  if (atUsual.length === 0) {
-    return {...spanFrom(usual, minutes), state: 'usual', inTheWay: []};
+  const usual = usualSlot(day, window);
+  if (within(usual).length === 0) {
+    return {...slotAt(usual.start), state: 'usual', inTheWay: []};
   }
 
   const lasts = {start: window.adhan, end: window.lastsUntil};
   const start = window.isJumuah
-    ? day.jumuah.find(sitting => within(spanFrom(sitting, needed)).length === 0)
-    : gapsIn(lasts, obstacles).find(gap => lengthOf(gap) >= needed * MINUTE)
+    ? day.jumuah.find(sitting => within(slotAt(sitting)).length === 0)
+    : gapsIn(lasts, obstacles).find(gap => lengthOf(gap) >= lengthOf(usual))
         ?.start;
   const searched = {
-    start: Math.min(usual, lasts.start),
-    end: Math.max(start ?? lasts.end, usual + needed * MINUTE),
+    start: lasts.start,
+    end: Math.max(start ?? lasts.end, usual.end),
   };
-  const inTheWay = window.isJumuah ? atUsual : within(searched);
+  const inTheWay = within(window.isJumuah ? usual : searched);
   return start === undefined
-    ? {...spanFrom(usual, minutes), state: 'noTime', inTheWay}
-    : {...spanFrom(start, minutes), state: 'moved', inTheWay};
+    ? {...slotAt(usual.start), state: 'noTime', inTheWay}
+    : {...slotAt(start), state: 'moved', inTheWay};
 }

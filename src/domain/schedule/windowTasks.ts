@@ -1,21 +1,8 @@
 import type {Instant} from '../../model/basics';
-import {PRIORITIES} from '../../model/task';
 import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, wholeMinute} from '../time/dates';
 import {lengthOf, type Span} from './spans';
-
-export function byPriorityThenAge(
-  {task: a}: TaskView,
-  {task: b}: TaskView,
-): number {
-  const rank = PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority);
-  return rank || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
-}
-
-/** Tasks that joined a running window line up behind those that were in it. */
-export const byTurn = (a: TaskView, b: TaskView) =>
-  (a.task.notBefore ?? 0) - (b.task.notBefore ?? 0) || byPriorityThenAge(a, b);
 
 /** The part of a window that tasks may start in. Isha's ends at bedtime. */
 export function wakingPart(

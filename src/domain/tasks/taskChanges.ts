@@ -32,16 +32,16 @@ export function completeTask(
   });
 }
 
-/** A reopened task of an earlier day stands in "Carried over". */
-export function reopenTask(view: TaskView, carriesOver: boolean): Change[] {
-  return changeTask(view, {
-    status: 'open',
-    completedAt: null,
-    doneAt: null,
-    completedBy: null,
-    carriesOver,
-  });
-}
+export const REOPENED = {
+  status: 'open',
+  completedAt: null,
+  doneAt: null,
+  completedBy: null,
+} as const;
+
+/** The change that puts back the fields which `set` is about to overwrite. */
+export const undoOf = (task: Task, set: Partial<Task>): Change =>
+  patch('task', task.id, pick(task, Object.keys(set) as (keyof Task)[]));
 
 /** Records the plan of a day that has begun, before it is changed. */
 export function keepPastPlan(
@@ -51,13 +51,15 @@ export function keepPastPlan(
 ): Change[] {
   const timing = pick(before, TIMING_FIELDS);
   const replanned =
-    !after || TIMING_FIELDS.some(key => timing[key] !== after[key]);
+    !after ||
+    after.later ||
+    TIMING_FIELDS.some(key => timing[key] !== after[key]);
   const plan = {
     id: `${before.id}#${before.date}`,
     taskId: before.id,
     ...timing,
   };
-  return replanned && before.date <= today
+  return replanned && !before.later && before.date <= today
     ? [upsert('pastPlan', plan, {})]
     : [];
 }

@@ -1,6 +1,7 @@
 export const review = {
   review: {
-    invitation: 'Blick auf deine Gebete zurück, danke und plane voraus.',
+    invitation:
+      'Schau auf deine Gebete zurück, sei dankbar und plane den nächsten Tag.',
     excused: 'Dieser Tag ist durch eine Pause entschuldigt.',
     grateful: 'Wofür bist du dankbar?',
     gratefulExample: 'Alhamdulillah für …',
@@ -9,7 +10,15 @@ export const review = {
     savedAsTyped: 'Wird beim Tippen gespeichert.',
     notSaved: 'Dieser Text ist noch nicht gespeichert.',
     cutOff:
-      'Nur die ersten {{limit}} Zeichen werden gespeichert. Das sind {{length}}.',
+      'Nur die ersten {{limit}} Zeichen werden gespeichert. Dein Text hat {{length}}.',
+    leftovers: 'Noch offen',
+    toTomorrow: 'Auf morgen verschieben: {{title}}',
+    more: 'und {{count}} weitere',
+    makeTask: 'Als Aufgabe anlegen: {{line}}',
+    isTask: 'Eingeplant: {{line}}',
+    tomorrowEmpty:
+      'Noch ist nichts geplant. Ein Tipp macht aus einer Zeile deines Plans eine Aufgabe.',
+    openTomorrow: 'Tag öffnen',
     past: 'Frühere Rückblicke',
     nonePast: 'Hier erscheinen die Rückblicke früherer Tage.',
   },

@@ -9,11 +9,13 @@ export const settings = {
     resetAdjustments: 'Alle auf 0 setzen',
     prayerMin: 'Zeit für jedes Gebet',
     prayerMinHint:
-      'Gezählt ab der Iqama, sonst ab dem Adhan. Aufgaben im Zeitfenster werden darum herum geplant.',
+      'Gezählt ab der Iqama, sonst ab dem Adhan. Diese Zeit bleibt beim Planen frei.',
+    jumuah: 'Ich gehe zum Freitagsgebet',
+    jumuahHint: 'Freitags bleiben dafür 45 Minuten frei.',
     hijriShift: 'Hidschri-Datum verschieben',
     hijriDays_one: '{{days}} Tag',
     hijriDays_other: '{{days}} Tage',
-    hijriToday: 'Heute ist der {{date}}.',
+    hijriToday: 'Jetzt: {{date}}',
     appearance: 'Sprache und Aussehen',
     theme: 'Farbschema',
     themes: {

@@ -4,6 +4,15 @@ export const setup = {
     en: 'English',
     de: 'Deutsch',
   },
+  sleep: {
+    title: 'Schlaf',
+    span: '{{from}}–{{to}}',
+    untilFajr: '{{from}} bis Fajr',
+    hint: 'Aufgaben ohne feste Uhrzeit werden nicht in deine Schlafenszeit gelegt.',
+    bedtime: 'Schlafen gehen',
+    wakeTime: 'Aufstehen',
+    fromFajr: 'Ich bleibe ab Fajr wach',
+  },
   setup: {
     welcome: 'Plane deinen Tag rund um die fünf Gebete',
     promise: 'Offline, ohne Konto und ohne Werbung.',

@@ -10,10 +10,12 @@ export const settings = {
     prayerMin: 'Time kept for each prayer',
     prayerMinHint:
       'Counted from the iqama, or else from the adhan. Tasks in the window are planned around it.',
+    jumuah: 'I attend Jumu’ah',
+    jumuahHint: 'On Fridays, 45 minutes are kept for it.',
     hijriShift: 'Shift the Hijri date',
     hijriDays_one: '{{days}} day',
     hijriDays_other: '{{days}} days',
-    hijriToday: 'Today is {{date}}.',
+    hijriToday: 'Now: {{date}}',
     appearance: 'Language and look',
     theme: 'Theme',
     themes: {

@@ -4,6 +4,15 @@ export const setup = {
     en: 'English',
     de: 'Deutsch',
   },
+  sleep: {
+    title: 'Sleep',
+    span: '{{from}}–{{to}}',
+    untilFajr: '{{from}} until Fajr',
+    hint: 'Tasks that have no set time are kept out of your sleep.',
+    bedtime: 'Bedtime',
+    wakeTime: 'Getting up',
+    fromFajr: 'I stay up from Fajr',
+  },
   setup: {
     welcome: 'Plan your day around the five prayers',
     promise: 'Works offline, with no account and no ads.',

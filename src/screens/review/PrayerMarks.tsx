@@ -9,7 +9,8 @@ import {Pending} from '../../components/layout/Pending';
 import {isExcused} from '../../domain/practices/days';
 import {markOf} from '../../domain/schedule/planDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useDayRows} from '../../queries/day';
+import {usePrayerName} from '../../hooks/usePrayerName';
+import {useRowsAround} from '../../queries/day';
 import {useAppSelector} from '../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../model/basics';
 import {selectAlmanac} from '../../store/selectors';
@@ -22,9 +23,10 @@ interface PrayerMarksProps {
 /** A day's five prayer statuses, each of which can be changed. */
 export function PrayerMarks({date}: PrayerMarksProps) {
   const {t} = useTranslation();
+  const prayerName = usePrayerName();
   const navigation = useAppNavigation();
   const day = useAppSelector(selectAlmanac)?.(date);
-  const live = useDayRows(date, date);
+  const live = useRowsAround(date);
   const rows = live.data;
   if (!day) {
     return (
@@ -48,7 +50,7 @@ export function PrayerMarks({date}: PrayerMarksProps) {
           <View key={prayer} style={styles.row}>
             <Icon name={PRAYER_GLYPHS[prayer]} tone="primary" />
             <AppText variant="strong" tone="heading" style={styles.name}>
-              {t(`prayer.${prayer}`)}
+              {prayerName(day.windows[prayer])}
             </AppText>
             <MarkChip
               window={day.windows[prayer]}

@@ -9,8 +9,11 @@ import {useReviewRows} from '../../queries/reviews';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';
 import {REVIEW_FIELDS} from '../../store/review/dayReview';
-import {selectToday} from '../../store/selectors';
+import {selectPlanContext, selectToday} from '../../store/selectors';
+import {Leftovers} from './Leftovers';
+import {NextDay} from './NextDay';
 import {PastReviews} from './PastReviews';
+import {PlanLines} from './PlanLines';
 import {PrayerMarks} from './PrayerMarks';
 import {ReviewText} from './ReviewText';
 
@@ -19,6 +22,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
+  const context = useAppSelector(selectPlanContext);
   // Fajr must not turn the page under someone who is writing.
   const [openedOn] = useState(today);
   const asked = dateSchema.safeParse(route.params?.date).data ?? openedOn;
@@ -39,6 +43,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
         onStep={direction => show(addDays(date, direction))}
       />
       <PrayerMarks date={date} />
+      {context && date === today && <Leftovers date={date} context={context} />}
       <Pending live={live} />
       {REVIEW_FIELDS.map(field => (
         <ReviewText
@@ -48,6 +53,16 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
           stored={live.current ? (review?.[field] ?? '') : undefined}
         />
       ))}
+      {context && addDays(date, 1) >= today && (
+        <>
+          <PlanLines
+            date={date}
+            plan={live.current ? (review?.plan ?? '') : ''}
+            context={context}
+          />
+          <NextDay date={addDays(date, 1)} context={context} />
+        </>
+      )}
       <PastReviews before={date} />
     </Screen>
   );

@@ -1,12 +1,11 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {TextField} from '../../components/forms/TextField';
-import {useAppDispatch, useFormat} from '../../queries/useStore';
+import {useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {REVIEW_TEXT_LIMIT} from '../../model/worship';
-import {saveReviewText, type ReviewField} from '../../store/review/dayReview';
-import {latestOnly} from '../../services/latestOnly';
+import type {ReviewField} from '../../store/review/dayReview';
+import {useSavedText} from './useSavedText';
 
 interface ReviewTextProps {
   date: IsoDate;
@@ -19,15 +18,7 @@ interface ReviewTextProps {
 export function ReviewText({date, field, stored}: ReviewTextProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
-  const [typed, setTyped] = useState<string | null>(null);
-  const [failed, setFailed] = useState(false);
-  const [save] = useState(() =>
-    latestOnly(async (text: string) =>
-      setFailed(!(await dispatch(saveReviewText(date, field, text)))),
-    ),
-  );
-  const text = typed ?? stored ?? '';
+  const {text, failed, type} = useSavedText(date, field, stored);
   const cutOff =
     text.length > REVIEW_TEXT_LIMIT
       ? t('review.cutOff', {
@@ -46,18 +37,13 @@ export function ReviewText({date, field, stored}: ReviewTextProps) {
         error={cutOff}
         readOnly={stored === undefined}
         value={text}
-        onChangeText={next => {
-          setTyped(next);
-          save(next);
-        }}
-        // From then on, another device's edit shows.
-        onBlur={() => typed === stored && !failed && setTyped(null)}
+        onChangeText={type}
       />
       {failed && (
         <Banner
           kind="error"
           text={t('review.notSaved')}
-          action={{label: t('common.retry'), onPress: () => save(text)}}
+          action={{label: t('common.retry'), onPress: () => type(text)}}
         />
       )}
     </>

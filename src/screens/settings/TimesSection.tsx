@@ -12,9 +12,11 @@ import {
   useAppSelector,
   useFormat,
 } from '../../queries/useStore';
+import {placeName} from '../../i18n/placeName';
 import {MAX_HIJRI_SHIFT, MAX_PRAYER_MIN} from '../../model/settings';
 import {selectSettings, selectToday} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';
+import {SleepField} from '../setup/SleepField';
 import {AdjustmentsField} from './AdjustmentsField';
 import {signed} from './signed';
 
@@ -27,7 +29,7 @@ export function TimesSection() {
   const hijri = useHijriName(useAppSelector(selectToday));
   const basis = basisOf(settings);
   const source = [
-    settings.place?.cityLabel,
+    settings.place && placeName(settings.place, settings.locale),
     t(`setup.methods.${settings.method}`),
     settings.mosque?.name,
   ];
@@ -44,6 +46,16 @@ export function TimesSection() {
           onPress={() => navigation.navigate('TimesSetup')}
         />
         {basis && <AdjustmentsField basis={basis} />}
+        <SleepField />
+        <ListRow
+          icon="mosque"
+          title={t('settings.jumuah')}
+          detail={t('settings.jumuahHint')}
+          on={settings.attendsJumuah}
+          onPress={() =>
+            dispatch(updateSettings({attendsJumuah: !settings.attendsJumuah}))
+          }
+        />
       </View>
       <Labelled hint={t('settings.prayerMinHint')}>
         <Stepper

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
+import {ListRow} from '../../components/lists/ListRow';
 import {PrayerStrip} from '../../components/prayer/PrayerStrip';
 import {Segmented} from '../../components/forms/Segmented';
 import {HIGH_LATITUDE} from '../../domain/places/customs';
@@ -31,6 +32,19 @@ export function TimesForm() {
             <PrayerStrip day={createAlmanac(basis)(today)} />
           </Labelled>
           <MethodField />
+          {settings.onboarded && basis.method === 'Makkah' && (
+            <ListRow
+              icon="weather-night"
+              title={t('ramadanIsha.setting')}
+              detail={t('ramadanIsha.settingHint')}
+              on={basis.lateRamadanIsha === true}
+              onPress={() =>
+                dispatch(
+                  updateSettings({lateRamadanIsha: !basis.lateRamadanIsha}),
+                )
+              }
+            />
+          )}
           <Labelled label={t('setup.madhab')} hint={t('setup.madhabHint')}>
             <Segmented
               label={t('setup.madhab')}

@@ -9,6 +9,7 @@ import {updateSettings} from '../../store/settings/settings';
 import {radius, space, themedStyles} from '../../theme';
 import {ImportBackupButton} from '../backup/ImportBackupButton';
 import {LanguageField} from './LanguageField';
+import {SleepField} from './SleepField';
 import {TimesForm} from './TimesForm';
 
 export function WelcomeScreen() {
@@ -36,6 +37,7 @@ export function WelcomeScreen() {
       </View>
       <LanguageField />
       <TimesForm />
+      {located && <SleepField />}
       {!located && <ImportBackupButton look="plain" />}
     </Screen>
   );

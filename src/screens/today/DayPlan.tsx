@@ -1,119 +1,104 @@
-import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useReducer, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/basics/AppText';
-import {Banner} from '../../components/basics/Banner';
-import {Chip} from '../../components/forms/Chip';
-import {Pending} from '../../components/layout/Pending';
-import {PrayerStrip} from '../../components/prayer/PrayerStrip';
-import {nextPrayer} from '../../domain/prayer/prayerDay';
-import {itemsOf} from '../../domain/schedule/layOutDay';
-import {
-  markOf,
-  planDay,
-  type PlanContext,
-} from '../../domain/schedule/planDays';
-import {dateAt} from '../../domain/time/zones';
-import {useRowsAround} from '../../queries/day';
-import {useAppSelector, useFormat} from '../../queries/useStore';
-import {perPrayer, type IsoDate} from '../../model/basics';
-import {selectNow, selectToday} from '../../store/selectors';
-import {space} from '../../theme';
-import {CarriedOver} from './CarriedOver';
-import {DayBlocks} from './DayBlocks';
+import {Swipe} from '../../components/layout/Swipe';
+import {List} from '../../components/lists/List';
+import {addDays} from '../../domain/time/dates';
+import type {PlanContext} from '../../domain/schedule/planDays';
+import {useDayName} from '../../hooks/useDayName';
+import type {IsoDate} from '../../model/basics';
+import {AddButton} from './AddButton';
 import {DayEnd} from './DayEnd';
-import {TaskOptions} from './TaskOptions';
-import {STRIP_OVERLAP} from './TodayHero';
-import {useRunningBlockInSight, type BlockScrolling} from './useBlockScrolling';
+import {CLOSED_VIEW, DayViewContext, reduceDayView} from './dayView';
+import type {Entry} from './entries';
+import {DayHeader} from './header/DayHeader';
+import {SlimBar} from './header/SlimBar';
+import {EntryRow} from './rows/EntryRow';
+import {DaySheets} from './sheets/DaySheets';
+import {useDayPlan} from './useDayPlan';
+import {HEADER_HEIGHT, ROW_HEIGHT, useDayScrolling} from './useDayScrolling';
 
 interface DayPlanProps {
   date: IsoDate;
   context: PlanContext;
   onDate(date: IsoDate): void;
-  scrolling: BlockScrolling;
 }
 
-export function DayPlan({date, context, onDate, scrolling}: DayPlanProps) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const now = useAppSelector(selectNow);
-  const today = useAppSelector(selectToday);
-  const live = useRowsAround(date);
-  const rows = live.data;
-  const layout = useMemo(
-    () => rows && planDay(rows, date, context),
-    [rows, date, context],
-  );
-  const [optionsFor, setOptionsFor] = useState<string | null>(null);
-  useRunningBlockInSight(scrolling, live.current && date === today);
+/** Where the header's own countdown has left the screen. */
+const SLIM_FROM = 120;
+const NO_ENTRIES: Entry[] = [];
 
+const keyOf = (entry: Entry) => entry.key;
+const typeOf = (entry: Entry) => entry.type;
+const renderEntry = (entry: Entry) => <EntryRow entry={entry} />;
+
+export function DayPlan({date, context, onDate}: DayPlanProps) {
+  const dayName = useDayName();
+  const [view, changeView] = useReducer(reduceDayView, CLOSED_VIEW);
+  const [scrolled, setScrolled] = useState(false);
+  const {live, input, layout, entries, newest, isToday, isEmpty, behind, slot} =
+    useDayPlan(date, context, view);
+  const {list, showBlock, noteOffset} = useDayScrolling(
+    date,
+    live.current ? entries : undefined,
+    newest,
+  );
   const day = context.almanac(date);
-  const next = nextPrayer(context.almanac, now);
-  const calendarDate = dateAt(now, format.timeZone);
-  const items = layout ? [...layout.beforeFajr, ...itemsOf(layout)] : [];
-  const chosen = items.find(item => item.id === optionsFor);
 
   return (
-    <View style={styles.plan}>
-      <PrayerStrip
-        day={day}
-        outlined={next.date === date ? next.prayer : null}
-        marks={rows && perPrayer(prayer => markOf(rows, date, prayer))}
-        onPress={scrolling.showBlock}
-      />
-      {date !== today && (
-        <View style={styles.centred}>
-          <Chip
-            icon="calendar-today"
-            look="action"
-            label={t('today.backToToday')}
-            onPress={() => onDate(today)}
+    <DayViewContext value={changeView}>
+      <View style={styles.plan}>
+        <Swipe onStep={direction => onDate(addDays(date, direction))}>
+          <List
+            ref={list}
+            items={entries ?? NO_ENTRIES}
+            keyOf={keyOf}
+            typeOf={typeOf}
+            renderItem={renderEntry}
+            rowHeight={ROW_HEIGHT}
+            headerHeight={HEADER_HEIGHT}
+            inset={0}
+            onScroll={offset => {
+              noteOffset(offset);
+              setScrolled(offset > SLIM_FROM);
+            }}
+            header={
+              <DayHeader
+                date={date}
+                context={context}
+                prayerLog={live.data?.prayerLog}
+                behind={behind}
+                slotState={slot?.state}
+                slotStart={slot?.start}
+                onDate={onDate}
+                onPrayer={showBlock}
+              />
+            }
+            footer={
+              <DayEnd
+                day={day}
+                loaded={live.data !== undefined}
+                failed={live.failed}
+                retry={live.retry}
+                isEmpty={isEmpty}
+              />
+            }
           />
-        </View>
+        </Swipe>
+        {scrolled && (
+          <SlimBar
+            almanac={context.almanac}
+            dayName={isToday ? undefined : dayName(date)}
+            behind={behind}
+            onPress={() => list.current?.scrollToTop()}
+          />
+        )}
+        <AddButton day={day} />
+      </View>
+      {view.sheet && input && layout && (
+        <DaySheets sheet={view.sheet} input={input} layout={layout} />
       )}
-      {date === today && calendarDate > today && (
-        <Banner
-          text={t('today.afterMidnight', {day: format.date(today, 'dayName')})}
-          action={{
-            label: t('today.planComing', {
-              day: format.date(calendarDate, 'dayName'),
-            }),
-            onPress: () => onDate(calendarDate),
-          }}
-        />
-      )}
-      {date === today && (
-        <CarriedOver today={today} since={day.windows.fajr.adhan} />
-      )}
-      <Pending live={live} />
-      {layout && rows && (
-        <DayBlocks
-          layout={layout}
-          rows={rows}
-          onOptions={setOptionsFor}
-          blockRefs={scrolling.blocks}
-        />
-      )}
-      {live.current && items.length === 0 && date >= today && (
-        <AppText variant="small" tone="muted" style={styles.hint}>
-          {t('today.firstTask')}
-        </AppText>
-      )}
-      {layout && <DayEnd day={day} />}
-      {chosen?.kind === 'task' && rows && (
-        <TaskOptions
-          item={chosen}
-          rules={rows.task}
-          day={day}
-          onClose={() => setOptionsFor(null)}
-        />
-      )}
-    </View>
+    </DayViewContext>
   );
 }
 
-const styles = StyleSheet.create({
-  plan: {gap: space.ms, marginTop: -STRIP_OVERLAP, paddingHorizontal: space.md},
-  centred: {alignItems: 'center'},
-  hint: {marginTop: space.sm, textAlign: 'center'},
-});
+const styles = StyleSheet.create({plan: {flex: 1}});

@@ -11,8 +11,7 @@ import {dateSchema, type IsoDate} from '../../model/basics';
 import {selectPlanContext, selectToday} from '../../store/selectors';
 import {space, themedStyles} from '../../theme';
 import {DayPlan} from './DayPlan';
-import {TodayHero} from './TodayHero';
-import {useBlockScrolling} from './useBlockScrolling';
+import {TodayHero} from './header/TodayHero';
 
 function LightStatusBar() {
   return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
@@ -32,8 +31,6 @@ export function TodayScreen({
   const showDate = (shown: IsoDate) =>
     navigation.setParams({date: shown === today ? undefined : shown});
 
-  const scrolling = useBlockScrolling();
-
   // A new day brings the screen back to today.
   const lastToday = useRef(today);
   useEffect(() => {
@@ -46,20 +43,12 @@ export function TodayScreen({
   return (
     <View role="main" style={[styles.screen, {paddingTop: insets.top}]}>
       <LightStatusBar />
-      <ScrollView
-        ref={scrolling.scroller}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}>
-        <View ref={scrolling.content} collapsable={false}>
-          <TodayHero date={date} onDate={showDate} />
-          {context ? (
-            <DayPlan
-              date={date}
-              context={context}
-              onDate={showDate}
-              scrolling={scrolling}
-            />
-          ) : (
+      <View style={styles.page}>
+        {context ? (
+          <DayPlan date={date} context={context} onDate={showDate} />
+        ) : (
+          <ScrollView>
+            <TodayHero date={date} onDate={showDate} />
             <View style={styles.setup}>
               <Banner
                 text={t('today.setupBanner')}
@@ -69,17 +58,15 @@ export function TodayScreen({
                 }}
               />
             </View>
-          )}
-        </View>
-      </ScrollView>
+          </ScrollView>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(color => ({
   screen: {flex: 1, backgroundColor: color.hero},
-  scroller: {backgroundColor: color.background},
-  // Room for the last row to clear a toast.
-  content: {paddingBottom: 80},
+  page: {flex: 1, backgroundColor: color.background},
   setup: {padding: space.md},
 }));

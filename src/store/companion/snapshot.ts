@@ -6,7 +6,8 @@ import {
 import {addDays, dateRange} from '../../domain/time/dates';
 import type {Snapshot} from '../../model/companion';
 import {loadTickIds} from '../../services/companion/tickLedger';
-import {loadCarried, loadDayRows} from '../../services/db/queries/dayQueries';
+import {loadCarried} from '../../services/db/queries/backlogQueries';
+import {loadDayRows} from '../../services/db/queries/dayQueries';
 import type {AppThunk} from '../index';
 import {selectPlanContext, selectToday, selectUserId} from '../selectors';
 import {wordingOf} from './wording';

@@ -32,7 +32,7 @@ export function wordingOf(state: AppState): Wording {
       waiting: t('companion.waiting'),
       allDone: t('companion.allDone'),
     },
-    carried: t('today.carried'),
+    carried: t('backlog.carried'),
     moreOnPhone: t('companion.moreOnPhone'),
     time,
     name: window => t(`prayer.${window.prayer}`),

@@ -1,7 +1,11 @@
 import {prayerLogId} from '../../domain/schedule/planDays';
+import {i18n} from '../../i18n';
 import type {IsoDate, Prayer} from '../../model/basics';
 import {upsert} from '../../model/change';
 import type {PrayerMark} from '../../model/worship';
+import {loadRecentMarks} from '../../services/db/queries/dayQueries';
+import type {AppThunk} from '../index';
+import {showToast} from '../toast/slice';
 import {write} from '../write';
 
 export function prayerMarkChange(
@@ -15,3 +19,33 @@ export function prayerMarkChange(
 
 export const markPrayer = (date: IsoDate, prayer: Prayer, status: PrayerMark) =>
   write([prayerMarkChange(date, prayer, status)]);
+
+/**
+ * Marks a prayer "on time" or "in congregation", whichever it has lately been
+ * more often. The toast offers the other one.
+ */
+export const markAsUsual =
+  (date: IsoDate, prayer: Prayer, name: string): AppThunk<Promise<boolean>> =>
+  dispatch =>
+    dispatch(
+      write(async read => {
+        const recent = await loadRecentMarks(read, prayer, date);
+        const count = (status: PrayerMark) =>
+          recent.filter(log => log.status === status).length;
+        const [usual, other] =
+          count('jamaa') > count('onTime')
+            ? (['jamaa', 'onTime'] as const)
+            : (['onTime', 'jamaa'] as const);
+        dispatch(
+          showToast({
+            text: `${name}: ${i18n.t(`mark.${usual}`)}`,
+            offer: {
+              label: i18n.t(`mark.${other}`),
+              changes: [prayerMarkChange(date, prayer, other)],
+            },
+            undo: [prayerMarkChange(date, prayer, 'unset')],
+          }),
+        );
+        return [prayerMarkChange(date, prayer, usual)];
+      }),
+    );

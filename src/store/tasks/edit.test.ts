@@ -17,7 +17,7 @@ import {selectNow, selectPlanContext} from '../selectors';
 import {openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
 import {saveTask} from './edit';
-import {replanForToday} from './move';
+import {replanForToday} from './replan';
 import {tickTask} from './status';
 
 /** What the editor works out for a draft. */

@@ -1,93 +1,167 @@
-import {differences, pick} from '../../domain/fields';
-import {layoutInput} from '../../domain/schedule/planDays';
+import {projectAllowance} from '../../domain/access';
+import {differences} from '../../domain/fields';
 import type {TaskView} from '../../domain/series/recurrence';
 import {
   applyDraft,
   homeWindow,
   type TaskFields,
 } from '../../domain/tasks/draft';
-import {placeToday} from '../../domain/tasks/preview';
-import {changeTask, updateTask} from '../../domain/tasks/taskChanges';
+import {changeTask, undoOf, updateTask} from '../../domain/tasks/taskChanges';
+import {addDays} from '../../domain/time/dates';
 import {i18n} from '../../i18n';
-import {patch} from '../../model/change';
+import {patch, type Change} from '../../model/change';
 import type {Task} from '../../model/task';
-import {findTask, loadDayRows} from '../../services/db/queries/dayQueries';
 import type {Reader} from '../../services/db/engine/reader';
-import type {AppThunk} from '../index';
-import {selectFormat, selectUserId} from '../selectors';
+import {findTask} from '../../services/db/queries/dayQueries';
+import {holdLivedTime} from '../day/holdLivedTime';
+import type {AppState, AppThunk} from '../index';
+import {selectAccess, selectFormat, selectToday} from '../selectors';
 import {showToast} from '../toast/slice';
-import {stopTimerOn} from '../tracking/stopTimer';
+import {resumeTimer, stopTimerOn} from '../tracking/stopTimer';
 import {write} from '../write';
 import {editContext} from './edit';
 
-type Move = Partial<TaskFields>;
+export interface Move {
+  view: TaskView;
+  after: Task;
+}
 
-/** Replans one task or occurrence, and offers to undo that. */
-export const moveTask =
+interface MovePlan {
+  moves: Move[];
+  /** The toast's text, if not where the tasks went. */
+  text?: string;
+  also?: Change[];
+}
+
+/** Of several tasks, those of read-only projects are left out. */
+async function movableTasks(
+  read: Reader,
+  state: AppState,
+  ids: readonly string[],
+) {
+  const found = await Promise.all(ids.map(id => findTask(read, id)));
+  const views = found.filter(view => view !== null);
+  if (ids.length === 1) {
+    return views;
+  }
+  const {lockedIds} = projectAllowance(
+    await read.all('project'),
+    selectAccess(state),
+  );
+  return views.filter(({task}) => !lockedIds.has(task.projectId ?? ''));
+}
+
+function movedWords(state: AppState, moves: readonly Move[]): string {
+  const [only] = moves;
+  if (!only || moves.length > 1) {
+    return i18n.t('task.movedSeveral', {count: moves.length});
+  }
+  if (only.after.later) {
+    return i18n.t('task.movedToLater');
+  }
+  const {prayer} = homeWindow(only.after, editContext(state).almanac);
+  const day = selectFormat(state).date(only.after.date);
+  return i18n.t('task.moved', {when: `${day}, ${i18n.t(`prayer.${prayer}`)}`});
+}
+
+/** Moves tasks as `decide` says, in one write with one undo. */
+export const writeMoves =
   (
-    id: string,
-    move: Move | ((read: Reader, view: TaskView) => Promise<Move>),
+    ids: readonly string[],
+    decide: (
+      views: TaskView[],
+      state: AppState,
+      read: Reader,
+    ) => MovePlan | Promise<MovePlan>,
   ): AppThunk<Promise<boolean>> =>
   (dispatch, getState) =>
     dispatch(
       write(async read => {
-        const context = editContext(getState());
-        const view = await findTask(read, id);
-        if (!view) {
-          return [];
-        }
-        const to = typeof move === 'function' ? await move(read, view) : move;
-        const after = applyDraft(view.task, {...view.task, ...to}, context);
-        const changed = Object.keys(
-          differences(view.task, after),
-        ) as (keyof Task)[];
-        const prayer = i18n.t(
-          `prayer.${homeWindow(after, context.almanac).prayer}`,
-        );
-        const when = `${selectFormat(getState()).date(after.date)}, ${prayer}`;
-        const undo = [patch('task', id, pick(view.task, changed))];
-        dispatch(showToast({text: i18n.t('task.moved', {when}), undo}));
-        return updateTask(view, after, context.today);
-      }),
-    );
-
-export const replanForToday =
-  (id: string): AppThunk<Promise<boolean>> =>
-  (dispatch, getState) =>
-    dispatch(
-      moveTask(id, async (read, view) => {
         const state = getState();
-        const context = editContext(state);
-        const rows = await loadDayRows(read, context.today, context.today);
-        const plan = {
-          ...context,
-          userId: selectUserId(state),
-        };
-        return placeToday(
-          view,
-          layoutInput(rows, context.today, plan),
-          context,
+        const views = await movableTasks(read, state, ids);
+        const {moves, text, also = []} = await decide(views, state, read);
+        const undo = moves.map(({view, after}) =>
+          undoOf(view.task, differences(view.task, after)),
         );
+        if (moves.length > 0 || text) {
+          dispatch(
+            showToast({
+              text: text ?? movedWords(state, moves),
+              undo: undo.length > 0 ? undo : undefined,
+            }),
+          );
+        }
+        const changes = moves.flatMap(({view, after}) =>
+          updateTask(view, after, selectToday(state)),
+        );
+        return [...(await holdLivedTime(read, state, changes)), ...also];
       }),
     );
 
-/** Takes one occurrence out of its series, and offers to undo that. */
+export const moveOf = (
+  view: TaskView,
+  to: Partial<TaskFields>,
+  state: AppState,
+): Move => ({
+  view,
+  after: applyDraft(view.task, {...view.task, ...to}, editContext(state)),
+});
+
+export const moveTasks = (
+  ids: readonly string[],
+  to: Partial<TaskFields>,
+  text?: string,
+) =>
+  writeMoves(ids, (views, state) => ({
+    moves: views.map(view => moveOf(view, to, state)),
+    text,
+  }));
+
+export const moveTask = (id: string, to: Partial<TaskFields>) =>
+  moveTasks([id], to);
+
+export const toTomorrow = (state: AppState) => ({
+  date: addDays(selectToday(state), 1),
+  later: false,
+});
+
+export const moveToTomorrow = (ids: readonly string[]) =>
+  writeMoves(ids, (views, state) => ({
+    moves: views.map(view => moveOf(view, toTomorrow(state), state)),
+  }));
+
+export const moveToLater = (ids: readonly string[]) =>
+  moveTasks(ids, {later: true});
+
+/** Takes one occurrence out of its series. Its tracked time stays. */
 export const skipOccurrence =
   (id: string): AppThunk<Promise<boolean>> =>
-  (dispatch, _getState, {now}) =>
+  (dispatch, getState, {now}) =>
     dispatch(
       write(async read => {
         const view = await findTask(read, id);
         if (!view) {
           return [];
         }
-        const text = i18n.t('today.skipped', {title: view.task.title});
-        dispatch(
-          showToast({text, undo: [patch('task', id, {deleted: false})]}),
-        );
-        return [
-          ...(await stopTimerOn(read, id, now())),
-          ...changeTask(view, {deleted: true}),
+        const {title} = view.task;
+        const stopped = await stopTimerOn(read, id, now());
+        const entries = (
+          await read.selectIn('timeEntry', 'taskId', [id])
+        ).filter(entry => !entry.deleted);
+        const undo = [
+          patch('task', id, {deleted: false}),
+          ...entries.map(entry =>
+            patch('timeEntry', entry.id, {keptTitle: entry.keptTitle}),
+          ),
+          ...resumeTimer(stopped),
         ];
+        dispatch(showToast({text: i18n.t('today.skipped', {title}), undo}));
+        return holdLivedTime(read, getState(), [
+          ...stopped,
+          ...entries.map(entry =>
+            patch('timeEntry', entry.id, {keptTitle: title}),
+          ),
+          ...changeTask(view, {deleted: true}),
+        ]);
       }),
     );

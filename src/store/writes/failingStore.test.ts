@@ -30,7 +30,8 @@ import {
 import {chooseReminders, readPermission} from '../reminders/permission';
 import {updateSettings} from '../settings/settings';
 import {removeTask, saveTask} from '../tasks/edit';
-import {moveTask, replanForToday} from '../tasks/move';
+import {moveTask} from '../tasks/move';
+import {replanForToday} from '../tasks/replan';
 import {restoreTask, tickTask, untickTask} from '../tasks/status';
 import {FAULTS, openBreakable} from '../testing/openBreakable';
 import {BERLIN} from '../testing/openPlanner';

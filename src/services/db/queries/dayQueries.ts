@@ -8,10 +8,12 @@ import {
 } from '../../../domain/series/recurrence';
 import type {DayRows} from '../../../domain/schedule/planDays';
 import {DAY, addDays, utcMidnight} from '../../../domain/time/dates';
-import type {Instant, IsoDate} from '../../../model/basics';
+import type {IsoDate, Prayer} from '../../../model/basics';
 import type {Row, Rows} from '../../../model/entities';
 import type {Reader} from '../engine/reader';
 import {loadEvents} from './eventQueries';
+
+export const RULES = 'repeat IS NOT NULL AND deleted = 0';
 
 export async function withChecklists(
   read: Reader,
@@ -26,14 +28,13 @@ export async function withChecklists(
 
 /** The task rows that `tasksBetween` needs for these dates. */
 export function loadTaskRows(read: Reader, from: IsoDate, to: IsoDate) {
-  const rules = 'repeat IS NOT NULL AND deleted = 0';
   return read.select(
     'task',
     `WHERE seq IN (
       SELECT seq FROM task WHERE date BETWEEN ? AND ? AND deleted = 0
       UNION ALL SELECT seq FROM task WHERE occurrenceDate BETWEEN ? AND ?
-      UNION ALL SELECT seq FROM task WHERE ${rules} AND untilDate IS NULL
-      UNION ALL SELECT seq FROM task WHERE ${rules} AND untilDate >= ?)`,
+      UNION ALL SELECT seq FROM task WHERE ${RULES} AND untilDate IS NULL
+      UNION ALL SELECT seq FROM task WHERE ${RULES} AND untilDate >= ?)`,
     [from, to, from, to, from],
   );
 }
@@ -82,38 +83,6 @@ export async function loadDayRows(
   };
 }
 
-/** The newest open tasks of earlier days. */
-export async function loadCarried(
-  read: Reader,
-  today: IsoDate,
-  userId: string | null,
-  limit: number,
-) {
-  const tasks = await read.select(
-    'task',
-    `INDEXED BY taskCarried WHERE carriesOver = 1 AND status = 'open'
-      AND deleted = 0 AND later = 0 AND date < ?
-      ${userId ? 'AND (assigneeId IS NULL OR assigneeId = ?)' : ''}
-      ORDER BY date DESC LIMIT ${limit}`,
-    userId ? [today, userId] : [today],
-  );
-  return withChecklists(read, tasks);
-}
-
-/** The tasks of earlier days that were done since an instant. */
-export async function loadCaughtUp(
-  read: Reader,
-  today: IsoDate,
-  since: Instant,
-) {
-  const tasks = await read.select(
-    'task',
-    'INDEXED BY taskByCompletion WHERE completedAt >= ? AND date < ?',
-    [since, today],
-  );
-  return withChecklists(read, tasks);
-}
-
 /** A series' rules, oldest first. */
 export function loadRules(read: Reader, seriesId: string) {
   return read.select(
@@ -152,3 +121,11 @@ export async function findTask(
     slot.date,
   );
 }
+
+/** The statuses of a prayer on the days before `date`, the latest first. */
+export const loadRecentMarks = (read: Reader, prayer: Prayer, date: IsoDate) =>
+  read.select(
+    'prayerLog',
+    'WHERE date < ? AND prayer = ? AND deleted = 0 ORDER BY date DESC LIMIT 14',
+    [date, prayer],
+  );

@@ -5,7 +5,7 @@ import {MINUTE, addDays, dateRange} from '../../../domain/time/dates';
 import {clockAt} from '../../../domain/time/zones';
 import {create} from '../../../model/change';
 import {DAILY, weeklyOn} from '../../../model/repeat';
-import {loadCarried} from '../../../services/db/queries/dayQueries';
+import {loadCarried} from '../../../services/db/queries/backlogQueries';
 import {write} from '../../write';
 import {removeTask} from '../edit';
 import {moveTask} from '../move';

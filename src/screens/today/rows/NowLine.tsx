@@ -1,18 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/basics/AppText';
-import {useFormat} from '../../queries/useStore';
-import type {Instant} from '../../model/basics';
-import {radius, space, themedStyles} from '../../theme';
+import {AppText} from '../../../components/basics/AppText';
+import {useAppSelector, useFormat} from '../../../queries/useStore';
+import {selectNow} from '../../../store/selectors';
+import {radius, space, themedStyles} from '../../../theme';
 
-interface NowLineProps {
-  now: Instant;
-}
-
-export function NowLine({now}: NowLineProps) {
+export function NowLine() {
   const {t} = useTranslation();
   const styles = useStyles();
-  const time = useFormat().time(now);
+  const time = useFormat().time(useAppSelector(selectNow));
   return (
     <View
       accessible

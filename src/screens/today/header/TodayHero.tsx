@@ -1,22 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/basics/AppText';
-import {HeroArt} from '../../components/prayer/HeroArt';
-import {Icon} from '../../components/basics/Icon';
-import {IconButton} from '../../components/basics/IconButton';
-import {Touch} from '../../components/basics/Touch';
-import {nextPrayer, type Almanac} from '../../domain/prayer/prayerDay';
-import {zoneOffset} from '../../domain/time/zones';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useDayName} from '../../hooks/useDayName';
-import {useAppSelector, useFormat} from '../../queries/useStore';
-import type {IsoDate} from '../../model/basics';
-import {selectAlmanac, selectNow, selectSettings} from '../../store/selectors';
-import {radius, space, themedStyles} from '../../theme';
+import {AppText} from '../../../components/basics/AppText';
+import {HeroArt} from '../../../components/prayer/HeroArt';
+import {Icon} from '../../../components/basics/Icon';
+import {IconButton} from '../../../components/basics/IconButton';
+import {Touch} from '../../../components/basics/Touch';
+import {zoneOffset} from '../../../domain/time/zones';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {placeName} from '../../../i18n/placeName';
+import {useAppSelector} from '../../../queries/useStore';
+import type {IsoDate} from '../../../model/basics';
+import {selectAlmanac, selectToday} from '../../../store/selectors';
+import {radius, space, themedStyles} from '../../../theme';
 import {Countdown} from './Countdown';
 import {DayStepper} from './DayStepper';
+import {HeroLines, type HeroLinesProps} from './HeroLines';
 
-interface TodayHeroProps {
+interface TodayHeroProps extends Pick<
+  HeroLinesProps,
+  'slotState' | 'slotStart'
+> {
   date: IsoDate;
   onDate(date: IsoDate): void;
 }
@@ -24,38 +27,20 @@ interface TodayHeroProps {
 /** How far the prayer strip reaches up into the header. */
 export const STRIP_OVERLAP = 36;
 
-function NextPrayer({almanac, date}: {almanac: Almanac; date: IsoDate}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const styles = useStyles();
-  const {mosque} = useAppSelector(selectSettings);
-  const next = nextPrayer(almanac, useAppSelector(selectNow));
-  const dayName = useDayName();
-  const otherDay = next.date !== date && dayName(next.date);
-  const {source} = almanac(next.date);
-  const call =
-    (['iqama', 'jamaa'] as const).find(each => next[each]) ?? 'adhan';
-  const time = format.time(next[call] ?? next.adhan);
-  const from = source === 'mosque' && mosque?.name;
-  return (
-    <>
-      <Countdown next={next} />
-      <AppText variant="small" tone="onHero" style={styles.call}>
-        {[otherDay, t(`today.${call}`, {time}), from]
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
-    </>
-  );
-}
-
-export function TodayHero({date, onDate}: TodayHeroProps) {
+export function TodayHero({date, onDate, ...slot}: TodayHeroProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const almanac = useAppSelector(selectAlmanac);
-  const {place} = useAppSelector(selectSettings);
-  const zone = almanac?.(date).timeZone;
+  const locale = useAppSelector(state => state.settings.locale);
+  const today = useAppSelector(selectToday);
+  const current = useAppSelector(state => state.settings.place);
+  const day = almanac?.(date);
+  const zone = day?.timeZone;
+  const lived = day &&
+    date < today && {cityLabel: day.placeName, timeZone: day.timeZone};
+  const shown = lived || current;
+  const place = shown && placeName(shown, locale);
   const otherZone = useAppSelector(
     ({clock: {now, device}}) =>
       zone !== undefined &&
@@ -68,9 +53,7 @@ export function TodayHero({date, onDate}: TodayHeroProps) {
       <View style={styles.top}>
         <Touch
           aria-label={
-            place
-              ? t('today.changePlace', {place: place.cityLabel})
-              : t('today.noPlace')
+            place ? t('today.changePlace', {place}) : t('today.noPlace')
           }
           onPress={() => navigation.navigate('TimesSetup')}
           style={styles.place}>
@@ -81,7 +64,7 @@ export function TodayHero({date, onDate}: TodayHeroProps) {
               tone="onHero"
               numberOfLines={1}
               style={styles.place}>
-              {place?.cityLabel ?? t('today.noPlace')}
+              {place ?? t('today.noPlace')}
             </AppText>
           </View>
         </Touch>
@@ -101,9 +84,10 @@ export function TodayHero({date, onDate}: TodayHeroProps) {
         </View>
       </View>
       <DayStepper date={date} onChange={onDate} />
-      {almanac && <NextPrayer almanac={almanac} date={date} />}
+      {almanac && <Countdown almanac={almanac} />}
+      {almanac && <HeroLines almanac={almanac} date={date} {...slot} />}
       {otherZone && (
-        <AppText variant="small" tone="onHero" style={styles.call}>
+        <AppText variant="small" tone="onHero">
           {t('today.zone', {zone: zone?.split('/').at(-1)?.replace(/_/g, ' ')})}
         </AppText>
       )}
@@ -113,10 +97,10 @@ export function TodayHero({date, onDate}: TodayHeroProps) {
 
 const useStyles = themedStyles(color => ({
   hero: {
-    minHeight: 204,
-    paddingTop: space.sm,
+    minHeight: 170,
+    paddingTop: space.xs,
     paddingHorizontal: space.md,
-    paddingBottom: STRIP_OVERLAP + space.md,
+    paddingBottom: STRIP_OVERLAP + space.sm,
     backgroundColor: color.hero,
   },
   top: {flexDirection: 'row', justifyContent: 'space-between'},
@@ -132,5 +116,4 @@ const useStyles = themedStyles(color => ({
     backgroundColor: color.forest,
   },
   tools: {flexDirection: 'row', marginRight: -12},
-  call: {marginTop: 2, marginRight: 100},
 }));

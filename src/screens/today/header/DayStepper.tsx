@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/basics/AppText';
-import {IconButton} from '../../components/basics/IconButton';
-import {PickerSheet} from '../../components/sheets/PickerSheet';
-import {Touch} from '../../components/basics/Touch';
-import {addDays} from '../../domain/time/dates';
-import {useHijriName} from '../../hooks/useHijriName';
-import {useFormat} from '../../queries/useStore';
-import type {IsoDate} from '../../model/basics';
+import {AppText} from '../../../components/basics/AppText';
+import {IconButton} from '../../../components/basics/IconButton';
+import {PickerSheet} from '../../../components/sheets/PickerSheet';
+import {Touch} from '../../../components/basics/Touch';
+import {addDays} from '../../../domain/time/dates';
+import {useHijriName} from '../../../hooks/useHijriName';
+import {useFormat} from '../../../queries/useStore';
+import type {IsoDate} from '../../../model/basics';
 
 interface DayStepperProps {
   date: IsoDate;
@@ -25,6 +25,7 @@ export function DayStepper({date, onChange}: DayStepperProps) {
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
+        size={20}
         tone="onHero"
         label={t('today.previousDay')}
         onPress={() => onChange(addDays(date, -1))}
@@ -33,12 +34,13 @@ export function DayStepper({date, onChange}: DayStepperProps) {
         accessibilityHint={t('today.pickDay')}
         onPress={() => setPicking(true)}
         style={styles.date}>
-        <AppText variant="label" tone="onHero" style={styles.words}>
+        <AppText variant="small" tone="onHero">
           {names.filter(Boolean).join(' · ')}
         </AppText>
       </Touch>
       <IconButton
         icon="chevron-right"
+        size={20}
         tone="onHero"
         label={t('today.nextDay')}
         onPress={() => onChange(addDays(date, 1))}
@@ -57,7 +59,11 @@ export function DayStepper({date, onChange}: DayStepperProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -12},
-  date: {flex: 1},
-  words: {textAlign: 'center'},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -16,
+    marginVertical: -6,
+  },
+  date: {flexShrink: 1},
 });

@@ -1,0 +1,12 @@
+import {useTranslation} from 'react-i18next';
+import type {PrayerWindow} from '../domain/prayer/prayerDay';
+
+/** Names a day's prayer: Friday's Dhuhr is Jumu'ah. */
+export function usePrayerName() {
+  const {t} = useTranslation();
+  return ({
+    prayer,
+    isJumuah,
+  }: Pick<PrayerWindow, 'prayer' | 'isJumuah'>): string =>
+    isJumuah ? t('jumuah') : t(`prayer.${prayer}`);
+}

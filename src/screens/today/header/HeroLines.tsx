@@ -1,0 +1,84 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../../components/basics/AppText';
+import {
+  nextPrayer,
+  windowAt,
+  type Almanac,
+} from '../../../domain/prayer/prayerDay';
+import type {PrayerSlot} from '../../../domain/schedule/dayLayout';
+import {isRamadan} from '../../../domain/time/hijri';
+import {useDayName} from '../../../hooks/useDayName';
+import {usePrayerName} from '../../../hooks/usePrayerName';
+import type {Instant, IsoDate} from '../../../model/basics';
+import {useAppSelector, useFormat} from '../../../queries/useStore';
+import {selectNow} from '../../../store/selectors';
+
+export interface HeroLinesProps {
+  almanac: Almanac;
+  date: IsoDate;
+  /** The running prayer's slot, while that prayer is unmarked. */
+  slotState?: PrayerSlot['state'];
+  slotStart?: Instant;
+}
+
+/** Under the countdown: the prayer that is still to be prayed, and the next call. */
+export function HeroLines({
+  almanac,
+  date,
+  slotState,
+  slotStart = 0,
+}: HeroLinesProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dayName = useDayName();
+  const prayerName = usePrayerName();
+  const now = useAppSelector(selectNow);
+  const mosqueName = useAppSelector(state => state.settings.mosque?.name);
+
+  function unmarked(): string | null {
+    const running = windowAt(almanac, now);
+    const prayer = prayerName(running);
+    if (!slotState || now >= running.lastsUntil) {
+      return null;
+    }
+    if (slotState === 'noTime') {
+      return t('today.noTimeFor', {prayer});
+    }
+    return slotState === 'moved' && slotStart >= now
+      ? t('today.unmarked.moved', {prayer, time: format.time(slotStart)})
+      : t(
+          running.prayer === 'fajr'
+            ? 'today.unmarked.fajr'
+            : 'today.unmarked.usual',
+          {prayer, time: format.time(running.lastsUntil)},
+        );
+  }
+
+  const first = unmarked();
+  const next = nextPrayer(almanac, now);
+  const {source, hijriShift} = almanac(next.date);
+  const call =
+    (['iqama', 'jamaa'] as const).find(each => next[each]) ?? 'adhan';
+  const fast = {fajr: t('today.suhoor'), maghrib: t('today.iftar')}[
+    next.prayer as string
+  ];
+  const facts = [
+    next.date !== date && dayName(next.date),
+    fast && isRamadan(next.date, hijriShift) && fast,
+    t(`today.${call}`, {time: format.time(next[call] ?? next.adhan)}),
+    source === 'mosque' && mosqueName,
+  ].filter(Boolean);
+  // The strip below already has the bare adhan.
+  const tellsMore = call !== 'adhan' || facts.length > 1;
+
+  return [(!first || tellsMore) && facts.join(' · '), first]
+    .filter(Boolean)
+    .map((line, index) => (
+      <AppText key={index} variant="small" tone="onHero" style={styles.line}>
+        {line}
+      </AppText>
+    ));
+}
+
+const styles = StyleSheet.create({line: {marginRight: 56}});

@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {overlapOf, lengthOf} from '../../../domain/schedule/spans';
+import {wakingPart} from '../../../domain/schedule/windowTasks';
+import {isRamadan} from '../../../domain/time/hijri';
+import {congregationWords} from '../../../i18n/congregation';
+import type {Instant} from '../../../model/basics';
+import {useFormat} from '../../../queries/useStore';
+import type {HeadEntry} from '../entries';
+
+/** The line under a block's name: its further times, and how full it is. */
+export function useBlockFacts({
+  day,
+  prayer,
+  noTime,
+  freeMin,
+  done,
+  total,
+  folded,
+}: HeadEntry): string {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const window = day.windows[prayer];
+  const time = (instant: Instant) => format.time(instant, day.timeZone);
+  const fasting =
+    (prayer === 'fajr' || prayer === 'maghrib') &&
+    isRamadan(day.date, day.hijriShift);
+
+  function load(): string | false {
+    if (freeMin === null) {
+      return total > 0
+        ? t('today.doneOf', {done, total})
+        : folded !== null && t('today.over');
+    }
+    const waking = wakingPart(day, window);
+    if (freeMin > 0) {
+      const duration = format.duration(freeMin);
+      return t(
+        waking.end < window.end ? 'today.freeBeforeSleep' : 'today.free',
+        {duration},
+      );
+    }
+    const slept = day.sleep.reduce(
+      (sum, sleep) => sum + overlapOf(sleep, waking),
+      0,
+    );
+    return (
+      !noTime && t(slept === lengthOf(waking) ? 'today.asleep' : 'today.full')
+    );
+  }
+
+  return [
+    fasting && t(prayer === 'fajr' ? 'today.suhoor' : 'today.iftar'),
+    window.estimated && t('today.estimated'),
+    ...congregationWords(day, prayer, time),
+    prayer === 'fajr' && t('today.sunrise', {time: time(day.sunrise)}),
+    load(),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
