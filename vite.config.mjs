@@ -24,7 +24,7 @@ export default defineConfig({
     // react-native-progress ships JSX in .js files.
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
-      checks: {moduleLevelDirective: false},
+      checks: {moduleLevelDirective: false, pluginTimings: false},
     },
   },
   plugins: [
@@ -44,7 +44,7 @@ export default defineConfig({
         })),
       },
       workbox: {
-        globPatterns: ['**/*.{js,css,html,wasm,ttf,svg}'],
+        globPatterns: ['**/*.{js,css,html,json,wasm,ttf,svg}'],
         maximumFileSizeToCacheInBytes: 8_000_000,
         navigateFallbackDenylist: [/^\/(health|openapi\.json)$/],
         clientsClaim: true,
