@@ -19,6 +19,8 @@ interface ScrollOptions {
 
 export interface ListHandle {
   scrollToKey(key: string, options?: ScrollOptions): void;
+  /** Jumps to the item unless it is wholly in sight. */
+  reveal(key: string): void;
   scrollToTop(): void;
 }
 
@@ -83,6 +85,13 @@ export function List<T>({
   const {width, height} = useWindowDimensions();
   useImperativeHandle(ref, () => ({
     scrollToKey: (key, options) => list.current?.scrollToKey({key, ...options}),
+    reveal(key) {
+      const state = list.current?.getState();
+      const index = state?.indexByKey(key) ?? -1;
+      if (state && (index <= state.start || index >= state.end)) {
+        list.current?.scrollToKey({key, animated: false, viewPosition: 0.5});
+      }
+    },
     scrollToTop: () => list.current?.scrollToOffset({offset: 0}),
   }));
   const start =
