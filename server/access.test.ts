@@ -4,6 +4,7 @@ import {failureOf} from '../src/services/api/apiError';
 import {
   MOSQUE,
   PROJECT,
+  sampleEntry,
   syncOf,
   taskWrite,
   timetableDay,
@@ -54,6 +55,12 @@ const TABLE = {
     () => ({body: {...guess, recoveryCode: 'AAAA'}}),
     everyone('wrongCredentials'),
   ],
+  changePassword: [
+    () => ({body: {password: PASSWORD, newPassword: PASSWORD}}),
+    anyAccount,
+  ],
+  renewRecoveryCode: [() => ({body: {password: PASSWORD}}), anyAccount],
+  readAccount: [() => ({}), anyAccount],
   signOut: [() => ({}), anyAccount],
   deleteAccount: [() => ({body: {password: PASSWORD}}), anyAccount],
   searchMosques: [() => ({query: {q: 'berlin'}}), everyone('ok')],
@@ -69,6 +76,7 @@ const TABLE = {
     w => ({params: w.mosque, body: {days: [timetableDay('2027-01-15')]}}),
     adminOnly,
   ],
+  deleteMosque: [w => ({params: w.mosque}), adminOnly],
   getMosqueAdmins: [w => ({params: w.mosque}), adminOnly],
   addMosqueAdmin: [
     w => ({params: w.mosque, body: {email: guess.email}}),
@@ -89,6 +97,8 @@ const TABLE = {
     ),
   ],
   createInvite: [() => ({params}), ownerOnly],
+  listInvites: [() => ({params}), ownerOnly],
+  revokeInvite: [() => ({params: {...params, inviteId: 'i'}}), ownerOnly],
   readInvite: [w => ({params: w.invite}), anyAccount],
   joinProject: [
     w => ({params: w.invite}),
@@ -99,6 +109,7 @@ const TABLE = {
     ownerOnly,
   ],
   registerDevice: [() => ({}), anyAccount],
+  listNotices: [() => ({}), anyAccount],
   confirmNotices: [() => ({body: {ids: ['n']}}), anyAccount],
   sync: [() => syncOf(), anyAccount],
 };
@@ -153,13 +164,7 @@ describe('through /sync', () => {
         {
           kind: 'timeEntry',
           id: 'e',
-          set: {
-            taskId: 'shared',
-            start: 1,
-            end: 2,
-            keptTitle: null,
-            deleted: false,
-          },
+          set: {...sampleEntry('e', 'shared'), deleted: false},
           updatedAt: 1,
         },
       ),
@@ -178,7 +183,7 @@ describe('through /sync', () => {
       {space: `planner/${world.people.owner.userId}`, at: 0},
     ];
     const {updates} = await world.people[role].api.sync({
-      body: {planner: true, cursors, writes: []},
+      body: {...syncOf().body, cursors},
     });
     expect(rowsOf(updates)).toEqual(ids);
   });
@@ -213,7 +218,7 @@ describe('through /sync', () => {
           ...attempts(),
         ];
         const reply = await world.people[role].api.sync({
-          body: {planner: true, cursors, writes},
+          body: {...syncOf(...writes).body, cursors},
         });
         expect(JSON.stringify(reply)).not.toMatch(/Task |Iftar|missed/);
       }
@@ -241,6 +246,21 @@ describe('through /sync', () => {
       await expect(
         world.people.owner.api.sync(syncOf(write)),
       ).rejects.toMatchObject({failure: 'invalid'});
+    },
+  );
+
+  test.each(['stranger', 'member'])(
+    'the %s cannot remove anyone by naming a removal',
+    async role => {
+      const {owner, other} = world.people;
+      const removals = [owner, other].map(({userId}) => ({
+        projectId: 'p',
+        userId,
+        at: Date.now() + 1000,
+      }));
+      const before = await pull('other');
+      await world.people[role].api.sync({body: {...syncOf().body, removals}});
+      expect(await pull('other')).toEqual(before);
     },
   );
 

@@ -7,19 +7,23 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import {sql} from 'kysely';
-import {DAY, HOUR} from '../src/domain/time/dates';
+import {HOUR} from '../src/domain/time/dates';
+import {SYNC_PROTOCOL} from '../src/model/api/sync';
 import {accountHandlers} from './accounts/accountHandlers';
 import {PASSWORD_COST} from './accounts/secrets';
 import {createAuthenticator} from './accounts/sessions';
 import type {Context} from './context';
 import type {Storage} from './db/storage';
+import {sweep} from './db/sweep';
+import {setSecurityHeaders} from './http/headers';
 import {createThrottle} from './http/limits';
 import {mountRoutes} from './http/mountRoutes';
 import {sendRefusal} from './http/refusal';
 import {serveWebApp} from './http/webApp';
 import {mosqueHandlers} from './mosques/mosqueHandlers';
-import {noticeHandlers} from './notices/assignments';
+import {noticeHandlers} from './notices/noticeHandlers';
 import {serveStreams} from './notices/streams';
+import {inviteHandlers} from './sharing/inviteHandlers';
 import {sharingHandlers} from './sharing/sharingHandlers';
 import {syncHandler} from './sync/syncHandler';
 
@@ -29,15 +33,6 @@ export type ServerOptions = Partial<Omit<Context, keyof Storage>> & {
   webDir?: string;
   proxies?: number;
 };
-
-async function sweep({db, now}: Context) {
-  for (const table of ['session', 'attempt', 'invite'] as const) {
-    await db
-      .deleteFrom(table)
-      .where('expiresAt', '<', now() - DAY)
-      .execute();
-  }
-}
 
 export async function buildServer(options: ServerOptions) {
   const {storage, webDir, proxies = 0} = options;
@@ -58,6 +53,7 @@ export async function buildServer(options: ServerOptions) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendRefusal);
 
+  await setSecurityHeaders(app);
   // No cookie carries rights, so a page on any origin may call the API.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
@@ -67,7 +63,7 @@ export async function buildServer(options: ServerOptions) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Prayer Day Planner', version: '1'},
+      info: {title: 'Prayer Day Planner', version: String(SYNC_PROTOCOL)},
       components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
     },
     transform: jsonSchemaTransform,
@@ -87,6 +83,7 @@ export async function buildServer(options: ServerOptions) {
       ...accountHandlers(context),
       ...mosqueHandlers(context),
       ...sharingHandlers(context),
+      ...inviteHandlers(context),
       ...noticeHandlers(context),
       sync: syncHandler(context),
     };

@@ -68,7 +68,7 @@ test('a server killed mid-write keeps all that it confirmed, and whole requests 
     const stored = [];
     for (let page = {more: true, cursors: []}; page.more;) {
       page = await api.sync({
-        body: {planner: true, cursors: page.cursors, writes: []},
+        body: {...syncOf().body, cursors: page.cursors, writes: []},
       });
       stored.push(...page.updates.map(update => update.id));
     }

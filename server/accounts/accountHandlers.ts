@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import type {ACCOUNT_ROUTES} from '../../src/model/api/accounts';
-import type {Context, Handlers} from '../context';
+import type {Caller, Context, Handlers} from '../context';
 import {transact} from '../db/storage';
 import {countAttempt, forgetAttempts} from '../http/limits';
 import {Refusal} from '../http/refusal';
+import {refuseLastAdmin} from '../mosques/lastAdmin';
 import {dropMember} from '../sharing/members';
-import {withLedger} from '../sync/ledger';
+import {inSyncTransaction} from '../sync/transaction';
 import {createSpace, plannerOf} from '../sync/spaces';
 import {
   hashPassword,
@@ -21,22 +22,40 @@ export function accountHandlers(
   const {db, now, passwordCost} = context;
   const accounts = db.selectFrom('account').selectAll();
 
-  /** Guesses are counted before they are checked, so none slip in at once. */
+  /**
+   * Guesses are counted before they are checked, so none slip in at once. They
+   * count against one password, so a new one starts with a clean slate.
+   */
   async function withPassword(email: string, password: string, ip: string) {
     await countAttempt(context, 'password', ip);
-    await countAttempt(context, 'guess', `${email} ${ip}`);
-    await countAttempt(context, 'guessAnywhere', email);
     const account = await accounts
       .where('email', '=', email)
       .executeTakeFirst();
+    const target = account?.passwordHash || email;
+    await countAttempt(context, 'guess', `${target} ${ip}`);
+    await countAttempt(context, 'guessAnywhere', target);
     if (!account) {
       // Takes as long as a wrong password does.
       await hashPassword(password, passwordCost);
     } else if (await matchesPassword(password, account.passwordHash)) {
-      await forgetAttempts(context, 'guess', `${email} ${ip}`);
+      await forgetAttempts(context, 'guess', `${target} ${ip}`);
       return account;
     }
     return undefined;
+  }
+
+  /** Holding a signed-in device is not enough to take the account over. */
+  async function confirmPassword(
+    {userId}: Caller,
+    password: string,
+    ip: string,
+  ) {
+    const {email} = await accounts
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (!(await withPassword(email, password, ip))) {
+      throw new Refusal('wrongPassword', 'Wrong password');
+    }
   }
 
   async function newSecrets(password: string) {
@@ -96,6 +115,44 @@ export function accountHandlers(
       });
     },
 
+    async changePassword({body, caller, ip}) {
+      await confirmPassword(caller, body.password, ip);
+      const passwordHash = await hashPassword(body.newPassword, passwordCost);
+      return transact(context, async trx => {
+        await trx
+          .updateTable('account')
+          .set({passwordHash})
+          .where('id', '=', caller.userId)
+          .execute();
+        await trx
+          .deleteFrom('session')
+          .where('userId', '=', caller.userId)
+          .where('id', '<>', caller.sessionId)
+          .execute();
+        return {};
+      });
+    },
+
+    async renewRecoveryCode({body, caller, ip}) {
+      await confirmPassword(caller, body.password, ip);
+      const recoveryCode = newRecoveryCode();
+      await db
+        .updateTable('account')
+        .set({recoveryHash: recoveryDigest(recoveryCode)})
+        .where('id', '=', caller.userId)
+        .execute();
+      return {recoveryCode};
+    },
+
+    async readAccount({caller}) {
+      const {size} = await db
+        .selectFrom('space')
+        .select('size')
+        .where('id', '=', plannerOf(caller.userId))
+        .executeTakeFirstOrThrow();
+      return {hasPlanner: size > 0};
+    },
+
     async signOut({caller}) {
       await db
         .deleteFrom('session')
@@ -106,24 +163,17 @@ export function accountHandlers(
 
     async deleteAccount({body, caller, ip}) {
       const {userId} = caller;
-      const {email} = await accounts
-        .where('id', '=', userId)
-        .executeTakeFirstOrThrow();
-      if (!(await withPassword(email, body.password, ip))) {
-        throw new Refusal('wrongPassword', 'Wrong password');
-      }
-      await withLedger(context, [userId], async ledger => {
-        for (const space of ledger.spacesOf(userId)) {
+      await confirmPassword(caller, body.password, ip);
+      await inSyncTransaction(context, [userId], async txn => {
+        await refuseLastAdmin(txn.trx, userId);
+        for (const space of txn.spacesOf(userId)) {
           if (space.ownerId === userId) {
-            await ledger.wakeMembers(space);
+            await txn.wakeMembers(space);
           } else {
-            await dropMember(ledger, space, userId);
+            await dropMember(txn, space, userId);
           }
         }
-        await ledger.trx
-          .deleteFrom('account')
-          .where('id', '=', userId)
-          .execute();
+        await txn.trx.deleteFrom('account').where('id', '=', userId).execute();
       });
       return {};
     },

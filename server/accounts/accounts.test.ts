@@ -1,6 +1,7 @@
+import crypto from 'node:crypto';
 import {DAY, MINUTE} from '../../src/domain/time/dates';
 import {failureOf} from '../../src/services/api/apiError';
-import {syncOf, taskWrite} from '../testing/samples';
+import {MOSQUE, syncOf, taskWrite} from '../testing/samples';
 import {PASSWORD, startTestServer} from '../testing/testServer';
 import {PASSWORD_COST, hashPassword, matchesPassword} from './secrets';
 
@@ -108,6 +109,84 @@ test('ten wrong passwords are tried, even at once, and then the wait is named', 
   });
   clock += 15 * MINUTE;
   expect(await outcome(signIn(PASSWORD))).toBe('ok');
+});
+
+test('after ten wrong passwords and a reset, the new password is accepted', async () => {
+  await Promise.all(Array.from({length: 11}, () => outcome(signIn('wrong'))));
+  const {email, recoveryCode} = user;
+  await anyone.recover({
+    body: {email, recoveryCode, password: 'a new password'},
+  });
+  expect(await outcome(signIn('a new password'))).toBe('ok');
+});
+
+test('changing the password needs the old one, and ends the other sessions', async () => {
+  const other = await signIn(PASSWORD);
+  const change = password =>
+    outcome(
+      user.api.changePassword({
+        body: {password, newPassword: 'a new password'},
+      }),
+    );
+  expect([await change('wrong'), await works(other)]).toEqual([
+    'wrongPassword',
+    'ok',
+  ]);
+  expect(await change(PASSWORD)).toBe('ok');
+  expect([await works(user), await works(other)]).toEqual([
+    'ok',
+    'unauthorized',
+  ]);
+  expect(await outcome(signIn(PASSWORD))).toBe('wrongCredentials');
+  expect(await outcome(signIn('a new password'))).toBe('ok');
+});
+
+test("after a reset's reply was lost, the user signs in and gets a new code", async () => {
+  const {email} = user;
+  const password = 'a new password';
+  const reset = recoveryCode =>
+    outcome(anyone.recover({body: {email, recoveryCode, password}}));
+  const lossy = Object.assign(server.client(), {network: 'lossy'});
+  await outcome(
+    lossy.api.recover({
+      body: {email, recoveryCode: user.recoveryCode, password},
+    }),
+  );
+  const {api} = server.client((await signIn(password)).token);
+  expect(
+    await outcome(api.renewRecoveryCode({body: {password: 'wrong'}})),
+  ).toBe('wrongPassword');
+  const replaced = await api.renewRecoveryCode({body: {password}});
+  const current = await api.renewRecoveryCode({body: {password}});
+  expect(await reset(replaced.recoveryCode)).toBe('wrongCredentials');
+  expect(await reset(current.recoveryCode)).toBe('ok');
+});
+
+test("60 sign-ins at once take two of Node's four threads, so files are still read", async () => {
+  const {scrypt} = crypto;
+  let [running, most] = [0, 0];
+  const spy = jest.spyOn(crypto, 'scrypt').mockImplementation((...args) => {
+    const done = args.pop();
+    most = Math.max(most, ++running);
+    scrypt(...args, (...result) => {
+      running--;
+      done(...result);
+    });
+  });
+  await Promise.all(
+    Array.from({length: 60}, (_, at) =>
+      outcome(signIn('wrong', `${at}@example.org`)),
+    ),
+  );
+  expect([spy.mock.calls.length, most]).toEqual([60, 2]);
+  spy.mockRestore();
+});
+
+test("a mosque's only admin cannot delete the account", async () => {
+  await user.api.createMosque({body: MOSQUE});
+  expect(
+    await outcome(user.api.deleteAccount({body: {password: PASSWORD}})),
+  ).toBe('lastAdmin');
 });
 
 test('a runaway client is refused for the rest of the minute', async () => {

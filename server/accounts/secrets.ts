@@ -5,6 +5,7 @@ import {
   scrypt,
   timingSafeEqual,
 } from 'node:crypto';
+import {createBatcher} from '../batcher';
 
 /** For secrets that are too random to be guessed, a quick hash is enough. */
 export const digest = (secret: string) =>
@@ -35,7 +36,9 @@ export const recoveryDigest = (typed: string) =>
 /** With r = 8 and p = 3, a hash takes 32 MiB and a good part of a second. */
 export const PASSWORD_COST = 15;
 
-function derive(password: string, salt: string, cost: number) {
+type Derivation = [password: string, salt: string, cost: number];
+
+function runScrypt([password, salt, cost]: Derivation) {
   const options = {N: 2 ** cost, r: 8, p: 3, maxmem: 2 ** (cost + 11)};
   return new Promise<Buffer>((resolve, reject) =>
     scrypt(password.normalize('NFKC'), salt, 32, options, (error, key) =>
@@ -44,14 +47,20 @@ function derive(password: string, salt: string, cost: number) {
   );
 }
 
+/** Node has four threads for hashing and for reading files, so two stay free. */
+const derive = createBatcher(
+  (jobs: Derivation[]) => Promise.all(jobs.map(runScrypt)),
+  {size: 1, lanes: 2},
+);
+
 export async function hashPassword(password: string, cost: number) {
   const salt = randomBytes(16).toString('hex');
-  const key = await derive(password, salt, cost);
+  const key = await derive([password, salt, cost]);
   return ['scrypt', cost, salt, key.toString('hex')].join('$');
 }
 
 export async function matchesPassword(password: string, hash: string) {
   const [, cost, salt = '', key = ''] = hash.split('$');
-  const derived = await derive(password, salt, Number(cost));
+  const derived = await derive([password, salt, Number(cost)]);
   return timingSafeEqual(derived, Buffer.from(key, 'hex'));
 }

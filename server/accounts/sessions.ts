@@ -8,7 +8,7 @@ import {Refusal} from '../http/refusal';
 import {digest, newToken} from './secrets';
 
 /** A session ends when it has not been used for this long. */
-const LIFETIME_MS = 90 * DAY;
+export const LIFETIME_MS = 90 * DAY;
 const MAX_SESSIONS = 50;
 
 /** Past the limit, the sessions that were idle longest end. */
@@ -31,7 +31,7 @@ export async function startSession(
   const expiresAt = now + LIFETIME_MS;
   await db
     .insertInto('session')
-    .values({id: digest(token), userId, expiresAt, registered: 0})
+    .values({id: digest(token), userId, expiresAt})
     .execute();
   return {token, userId, email, name};
 }

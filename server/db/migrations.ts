@@ -1,5 +1,6 @@
 import {Migrator, sql, type Migration} from 'kysely';
 import type {Db} from './tables';
+import {upgradeRecords} from './upgradeRecords';
 
 const belongsTo = (table: string) =>
   `text not null references "${table}" (id) on delete cascade`;
@@ -46,20 +47,60 @@ const FIRST_SCHEMA = [
   'create index "noticeBySpace" on notice ("spaceId")',
 ];
 
-const running = (statements: string[]): Migration => ({
-  async up(db) {
-    const run = async (executor: typeof db) => {
-      for (const statement of statements) {
-        await sql.raw(statement).execute(executor);
-      }
-    };
-    // Kysely opens a transaction of its own on PostgreSQL only.
-    await (db.isTransaction ? run(db) : db.transaction().execute(run));
-  },
-});
+const SECOND_SCHEMA = [
+  'create table format (version integer not null)',
+  'insert into format (version) values (1)',
+  `alter table space add column "commit" text not null default ''`,
+  'update space set "commit" = cast(head as text)',
+  `create table "pastCommit" ("spaceId" ${belongsTo('space')}, id text not null,
+    "createdAt" bigint not null, primary key ("spaceId", id))`,
+  'alter table session add column "registeredAt" bigint',
+  'update session set "registeredAt" = 0 where registered = 1',
+  'alter table session drop column registered',
+  `create table assignment (id text primary key,
+    "userId" ${belongsTo('account')}, "spaceId" ${belongsTo('space')},
+    "taskKey" text not null, data text not null, "createdAt" bigint not null,
+    announced integer not null)`,
+  'create index "assignmentByUser" on assignment ("userId")',
+  'create index "assignmentByTask" on assignment ("spaceId", "taskKey")',
+  `create table receipt ("sessionId" ${belongsTo('session')},
+    "assignmentId" ${belongsTo('assignment')},
+    primary key ("sessionId", "assignmentId"))`,
+  'create index "receiptByAssignment" on receipt ("assignmentId")',
+  `insert into assignment select distinct notice.id, "userId", "spaceId", '',
+    data, "createdAt", 0 from notice join session on session.id = "sessionId"`,
+  `insert into receipt select session.id, assignment.id from session
+    join assignment on assignment."userId" = session."userId"
+    where "registeredAt" is not null and not exists (select 1 from notice
+      where "sessionId" = session.id and notice.id = assignment.id)`,
+  'drop table notice',
+];
+
+async function run(db: Db, statements: string[]) {
+  for (const statement of statements) {
+    await sql.raw(statement).execute(db);
+  }
+}
+
+/** The first schema kept a notice's task in its JSON alone. */
+async function nameAssignedTasks(db: Db) {
+  const notices = await db.selectFrom('assignment').selectAll().execute();
+  for (const {id, data} of notices) {
+    await db
+      .updateTable('assignment')
+      .set({taskKey: JSON.stringify(['task', JSON.parse(data).taskId])})
+      .where('id', '=', id)
+      .execute();
+  }
+}
 
 /** They run in the order of their names. Only ever append. */
-const MIGRATIONS = {'001-first-schema': running(FIRST_SCHEMA)};
+const MIGRATIONS: Record<string, Migration> = {
+  '001-first-schema': {up: db => run(db, FIRST_SCHEMA)},
+  '002-history-and-notices': {
+    up: db => run(db, SECOND_SCHEMA).then(() => nameAssignedTasks(db)),
+  },
+};
 
 /** On PostgreSQL, instances that start together take turns. */
 export async function migrate(db: Db): Promise<void> {
@@ -68,4 +109,5 @@ export async function migrate(db: Db): Promise<void> {
   if (error) {
     throw error;
   }
+  await upgradeRecords(db);
 }

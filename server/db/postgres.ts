@@ -23,7 +23,10 @@ export async function openPostgres(
   pool.on('connect', client => client.on('error', () => undefined));
   pool.on('error', onError);
   const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
-  await migrate(db);
+  await migrate(db).catch(async error => {
+    await db.destroy();
+    throw error;
+  });
 
   let listener: Parameters<Storage['onSignals']>[0] | undefined;
   let subscriber: pg.Client;

@@ -1,8 +1,21 @@
 import Sqlite from 'better-sqlite3';
-import {Kysely, SqliteDialect} from 'kysely';
+import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
 import {migrate} from './migrations';
 import type {Signal, Storage} from './storage';
 import type {Tables} from './tables';
+
+/** Makes Kysely run a migration and note it as done in one transaction. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  override createAdapter() {
+    return new TransactionalAdapter();
+  }
+}
 
 /** One connection serves all, so a transaction has the database to itself. */
 export async function openSqlite(file: string): Promise<Storage> {
@@ -10,9 +23,14 @@ export async function openSqlite(file: string): Promise<Storage> {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  database.pragma('secure_delete = FAST');
-  const db = new Kysely<Tables>({dialect: new SqliteDialect({database})});
-  await migrate(db);
+  // Erased text must not linger in free pages or in an old part of the log.
+  database.pragma('secure_delete = ON');
+  database.pragma('journal_size_limit = 0');
+  const db = new Kysely<Tables>({dialect: new Dialect({database})});
+  await migrate(db).catch(async error => {
+    await db.destroy();
+    throw error;
+  });
   let listener: ((signals: Signal[]) => void) | undefined;
   return {
     db,

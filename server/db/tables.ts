@@ -3,6 +3,8 @@ import type {Instant} from '../../src/model/basics';
 import type {Kind} from '../../src/model/entities';
 
 export interface Tables {
+  /** One row, with the format of the rows in `record`. */
+  format: {version: number};
   account: {
     id: string;
     email: string;
@@ -10,8 +12,13 @@ export interface Tables {
     passwordHash: string;
     recoveryHash: string;
   };
-  /** Its id is the hash of its token. `registered` is 1 if it gets notices. */
-  session: {id: string; userId: string; expiresAt: Instant; registered: number};
+  /** Its id is the hash of its token. `registeredAt` is since when it gets notices. */
+  session: {
+    id: string;
+    userId: string;
+    expiresAt: Instant;
+    registeredAt: Instant | null;
+  };
   attempt: {key: string; count: number; expiresAt: Instant};
   mosque: {
     id: string;
@@ -41,7 +48,11 @@ export interface Tables {
     ownerId: string;
     head: number;
     size: number;
+    /** A random name for its present state. */
+    commit: string;
   };
+  /** A space's earlier states, by which the server knows its own history. */
+  pastCommit: {spaceId: string; id: string; createdAt: Instant};
   access: {userId: string; spaceId: string};
   /** A synced row. `data` is JSON; `parent` is the key of what it links to. */
   record: {
@@ -59,14 +70,17 @@ export interface Tables {
     expiresAt: Instant;
     usedBy: string | null;
   };
-  /** One row for each device that has yet to confirm it. */
-  notice: {
-    sessionId: string;
+  /** A notice. `announced` is 1 once any of the user's devices has shown it. */
+  assignment: {
     id: string;
+    userId: string;
     spaceId: string;
+    taskKey: string;
     data: string;
     createdAt: Instant;
+    announced: number;
   };
+  receipt: {sessionId: string; assignmentId: string};
 }
 
 export type Db = Kysely<Tables>;

@@ -3,6 +3,7 @@ import {refusalSchema, type Route} from '../../src/model/api/route';
 import {ROUTES} from '../../src/model/api/routes';
 import type {Authenticate} from '../accounts/sessions';
 import type {Caller, Handlers} from '../context';
+import {refuseOtherProtocol} from '../sync/syncHandler';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,8 +44,9 @@ export function mountRoutes(
       },
       onRequest: route.open ? [] : [identify],
       ...(LARGE_ROUTES.includes(route) && {bodyLimit: LARGE_BODY}),
-      // Synced rows were checked on their way in.
       ...(route === ROUTES.sync && {
+        preValidation: async request => refuseOtherProtocol(request.body),
+        // Synced rows were checked on their way in.
         serializerCompiler: () => (data: unknown) => JSON.stringify(data),
       }),
       handler: (request, reply) => {

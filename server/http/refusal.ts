@@ -1,5 +1,6 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {REFUSALS, type RefusalCode} from '../../src/model/api/route';
+import {SYNC_PROTOCOL} from '../../src/model/api/sync';
 
 /** Thrown to answer with the code's status. The app shows its own text. */
 export class Refusal extends Error {
@@ -38,5 +39,7 @@ export function sendRefusal(
   if (retryAfterMs) {
     reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
   }
-  return reply.code(REFUSALS[code]).send({code, message});
+  return reply
+    .code(REFUSALS[code])
+    .send({code, message, protocol: SYNC_PROTOCOL});
 }

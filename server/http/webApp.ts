@@ -24,10 +24,6 @@ export async function serveWebApp(app: FastifyInstance, root?: string) {
             : 'no-cache',
         );
         response.setHeader('vary', 'accept-encoding');
-        response.setHeader('x-content-type-options', 'nosniff');
-        response.setHeader('x-frame-options', 'DENY');
-        // An invite's token is part of the page's address.
-        response.setHeader('referrer-policy', 'no-referrer');
       },
     });
   }

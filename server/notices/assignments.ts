@@ -1,78 +1,66 @@
 import {randomUUID} from 'node:crypto';
 import type {Version} from '../../src/domain/merge';
 import {stampOf} from '../../src/domain/stamps';
-import type {Assignment, NOTICE_ROUTES} from '../../src/model/api/notices';
-import type {Context, Handlers} from '../context';
+import type {Assignment} from '../../src/model/api/notices';
 import {membersOf} from '../sharing/members';
-import type {Writer} from '../sync/placement';
-import type {Space} from '../sync/spaces';
+import type {Placed, Writer} from '../sync/placement';
+import {keyOf, type Space} from '../sync/spaces';
 
-/** Keeps a notice for each device of a member who was just given this task. */
+/** The member whose open task this is in a shared project, if any. */
+const assigneeOf = (space: Space, {row}: Version) =>
+  space.projectId !== null && row.status === 'open' && !row.deleted
+    ? row.assigneeId
+    : null;
+
+/**
+ * Keeps a notice for a member who was just given this task, and withdraws one
+ * that no longer holds, since it has the task's title in it.
+ */
 export async function noteAssignment(
-  {ledger, caller}: Writer,
+  {txn, caller}: Writer,
   space: Space,
-  {row, stamps}: Version,
-  before?: Version,
+  task: Version,
+  before?: Placed,
 ) {
-  const userId = row.assigneeId;
+  const userId = assigneeOf(space, task);
+  const taskKey = keyOf('task', String(task.row.id));
+  const stays = before?.space === space;
+  const former = before && assigneeOf(before.space, before.entry);
+  if (before && former && (!stays || former !== userId)) {
+    await txn.trx
+      .deleteFrom('assignment')
+      .where('spaceId', '=', before.space.id)
+      .where('taskKey', '=', taskKey)
+      .execute();
+  }
   const isNews =
     typeof userId === 'string' &&
-    space.projectId !== null &&
     userId !== caller.userId &&
-    userId !== before?.row.assigneeId &&
+    !(stays && userId === before.entry.row.assigneeId) &&
     // An occurrence that only inherits its assignee tells nothing new.
-    stampOf(stamps, 'assigneeId') > 0 &&
-    row.status === 'open' &&
-    !row.deleted;
-  if (!isNews || !(await membersOf(ledger, space)).includes(userId)) {
+    stampOf(task.stamps, 'assigneeId') > 0;
+  if (!isNews || !(await membersOf(txn, space)).includes(userId)) {
     return;
   }
-  await ledger.load([space.id]);
+  await txn.load([space.id]);
   const notice: Assignment = {
     id: randomUUID(),
-    taskId: String(row.id),
-    title: String(row.title),
-    projectName: String(ledger.find(space, space.id)?.row?.name),
+    taskId: String(task.row.id),
+    title: String(task.row.title),
+    projectName: String(txn.find(space, space.id)?.row?.name),
     assignerName: caller.name,
   };
-  const devices = await ledger.trx
-    .selectFrom('session')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('registered', '=', 1)
-    .execute();
-  if (devices.length > 0) {
-    const kept = {
+  await txn.trx
+    .insertInto('assignment')
+    .values({
       id: notice.id,
+      userId,
       spaceId: space.id,
+      taskKey,
       data: JSON.stringify(notice),
-      createdAt: ledger.now,
-    };
-    await ledger.trx
-      .insertInto('notice')
-      .values(devices.map(device => ({...kept, sessionId: device.id})))
-      .execute();
-    ledger.signals.push({userId, notice: true});
-  }
-}
-
-export function noticeHandlers({db}: Context): Handlers<typeof NOTICE_ROUTES> {
-  return {
-    async registerDevice({caller}) {
-      await db
-        .updateTable('session')
-        .set({registered: 1})
-        .where('id', '=', caller.sessionId)
-        .execute();
-      return {};
-    },
-    async confirmNotices({caller, body}) {
-      await db
-        .deleteFrom('notice')
-        .where('sessionId', '=', caller.sessionId)
-        .where('id', 'in', body.ids)
-        .execute();
-      return {};
-    },
-  };
+      createdAt: txn.now,
+      announced: 0,
+    })
+    .execute();
+  txn.signals.push({userId, notice: true});
 }

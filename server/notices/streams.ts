@@ -2,16 +2,16 @@ import {PassThrough} from 'node:stream';
 import type {FastifyInstance} from 'fastify';
 import {
   HEARTBEAT_MS,
-  MAX_NOTICES_AT_ONCE,
   STREAM_URL,
   type StreamEvent,
 } from '../../src/model/api/notices';
 import type {Authenticate} from '../accounts/sessions';
 import type {Context} from '../context';
+import {pendingNotices} from './noticeHandlers';
 
 /** A phone keeps a stream's whole text in memory, so none lasts for good. */
 const LIFETIME_MS = 15 * 60_000;
-const MAX_STREAMS = 50;
+export const MAX_STREAMS = 50;
 
 interface Stream {
   sessionId: string;
@@ -40,17 +40,10 @@ export function serveStreams(
   const allStreams = () => [...byUser.values()].flatMap(set => [...set]);
 
   async function sendNotices(stream: Stream) {
-    const notices = await context.db
-      .selectFrom('notice')
-      .select(['id', 'data'])
-      .where('sessionId', '=', stream.sessionId)
-      .orderBy('createdAt')
-      .limit(MAX_NOTICES_AT_ONCE)
-      .execute();
-    for (const {id, data} of notices) {
-      if (!stream.sent.has(id)) {
-        stream.sent.add(id);
-        send(stream, {type: 'assignment', notice: JSON.parse(data)});
+    for (const notice of await pendingNotices(context.db, stream.sessionId)) {
+      if (!stream.sent.has(notice.id)) {
+        stream.sent.add(notice.id);
+        send(stream, {type: 'assignment', notice});
       }
     }
   }
@@ -90,8 +83,10 @@ export function serveStreams(
       const stream = {sessionId, body, sent: new Set<string>()};
       const streams = byUser.get(userId) ?? new Set();
       byUser.set(userId, streams.add(stream));
-      if (streams.size > MAX_STREAMS) {
-        [...streams][0]?.body.end();
+      // The oldest leave the count at once, as closing them takes a while.
+      for (const oldest of [...streams].slice(0, -MAX_STREAMS)) {
+        streams.delete(oldest);
+        oldest.body.end();
       }
 
       const beat = async () => {
@@ -107,8 +102,7 @@ export function serveStreams(
       body.once('close', () => {
         clearInterval(heartbeat);
         clearTimeout(lifetime);
-        streams.delete(stream);
-        if (streams.size === 0) {
+        if (streams.delete(stream) && streams.size === 0) {
           byUser.delete(userId);
         }
       });

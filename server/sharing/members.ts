@@ -1,20 +1,31 @@
-import {mergeFields, type Fields} from '../../src/domain/merge';
-import {nextStamp} from '../../src/domain/stamps';
+import {mergeFields} from '../../src/domain/merge';
+import {nextStamp, stampOf} from '../../src/domain/stamps';
+import type {Removal} from '../../src/model/api/sync';
+import type {Fields} from '../../src/model/kind';
 import type {Caller} from '../context';
-import type {Ledger} from '../sync/ledger';
-import {keyOf, type Entry, type Space} from '../sync/spaces';
+import type {SyncTransaction} from '../sync/transaction';
+import {memberKeyOf, type Entry, type Space} from '../sync/spaces';
 
 /** A change of the server's own, which outranks all that the row has seen. */
-export function amend(ledger: Ledger, space: Space, entry: Entry, set: Fields) {
+export function amend(
+  txn: SyncTransaction,
+  space: Space,
+  entry: Entry,
+  set: Fields,
+) {
   const {row, stamps} = mergeFields(
     {row: entry.row ?? {}, stamps: entry.stamps},
-    {row: set, stamps: {'*': nextStamp(entry.stamps, ledger.now)}},
+    {row: set, stamps: {'*': nextStamp(entry.stamps, txn.now)}},
   );
-  ledger.put(space, {...entry, row, stamps});
+  txn.put(space, {...entry, row, stamps});
 }
 
 /** Writes the row by which devices list a member. */
-export async function listMember(ledger: Ledger, space: Space, caller: Caller) {
+export async function listMember(
+  txn: SyncTransaction,
+  space: Space,
+  caller: Caller,
+) {
   const {projectId, ownerId} = space;
   const {userId, name} = caller;
   const id = `${projectId}/${userId}`;
@@ -25,20 +36,21 @@ export async function listMember(ledger: Ledger, space: Space, caller: Caller) {
     userId,
     name,
     role,
-    joinedAt: ledger.now,
+    joinedAt: txn.now,
     deleted: false,
   };
-  await ledger.load([keyOf('member', id)]);
-  ledger.put(space, {
+  const key = memberKeyOf(projectId, userId);
+  await txn.load([key]);
+  txn.put(space, {
     kind: 'member',
     id,
     row,
-    stamps: {'*': ledger.now},
+    stamps: {'*': nextStamp(txn.find(space, key)?.stamps, txn.now)},
     by: userId,
   });
 }
 
-export const membersOf = async ({trx}: Ledger, space: Space) => {
+export const membersOf = async ({trx}: SyncTransaction, space: Space) => {
   const rows = await trx
     .selectFrom('access')
     .select('userId')
@@ -47,45 +59,91 @@ export const membersOf = async ({trx}: Ledger, space: Space) => {
   return rows.map(row => row.userId);
 };
 
-/** Ends a member's access and notices, and frees their open tasks. */
-export async function dropMember(ledger: Ledger, space: Space, userId: string) {
-  const {trx} = ledger;
+/**
+ * Ends a member's access and notices, and frees their open tasks. Their deleted
+ * row stays as the record that they were removed.
+ */
+export async function dropMember(
+  txn: SyncTransaction,
+  space: Space,
+  userId: string,
+) {
+  const {trx} = txn;
   await trx
     .deleteFrom('access')
     .where('userId', '=', userId)
     .where('spaceId', '=', space.id)
     .execute();
-  ledger.revoke(userId, space);
-  const sessions = trx
-    .selectFrom('session')
-    .select('id')
-    .where('userId', '=', userId);
+  txn.revoke(userId, space);
   await trx
-    .deleteFrom('notice')
+    .deleteFrom('assignment')
     .where('spaceId', '=', space.id)
-    .where('sessionId', 'in', sessions)
+    .where('userId', '=', userId)
     .execute();
-  for (const entry of await ledger.children(space, [space.id])) {
+  for (const entry of await txn.children(space, [space.id])) {
     if (entry.kind === 'member' && entry.row?.userId === userId) {
-      amend(ledger, space, entry, {deleted: true, name: ''});
+      amend(txn, space, entry, {deleted: true});
     } else if (
       entry.row?.assigneeId === userId &&
       entry.row.status === 'open'
     ) {
-      amend(ledger, space, entry, {assigneeId: null});
+      amend(txn, space, entry, {assigneeId: null});
     }
   }
 }
 
-/** A deleted project stays for its owner's other devices alone. */
-export async function closeProject(ledger: Ledger, space: Space) {
-  await ledger.trx
+const revokeInvites = ({trx}: SyncTransaction, space: Space) =>
+  trx
     .deleteFrom('invite')
     .where('spaceId', '=', space.id)
+    .where('usedBy', 'is', null)
     .execute();
-  for (const userId of await membersOf(ledger, space)) {
+
+/** Whoever is put out may hold any of the open links, so those end as well. */
+export async function removeMember(
+  txn: SyncTransaction,
+  space: Space,
+  caller: Caller,
+  userId: string,
+) {
+  if ((await membersOf(txn, space)).includes(userId)) {
+    await dropMember(txn, space, userId);
+    if (userId !== caller.userId) {
+      await revokeInvites(txn, space);
+    }
+  }
+}
+
+/** Carries out again a removal that a restore has undone. */
+export async function repeatRemoval(
+  txn: SyncTransaction,
+  caller: Caller,
+  {projectId, userId, at}: Removal,
+) {
+  const space = txn
+    .spacesOf(caller.userId)
+    .find(each => each.projectId === projectId);
+  if (
+    !space ||
+    userId === space.ownerId ||
+    ![userId, space.ownerId].includes(caller.userId)
+  ) {
+    return;
+  }
+  const key = memberKeyOf(projectId, userId);
+  await txn.load([key]);
+  const member = txn.find(space, key);
+  if (member && stampOf(member.stamps, 'deleted') < at) {
+    await removeMember(txn, space, caller, userId);
+  }
+}
+
+/** A deleted project stays for its owner's other devices alone. */
+export async function closeProject(txn: SyncTransaction, space: Space) {
+  await revokeInvites(txn, space);
+  for (const userId of await membersOf(txn, space)) {
     if (userId !== space.ownerId) {
-      await dropMember(ledger, space, userId);
+      await dropMember(txn, space, userId);
     }
   }
 }

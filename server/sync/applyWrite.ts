@@ -1,16 +1,18 @@
 import {isDeepStrictEqual} from 'node:util';
+import {pick} from '../../src/domain/fields';
 import {capStamps, mergeFields, type Version} from '../../src/domain/merge';
 import {stampOf} from '../../src/domain/stamps';
 import type {Outcome} from '../../src/model/api/sync';
 import {noteAssignment} from '../notices/assignments';
 import {closeProject} from '../sharing/members';
 import type {Edit} from './checkWrite';
+import {authorsOf, mergeEdit} from './mergeEdit';
 import {
   findTarget,
   homeOf,
-  isSharedElsewhere,
   liveIn,
   placedLater,
+  sharedElsewhere,
   type Placed,
   type Writer,
 } from './placement';
@@ -51,7 +53,7 @@ async function createRow(
   edit: Edit,
   space: Space | undefined,
 ): Promise<Applied> {
-  const {ledger, caller, planner, request} = writer;
+  const {txn, caller, planner, request} = writer;
   const {kind, id} = edit;
   if (!space) {
     return {status: kind === 'checklistItem' ? 'rejected' : 'refused'};
@@ -60,12 +62,15 @@ async function createRow(
     return {status: 'released'};
   }
   const key = keyOf(kind, id, caller.userId);
-  const movedOut = ledger.find(space, key);
-  if (
-    (movedOut && !placedLater(edit, movedOut, ledger.now)) ||
-    (space !== planner && isSharedElsewhere(ledger, edit))
-  ) {
+  const movedOut = txn.find(space, key);
+  if (movedOut && !placedLater(edit, movedOut, txn.now)) {
     return {status: 'refused'};
+  }
+  const elsewhere = space !== planner && sharedElsewhere(txn, edit);
+  if (elsewhere) {
+    // A restored server may have yet to hear that its owner moved it here.
+    const waits = edit.whole && placedLater(edit, elsewhere, txn.now);
+    return {status: waits ? 'rejected' : 'refused'};
   }
   if (!edit.whole) {
     return {status: 'missing'};
@@ -74,15 +79,37 @@ async function createRow(
     return {status: 'rejected'};
   }
   const row = {...edit.row, ...fixedFields(edit, space)};
-  const capped = capStamps(edit.stamps, movedOut, ledger.now);
-  const entry = {kind, id, row, ...capped, by: caller.userId};
-  ledger.put(space, entry);
+  const capped = capStamps(edit.stamps, movedOut, txn.now);
+  const authors = authorsOf(edit, Object.keys(row), caller);
+  const entry = txn.put(space, {
+    kind,
+    id,
+    row,
+    ...capped,
+    authors,
+    by: caller.userId,
+  });
   await noteAssignment(writer, space, entry);
   // A private copy of a shared task has the checklist that other devices show.
   const original = space === planner && liveIn(writer, writer.projects, key);
-  const items = original ? await ledger.children(original.space, [key]) : [];
-  items.forEach(item => ledger.put(space, {...item, by: caller.userId}));
+  const items = original ? await txn.children(original.space, [key]) : [];
+  items.forEach(item => txn.put(space, {...item, by: caller.userId}));
   return {...merged(writer, edit, space, entry), resent: items.length > 0};
+}
+
+/** After a restore, members may have sent a row to where it is moving. */
+function putMerged<T extends Entry & Version>(
+  {txn, caller}: Writer,
+  to: Space,
+  entry: T,
+) {
+  const there = txn.find(to, keyOf(entry.kind, entry.id));
+  const {row, stamps} = there?.row
+    ? mergeFields(entry, {row: there.row, stamps: there.stamps})
+    : entry;
+  const link = entry.kind === 'checklistItem' ? [] : ['projectId'];
+  const placed = {...row, ...pick(entry.row, link)};
+  return txn.put(to, {...entry, row: placed, stamps, by: caller.userId});
 }
 
 /**
@@ -90,22 +117,38 @@ async function createRow(
  * it sends them anew, since a device may have dropped them in between.
  */
 async function moveRow(
-  {ledger, caller}: Writer,
+  writer: Writer,
   from: Placed,
-  entry: Entry,
+  entry: Entry & Version,
   to: Space | undefined,
 ) {
-  const children = await ledger.children(from.space, [from.entry.key]);
+  const {txn} = writer;
+  const children = await txn.children(from.space, [from.entry.key]);
   if (to !== from.space) {
-    await ledger.drop(from.space, children);
+    await txn.drop(from.space, children);
     const stamps = {'*': stampOf(entry.stamps, 'projectId')};
-    ledger.put(from.space, {...entry, row: undefined, stamps});
+    txn.put(from.space, {...entry, row: undefined, stamps});
   }
-  if (to) {
-    [entry, ...children].forEach(each =>
-      ledger.put(to, {...each, by: caller.userId}),
-    );
+  if (!to) {
+    return entry;
   }
+  const moved = putMerged(writer, to, entry);
+  children.forEach(child => putMerged(writer, to, child as Placed['entry']));
+  return moved;
+}
+
+/** Only a project's owner edits the project, or takes a row out of it. */
+function isAllowed(
+  {txn, caller, planner}: Writer,
+  edit: Edit,
+  from: Space,
+  to: Space,
+) {
+  const needsOwner = edit.kind === 'project' || to !== from;
+  return (
+    (!needsOwner || from.ownerId === caller.userId) &&
+    (to === from || to === planner || !sharedElsewhere(txn, edit, from, to))
+  );
 }
 
 async function updateRow(
@@ -114,53 +157,46 @@ async function updateRow(
   current: Placed,
   wanted: Space | undefined,
 ): Promise<Applied> {
-  const {ledger, caller, planner, request} = writer;
+  const {txn, caller, planner, request} = writer;
   const {space: from, entry: stored} = current;
-  const {stamps: capped, caps} = capStamps(edit.stamps, stored, ledger.now);
-  const {row, stamps, won} = mergeFields(stored, {...edit, stamps: capped});
-  const entry = {
-    ...stored,
-    row: {...row, ...fixedFields(edit, from)},
-    stamps,
-    caps,
-  };
+  const {stamps: capped, caps} = capStamps(edit.stamps, stored, txn.now);
+  const result = mergeEdit(stored, {...edit, stamps: capped}, caller);
+  if (typeof result === 'string') {
+    return {status: result};
+  }
+  const {won, ...version} = result;
+  const row: Version['row'] = {...version.row, ...fixedFields(edit, from)};
+  const edited = {...stored, ...version, row, caps};
   const moved = won.includes('projectId');
   const to = moved ? homeOf(writer, edit.kind, row) : from;
 
-  if (
-    !to ||
-    (edit.kind === 'project' && from.ownerId !== caller.userId) ||
-    (moved && to !== planner && isSharedElsewhere(ledger, edit, from))
-  ) {
-    return {status: 'refused', update: toUpdate(stored, from, caller.userId)};
+  if (!to || !isAllowed(writer, edit, from, to)) {
+    // A whole row tells of a move that a restored server has yet to hear of.
+    return to && moved && edit.whole
+      ? {status: 'rejected'}
+      : {status: 'refused', update: toUpdate(stored, from, caller.userId)};
   }
   if (to === planner && wanted === planner && !request.planner) {
     if (from !== planner) {
-      await moveRow(writer, current, entry, undefined);
+      await moveRow(writer, current, edited, undefined);
+      await noteAssignment(writer, planner, edited, current);
     }
     return {status: 'released'};
   }
   if (won.every(field => field === 'id')) {
     return merged(writer, edit, from, stored);
   }
-  if (
-    to.size > MAX_SPACE_SIZE &&
-    JSON.stringify(entry.row).length > stored.size
-  ) {
+  if (to.size > MAX_SPACE_SIZE && JSON.stringify(row).length > stored.size) {
     return {status: 'rejected'};
   }
-  if (moved) {
-    await moveRow(writer, current, entry, to);
-  } else {
-    ledger.put(to, entry);
-  }
-  if (to !== from || won.includes('assigneeId')) {
-    await noteAssignment(writer, to, entry, to === from ? stored : undefined);
-  }
+  const entry = moved
+    ? await moveRow(writer, current, edited, to)
+    : txn.put(to, edited);
+  await noteAssignment(writer, to, entry, current);
   const closed =
     edit.kind === 'project' && to !== planner && row.deleted === true;
   if (closed) {
-    await closeProject(ledger, to);
+    await closeProject(txn, to);
   }
   return {...merged(writer, edit, to, entry), resent: moved || closed};
 }

@@ -1,6 +1,6 @@
 import type {Version} from '../../src/domain/merge';
-import {LINKS, fieldsOf, type Write} from '../../src/model/api/sync';
-import type {Kind, Stamps} from '../../src/model/entities';
+import {LINKS, type Write} from '../../src/model/api/sync';
+import {FIELD_SCHEMAS, type Kind, type Stamps} from '../../src/model/entities';
 
 /** A write whose fields are known and valid. */
 export interface Edit extends Version {
@@ -8,6 +8,7 @@ export interface Edit extends Version {
   id: string;
   /** Whether it has every field, so that it can make the row. */
   whole: boolean;
+  bases: Write['bases'];
 }
 
 export function checkWrite(write: Write): Edit | undefined {
@@ -15,7 +16,7 @@ export function checkWrite(write: Write): Edit | undefined {
   const row: Edit['row'] = {};
   const stamps: Stamps = {'*': write.updatedAt};
   let whole = true;
-  for (const [field, schema] of Object.entries(fieldsOf(kind))) {
+  for (const [field, schema] of Object.entries(FIELD_SCHEMAS[kind])) {
     const value = field === 'id' ? id : set[field];
     if (value === undefined) {
       whole = false;
@@ -34,5 +35,5 @@ export function checkWrite(write: Write): Edit | undefined {
   const link = LINKS[kind];
   return link && !(link.field in row)
     ? undefined
-    : {kind, id, row, stamps, whole};
+    : {kind, id, row, stamps, whole, bases: write.bases};
 }

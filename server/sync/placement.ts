@@ -1,15 +1,16 @@
-import {capStamps, type Fields} from '../../src/domain/merge';
+import {capStamps} from '../../src/domain/merge';
 import {stampOf} from '../../src/domain/stamps';
 import {LINKS, type SyncRequest} from '../../src/model/api/sync';
 import type {Kind} from '../../src/model/entities';
+import type {Fields} from '../../src/model/kind';
 import type {Caller} from '../context';
 import type {Edit} from './checkWrite';
-import type {Ledger} from './ledger';
+import type {SyncTransaction} from './transaction';
 import {isPlanner, keyOf, type Space, type StoredEntry} from './spaces';
 
 /** One request's rights. A write reaches only the spaces listed here. */
 export interface Writer {
-  ledger: Ledger;
+  txn: SyncTransaction;
   caller: Caller;
   request: SyncRequest;
   planner: Space;
@@ -21,8 +22,8 @@ export interface Placed {
   entry: StoredEntry & {row: Fields};
 }
 
-export function liveIn({ledger}: Writer, spaces: Space[], key: string) {
-  for (const entry of ledger.versions(key)) {
+export function liveIn({txn}: Writer, spaces: Space[], key: string) {
+  for (const entry of txn.versions(key)) {
     const space = spaces.find(each => each.id === entry.spaceId);
     if (space && entry.row) {
       return {space, entry} as Placed;
@@ -67,7 +68,7 @@ export function findTarget(
   edit: Edit,
   wanted: Space | undefined,
 ): Placed | undefined {
-  const {ledger, caller, planner} = writer;
+  const {txn, caller, planner} = writer;
   const key = keyOf(edit.kind, edit.id, caller.userId);
   if (edit.kind === 'checklistItem') {
     return wanted && liveIn(writer, [wanted], key);
@@ -78,18 +79,27 @@ export function findTarget(
   }
   // The device holds a private row that is shared here. Its edits go to the
   // project only if this account shared it, and never by another's doing.
-  const ownMove = ledger.find(planner, key);
+  if (placedLater(edit, found.entry, txn.now)) {
+    // A member cannot take it out, so a whole row of theirs is a private copy.
+    const isCopy = edit.whole && found.space.ownerId !== caller.userId;
+    return isCopy ? undefined : found;
+  }
+  const ownMove = txn.find(planner, key);
   const same =
     found.entry.by === caller.userId ||
-    placedLater(edit, found.entry, ledger.now) ||
-    (ownMove && !placedLater(edit, ownMove, ledger.now));
+    (ownMove && !placedLater(edit, ownMove, txn.now));
   return same ? found : undefined;
 }
 
-/** A row is in at most one shared project. */
-export const isSharedElsewhere = (ledger: Ledger, edit: Edit, from?: Space) =>
-  ledger
+/** A row is in at most one shared project. Finds it in any but these. */
+export const sharedElsewhere = (
+  txn: SyncTransaction,
+  edit: Edit,
+  ...spaces: Space[]
+) =>
+  txn
     .versions(keyOf(edit.kind, edit.id))
-    .some(
-      ({row, spaceId}) => row && !isPlanner(spaceId) && spaceId !== from?.id,
+    .find(
+      ({row, spaceId}) =>
+        row && !isPlanner(spaceId) && spaces.every(({id}) => id !== spaceId),
     );

@@ -1,6 +1,8 @@
-import type {Cap, Fields} from '../../src/domain/merge';
+import {randomBytes} from 'node:crypto';
+import type {Cap} from '../../src/domain/merge';
 import {LINKS, type Update} from '../../src/model/api/sync';
 import type {Kind, Stamps} from '../../src/model/entities';
+import type {Fields} from '../../src/model/kind';
 import type {Db, Tables} from '../db/tables';
 
 export type Space = Tables['space'];
@@ -12,6 +14,8 @@ export interface Entry {
   row?: Fields;
   stamps: Stamps;
   caps?: Cap[];
+  /** The device that alone wrote each long text as it stands. */
+  authors?: Record<string, string>;
   /** The account that put it into this space. */
   by: string;
 }
@@ -29,6 +33,9 @@ export interface StoredEntry extends Entry {
 export const keyOf = (kind: Kind, id: string, userId?: string) =>
   JSON.stringify(LINKS[kind] ? [kind, id] : [kind, id, userId]);
 
+export const memberKeyOf = (projectId: string | null, userId: string) =>
+  keyOf('member', `${projectId}/${userId}`);
+
 export function parentKeyOf(kind: Kind, row?: Fields): string | null {
   const link = kind === 'project' ? undefined : LINKS[kind];
   const parentId = link && row?.[link.field];
@@ -41,6 +48,8 @@ export const isPlanner = (spaceId: string) => spaceId.startsWith(PLANNER);
 export const projectSpaceOf = (projectId: string) =>
   keyOf('project', projectId);
 
+export const newCommit = () => randomBytes(9).toString('base64url');
+
 /** Gives undefined if a space has this id already. */
 export async function createSpace(
   trx: Db,
@@ -50,7 +59,7 @@ export async function createSpace(
 ): Promise<Space | undefined> {
   const space = await trx
     .insertInto('space')
-    .values({id, projectId, ownerId, head: 0, size: 0})
+    .values({id, projectId, ownerId, head: 0, size: 0, commit: newCommit()})
     .onConflict(conflict => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();

@@ -1,7 +1,9 @@
 import {pick} from '../../src/domain/fields';
 import {EDITED_FIELDS, blankDraft, newTask} from '../../src/domain/tasks/draft';
-import type {Write} from '../../src/model/api/sync';
+import {SYNC_PROTOCOL, type Write} from '../../src/model/api/sync';
 import type {Task} from '../../src/model/task';
+import type {TimeEntry} from '../../src/model/timeEntry';
+import {upgradeRow} from '../../src/model/upgradeRow';
 
 export const MOSQUE = {
   name: 'Şehitlik-Moschee',
@@ -32,6 +34,16 @@ export const sampleTask = (id: string, fields: Partial<Task> = {}): Task => {
   return {...newTask(id, pick(draft, EDITED_FIELDS), 1), ...fields};
 };
 
+export const sampleEntry = (
+  id: string,
+  taskId: string,
+  fields: Partial<TimeEntry> = {},
+) => {
+  const first = {id, taskId, start: 1, end: 2};
+  const {row} = upgradeRow('timeEntry', {row: first, stamps: {'*': 0}}, 1);
+  return {...row, ...fields} as TimeEntry;
+};
+
 export const taskWrite = (
   id: string,
   fields: Partial<Task> = {},
@@ -45,5 +57,5 @@ export const taskWrite = (
 
 /** A request that pulls everything. */
 export const syncOf = (...writes: Write[]) => ({
-  body: {planner: true, cursors: [], writes},
+  body: {protocol: SYNC_PROTOCOL, planner: true, cursors: [], writes},
 });

@@ -1,8 +1,8 @@
 import type {Instant} from '../model/basics';
-import type {Stamps} from '../model/entities';
+import type {Kind, Stamps} from '../model/entities';
+import type {Fields} from '../model/kind';
+import {BLANK_TEXTS} from '../model/texts';
 import {nextStamp, stampOf} from './stamps';
-
-export type Fields = Record<string, unknown>;
 
 /** Some or all of a row's fields, and when each changed. */
 export interface Version {
@@ -29,6 +29,20 @@ export function mergeFields(
     stamps[field] = stampOf(edits.stamps, field);
   }
   return {row, stamps, won};
+}
+
+/** A deleted row without its texts. At stamp 0, any device's texts outrank it. */
+export function erased<T extends Version>(kind: Kind, version: T): T {
+  if (!version.row.deleted) {
+    return version;
+  }
+  const blanks = BLANK_TEXTS[kind];
+  const unstamped = Object.keys(blanks).map(field => [field, 0]);
+  return {
+    ...version,
+    row: {...version.row, ...blanks},
+    stamps: {...version.stamps, ...Object.fromEntries(unstamped)},
+  };
 }
 
 /** A stamp from the future, and the one that it was stored as. */

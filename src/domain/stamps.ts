@@ -1,6 +1,6 @@
 import type {Instant} from '../model/basics';
 import type {Change} from '../model/change';
-import type {Kind, Row, Rows, Stamps} from '../model/entities';
+import type {Kind, Row, Rows, StampedRow, Stamps} from '../model/entities';
 
 export const latestStamp = (stamps: Stamps): Instant =>
   Math.max(...Object.values(stamps));
@@ -11,6 +11,13 @@ export const stampOf = (stamps: Stamps, field: string): Instant =>
 /** A new stamp outranks all that the row has seen, whatever the clock says. */
 export const nextStamp = (stamps: Stamps | undefined, now: Instant): Instant =>
   stamps ? Math.max(now, latestStamp(stamps) + 1) : now;
+
+/**
+ * A row that has moved out of the account's reach is hidden by a tombstone of
+ * stamp 0. That is never sent, and it gives way if the row comes back.
+ */
+export const isHidden = ({row, stamps}: StampedRow) =>
+  row.deleted && stamps.deleted === 0;
 
 /** The row after a change, or undefined if it edits a row that is missing. */
 export function changedRow<K extends Kind>(

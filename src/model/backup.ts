@@ -1,19 +1,22 @@
 import {z} from 'zod';
 import {instantSchema} from './basics';
-import {REGISTRY, perKind, type Kind, type Row, type Stamps} from './entities';
+import {
+  FIELD_SCHEMAS,
+  perKind,
+  type Kind,
+  type Row,
+  type Stamps,
+} from './entities';
 import {FORMAT_VERSION} from './kind';
 import {settingsSchema} from './settings';
 
 export const BACKUP_APP = 'prayer-day-planner';
 export const MAX_BACKUP_MB = 250;
 
-const bookkeeping = {
-  deleted: z.boolean(),
-  stamps: z.object({'*': instantSchema}).catchall(instantSchema),
-};
+const stamps = z.object({'*': instantSchema}).catchall(instantSchema);
 
 export const ENTRY_SCHEMAS = perKind<z.ZodType>(kind =>
-  z.object({...REGISTRY[kind].schema.shape, ...bookkeeping}),
+  z.object({...FIELD_SCHEMAS[kind], stamps}),
 );
 export type BackupEntry<K extends Kind = Kind> = Row<K> & {stamps: Stamps};
 export type BackupData = {[K in Kind]: BackupEntry<K>[]};

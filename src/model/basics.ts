@@ -28,10 +28,13 @@ export type Instant = number;
 export const FIRST_DATE = '1970-01-01';
 export const LAST_DATE = '2199-12-31';
 
+/** A clock that was reset to 1970 stands, before Fajr, in a day of 1969. */
+const FIRST_STORED_DATE = '1969-12-01';
+
 export const idSchema = z.string().min(1).max(200);
 export const dateSchema = z.iso
   .date()
-  .refine(date => date >= FIRST_DATE && date <= LAST_DATE);
+  .refine(date => date >= FIRST_STORED_DATE && date <= LAST_DATE);
 export const clockSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const instantSchema = z
   .int()

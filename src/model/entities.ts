@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {Instant} from './basics';
 import type {KindEntry} from './kind';
 import {MOSQUE_KINDS} from './mosque';
@@ -33,6 +33,14 @@ export function perKind<T>(make: (kind: Kind) => T): Record<Kind, T> {
   return Object.fromEntries(pairs);
 }
 
+const tombstoneSchema = z.boolean();
+
+/** The schema of each field of a kind's rows. */
+export const FIELD_SCHEMAS = perKind<Record<string, z.ZodType>>(kind => ({
+  ...REGISTRY[kind].schema.shape,
+  deleted: tombstoneSchema,
+}));
+
 export type Entity<K extends Kind> = z.infer<(typeof ENTRIES)[K]['schema']>;
 
 /** An entity with its tombstone, which changes like any other field. */
@@ -52,3 +60,10 @@ export interface StampedRow<K extends Kind = Kind> {
   row: Row<K>;
   stamps: Stamps;
 }
+
+/**
+ * The fields that were edited on this device and that no server has
+ * acknowledged, each with the stamp of the value that it replaced. `*` stands
+ * for all fields of a new row.
+ */
+export type DirtyFields = Record<string, Instant>;

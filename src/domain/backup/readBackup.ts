@@ -9,7 +9,8 @@ import {
 } from '../../model/backup';
 import {KINDS, REGISTRY, perKind, type Kind} from '../../model/entities';
 import {FORMAT_VERSION, type ParentKind} from '../../model/kind';
-import {upgradeRow} from '../../model/upgradeRow';
+import {upgradeRow, upgradeSettings} from '../../model/upgradeRow';
+import {withKeptTitles} from '../keptTitles';
 import {findOrphans} from './links';
 
 /** An entry as a message names it. `number` counts from 1. */
@@ -37,13 +38,27 @@ const HEAD_LENGTH = 1000;
 const fieldsOf = (value: unknown) => Object(value) as Record<string, unknown>;
 
 function upgraded(kind: Kind, entry: unknown, version: number) {
+  if (version === FORMAT_VERSION) {
+    return entry;
+  }
   const {stamps, ...row} = fieldsOf(entry);
-  const next = upgradeRow(
-    kind,
-    {row, stamps: Object(stamps), unsent: []},
-    version,
-  );
+  const next = upgradeRow(kind, {row, stamps: Object(stamps)}, version);
   return {...next.row, stamps: next.stamps};
+}
+
+/** Version 1 let tracked time lose its title along with its task. */
+function keepTitles({timeEntry, task}: BackupData) {
+  const stamped = <T extends BackupEntry>(row: T) => ({
+    row,
+    stamps: row.stamps,
+  });
+  const entries = timeEntry.map(entry => ({...stamped(entry), entry}));
+  for (const {entry, row, stamps} of withKeptTitles(
+    entries,
+    task.map(stamped),
+  )) {
+    Object.assign(entry, row, {stamps});
+  }
 }
 
 function refer(kind: Kind, index: number, entry: unknown): EntryRef {
@@ -63,14 +78,20 @@ function firstBadField({issues: [issue]}: z.ZodError): string {
 
 /** Checks parsed JSON from end to end, and stops at the first problem. */
 export function checkBackup(json: unknown): BackupReading {
-  const {app, schemaVersion: version} = fieldsOf(json);
+  const {app, schemaVersion: version, settings} = fieldsOf(json);
   if (app !== BACKUP_APP) {
     return {problem: {cause: 'notBackup'}};
   }
   if (typeof version === 'number' && version > FORMAT_VERSION) {
     return {problem: {cause: 'newer', version}};
   }
-  const {data: outline, error} = backupOutlineSchema.safeParse(json);
+  const {data: outline, error} = backupOutlineSchema.safeParse({
+    ...fieldsOf(json),
+    settings:
+      settings && Number(version) >= 1
+        ? upgradeSettings(fieldsOf(settings), Number(version))
+        : settings,
+  });
   if (error) {
     return {problem: {cause: 'badOutline', field: firstBadField(error)}};
   }
@@ -109,6 +130,9 @@ export function checkBackup(json: unknown): BackupReading {
     const {kind, index, parent} = orphan;
     const entry = refer(kind, index, data[kind][index]);
     return {problem: {cause: 'orphan', entry, parent}};
+  }
+  if (version === 1) {
+    keepTitles(data);
   }
   return {backup: {...outline, data}};
 }

@@ -4,6 +4,8 @@ export const account = {
     title: 'Konto',
     open: 'Anmelden oder Konto anlegen',
     openDetail: 'Nur zum Synchronisieren und Teilen nötig',
+    belongsTo:
+      'Dieser Planer gehört {{email}}. Ein anderes Konto bekommt einen eigenen.',
     purpose:
       'Ein Konto brauchst du nur zum Synchronisieren, für geteilte Projekte oder um Moscheezeiten zu veröffentlichen.',
     signedInAs: 'Angemeldet als {{name}} ({{email}})',
@@ -38,10 +40,18 @@ export const account = {
     code: {
       title: 'Dein Notfallcode',
       label: 'Notfallcode',
-      text: 'Nur mit diesem Code kommst du wieder in dein Konto, wenn du dein Passwort vergisst, denn der Server verschickt keine E-Mails. Bewahre ihn sicher auf. Er wird nur jetzt angezeigt.',
+      text: 'Nur mit diesem Code kommst du wieder in dein Konto, wenn du dein Passwort vergisst, denn der Server verschickt keine E-Mails. Bewahre ihn sicher auf. Er wird nur jetzt angezeigt; in den Einstellungen bekommst du einen neuen.',
+      renew: 'Neuer Notfallcode',
+      renewText: 'Du bekommst einen neuen Code. Der alte gilt dann nicht mehr.',
+      renewConfirm: 'Neuen Code erstellen',
       share: 'Code sichern',
       copy: 'Code kopieren',
       saved: 'Ich habe ihn gesichert',
+    },
+    change: {
+      title: 'Passwort ändern',
+      text: 'Deine anderen Geräte werden abgemeldet. Ihre Daten bleiben erhalten.',
+      done: 'Dein Passwort wurde geändert.',
     },
     error: {
       name: 'Gib einen Namen mit höchstens {{limit}} Zeichen ein.',
@@ -66,11 +76,21 @@ export const account = {
         'Eine Grenze ist erreicht: 100 Mitglieder und 200 offene Einladungen je Projekt oder 500 geteilte Projekte je Konto.',
       tooManyRequests:
         'Das waren zu viele Versuche. Warte eine Viertelstunde und versuche es erneut.',
+      lastAdmin:
+        'Du verwaltest eine Moschee allein. Füge zuerst eine weitere Person hinzu oder entferne die Moschee, in den Einstellungen bei den Moscheezeiten.',
+      appTooOld:
+        'Aktualisiere die App, um weiter zu synchronisieren: Der Server ist neuer. Deine Änderungen warten auf diesem Gerät.',
+      serverTooOld:
+        'Der Server braucht ein Update: Diese App ist neuer. Sag der Person Bescheid, die ihn betreibt. Deine Änderungen warten auf diesem Gerät.',
+      storage:
+        'Beim Synchronisieren ließ sich auf diesem Gerät nicht lesen oder speichern. Prüfe den freien Speicher.',
       unavailable:
         'Der Server antwortet nicht richtig. Versuche es später erneut.',
     },
     sync: {
       done: 'Auf dem neuesten Stand',
+      sharedDone: 'Geteilte Projekte sind aktuell',
+      incomplete: 'Nicht alles ist synchronisiert',
       busy: 'Wird synchronisiert …',
       offline: 'Du bist offline',
       failed: 'Synchronisierung fehlgeschlagen, wird wiederholt',
@@ -79,19 +99,53 @@ export const account = {
       waiting_one: '{{count}} Änderung wartet aufs Senden',
       waiting_other: '{{count}} Änderungen warten aufs Senden',
       rejected_one:
-        'Der Server hat {{count}} Änderung nicht angenommen, vielleicht aus Platzmangel. Sie bleibt auf diesem Gerät.',
+        'Der Server hat {{count}} Änderung nicht angenommen. Sie bleibt auf diesem Gerät; tippe oben, um es erneut zu versuchen.',
       rejected_other:
-        'Der Server hat {{count}} Änderungen nicht angenommen, vielleicht aus Platzmangel. Sie bleiben auf diesem Gerät.',
+        'Der Server hat {{count}} Änderungen nicht angenommen. Sie bleiben auf diesem Gerät; tippe oben, um es erneut zu versuchen.',
+      unreadable_one:
+        'Die App konnte {{count}} Eintrag nicht lesen. Er bleibt auf dem Server. Aktualisiere die App und tippe oben.',
+      unreadable_other:
+        'Die App konnte {{count}} Einträge nicht lesen. Sie bleiben auf dem Server. Aktualisiere die App und tippe oben.',
+      lost: '„{{name}}“ wird nicht synchronisiert und muss neu geteilt werden. Auf diesem Gerät ist noch alles da.',
     },
-    otherPlanner: {
-      title: 'Dieser Planer gehört zu einem anderen Konto',
-      text: 'Der Planer auf diesem Gerät wurde mit {{email}} synchronisiert und wird deshalb nicht an dein Konto gesendet. Um deinen eigenen hier zu synchronisieren, muss er von diesem Gerät gelöscht werden, samt allem, was {{email}} noch nicht synchronisiert hat. Exportiere im Zweifel zuerst eine Sicherung.',
-      keep: 'Behalten, nicht synchronisieren',
-      replace: 'Löschen und meinen laden',
+    aside: {
+      title: 'Beiseitegelegter Planer',
+      of: 'Planer von {{email}}',
+      unnamed: 'Ein früherer Planer',
+      since: 'Beiseitegelegt am {{date}}',
+      switched:
+        'Dein eigener Planer ist geöffnet. Den anderen findest du in den Einstellungen.',
+      text: 'Er bleibt vollständig auf diesem Gerät und öffnet sich wieder, wenn sich sein Konto anmeldet.',
+      reopen: {
+        title: 'Öffnen',
+        text: 'Dafür wird der jetzt geöffnete Planer beiseitegelegt und sein Konto abgemeldet.',
+        done: 'Der Planer ist geöffnet.',
+      },
+      takeOver: {
+        title: 'Übernehmen',
+        text: 'Er gehört dann {{email}}. Ist „Meinen Planer synchronisieren“ an, wird er ganz in dieses Konto hochgeladen. Tu das nur, wenn er dir gehört. Der jetzt geöffnete Planer wird beiseitegelegt.',
+        done: 'Der Planer gehört jetzt dir.',
+      },
+      removeAside: {
+        title: 'Vom Gerät entfernen',
+        text: 'Was nie synchronisiert wurde, geht endgültig verloren. Öffne den Planer, um vorher eine Sicherung zu exportieren.',
+        done: 'Der Planer wurde von diesem Gerät entfernt.',
+      },
+    },
+    erase: {
+      title: 'Diesen Planer entfernen',
+      text: 'Aufgaben, Gebete, Rückblicke, Orte, eigene Gebetszeiten und Einstellungen werden von diesem Gerät gelöscht. Was synchronisiert wurde, bleibt in deinem Konto.',
+      allSent: 'Alle Aufgaben, Gebete und Rückblicke sind in deinem Konto.',
+      unsent_one:
+        '{{count}} Eintrag wurde nie gesendet und geht verloren. Exportiere eine Sicherung, um ihn zu behalten.',
+      unsent_other:
+        '{{count}} Einträge wurden nie gesendet und gehen verloren. Exportiere eine Sicherung, um sie zu behalten.',
+      confirm: 'Vom Gerät entfernen',
     },
     signOut: {
       title: 'Abmelden',
-      text: 'Die Synchronisierung endet. Deine Daten bleiben auf diesem Gerät.',
+      text: 'Die Synchronisierung endet. Dein Planer bleibt auf diesem Gerät. Wer es benutzt, kann ihn öffnen.',
+      andRemove: 'Abmelden und Planer entfernen',
       unsent_one:
         '{{count}} Änderung wird gesendet, wenn du dich wieder anmeldest.',
       unsent_other:
@@ -99,7 +153,11 @@ export const account = {
     },
     remove: {
       title: 'Konto löschen',
-      text: 'Der Server löscht dein Konto, deinen synchronisierten Planer und die Projekte, die du teilst, auch für ihre Mitglieder. Auf diesem Gerät bleiben dein Planer und deine eigenen Projekte. Das lässt sich nicht rückgängig machen.',
+      text: 'Der Server löscht dein Konto, deinen synchronisierten Planer und die Projekte, die du teilst. Dieses Gerät behält, was es hat, außer Projekten, denen du beigetreten bist. Mitglieder und deine anderen Geräte können deine Projekte als eigene behalten. Das lässt sich nicht rückgängig machen.',
+      onServer:
+        'Dieses Gerät synchronisiert deinen Planer nicht. Aufgaben, Gebete und Rückblicke, die nur auf dem Server liegen, gehen verloren.',
+      fetch: 'Vorher herunterladen',
+      fetched: 'Dein Planer vom Server ist jetzt auf diesem Gerät.',
       confirm: 'Endgültig löschen',
       done: 'Dein Konto wurde gelöscht.',
     },

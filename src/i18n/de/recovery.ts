@@ -8,6 +8,18 @@ export const recovery = {
       title: 'Dein Planer ließ sich nicht öffnen',
       text: 'Es wurde nichts gelöscht. Prüfe den freien Speicher des Geräts und versuche es erneut.',
     },
+    lost: {
+      title: 'Die Daten deines Planers fehlen',
+      text: 'Der Browser oder das System hat die Datenbank dieser App gelöscht, samt Aufgaben, Gebeten und Rückblicken. Importiere eine Sicherung, falls du eine hast. Was synchronisiert war, kommt von selbst zurück, sobald du angemeldet bist.',
+      goOn: 'Ohne Sicherung weiter',
+    },
+    log: {
+      about:
+        'Die App führt auf diesem Gerät ein kurzes Fehlerprotokoll. Es enthält nichts, was du geschrieben hast.',
+      share: 'Protokoll teilen',
+      empty: 'Bisher ist nichts schiefgegangen. Das Protokoll ist leer.',
+      failed: 'Das Protokoll ließ sich nicht teilen.',
+    },
     newer: {
       title: 'Aktualisiere die App',
       text: 'Eine neuere Version der App hat deinen Planer zuletzt gespeichert, und diese kann ihn nicht öffnen. Es wurde nichts gelöscht.',

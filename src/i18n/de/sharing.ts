@@ -13,8 +13,23 @@ export const sharing = {
     assignedNotice: '{{name}} hat dir das in {{project}} zugewiesen.',
     signedOut:
       'Du bist abgemeldet. Änderungen an diesem Projekt bleiben vorerst auf diesem Gerät.',
-    otherAccount:
-      'Dieses Projekt stammt von einem anderen Konto und wird nicht mit deinem synchronisiert.',
+    shareAgain: 'Neu teilen',
+    lostOwn:
+      'Der Server kennt dieses Projekt nicht mehr, vielleicht nach einer Wiederherstellung. Auf diesem Gerät ist noch alles da. Teile es neu und schicke jedem Mitglied einen neuen Link.',
+    lostJoined:
+      'Der Server führt dich nicht mehr in diesem Projekt: Er wurde auf einen älteren Stand gesetzt, oder das Konto der Leitung wurde gelöscht. Auf diesem Gerät ist noch alles da. Bitte um einen neuen Link oder behalte es als eigenes Projekt.',
+    invites: {
+      title: 'Offene Einladungen',
+      none: 'Es gibt keinen unbenutzten Link.',
+      made: 'Erstellt: {{date}}, {{time}}',
+      until: 'Gültig bis {{date}}',
+      revoke: 'Zurückziehen',
+    },
+    keep: {
+      title: 'Als eigenes behalten',
+      text: 'Aufgaben und Meilensteine kommen in ein privates Projekt. Wenn es dir gehört und noch auf dem Server liegt, verlieren die Mitglieder diese Aufgaben bei deiner nächsten Synchronisierung.',
+      confirm: 'Behalten',
+    },
     link: {
       title: 'Einladungslink',
       text: 'Mit diesem Link kann eine Person innerhalb von {{days}} Tagen beitreten. Sie braucht ein Konto, aber kein Premium.',
@@ -24,7 +39,7 @@ export const sharing = {
     },
     remove: {
       title: '{{name}} entfernen',
-      text: 'Die Person verliert den Zugang zu diesem Projekt. Ihre offenen Aufgaben sind dann niemandem zugewiesen.',
+      text: 'Die Person verliert den Zugang zu diesem Projekt. Ihre offenen Aufgaben sind dann niemandem zugewiesen. Noch unbenutzte Links gelten nicht mehr.',
       confirm: 'Entfernen',
     },
     leave: {

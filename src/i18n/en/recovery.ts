@@ -8,6 +8,18 @@ export const recovery = {
       title: 'Your planner could not be opened',
       text: 'Nothing has been deleted. Check that the device has free storage, and try again.',
     },
+    lost: {
+      title: 'Your planner’s data is gone',
+      text: 'The browser or the system has cleared this app’s database, with your tasks, prayers and reviews. Import a backup if you have one. What was synced comes back by itself once you are signed in.',
+      goOn: 'Go on without a backup',
+    },
+    log: {
+      about:
+        'The app keeps a short log of its failures on this device. It holds nothing that you wrote.',
+      share: 'Share the log',
+      empty: 'Nothing has gone wrong, so the log is empty.',
+      failed: 'The log could not be shared.',
+    },
     newer: {
       title: 'Update the app',
       text: 'A newer version of the app last saved your planner, and this one cannot open it. Nothing has been deleted.',

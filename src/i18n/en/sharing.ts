@@ -13,8 +13,23 @@ export const sharing = {
     assignedNotice: '{{name}} assigned this to you in {{project}}.',
     signedOut:
       'You are signed out, so changes to this project stay on this device for now.',
-    otherAccount:
-      'This project came with another account, and is not synced with yours.',
+    shareAgain: 'Share again',
+    lostOwn:
+      'The server no longer has this project, perhaps after a restore. All of it is still on this device. Share it again, and send each member a new link.',
+    lostJoined:
+      'The server no longer has you in this project: it was restored from an older copy, or the owner’s account is gone. All of it is still on this device. Ask for a new link, or keep it as your own.',
+    invites: {
+      title: 'Open invites',
+      none: 'No link is waiting to be used.',
+      made: 'Made {{date}}, {{time}}',
+      until: 'Good until {{date}}',
+      revoke: 'Revoke',
+    },
+    keep: {
+      title: 'Keep as my own',
+      text: 'Its tasks and milestones move to a private project. If you own it and it is still on the server, its members lose those tasks when you next sync.',
+      confirm: 'Keep',
+    },
     link: {
       title: 'Invite link',
       text: 'This link lets one person join, within {{days}} days. They need an account, but no Premium.',
@@ -24,7 +39,7 @@ export const sharing = {
     },
     remove: {
       title: 'Remove {{name}}',
-      text: 'They lose access to this project, and their open tasks become unassigned.',
+      text: 'They lose access to this project, and their open tasks become unassigned. Links that have not been used yet stop working.',
       confirm: 'Remove',
     },
     leave: {

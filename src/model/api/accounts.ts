@@ -59,6 +59,26 @@ export const ACCOUNT_ROUTES = {
     }),
     reply: newSessionSchema,
   },
+  changePassword: {
+    method: 'POST',
+    url: '/auth/password',
+    summary: 'Set a new password; ends other sessions',
+    body: z.object({password: typedPassword, newPassword}),
+    reply: doneSchema,
+  },
+  renewRecoveryCode: {
+    method: 'POST',
+    url: '/auth/recovery-code',
+    summary: 'Get a new recovery code in place of the old one',
+    body: z.object({password: typedPassword}),
+    reply: z.object({recoveryCode: z.string()}),
+  },
+  readAccount: {
+    method: 'GET',
+    url: '/auth/account',
+    summary: 'Ask whether the server holds a planner for the account',
+    reply: z.object({hasPlanner: z.boolean()}),
+  },
   signOut: {
     method: 'POST',
     url: '/auth/signout',

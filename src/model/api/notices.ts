@@ -33,6 +33,12 @@ export const NOTICE_ROUTES = {
     summary: "Keep assignment notices for this session's device",
     reply: doneSchema,
   },
+  listNotices: {
+    method: 'GET',
+    url: '/notices',
+    summary: 'List the notices that this device has yet to confirm',
+    reply: z.array(assignmentSchema),
+  },
   confirmNotices: {
     method: 'POST',
     url: '/notices/confirm',

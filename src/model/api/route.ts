@@ -39,6 +39,8 @@ export const REFUSALS = {
   inviteExpired: 410,
   tooLarge: 413,
   impossibleTimes: 422,
+  appTooOld: 426,
+  serverTooOld: 426,
   tooManyRequests: 429,
   unavailable: 503,
 } as const;
@@ -47,6 +49,8 @@ export type RefusalCode = keyof typeof REFUSALS;
 export const refusalSchema = z.object({
   code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
   message: z.string(),
+  /** The sync protocol that the server speaks. */
+  protocol: z.int().optional(),
 });
 
 export const doneSchema = z.object({});

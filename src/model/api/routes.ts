@@ -3,7 +3,7 @@ import {ACCOUNT_ROUTES} from './accounts';
 import {MOSQUE_ROUTES} from './mosques';
 import {NOTICE_ROUTES} from './notices';
 import type {Route} from './route';
-import {SHARING_ROUTES} from './sharing';
+import {INVITE_ROUTES, SHARING_ROUTES} from './sharing';
 import {SYNC_ROUTE} from './sync';
 
 /** The whole API, from which both the server and its client are built. */
@@ -18,6 +18,7 @@ export const ROUTES = {
   ...ACCOUNT_ROUTES,
   ...MOSQUE_ROUTES,
   ...SHARING_ROUTES,
+  ...INVITE_ROUTES,
   ...NOTICE_ROUTES,
   sync: SYNC_ROUTE,
 } as const satisfies Record<string, Route>;

@@ -30,12 +30,36 @@ export const SHARING_ROUTES = {
     }),
     reply: doneSchema,
   },
+  removeMember: {
+    method: 'DELETE',
+    url: '/projects/:id/members/:userId',
+    summary: 'Leave a project, or remove a member and revoke the open invites',
+    params: personParams,
+    reply: doneSchema,
+  },
+} as const satisfies Record<string, Route>;
+
+export const INVITE_ROUTES = {
   createInvite: {
     method: 'POST',
     url: '/projects/:id/invites',
     summary: `Create an invite for one person, good for ${INVITE_DAYS} days`,
     params: idParams,
     reply: z.object({token: z.string(), expiresAt: instantSchema}),
+  },
+  listInvites: {
+    method: 'GET',
+    url: '/projects/:id/invites',
+    summary: 'List the invites that can still be used, the latest first',
+    params: idParams,
+    reply: z.array(z.object({id: idSchema, expiresAt: instantSchema})),
+  },
+  revokeInvite: {
+    method: 'DELETE',
+    url: '/projects/:id/invites/:inviteId',
+    summary: 'Revoke an invite',
+    params: idParams.extend({inviteId: idParams.shape.id}),
+    reply: doneSchema,
   },
   readInvite: {
     method: 'GET',
@@ -50,12 +74,5 @@ export const SHARING_ROUTES = {
     summary: 'Use up an invite and join its project',
     params: tokenParams,
     reply: invitedProjectSchema,
-  },
-  removeMember: {
-    method: 'DELETE',
-    url: '/projects/:id/members/:userId',
-    summary: 'Leave a project, or remove a member from your own',
-    params: personParams,
-    reply: doneSchema,
   },
 } as const satisfies Record<string, Route>;

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from '../basics';
-import {KINDS, REGISTRY, perKind, type Kind} from '../entities';
+import {KINDS, REGISTRY, perKind} from '../entities';
+import {FORMAT_VERSION} from '../kind';
 import type {Route} from './route';
 
 export const SYNCED_KINDS = KINDS.filter(
@@ -22,12 +23,11 @@ export const LINKS = perKind(kind => {
     : undefined;
 });
 
-/** The schema of each field of a kind's rows. */
-export const fieldsOf = (kind: Kind): Record<string, z.ZodType> => ({
-  ...REGISTRY[kind].schema.shape,
-  deleted: tombstoneSchema,
-});
-const tombstoneSchema = z.boolean();
+/**
+ * Rows travel in the stored format, so the two numbers rise together. A request
+ * or a reply with another number is refused.
+ */
+export const SYNC_PROTOCOL = FORMAT_VERSION;
 
 export const MAX_WRITES = 200;
 export const MAX_PROJECTS = 500;
@@ -46,19 +46,41 @@ const writeSchema = z.object({
   updatedAt: stampSchema,
   /** The fields in `set` that changed at another time than `updatedAt`. */
   stamps: z.record(z.string(), stampSchema).optional(),
+  /** For each edited long text, the stamp of the version that the user saw. */
+  bases: z.record(z.string(), stampSchema).optional(),
 });
 export type Write = z.infer<typeof writeSchema>;
 
 /** A space is a shared project's id, or null for the account's own planner. */
 const spaceSchema = idSchema.nullable();
 
-const cursorSchema = z.object({space: spaceSchema, at: z.int().min(0)});
+const cursorSchema = z.object({
+  space: spaceSchema,
+  at: z.int().min(0),
+  /** The space's latest commit then. A restored server does not know it. */
+  commit: z
+    .string()
+    .max(40)
+    .regex(/^[\w-]*$/)
+    .optional(),
+});
 export type Cursor = z.infer<typeof cursorSchema>;
 
-/** A row as the server has it. Without `row`, it has moved out of the space. */
+/** That a person's membership of a project ended, and when. */
+const removalSchema = z.object({
+  projectId: idSchema,
+  userId: idSchema,
+  at: stampSchema,
+});
+export type Removal = z.infer<typeof removalSchema>;
+
+/**
+ * A row as the server has it. Without `row`, it has moved out of the space. The
+ * device checks its kind and fields, so that one bad row spoils no page.
+ */
 const updateSchema = z.object({
   space: spaceSchema,
-  kind: z.enum(SYNCED_KINDS),
+  kind: z.string(),
   id: idSchema,
   row: fieldsSchema.optional(),
   stamps: z.object({'*': stampSchema}).catchall(stampSchema),
@@ -73,7 +95,7 @@ const outcomeSchema = z.object({
    * - `missing`: the server lacks the row and needs all of its fields
    * - `released`: private and not stored, as the planner is not synced
    * - `refused`: not the caller's to write; `update` is the row, if readable
-   * - `rejected`: not a valid row, or there is no room for it
+   * - `rejected`: not valid, or without room or place; it stays on the device
    */
   status: z.enum(['merged', 'missing', 'released', 'refused', 'rejected']),
   update: updateSchema.optional(),
@@ -81,14 +103,26 @@ const outcomeSchema = z.object({
 export type Outcome = z.infer<typeof outcomeSchema>;
 
 const requestSchema = z.object({
+  protocol: z.literal(SYNC_PROTOCOL),
   /** Whether this device syncs the planner, besides shared projects. */
   planner: z.boolean(),
-  cursors: z.array(cursorSchema).max(MAX_PROJECTS + 1),
+  /** Also one at 0 for each project that only the device takes for shared. */
+  cursors: z.array(cursorSchema).max(2 * MAX_PROJECTS),
+  /** Removals that a restored server may have forgotten. */
+  removals: z.array(removalSchema).max(MAX_PROJECTS).optional(),
   writes: z.array(writeSchema).max(MAX_WRITES),
 });
 export type SyncRequest = z.infer<typeof requestSchema>;
 
 const replySchema = z.object({
+  protocol: z.literal(SYNC_PROTOCOL),
+  /**
+   * A cursor is from a history that the server lacks. Nothing was stored or
+   * pulled, and the device has to send all that it has.
+   */
+  restored: z.boolean(),
+  /** The projects among the cursors that the caller left or was removed from. */
+  removals: z.array(removalSchema),
   /** One for each write, in order. */
   outcomes: z.array(outcomeSchema),
   updates: z.array(updateSchema),

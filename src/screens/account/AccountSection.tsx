@@ -2,40 +2,42 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
-import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
-import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
+import {ListRow} from '../../components/lists/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useServices,
-} from '../../queries/useStore';
-import {saveFailed} from '../../store/write';
+import {useSending} from '../../hooks/useRequest';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {PasteInviteSheet} from '../join/PasteInviteSheet';
+import {AsidePlanners} from './AsidePlanners';
+import {ChangePasswordSheet} from './ChangePasswordSheet';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
+import {RecoveryCodeSheet} from './RecoveryCodeSheet';
+import {RemovePlannerSheet} from './RemovePlannerSheet';
 import {ServerSheet} from './ServerSheet';
+import {SignOutSheet} from './SignOutSheet';
 import {SyncRow} from './SyncRow';
-import {usePlannerSync} from './usePlannerSync';
+
+const SHEETS = {
+  invite: PasteInviteSheet,
+  server: ServerSheet,
+  password: ChangePasswordSheet,
+  code: RecoveryCodeSheet,
+  signOut: SignOutSheet,
+  erase: RemovePlannerSheet,
+  delete: DeleteAccountSheet,
+};
 
 export function AccountSection() {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {cloud} = useServices();
-  const {account, expired, address, sync} = useAppSelector(
+  const {account, expired, address, planner} = useAppSelector(
     state => state.account,
   );
-  const [sheet, setSheet] = useState<
-    'invite' | 'server' | 'signOut' | 'delete'
-  >();
-  const planner = usePlannerSync();
-  const close = () => setSheet(undefined);
-  const failed = () => dispatch(saveFailed());
-  const unsent =
-    sync.pending > 0
-      ? [t('account.signOut.unsent', {count: sync.pending})]
-      : [];
+  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
+  const {send} = useSending();
+  const OpenSheet = sheet && SHEETS[sheet];
+  const owner = planner?.owner;
 
   return (
     <Section title={t('account.section')}>
@@ -54,14 +56,18 @@ export function AccountSection() {
             title={t('account.planner')}
             detail={t('account.plannerDetail')}
             on={account.planner}
-            onPress={() => planner.choose(!account.planner).catch(failed)}
+            onPress={() => send(() => cloud.syncPlanner(!account.planner))}
           />
         </>
       ) : (
         <ListRow
           icon="account-circle-outline"
           title={t('account.open')}
-          detail={t('account.openDetail')}
+          detail={
+            owner?.email
+              ? t('account.belongsTo', {email: owner.email})
+              : t('account.openDetail')
+          }
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
@@ -76,8 +82,19 @@ export function AccountSection() {
         detail={address}
         onPress={() => setSheet('server')}
       />
+      <AsidePlanners />
       {account && (
         <>
+          <ListRow
+            icon="form-textbox-password"
+            title={t('account.change.title')}
+            onPress={() => setSheet('password')}
+          />
+          <ListRow
+            icon="key-outline"
+            title={t('account.code.renew')}
+            onPress={() => setSheet('code')}
+          />
           <ListRow
             icon="logout"
             title={t('account.signOut.title')}
@@ -91,19 +108,15 @@ export function AccountSection() {
           />
         </>
       )}
-      {planner.question}
-      {sheet === 'invite' && <PasteInviteSheet onClose={close} />}
-      {sheet === 'server' && <ServerSheet onClose={close} />}
-      {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
-      {sheet === 'signOut' && (
-        <ConfirmSheet
-          title={t('account.signOut.title')}
-          text={[t('account.signOut.text'), ...unsent].join(' ')}
-          confirmLabel={t('account.signOut.title')}
-          onConfirm={() => cloud.signOut().catch(failed)}
-          onClose={close}
+      {!account && owner && (
+        <ListRow
+          icon="cellphone-remove"
+          tone="error"
+          title={t('account.erase.title')}
+          onPress={() => setSheet('erase')}
         />
       )}
+      {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
     </Section>
   );
 }

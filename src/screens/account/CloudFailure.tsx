@@ -17,6 +17,10 @@ const EXPLAINED = [
   'projectTaken',
   'limitReached',
   'tooManyRequests',
+  'lastAdmin',
+  'appTooOld',
+  'serverTooOld',
+  'storage',
 ] as const satisfies Failure[];
 
 /** Why a request about the account or a shared project failed. */

@@ -1,13 +1,13 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
-import {Button} from '../../components/basics/Button';
-import {Sheet} from '../../components/sheets/Sheet';
-import {useAppDispatch, useServices} from '../../queries/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+} from '../../queries/useStore';
 import {showToast} from '../../store/toast/slice';
-import {useSending} from '../../hooks/useRequest';
-import {CloudFailure} from './CloudFailure';
-import {PasswordField} from './PasswordField';
+import {PasswordSheet} from './PasswordSheet';
+import {PlannerOnServer} from './PlannerOnServer';
 
 interface DeleteAccountSheetProps {
   onClose(): void;
@@ -17,34 +17,25 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {cloud} = useServices();
-  const {busy, failure, send} = useSending();
-  const [password, setPassword] = useState('');
-  const wrong = failure === 'wrongPassword' || failure === 'invalid';
+  const unsynced = useAppSelector(
+    state => state.account.account?.planner === false,
+  );
 
-  const submit = () =>
-    send(async () => {
-      await cloud.deleteAccount(password);
-      onClose();
-      dispatch(showToast({text: t('account.remove.done')}));
-    });
+  async function remove(password: string) {
+    await cloud.deleteAccount(password);
+    onClose();
+    dispatch(showToast({text: t('account.remove.done')}));
+  }
 
   return (
-    <Sheet title={t('account.remove.title')} onClose={onClose}>
+    <PasswordSheet
+      danger
+      title={t('account.remove.title')}
+      confirmLabel={t('account.remove.confirm')}
+      onConfirm={remove}
+      onClose={onClose}>
       <AppText>{t('account.remove.text')}</AppText>
-      <PasswordField
-        label={t('account.password')}
-        error={wrong ? t('account.error.wrongPassword') : null}
-        value={password}
-        onChangeText={setPassword}
-        onSubmitEditing={submit}
-      />
-      {!wrong && <CloudFailure failure={failure} />}
-      <Button
-        look="danger"
-        label={t('account.remove.confirm')}
-        busy={busy}
-        onPress={submit}
-      />
-    </Sheet>
+      {unsynced && <PlannerOnServer />}
+    </PasswordSheet>
   );
 }

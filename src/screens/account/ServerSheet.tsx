@@ -16,7 +16,7 @@ interface ServerSheetProps {
 export function ServerSheet({suggested, onClose}: ServerSheetProps) {
   const {t} = useTranslation();
   const {cloud} = useServices();
-  const {address, ownServer, userId} = useAppSelector(state => state.account);
+  const {address, ownServer, account} = useAppSelector(state => state.account);
   const {busy, failure, send} = useSending();
   const [typed, setTyped] = useState(suggested ?? address);
   const [checked, setChecked] = useState<string>();
@@ -35,7 +35,7 @@ export function ServerSheet({suggested, onClose}: ServerSheetProps) {
 
   return (
     <Sheet title={t('account.server.title')} onClose={onClose}>
-      {userId ? (
+      {account ? (
         <AppText>{t('account.server.signOutFirst', {address})}</AppText>
       ) : (
         <>

@@ -24,19 +24,25 @@ interface SignInFormProps {
 
 export function SignInForm({onSession}: SignInFormProps) {
   const {t} = useTranslation();
-  const before = useAppSelector(state => state.account.expired);
   const [mode, setMode] = useState<SignInMode>('signIn');
   const [sentMode, setSentMode] = useState(mode);
-  const [syncsPlanner, setSyncsPlanner] = useState(before?.planner ?? false);
+  const [syncsPlanner, setSyncsPlanner] = useState<boolean>();
   const {busy, failure, send} = useSending();
   const form = useSignInForm(mode);
+  const email = form.field('email').value.trim().toLowerCase();
+  const syncedBefore = useAppSelector(({account: {planner, aside}}) =>
+    [planner, ...aside].some(
+      each => each?.owner?.email === email && each.owner.planner,
+    ),
+  );
+  const syncs = syncsPlanner ?? syncedBefore;
   const recovering = mode === 'recover';
 
   function submit() {
     if (form.check()) {
       setSentMode(mode);
       send(async () =>
-        onSession({session: await form.request(), syncsPlanner}),
+        onSession({session: await form.request(), syncsPlanner: syncs}),
       );
     }
   }
@@ -115,8 +121,8 @@ export function SignInForm({onSession}: SignInFormProps) {
       <ListRow
         title={t('account.planner')}
         detail={t('account.plannerDetail')}
-        on={syncsPlanner}
-        onPress={() => setSyncsPlanner(!syncsPlanner)}
+        on={syncs}
+        onPress={() => setSyncsPlanner(!syncs)}
       />
       {mode !== 'signUp' && (
         <Button

@@ -5,6 +5,7 @@ import {backupFileName, writeBackup} from '../../domain/backup/writeBackup';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
 import type {Backup} from '../../model/backup';
 import {saveTextFile} from '../../services/device/files';
+import {reportError} from '../../services/errorLog';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
 
@@ -46,7 +47,12 @@ export function ExportBackupButton({
     setBusy(true);
     setOutcome(null);
     const failed: Outcome = {kind: 'error', text: t('backup.exportFailed')};
-    setOutcome(await save().catch(() => failed));
+    setOutcome(
+      await save().catch(error => {
+        reportError('export', error);
+        return failed;
+      }),
+    );
     setBusy(false);
   }
 

@@ -6,17 +6,22 @@ import {useAppDispatch} from '../../queries/useStore';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
 import {MAX_BACKUP_MB} from '../../model/backup';
 import {pickTextFile} from '../../services/device/files';
+import {reportError} from '../../services/errorLog';
 import {countStoredRows} from '../../store/backup/collectBackup';
 import {ImportSheet, type ImportOffer} from './ImportSheet';
 import {RefusalSheet} from './RefusalSheet';
 
 interface ImportBackupButtonProps {
   look: 'outlined' | 'plain';
+  onImported?(): void;
 }
 
 type Result = ImportOffer | {refusal: string} | null;
 
-export function ImportBackupButton({look}: ImportBackupButtonProps) {
+export function ImportBackupButton({
+  look,
+  onImported,
+}: ImportBackupButtonProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
@@ -37,7 +42,12 @@ export function ImportBackupButton({look}: ImportBackupButtonProps) {
 
   async function start() {
     setBusy(true);
-    setResult(await choose().catch(() => ({refusal: t('backup.unreadable')})));
+    setResult(
+      await choose().catch(error => {
+        reportError('read a backup', error);
+        return {refusal: t('backup.unreadable')};
+      }),
+    );
     setBusy(false);
   }
 
@@ -54,7 +64,7 @@ export function ImportBackupButton({look}: ImportBackupButtonProps) {
         ('refusal' in result ? (
           <RefusalSheet cause={result.refusal} onClose={close} />
         ) : (
-          <ImportSheet {...result} onClose={close} />
+          <ImportSheet {...result} onImported={onImported} onClose={close} />
         ))}
     </>
   );

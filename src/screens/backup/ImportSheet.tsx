@@ -15,7 +15,6 @@ import type {Backup} from '../../model/backup';
 import {perKind, KINDS} from '../../model/entities';
 import {collectBackup} from '../../store/backup/collectBackup';
 import {importBackup} from '../../store/backup/importBackup';
-import {selectUserId} from '../../store/selectors';
 import {CountTable, type Counts} from './CountTable';
 
 export interface ImportOffer {
@@ -24,15 +23,21 @@ export interface ImportOffer {
 }
 
 interface ImportSheetProps extends ImportOffer {
+  onImported?(): void;
   onClose(): void;
 }
 
 /** Shows what a checked backup holds beside what it would replace, and asks. */
-export function ImportSheet({backup, onDevice, onClose}: ImportSheetProps) {
+export function ImportSheet({
+  backup,
+  onDevice,
+  onImported,
+  onClose,
+}: ImportSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const signedIn = useAppSelector(selectUserId) !== null;
+  const signedIn = useAppSelector(state => state.account.account !== null);
   const [busy, setBusy] = useState(false);
   const inFile = useMemo(
     () =>
@@ -51,6 +56,7 @@ export function ImportSheet({backup, onDevice, onClose}: ImportSheetProps) {
     setBusy(false);
     if (imported) {
       onClose();
+      onImported?.();
     }
   }
 

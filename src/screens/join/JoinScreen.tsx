@@ -14,7 +14,7 @@ import {Invitation} from './Invitation';
 export function JoinScreen({route}: ScreenProps<'Join'>) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const userId = useAppSelector(state => state.account.userId);
+  const userId = useAppSelector(state => state.account.account?.userId);
   const address = useAppSelector(state => state.account.address);
   const [switching, setSwitching] = useState(false);
   const {token, server} = route.params;

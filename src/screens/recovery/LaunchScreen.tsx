@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
@@ -6,6 +6,7 @@ import {Button} from '../../components/basics/Button';
 import {rescue, troubleOf} from '../../store/recovery';
 import {ExportBackupButton} from '../backup/ExportBackupButton';
 import {systemServices} from '../../services/device/system';
+import {reportError} from '../../services/errorLog';
 import {usePalette} from '../../theme';
 import {TroublePage} from './TroublePage';
 
@@ -31,6 +32,12 @@ export function LaunchScreen({state, onRetry}: LaunchScreenProps) {
       i18n.changeLanguage(locale);
     }
   }, [i18n, locale, state]);
+
+  useEffect(() => {
+    if (state.step === 'failed') {
+      reportError('launch', state.error);
+    }
+  }, [state]);
 
   if (state.step !== 'failed') {
     return state.step === 'otherTab' ? (

@@ -4,7 +4,9 @@ import {Button} from '../../components/basics/Button';
 import {ExportBackupButton} from '../backup/ExportBackupButton';
 import {useAppDispatch} from '../../queries/useStore';
 import {forgetAddress} from '../../services/device/address';
+import {reportError} from '../../services/errorLog';
 import {collectBackup} from '../../store/backup/collectBackup';
+import {LossGuard} from './LossGuard';
 import {TroublePage} from './TroublePage';
 
 interface RenderGuardProps {
@@ -47,6 +49,10 @@ export class RenderGuard extends Component<RenderGuardProps, GuardState> {
     return {failure: {error}};
   }
 
+  componentDidCatch(error: unknown) {
+    reportError('render', error);
+  }
+
   retry = () => this.setState({failure: null});
 
   render() {
@@ -54,7 +60,7 @@ export class RenderGuard extends Component<RenderGuardProps, GuardState> {
     return failure ? (
       <WaysOut error={failure.error} onRetry={this.retry} />
     ) : (
-      this.props.children
+      <LossGuard>{this.props.children}</LossGuard>
     );
   }
 }

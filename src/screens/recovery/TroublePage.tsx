@@ -5,6 +5,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {AppText} from '../../components/basics/AppText';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {space} from '../../theme';
+import {ShareLogButton} from './ShareLogButton';
 
 interface TroublePageProps {
   trouble: keyof typeof ICONS;
@@ -16,6 +17,7 @@ interface TroublePageProps {
 const ICONS = {
   otherTab: 'tab',
   failed: 'database-alert-outline',
+  lost: 'database-alert-outline',
   newer: 'update',
   noStorage: 'database-off-outline',
   render: 'alert-circle-outline',
@@ -36,6 +38,7 @@ export function TroublePage({trouble, error, children}: TroublePageProps) {
           text={t(`recovery.${trouble}.text`)}
         />
         {children}
+        {error ? <ShareLogButton /> : null}
         {error ? (
           <AppText selectable variant="caption" tone="muted">
             {t('recovery.details', {message: message.slice(0, DETAILS_LENGTH)})}

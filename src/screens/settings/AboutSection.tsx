@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {version} from '../../../package.json';
 import {AppText} from '../../components/basics/AppText';
 import {Section} from '../../components/layout/Section';
+import {ShareLogButton} from '../recovery/ShareLogButton';
 
 const CREDITS = ['font', 'icons', 'cities'] as const;
 
@@ -17,6 +18,10 @@ export function AboutSection() {
           {t(`settings.credits.${credit}`)}
         </AppText>
       ))}
+      <AppText variant="small" tone="muted">
+        {t('recovery.log.about')}
+      </AppText>
+      <ShareLogButton />
     </Section>
   );
 }

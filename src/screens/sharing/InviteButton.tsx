@@ -19,22 +19,26 @@ import {useSending} from '../../hooks/useRequest';
 
 interface InviteButtonProps {
   project: Project;
+  /** The server has lost it. Sharing it again needs no Premium. */
+  lost: boolean;
 }
 
 /** Leads through Premium and sign-in, as far as they are missing, to a link. */
-export function InviteButton({project}: InviteButtonProps) {
+export function InviteButton({project, lost}: InviteButtonProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {cloud} = useServices();
-  const {premium, userId} = useAppSelector(selectAccess);
+  const {premium} = useAppSelector(selectAccess);
+  const signedIn = useAppSelector(state => state.account.account !== null);
+  const label = project.shared ? 'sharing.invite' : 'sharing.share';
   const {busy, failure, send} = useSending();
   const [link, setLink] = useState<string>();
 
   function invite() {
-    if (!premium) {
+    if (!premium && !lost) {
       navigation.navigate('Paywall', {feature: 'sharing'});
-    } else if (!userId) {
+    } else if (!signedIn) {
       navigation.navigate('SignIn');
     } else {
       dispatch(askForNotifications()).catch(() => undefined);
@@ -48,7 +52,7 @@ export function InviteButton({project}: InviteButtonProps) {
       <Button
         look="outlined"
         icon="account-plus-outline"
-        label={t(project.shared ? 'sharing.invite' : 'sharing.share')}
+        label={t(lost ? 'sharing.shareAgain' : label)}
         busy={busy}
         onPress={invite}
       />

@@ -3,19 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
-import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Section} from '../../components/layout/Section';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {isJoined} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppSelector, useServices} from '../../queries/useStore';
+import {useSending} from '../../hooks/useRequest';
 import type {Row} from '../../model/entities';
 import type {Member} from '../../model/project';
+import {useMembers} from '../../queries/members';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {selectAccess} from '../../store/selectors';
 import {CloudFailure} from '../account/CloudFailure';
-import {useSending} from '../../hooks/useRequest';
 import {InviteButton} from './InviteButton';
 import {MemberRow} from './MemberRow';
-import {useMembers} from '../../queries/members';
+import {OpenInvitesSheet} from './OpenInvitesSheet';
+import {ProjectExits} from './ProjectExits';
 
 interface SharingSectionProps {
   project: Row<'project'>;
@@ -26,24 +28,16 @@ export function SharingSection({project}: SharingSectionProps) {
   const navigation = useAppNavigation();
   const {cloud} = useServices();
   const access = useAppSelector(selectAccess);
+  const signedIn = useAppSelector(state => state.account.account !== null);
+  const lost = useAppSelector(state =>
+    state.account.sync.lost.some(({id}) => id === project.id),
+  );
   const members = useMembers(project.id);
-  const {busy, failure, send} = useSending();
+  const {failure, send} = useSending();
   const [removing, setRemoving] = useState<Member>();
-  const [exiting, setExiting] = useState(false);
-  const {userId} = access;
+  const [listing, setListing] = useState(false);
   const owns = !isJoined(project, access);
-  const me = members?.find(member => member.userId === userId);
-  // It is shared, but not with whoever is signed in now.
-  const detached = project.shared && !owns && members !== undefined && !me;
-  const exit = me ? 'leave' : 'forget';
-
-  const onExit = () =>
-    send(async () => {
-      await (me
-        ? cloud.removeMember(project.id, me.userId)
-        : cloud.forget(project.id));
-      navigation.popTo('Home', {screen: 'Projects'});
-    });
+  const manages = owns && project.shared && signedIn && !lost;
 
   return (
     <Section title={t('sharing.members')}>
@@ -52,48 +46,53 @@ export function SharingSection({project}: SharingSectionProps) {
           {t('sharing.pitch')}
         </AppText>
       )}
-      {detached && (
+      {project.shared && !signedIn && (
         <Banner
-          text={t(userId ? 'sharing.otherAccount' : 'sharing.signedOut')}
-          action={
-            userId
-              ? undefined
-              : {
-                  label: t('account.submit.signIn'),
-                  onPress: () => navigation.navigate('SignIn'),
-                }
-          }
+          text={t('sharing.signedOut')}
+          action={{
+            label: t('account.submit.signIn'),
+            onPress: () => navigation.navigate('SignIn'),
+          }}
         />
       )}
-      {members?.map(member => (
-        <MemberRow
-          key={member.id}
-          member={member}
-          isMe={member === me}
-          onRemove={
-            owns && member !== me ? () => setRemoving(member) : undefined
-          }
+      {lost && (
+        <Banner
+          kind="warning"
+          text={t(owns ? 'sharing.lostOwn' : 'sharing.lostJoined')}
         />
-      ))}
+      )}
+      {members?.map(member => {
+        const isMe = member.userId === access.userId;
+        return (
+          <MemberRow
+            key={member.id}
+            member={member}
+            isMe={isMe}
+            onRemove={manages && !isMe ? () => setRemoving(member) : undefined}
+          />
+        );
+      })}
       <CloudFailure failure={failure} />
-      {owns && !project.archived && <InviteButton project={project} />}
-      {!owns && members && (
+      {owns && (lost || !project.archived) && (
+        <InviteButton project={project} lost={lost} />
+      )}
+      {manages && (
         <Button
-          look="danger"
-          label={t(`sharing.${exit}.title`)}
-          busy={busy}
-          onPress={() => setExiting(true)}
+          look="plain"
+          label={t('sharing.invites.title')}
+          onPress={() => setListing(true)}
         />
       )}
-      {exiting && (
-        <ConfirmSheet
-          danger
-          title={t(`sharing.${exit}.title`)}
-          text={t(`sharing.${exit}.text`)}
-          confirmLabel={t(`sharing.${exit}.confirm`)}
-          onConfirm={onExit}
-          onClose={() => setExiting(false)}
+      {project.shared && (
+        <ProjectExits
+          projectId={project.id}
+          owns={owns}
+          signedIn={signedIn}
+          lost={lost}
         />
+      )}
+      {listing && (
+        <OpenInvitesSheet project={project} onClose={() => setListing(false)} />
       )}
       {removing && (
         <ConfirmSheet

@@ -1,9 +1,10 @@
 import type {RefusalCode} from '../../model/api/route';
 
-/** The server's reason for refusing, or that nothing answered. */
-export type Failure = RefusalCode | 'offline';
+/** The server's reason for refusing, that nothing answered, or that the device's own storage failed. */
+export type Failure = RefusalCode | 'offline' | 'storage';
 
 export class ApiError extends Error {
+  name = 'ApiError';
   constructor(
     readonly failure: Failure,
     message: string = failure,
@@ -16,3 +17,9 @@ export class ApiError extends Error {
 
 export const failureOf = (error: unknown): Failure =>
   error instanceof ApiError ? error.failure : 'unavailable';
+
+export function throwIfFailed(failure: Failure | null): void {
+  if (failure) {
+    throw new ApiError(failure);
+  }
+}

@@ -1,4 +1,4 @@
-import axios, {type AxiosAdapter} from 'axios';
+import type {AxiosAdapter} from 'axios';
 import {
   refusalSchema,
   type Route,
@@ -6,6 +6,7 @@ import {
   type RouteReply,
 } from '../../model/api/route';
 import {ROUTES, type Routes} from '../../model/api/routes';
+import {SYNC_PROTOCOL} from '../../model/api/sync';
 import {ApiError} from './apiError';
 
 /**
@@ -43,31 +44,44 @@ const TIMEOUT_MS = 20_000;
 /** A page of sync can be a megabyte, on a slow network. */
 const SYNC_TIMEOUT_MS = 90_000;
 
-export function createApi(options: ApiOptions): Api {
-  const http = axios.create({
-    ...(options.adapter && {adapter: options.adapter}),
-    validateStatus: () => true,
-  });
+/** Any answer to a sync names its protocol, but for those of the first. */
+function refuseOtherProtocol(data: unknown) {
+  const {protocol = 1, outcomes} = Object(data);
+  const isOurs = outcomes || refusalSchema.safeParse(data).success;
+  if ((isOurs || protocol > 1) && protocol !== SYNC_PROTOCOL) {
+    throw new ApiError(protocol > SYNC_PROTOCOL ? 'appTooOld' : 'serverTooOld');
+  }
+}
 
+export function createApi(options: ApiOptions): Api {
   async function call(route: Route, input: Input) {
     const token = route.open || input.address ? undefined : options.token();
-    const {status, data, headers} = await http
-      .request<unknown>({
-        method: route.method,
-        baseURL: input.address ?? options.address(),
-        url: route.url.replace(/:(\w+)/g, (_, name) =>
-          encodeURIComponent(input.params?.[name] ?? ''),
-        ),
-        params: input.query,
-        data: input.body ?? (route.method === 'POST' ? {} : undefined),
-        headers: token ? {Authorization: `Bearer ${token}`} : {},
-        signal: input.signal,
-        timeout: route === ROUTES.sync ? SYNC_TIMEOUT_MS : TIMEOUT_MS,
-      })
+    const baseURL = input.address ?? options.address();
+    // Loaded at the first request, which most launches never make.
+    const {status, data, headers} = await import('axios')
+      .then(({default: axios}) =>
+        axios.request<unknown>({
+          ...(options.adapter && {adapter: options.adapter}),
+          validateStatus: () => true,
+          method: route.method,
+          baseURL,
+          url: route.url.replace(/:(\w+)/g, (_, name) =>
+            encodeURIComponent(input.params?.[name] ?? ''),
+          ),
+          params: input.query,
+          data: input.body ?? (route.method === 'POST' ? {} : undefined),
+          headers: token ? {Authorization: `Bearer ${token}`} : {},
+          signal: input.signal,
+          timeout: route === ROUTES.sync ? SYNC_TIMEOUT_MS : TIMEOUT_MS,
+        }),
+      )
       .catch((error: Error) => {
         throw new ApiError('offline', error.message);
       });
 
+    if (route === ROUTES.sync) {
+      refuseOtherProtocol(data);
+    }
     const reply = status === 200 ? route.reply.safeParse(data) : undefined;
     if (reply?.success) {
       return reply.data;

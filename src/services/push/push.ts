@@ -12,7 +12,7 @@ export interface Push {
 /** A Push without a server: `fire` calls the handlers, once for a notice. */
 export function createLocalPush() {
   const handlers = new Set<AssignmentHandler>();
-  const fired = new Set<string>();
+  const fired = new Map<string, Promise<unknown>>();
   const push: Push = {
     registerDevice: async () => undefined,
     onAssignment: handler => {
@@ -23,10 +23,15 @@ export function createLocalPush() {
   return {
     ...push,
     async fire(notice: Assignment) {
-      if (!fired.has(notice.id)) {
-        fired.add(notice.id);
-        await Promise.all([...handlers].map(handler => handler(notice)));
-      }
+      const handled =
+        fired.get(notice.id) ??
+        Promise.all([...handlers].map(handler => handler(notice)));
+      fired.set(notice.id, handled);
+      // A notice that could not be shown is tried again when it next comes.
+      await handled.catch(error => {
+        fired.delete(notice.id);
+        throw error;
+      });
     },
   };
 }

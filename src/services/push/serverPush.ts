@@ -1,6 +1,7 @@
 import {
   HEARTBEAT_MS,
   STREAM_URL,
+  type Assignment,
   type StreamEvent,
 } from '../../model/api/notices';
 import {backoffMs, startTimer, type Timer} from '../api/backoff';
@@ -13,7 +14,7 @@ import {
 import {createLocalPush, type Push} from './push';
 
 export interface PushOptions extends Pick<ApiOptions, 'address' | 'token'> {
-  api: Pick<Api, 'registerDevice' | 'confirmNotices'>;
+  api: Pick<Api, 'registerDevice' | 'listNotices' | 'confirmNotices'>;
   /** Called when the server may have something to pull. */
   onChanged(): void;
   openStream?: OpenStream;
@@ -26,7 +27,10 @@ const SILENCE_MS = 2.5 * HEARTBEAT_MS;
  * Holds a stream open while the app runs. The server keeps each notice until
  * the handlers have had it, so a closed app gets it when it next opens.
  */
-export function createServerPush(options: PushOptions): Push {
+export function createServerPush(options: PushOptions): Push & {
+  /** Asks once for the notices that wait, with no stream. */
+  fetchNotices(): Promise<void>;
+} {
   const {api, openStream = openXhrStream, timer = startTimer} = options;
   const local = createLocalPush();
   let attempt = 0;
@@ -50,13 +54,23 @@ export function createServerPush(options: PushOptions): Push {
     cancelTimer = timer(retry, SILENCE_MS);
   }
 
+  async function deliver(notice: Assignment) {
+    await local.fire(notice);
+    await api.confirmNotices({body: {ids: [notice.id]}});
+  }
+
+  async function fetchNotices() {
+    for (const notice of await api.listNotices({})) {
+      await deliver(notice);
+    }
+  }
+
   async function handle(event: StreamEvent) {
     failures = 0;
     if (event.type === 'changed') {
       options.onChanged();
     } else {
-      await local.fire(event.notice);
-      await api.confirmNotices({body: {ids: [event.notice.id]}});
+      await deliver(event.notice);
     }
   }
 
@@ -89,5 +103,5 @@ export function createServerPush(options: PushOptions): Push {
     });
   }
 
-  return {registerDevice, onAssignment: local.onAssignment};
+  return {registerDevice, fetchNotices, onAssignment: local.onAssignment};
 }

@@ -1,178 +1,143 @@
-import {inviteLink} from '../../domain/inviteLink';
 import type {Session} from '../../model/api/accounts';
-import {ApiError} from '../api/apiError';
-import {createApi, type ApiOptions} from '../api/createApi';
-import type {CoreServices, KeyValueStore} from '../core';
-import {createServerPush, type PushOptions} from '../push/serverPush';
 import {
-  clearPlanner,
-  disownData,
-  prepareToShare,
-  forgetProject,
-} from './deviceData';
-import {createSyncEngine} from './syncEngine';
-import {otherOwner, readState, type SyncAccount} from './syncState';
-import {NO_SYNC, type SyncStatus} from './syncStatus';
+  createConnection,
+  type ConnectionOptions,
+  type ConnectionState,
+} from '../account/connection';
+import {disownPlanner} from '../account/disown';
+import {readPlanner, type Account, type Planner} from '../account/planner';
+import {createPlannerSwitch} from '../account/plannerSwitch';
+import {listAside, type AsidePlanner} from '../account/putAside';
+import {ApiError, throwIfFailed} from '../api/apiError';
+import type {CoreServices} from '../core';
+import {sharingActions} from './sharingActions';
+import {readState, saveState} from './syncState';
 
-export type Account = SyncAccount & {name: string};
-
-/** What is remembered between launches, besides the token. */
-interface Remembered {
-  /** Null stands for the built-in server. */
-  ownServer: string | null;
-  account: Account | null;
-  /** The account whose session the server ended. */
-  expired: Account | null;
+export interface CloudState extends ConnectionState {
+  /** The open planner, and those that are put aside. */
+  planner: Planner | null;
+  aside: AsidePlanner[];
 }
 
-export interface CloudState extends Remembered {
-  address: string;
-  sync: SyncStatus;
+interface Listeners {
+  onState(state: CloudState): void;
+  /** Another planner's settings and drafts are in place. */
+  onPlannerOpened?(): Promise<void>;
 }
 
-export interface CloudOptions
-  extends
-    Pick<ApiOptions, 'adapter'>,
-    Pick<PushOptions, 'openStream' | 'timer'> {
-  keychain: KeyValueStore;
-  builtInServer: string;
-}
+/** What a user does with an account, and with the planners on this device. */
+export function createCloud(core: CoreServices, options: ConnectionOptions) {
+  const {repository} = core;
+  const planners = createPlannerSwitch(core, options.keychain);
+  let known: Pick<CloudState, 'planner' | 'aside'> = {planner: null, aside: []};
+  let listeners: Listeners | undefined;
 
-const KEY = 'account';
-const TOKEN_KEY = 'app.prayerdayplanner.session';
-const FRESH: Remembered = {ownServer: null, account: null, expired: null};
+  const publish = () => listeners?.onState({...connection.state(), ...known});
+  const connection = createConnection(core, options, publish);
+  const {api, engine, push} = connection;
 
-/** The API client, and the account with its sync and its notices. */
-export function createCloud(core: CoreServices, options: CloudOptions) {
-  const {repository, storage, now} = core;
-  const {keychain, adapter, timer, openStream} = options;
-  let remembered = FRESH;
-  let sessionToken: string | undefined;
-  let status = NO_SYNC;
-  let listener: ((state: CloudState) => void) | undefined;
+  function signedIn(): Account {
+    const {account} = connection.state();
+    if (!account) {
+      throw new ApiError('unauthorized');
+    }
+    return account;
+  }
 
-  const address = () => remembered.ownServer ?? options.builtInServer;
-  const token = () => sessionToken;
-  const publish = () =>
-    listener?.({...remembered, address: address(), sync: status});
-
-  const api = createApi({
-    address,
-    token,
-    adapter,
-    onUnauthorized: refused => {
-      if (refused === sessionToken) {
-        endSession(remembered.account).catch(() => undefined);
+  /** Runs a job that may change the planners, and shows them as they then are. */
+  async function changing(job: () => Promise<unknown>) {
+    const before = known.planner?.id;
+    try {
+      await job();
+    } finally {
+      known = await repository.read(async read => ({
+        planner: await readPlanner(read),
+        aside: await listAside(read),
+      }));
+      if (before && before !== known.planner?.id) {
+        await listeners?.onPlannerOpened?.();
       }
-    },
-  });
-  const engine = createSyncEngine({
-    ...core,
-    api,
-    timer,
-    onStatus: given => {
-      status = given;
       publish();
-    },
-  });
-  const onChanged = engine.nudge;
-  const push = createServerPush({
-    api,
-    address,
-    token,
-    onChanged,
-    openStream,
-    timer,
-  });
-
-  /** The token and the engine's account always change in the same tick. */
-  function activate(next: Remembered, nextToken: string | undefined) {
-    const reconnect = nextToken !== sessionToken;
-    [remembered, sessionToken] = [next, nextToken];
-    const bound = engine.setAccount(next.account);
-    if (reconnect) {
-      push.registerDevice();
     }
-    return bound;
   }
 
-  async function remember(
-    change: Partial<Remembered>,
-    nextToken = sessionToken,
-  ) {
-    const next = {...remembered, ...change};
-    await storage.setItem(KEY, JSON.stringify(next));
-    await activate(next, nextToken);
-  }
-
-  async function endSession(expired: Account | null) {
-    await activate({...remembered, account: null, expired}, undefined);
-    // The token goes first, so that a full store cannot leave it behind.
-    await keychain.removeItem(TOKEN_KEY);
-    await storage.setItem(KEY, JSON.stringify(remembered));
-  }
-
-  async function syncOrThrow() {
-    const failure = await engine.syncNow();
-    if (failure) {
-      throw new ApiError(failure);
+  /** Works offline too; the server's session then runs out by itself. */
+  async function signOut() {
+    if (connection.state().account) {
+      api.signOut({}).catch(() => undefined);
     }
+    await connection.end(null);
   }
 
   const cloud = {
+    ...sharingActions(core, connection),
+
     /** Reads what is remembered, and waits for no network. */
-    async start(onState: (state: CloudState) => void) {
-      listener = onState;
-      const stored: Remembered = {
-        ...FRESH,
-        ...JSON.parse((await storage.getItem(KEY)) ?? '{}'),
-      };
-      const found =
-        stored.account && (await keychain.getItem(TOKEN_KEY).catch(() => null));
-      const lost = {account: null, expired: stored.account ?? stored.expired};
-      // Rebuilding the queue need not hold up the first screen.
-      activate(found ? stored : {...stored, ...lost}, found ?? undefined);
-      core.onResume(() => {
+    async start(given: Listeners) {
+      listeners = given;
+      await connection.load();
+      const {account, expired} = connection.state();
+      await changing(() => planners.noteOwner(account ?? expired));
+      // Version 1 let an account sign in on another's planner.
+      if (account && account.userId !== known.planner?.owner?.userId) {
+        await changing(() => planners.openFor(account));
+      }
+      await connection.resume();
+      core.onResume(async () => {
+        await connection.resume();
         push.registerDevice();
         engine.nudge();
       });
     },
 
-    async enter({token: given, userId, email, name}: Session) {
-      await keychain.setItem(TOKEN_KEY, given);
-      const account = {userId, email, name, planner: false};
-      await remember({account, expired: null}, given);
+    /** Signs in. Unless it is given, "Sync my planner" is as it was last time. */
+    async enter({token, userId, email, name}: Session, syncsPlanner?: boolean) {
+      const earlier = [known.planner, ...known.aside].find(
+        each => each?.owner?.userId === userId,
+      );
+      const planner = syncsPlanner ?? earlier?.owner?.planner ?? false;
+      const account = {userId, email, name, planner};
+      await signOut();
+      await changing(() => planners.openFor(account));
+      await connection.begin(account, token);
     },
 
-    /** Gives the email of another person whose planner is in the way. */
-    async syncPlanner(planner: boolean): Promise<string | undefined> {
-      const state = await repository.read(readState);
-      const {account} = remembered;
-      const other = planner && account ? otherOwner(state, account) : undefined;
-      if (account && !other) {
-        await remember({account: {...account, planner}});
-      }
-      return other;
+    async syncPlanner(planner: boolean) {
+      const account = {...signedIn(), planner};
+      await changing(() => planners.setOwner(account));
+      await connection.remember({account});
     },
 
-    async replacePlanner() {
-      await syncOrThrow();
-      await repository.run(clearPlanner);
-      await cloud.syncPlanner(true);
+    signOut,
+
+    async signOutAndRemove() {
+      await signOut();
+      await changing(planners.removeOpen);
     },
 
-    /** Works offline too; the server's session then runs out by itself. */
-    async signOut() {
-      api.signOut({}).catch(() => undefined);
-      await endSession(null);
+    /** The open planner is put aside in turn, so its account is signed out. */
+    async reopen(aside: AsidePlanner) {
+      await signOut();
+      await changing(() => planners.reopen(aside));
     },
+
+    takeOver: (aside: AsidePlanner) =>
+      connection.pauseFor(() =>
+        changing(() => planners.takeOver(aside, signedIn())),
+      ),
+
+    removeAside: (aside: AsidePlanner) =>
+      changing(() => planners.removeAside(aside)),
+
+    fetchPlanner: () => engine.fetchPlanner().then(throwIfFailed),
 
     async deleteAccount(password: string) {
+      const {userId} = signedIn();
       // The device keeps the account's data, so it needs all of it.
-      await syncOrThrow();
+      await engine.syncNow().then(throwIfFailed);
       await api.deleteAccount({body: {password}});
-      await endSession(null);
-      await repository.run(transaction => disownData(transaction, now()));
+      await connection.end(null);
+      await changing(() => disownPlanner(core, userId));
     },
 
     /** An account belongs to one server, so this is for the signed-out. */
@@ -180,56 +145,25 @@ export function createCloud(core: CoreServices, options: CloudOptions) {
       if (given) {
         await api.health({address: given});
       }
-      if (!remembered.account) {
-        await remember({
+      if (!connection.state().account) {
+        await connection.remember({
           ownServer: given === options.builtInServer ? null : given,
         });
       }
     },
 
-    /** Shares the project if it is not yet, and gives a link for one person. */
-    async invite(id: string) {
-      await syncOrThrow();
-      const params = {id};
-      const project = await repository.read(read => read.find('project', id));
-      if (project && !status.projects.includes(id)) {
-        const {name, color, archived, createdAt} = project;
-        await repository.run(transaction => prepareToShare(transaction, id));
-        await api.shareProject({
-          params,
-          body: {name, color, archived, createdAt},
-        });
-        await syncOrThrow();
-      }
-      const invite = await api.createInvite({params});
-      return inviteLink(address(), invite.token);
-    },
+    syncNow: () => connection.resume().then(engine.syncNow),
 
-    async join(inviteToken: string) {
-      const {projectId} = await api.joinProject({params: {token: inviteToken}});
-      await syncOrThrow();
-      return projectId;
-    },
-
-    async removeMember(id: string, userId: string) {
-      await syncOrThrow();
-      await api.removeMember({params: {id, userId}});
-      await engine.syncNow();
-    },
-
-    async forget(id: string) {
-      await repository.run(transaction =>
-        forgetProject(transaction, id, now()),
-      );
-      await engine.restart();
-    },
-
-    syncNow: engine.syncNow,
-
-    /** Also offers the server again what it would not take. */
+    /** Also offers again what was rejected, and pulls again what was unreadable. */
     async retrySync() {
+      await repository.run(async ({read, merge}) => {
+        const state = await readState(read);
+        const cursors = state.cursors.map(cursor => ({...cursor, at: 0}));
+        const again = saveState({...state, cursors, unreadable: []});
+        await merge([], state.unreadable.length > 0 ? [again] : []);
+      });
       await engine.restart();
-      await engine.syncNow();
+      await cloud.syncNow();
     },
   };
 

@@ -1,12 +1,14 @@
 import {pick} from '../../domain/fields';
-import type {Fields} from '../../domain/merge';
-import {stampOf} from '../../domain/stamps';
+import {isHidden, stampOf} from '../../domain/stamps';
 import {LINKS, MAX_WRITES, SENT_KINDS, type Write} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
+import type {Fields} from '../../model/kind';
+import {MERGED_TEXTS} from '../../model/texts';
 import {inChunks, placeholders} from '../db/engine/database';
 import type {Reader} from '../db/engine/reader';
-import type {StoredRow} from '../db/engine/tables';
-import {EVICTED_SQL, unsentFields} from './marks';
+import {isUnsent, type StoredRow} from '../db/engine/tables';
+import type {WrittenRow} from '../db/engine/writer';
+import {dirtyAmong, unsentFields} from './rowStates';
 import type {Reach} from './syncState';
 
 export type RowRef = [kind: Kind, id: string];
@@ -18,21 +20,22 @@ export const ROWS_A_BATCH = MAX_WRITES / 2;
 /** In characters; at three bytes each it stays under the server's limit. */
 const BATCH_SIZE = 500_000;
 
+const UNSENT = 'dirty IS NOT NULL AND hidden = 0';
+
 /**
  * The one rule for what may leave the device, as SQL with the projects' ids for
  * parameters. A shared project that this account is not in is never sent.
  */
 function sendable(kind: Kind, {projects, planner}: Reach) {
   const link = LINKS[kind];
-  const unsent = `unsent IS NOT NULL AND NOT ${EVICTED_SQL}`;
   if (!link) {
-    return planner ? {where: unsent, params: []} : undefined;
+    return planner ? {where: UNSENT, params: []} : undefined;
   }
   const column = kind === 'project' ? 'id' : 'projectId';
   const isPrivate = `(${column} IS NULL OR ${column} NOT IN
     (SELECT id FROM project WHERE shared = 1))`;
   // A row that may have just left a project says so, and no more than that.
-  const leaves = link.field === 'projectId' && `unsent LIKE '%"projectId"%'`;
+  const leaves = link.field === 'projectId' && `instr(dirty, '"projectId"')`;
   const placed = [
     `${column} IN (${placeholders(projects.length)})`,
     ...(planner ? [isPrivate] : []),
@@ -42,7 +45,7 @@ function sendable(kind: Kind, {projects, planner}: Reach) {
     link.to === 'task'
       ? `EXISTS (SELECT 1 FROM task WHERE task.id = taskId AND (${placed}))`
       : `(${placed})`;
-  return {where: `${unsent} AND ${where}`, params: projects};
+  return {where: `${UNSENT} AND ${where}`, params: projects};
 }
 
 /** The rows that wait to be sent, parents first: all, or those among `refs`. */
@@ -68,6 +71,42 @@ export async function findUnsent(
   return found;
 }
 
+/** The rows that a stored batch leaves waiting to be sent. */
+export async function unsentAfter(
+  read: Reader,
+  reach: Reach,
+  written: WrittenRow[],
+) {
+  // A checklist goes where its task goes.
+  const placed = written.filter(
+    ({kind, before, after}) =>
+      kind === 'task' &&
+      before &&
+      (isHidden(before) ||
+        [before, after].some(each => unsentFields(each).includes('projectId'))),
+  );
+  const items = await read.selectIn(
+    'checklistItem',
+    'taskId',
+    placed.map(({after}) => after.row.id),
+  );
+  return findUnsent(read, reach, [
+    ...written
+      .filter(({after}) => isUnsent(after))
+      .map(({kind, after}): RowRef => [kind, after.row.id]),
+    ...items.map((item): RowRef => ['checklistItem', item.id]),
+  ]);
+}
+
+/** The rows that are on this device alone, whether or not they may be sent. */
+export async function countUnsent(read: Reader): Promise<number> {
+  const counts = SENT_KINDS.map(
+    kind => `(SELECT count(*) FROM ${kind} WHERE ${UNSENT})`,
+  );
+  const [row] = await read.query(`SELECT ${counts.join(' + ')} AS total`);
+  return Number(row?.total);
+}
+
 function toWrite(kind: Kind, stored: StoredRow, reach: Reach): Write {
   const row: Fields = stored.row;
   const {id} = stored.row;
@@ -79,18 +118,21 @@ function toWrite(kind: Kind, stored: StoredRow, reach: Reach): Write {
   }
   const fields = [...unsentFields(stored), ...(link ? [link] : [])];
   const named = fields.filter(field => field in stored.stamps);
+  const bases = dirtyAmong(stored, MERGED_TEXTS[kind] ?? []);
   return {
     kind,
     id,
     set: pick(row, fields),
     updatedAt: stored.stamps['*'],
     ...(named.length > 0 && {stamps: pick(stored.stamps, named)}),
+    ...(Object.keys(bases).length > 0 && {bases}),
   };
 }
 
 /**
- * The writes for the head of the queue, in its order but parents first. `done` is what the queue may drop once
- * they are answered, which includes what has no need to be sent any more.
+ * The writes for the head of the outbox, in its order but parents first. `done`
+ * is what the outbox may drop once they are answered, which includes what has
+ * no need to be sent any more.
  */
 export async function buildBatch(read: Reader, reach: Reach, head: RowRef[]) {
   const itemIds = head

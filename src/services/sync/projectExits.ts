@@ -1,22 +1,17 @@
+import {isHidden} from '../../domain/stamps';
+import type {Removal} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
 import type {StoredRow} from '../db/engine/tables';
-import {evicted, unsentFields} from './marks';
-import type {RowDraft} from './rowDraft';
+import type {RowBatch} from './rowBatch';
+import {dirtyFields, hidden, withoutUnsent} from './rowStates';
 
-/** Hides a project's rows. With `discard`, their unsent edits go too. */
-export async function evictProject(
-  draft: RowDraft,
-  id: string,
-  discard = false,
-) {
-  const parts = Object.entries<StoredRow[]>(await draft.partsOf(id));
+/** Hides a project's rows, and gives up what was unsent of them. */
+export async function hideProject(batch: RowBatch, id: string) {
+  const parts = Object.entries<StoredRow[]>(await batch.partsOf(id));
   for (const [kind, rows] of parts) {
-    for (const stored of rows) {
-      draft.set(
-        kind as Kind,
-        evicted(discard ? {...stored, unsent: []} : stored),
-      );
-    }
+    rows.forEach(stored =>
+      batch.set(kind as Kind, hidden(withoutUnsent(stored))),
+    );
   }
 }
 
@@ -24,25 +19,53 @@ export async function evictProject(
  * For a member who is no longer in a project. Tasks that they put into it, and
  * that never arrived, stay theirs.
  */
-export async function exitProject(draft: RowDraft, id: string) {
-  for (const stored of (await draft.partsOf(id)).task) {
+export async function exitProject(batch: RowBatch, id: string) {
+  for (const stored of (await batch.partsOf(id)).task) {
     const {row} = stored;
-    const neverArrived = unsentFields(stored).includes('projectId');
+    const neverArrived = dirtyFields(stored).includes('projectId');
     if (neverArrived && !row.deleted && row.occurrenceDate === null) {
-      draft.change('task', row.id, {projectId: null, assigneeId: null});
+      batch.change('task', row.id, {projectId: null, assigneeId: null});
     }
   }
-  await evictProject(draft, id);
+  await hideProject(batch, id);
 }
 
-/** Turns this device's copy of a shared project into a private project. */
-export async function makePrivate(draft: RowDraft, id: string) {
-  const {member, task} = await draft.partsOf(id);
-  draft.change('project', id, {shared: false, ownerId: null});
-  member.forEach(stored =>
-    draft.set('member', evicted({...stored, unsent: []})),
+/** Exits, and keeps the removal on record for a server that forgets it. */
+export async function acceptRemoval(
+  batch: RowBatch,
+  {projectId, userId, at}: Removal,
+) {
+  await exitProject(batch, projectId);
+  const member = batch.get('member', `${projectId}/${userId}`);
+  if (member) {
+    batch.set('member', {...member, stamps: {...member.stamps, deleted: at}});
+  }
+}
+
+/**
+ * Moves what this device has of a shared project into a private one. That has
+ * another id, so the shared one can still come back.
+ */
+export async function makePrivate(batch: RowBatch, id: string, newId: string) {
+  const {project, task, milestone} = await batch.partsOf(id);
+  for (const {row} of project) {
+    batch.add('project', {...row, id: newId, shared: false, ownerId: null});
+  }
+  for (const {row} of task.filter(stored => !isHidden(stored))) {
+    batch.change('task', row.id, {projectId: newId, assigneeId: null});
+  }
+  for (const {row} of milestone.filter(stored => !stored.row.deleted)) {
+    batch.change('milestone', row.id, {projectId: newId});
+  }
+  const filters = await batch.select(
+    'savedFilter',
+    'instr(projectIds, ?)',
+    [id],
+    row => row.projectIds.includes(id),
   );
-  task
-    .filter(({row}) => row.assigneeId !== null)
-    .forEach(({row}) => draft.change('task', row.id, {assigneeId: null}));
+  for (const {row} of filters) {
+    const projectIds = row.projectIds.map(each => (each === id ? newId : each));
+    batch.change('savedFilter', row.id, {projectIds});
+  }
+  await hideProject(batch, id);
 }

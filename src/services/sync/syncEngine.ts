@@ -1,15 +1,16 @@
-import {LINKS} from '../../model/api/sync';
-import {ApiError, failureOf, type Failure} from '../api/apiError';
+import {LINKS, type SyncReply} from '../../model/api/sync';
+import {ApiError, type Failure} from '../api/apiError';
 import {backoffMs, startTimer, type Timer} from '../api/backoff';
 import type {Api} from '../api/createApi';
 import type {CoreServices} from '../core';
 import type {Transaction, WriteReport} from '../db/engine/repository';
+import {reportError} from '../errorLog';
 import {applyReply} from './applyReply';
-import {isEvicted} from './marks';
-import {ROWS_A_BATCH, buildBatch, findUnsent, type RowRef} from './outgoing';
-import {bindAccount, projectsOf, reachOf, type SyncAccount} from './syncState';
+import {buildRequest} from './buildRequest';
+import {createOutbox} from './outbox';
+import {ROWS_A_BATCH, buildBatch, findUnsent, unsentAfter} from './outgoing';
+import {projectsOf, readState, saveState, sharedProjects} from './syncState';
 import {NO_SYNC, type SyncStatus} from './syncStatus';
-import {createWriteQueue} from './writeQueue';
 
 type SyncOptions = Pick<CoreServices, 'repository' | 'storage' | 'now'> & {
   api: Pick<Api, 'sync'>;
@@ -17,109 +18,174 @@ type SyncOptions = Pick<CoreServices, 'repository' | 'storage' | 'now'> & {
   timer?: Timer;
 };
 
+/** The owner of the open planner, and whether "Sync my planner" is on. */
+export interface SyncAccount {
+  userId: string;
+  planner: boolean;
+}
+
+/** One run: exchanges until there is nothing left to send or to pull. */
+interface Run {
+  /** Downloads the account's planner even though the device's is not sent. */
+  fetchesPlanner: boolean;
+  /** Where each reply that promised more has left the device. */
+  visited: Set<string>;
+}
+
 /** Lets the writes of one gesture, or of quick typing, share a request. */
 const SETTLE_MS = 300;
 
-/** Sends queued writes and pulls changes, one request at a time. */
+/** A reply that promises more must lead somewhere new, or the run would not end. */
+function checkProgress({visited}: Run, reply: SyncReply) {
+  if (reply.more || reply.restored) {
+    const place = reply.restored ? 'restored' : JSON.stringify(reply.cursors);
+    if (visited.has(place) || (!reply.restored && reply.updates.length === 0)) {
+      throw new ApiError('unavailable', 'The pull makes no progress');
+    }
+    visited.add(place);
+  }
+}
+
+/** Sends the outbox and pulls changes, one request at a time. */
 export function createSyncEngine(options: SyncOptions) {
   const {repository, now, api, timer = startTimer} = options;
-  const queue = createWriteQueue(options.storage);
+  const outbox = createOutbox(options.storage);
   let loading: Promise<void> | undefined;
   let account: SyncAccount | null = null;
   /** Rises when the account or all rows change; older replies are dropped. */
   let epoch = 0;
-  /** Whether marked rows may be missing from the queue. */
-  let stale = true;
+  /** Whether unsent rows may be missing from the outbox. */
+  let needsRebuild = true;
   let status = NO_SYNC;
-  /** Rows that are marked, but not queued again until they change. */
-  let rejected: RowRef[] = [];
   let failures = 0;
   let cancelTimer: (() => void) | undefined;
-  let last: Promise<unknown> = Promise.resolve();
-  let next: Promise<Failure | null> | undefined;
+  let lastRun: Promise<unknown> = Promise.resolve();
+  let nextRun: Promise<Failure | null> | undefined;
 
   function report(change: Partial<SyncStatus> = {}) {
-    status = account ? {...status, ...change, pending: queue.size()} : NO_SYNC;
+    const counts = {pending: outbox.size(), rejected: outbox.rejected().length};
+    status = account ? {...status, ...change, ...counts} : NO_SYNC;
     options.onStatus(status);
   }
 
-  async function prepare(transaction: Transaction, current: SyncAccount) {
-    const state = await bindAccount(transaction, current);
-    const reach = reachOf(state, current);
-    if (stale) {
-      await (loading ??= queue.load());
-      queue.rebuild(await findUnsent(transaction.read, reach));
-      stale = account !== current;
-      rejected = [];
-      report({projects: reach.projects, rejected: 0});
+  /** Reads the stored state, and brings the outbox up to date with the rows. */
+  async function prepare({read, merge}: Transaction, current: SyncAccount) {
+    const {userId, planner} = current;
+    let state = await readState(read);
+    if (state.userId !== userId) {
+      state = {userId, cursors: [], unreadable: []};
+      await merge([], [saveState(state)]);
+    }
+    const reach = {projects: projectsOf(state), planner};
+    if (needsRebuild) {
+      await (loading ??= outbox.load());
+      outbox.rebuild(await findUnsent(read, reach));
+      needsRebuild = account !== current;
+      report({projects: reach.projects, unreadable: state.unreadable.length});
     }
     return {state, reach};
   }
 
-  /** One request. Gives whether another is needed. */
-  async function exchange(): Promise<boolean> {
+  /** One request and its reply. Gives whether another is needed. */
+  async function exchange(run: Run): Promise<boolean> {
     const [current, started] = [account, epoch];
     if (!current) {
       return false;
     }
-    const {done, ...body} = await repository.run(async transaction => {
+    const {body, done} = await repository.run(async transaction => {
+      const {read} = transaction;
       const {state, reach} = await prepare(transaction, current);
-      const head = queue.head(ROWS_A_BATCH);
-      const batch = await buildBatch(transaction.read, reach, head);
-      return {...batch, planner: reach.planner, cursors: state.cursors};
+      const batch = await buildBatch(read, reach, outbox.head(ROWS_A_BATCH));
+      const planner =
+        reach.planner || (run.fetchesPlanner && batch.writes.length === 0);
+      return {
+        ...batch,
+        body: await buildRequest(read, state, planner, batch.writes),
+      };
     });
     const reply = started === epoch && (await api.sync({body}));
-    if (!reply) {
+    await repository.run(async transaction => {
+      if (!reply || started !== epoch) {
+        return;
+      }
+      checkProgress(run, reply);
+      const {read} = transaction;
+      // Rows that are still unsent afterwards are put back by the write.
+      outbox.remove(reply.restored ? [] : done);
+      const {state, rejected, reachChanged} = await applyReply(
+        transaction,
+        body.writes,
+        reply,
+        now(),
+      );
+      const reach = {projects: projectsOf(state), planner: current.planner};
+      needsRebuild ||= reachChanged;
+      outbox.setRejected(
+        await findUnsent(read, reach, [...outbox.rejected(), ...rejected]),
+      );
+      const lost = (await sharedProjects(read))
+        .filter(({id}) => !reach.projects.includes(id))
+        .map(({id, name}) => ({id, name}));
+      report({
+        projects: reach.projects,
+        lost,
+        unreadable: state.unreadable.length,
+      });
+    });
+    // This turn follows the one in which the reply's write fills the outbox.
+    await repository.run(
+      async transaction => account && prepare(transaction, account),
+    );
+    if (!reply || started !== epoch) {
+      run.visited.clear();
       return true;
     }
-    await repository.run(async transaction => {
-      if (started === epoch) {
-        // Rows that are still marked afterwards are queued again by the write.
-        queue.remove(done);
-        const result = await applyReply(transaction, body.writes, reply, now());
-        stale ||= result.joined;
-        rejected = await findUnsent(
-          transaction.read,
-          reachOf(result.state, current),
-          [...rejected, ...result.rejected],
-        );
-        report({projects: projectsOf(result.state), rejected: rejected.length});
-      }
-    });
-    // Queuing them takes a turn of its own.
-    await repository.run(async () => undefined);
-    return started !== epoch || reply.more || stale || queue.size() > 0;
+    const unfetched = run.fetchesPlanner && !body.planner;
+    return reply.more || outbox.size() > 0 || unfetched;
   }
 
-  async function run(): Promise<Failure | null> {
-    next = undefined;
+  async function perform(fetchesPlanner: boolean): Promise<Failure | null> {
+    const run = {fetchesPlanner, visited: new Set<string>()};
     stopTimer();
-    report({busy: true});
+    outbox.forgetReturns();
+    report({phase: 'syncing'});
     try {
-      while (await exchange()) {
+      while (await exchange(run)) {
         // Each exchange stores its own progress.
       }
       failures = 0;
-      report({busy: false, failure: null, syncedAt: now()});
+      report({phase: 'upToDate', failure: null, syncedAt: now()});
       return account ? null : 'unauthorized';
     } catch (error) {
-      const refused = error instanceof ApiError;
-      stale ||= !refused;
-      report({busy: false, failure: failureOf(error)});
-      stopTimer();
-      later(Math.max(backoffMs(++failures), refused ? error.retryAfterMs : 0));
-      return failureOf(error);
+      return backOff(error);
     }
+  }
+
+  function backOff(error: unknown): Failure {
+    const refusal = error instanceof ApiError ? error : undefined;
+    const failure = refusal?.failure ?? 'storage';
+    if (failure !== 'offline') {
+      reportError('sync', error);
+    }
+    needsRebuild ||= !refusal;
+    stopTimer();
+    schedule(Math.max(backoffMs(++failures), refusal?.retryAfterMs ?? 0));
+    report({phase: 'backingOff', failure});
+    return failure;
   }
 
   /** Resolves after a run that started after this call, with its failure. */
   function syncNow(): Promise<Failure | null> {
-    next ??= last.then(run);
-    last = next;
-    return next;
+    nextRun ??= lastRun.then(() => {
+      nextRun = undefined;
+      return perform(false);
+    });
+    lastRun = Promise.all([lastRun, nextRun]).then(() => undefined);
+    return nextRun;
   }
 
-  function later(ms: number) {
+  /** Does nothing while a run is scheduled, so a wait is never cut short. */
+  function schedule(ms: number) {
     if (account) {
       cancelTimer ??= timer(syncNow, ms);
     }
@@ -130,46 +196,43 @@ export function createSyncEngine(options: SyncOptions) {
     cancelTimer = undefined;
   }
 
-  async function enqueue(transaction: Transaction, {rows}: WriteReport) {
+  async function enqueue(
+    transaction: Transaction,
+    {origin, rows}: WriteReport,
+  ) {
     if (!account) {
       return;
     }
-    const {read} = transaction;
     const {reach} = await prepare(transaction, account);
-    const marked = rows.filter(({after}) => after.unsent.length > 0);
-    // A checklist goes where its task goes.
-    const placed = rows.filter(
-      ({kind, before, after}) =>
-        kind === 'task' &&
-        before &&
-        (isEvicted(before) ||
-          after.unsent.includes('projectId') ||
-          after.unsent.includes('*')),
-    );
-    const taskIds = placed.map(({after}) => after.row.id);
-    const items = await read.selectIn('checklistItem', 'taskId', taskIds);
-    const refs = await findUnsent(read, reach, [
-      ...marked.map(({kind, after}): RowRef => [kind, after.row.id]),
-      ...items.map((item): RowRef => ['checklistItem', item.id]),
-    ]);
-    if (refs.length > 0) {
-      queue.add(refs);
+    const refs = await unsentAfter(transaction.read, reach, rows);
+    if (refs.length > 0 && origin === 'local') {
+      outbox.add(refs);
+      schedule(SETTLE_MS);
+      report(status.phase === 'upToDate' ? {phase: 'scheduled'} : {});
+    } else if (refs.length > 0) {
+      // The run that stored the reply goes on to send these.
+      outbox.putBack(refs);
       report();
-      later(SETTLE_MS);
     }
   }
 
-  /** Starts afresh from the stored state and marks. */
+  function storageFailed(error: unknown) {
+    reportError('sync', error);
+    needsRebuild = true;
+  }
+
+  /** Starts afresh from the stored state and the rows. */
   async function restart() {
     epoch++;
-    stale = true;
+    needsRebuild = true;
     failures = 0;
+    outbox.forgetReturns();
     stopTimer();
-    report({failure: null});
-    later(0);
+    schedule(0);
+    report({phase: 'scheduled', failure: null});
     await repository
       .run(async transaction => account && prepare(transaction, account))
-      .catch(() => undefined);
+      .catch(storageFailed);
   }
 
   repository.onWrite(written => {
@@ -180,25 +243,33 @@ export function createSyncEngine(options: SyncOptions) {
     ) {
       repository
         .run(transaction => enqueue(transaction, written))
-        .catch(() => (stale = true));
+        .catch(storageFailed);
     }
   });
 
   return {
     syncNow,
     restart,
-    /** Null stops syncing. Rows and their marks stay as they are. */
+    /** Null stops syncing. Rows and their dirty fields stay as they are. */
     setAccount(given: SyncAccount | null) {
       status = given?.userId === account?.userId ? status : NO_SYNC;
       account = given;
       return restart();
+    },
+    /** Downloads the account's planner, and uploads none of the device's. */
+    fetchPlanner(): Promise<Failure | null> {
+      const fetched = lastRun.then(() => perform(true));
+      lastRun = fetched;
+      return fetched;
     },
     /** There is news, so the network works. A struggling server is spared. */
     nudge() {
       if (status.failure === 'offline') {
         stopTimer();
       }
-      later(0);
+      schedule(0);
     },
   };
 }
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;

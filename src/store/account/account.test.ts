@@ -3,8 +3,10 @@ import {DAILY} from '../../model/repeat';
 import {createCloud} from '../../services/sync/createCloud';
 import {cloudStandIns} from '../../services/sync/testing/openDevice';
 import {createProject} from '../projects/projects';
+import {selectAccess, selectUserId} from '../selectors';
 import {tickTask} from '../tasks/status';
 import {openPlanner} from '../testing/openPlanner';
+import {syncInBackground} from './notices';
 import {startAccount} from './start';
 
 let server, host, guest, projectId;
@@ -16,9 +18,14 @@ async function openApp(name) {
     streams.push(request);
     return () => undefined;
   };
-  const standIns = {...cloudStandIns(server.link()), openStream};
+  const line = server.link();
+  const standIns = {...cloudStandIns(line), openStream};
   const planner = await openPlanner({
-    extend: core => ({...createCloud(core, standIns), notifier}),
+    extend: core => ({
+      ...createCloud(core, standIns),
+      notifier,
+      drafts: {reload: async () => undefined},
+    }),
   });
   const {api, cloud} = planner.services;
   await startAccount(planner.store);
@@ -26,7 +33,7 @@ async function openApp(name) {
     body: {name, email: `${name}@example.org`, password: PASSWORD},
   });
   await cloud.enter(session);
-  return {...planner, ...session, cloud, streams, notifier};
+  return {...planner, ...session, cloud, line, streams, notifier};
 }
 
 beforeEach(async () => {
@@ -38,7 +45,12 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const tasksOf = planner => planner.read(read => read.all('task'));
-const notices = () => server.db.selectFrom('notice').select('data').execute();
+const notices = () =>
+  server.db
+    .selectFrom('assignment')
+    .select('data')
+    .where('announced', '=', 0)
+    .execute();
 
 test('an assignment fetches the task, raises a notification and is confirmed', async () => {
   const taskId = await host.addTask({
@@ -89,4 +101,46 @@ test('two members act on one day of a series offline, and get one occurrence', a
   ]);
   expect(await guest.read(read => read.all('checklistItem'))).toHaveLength(2);
   expect(await notices()).toHaveLength(1);
+});
+
+test('a background run syncs and shows what was assigned while signed out', async () => {
+  await guest.cloud.signOut();
+  await guest.dispatch(syncInBackground());
+  await host.addTask({title: 'Buy dates', projectId, assigneeId: guest.userId});
+  await host.cloud.syncNow();
+  const body = {email: guest.email, password: PASSWORD};
+  await guest.cloud.enter(await guest.services.api.signIn({body}));
+  guest.line.network = 'offline';
+  await guest.dispatch(syncInBackground());
+  expect(guest.notifier.show).not.toHaveBeenCalled();
+  guest.line.network = 'online';
+  await guest.dispatch(syncInBackground());
+  await guest.dispatch(syncInBackground());
+  expect(await tasksOf(guest)).toHaveLength(1);
+  expect(guest.notifier.show.mock.calls).toMatchObject([
+    [{title: 'Buy dates'}],
+  ]);
+});
+
+test('signing out changes neither Today nor whose figures are shown', async () => {
+  await host.addTask({
+    title: 'For the guest',
+    projectId,
+    assigneeId: guest.userId,
+  });
+  await host.addTask({
+    title: 'For the host',
+    projectId,
+    assigneeId: host.userId,
+  });
+  const seen = async () => ({
+    today: JSON.stringify(await host.layoutOf()),
+    userId: selectUserId(host.store.getState()),
+    access: selectAccess(host.store.getState()),
+  });
+  const before = await seen();
+  expect(before.today).toContain('For the host');
+  expect(before.today).not.toContain('For the guest');
+  await host.cloud.signOut();
+  expect(await seen()).toEqual(before);
 });

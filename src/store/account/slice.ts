@@ -3,12 +3,17 @@ import type {CloudState} from '../../services/sync/createCloud';
 import {NO_SYNC} from '../../services/sync/syncStatus';
 
 interface AccountState extends CloudState {
-  /** Null while nobody is signed in. */
+  /** Whose planner is open, signed in or not. Null if it is nobody's yet. */
   userId: string | null;
+  /** Names the open planner. Null only until it has been read. */
+  plannerId: string | null;
 }
 
 const initialState: AccountState = {
   userId: null,
+  plannerId: null,
+  planner: null,
+  aside: [],
   account: null,
   expired: null,
   ownServer: null,
@@ -22,7 +27,8 @@ export const accountSlice = createSlice({
   reducers: {
     cloudChanged: (_state, {payload}: PayloadAction<CloudState>) => ({
       ...payload,
-      userId: payload.account?.userId ?? null,
+      userId: payload.planner?.owner?.userId ?? null,
+      plannerId: payload.planner?.id ?? null,
     }),
   },
 });

@@ -3,8 +3,8 @@ import {readBackup} from '../../domain/backup/readBackup';
 import {assembleBackup, writeBackup} from '../../domain/backup/writeBackup';
 import {i18n} from '../../i18n';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
-import {create} from '../../model/change';
-import {KINDS} from '../../model/entities';
+import {create, patch} from '../../model/change';
+import {FIELD_SCHEMAS, KINDS} from '../../model/entities';
 import {DAILY} from '../../model/repeat';
 import {loadEverything} from '../../services/db/queries/backupQueries';
 import {findTask} from '../../services/db/queries/dayQueries';
@@ -12,14 +12,15 @@ import {DRIVERS} from '../../services/db/drivers/testing/drivers';
 import {insertRows} from '../../services/db/engine/tables';
 import {findEarlierTitles} from '../../services/db/queries/taskQueries';
 import {setMeta} from '../../services/db/engine/writer';
+import {applyStagedValues} from '../../services/stagedValues';
 import {SETTINGS_KEY} from '../../services/storedSettings';
+import {selectToday} from '../selectors';
 import {updateSettings} from '../settings/settings';
 import {removeTask} from '../tasks/edit';
 import {openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
 import {collectBackup, rescueBackup} from './collectBackup';
 import {importBackup} from './importBackup';
-import {applyStagedSettings} from './start';
 import {anyData, anySettings} from './testing/arbitraries';
 
 const exportOf = async ({dispatch}) =>
@@ -61,7 +62,7 @@ describe.each(DRIVERS)('on %s', (_name, open) => {
             [`DELETE FROM ${kind}`],
             ...insertRows(
               kind,
-              data[kind].map(row => ({row, stamps: row.stamps, unsent: []})),
+              data[kind].map(row => ({row, stamps: row.stamps})),
             ),
           ]),
         );
@@ -110,6 +111,42 @@ describe.each(DRIVERS)('on %s', (_name, open) => {
   });
 });
 
+describe('every export imports', () => {
+  const reimports = async planner =>
+    readBackup(await exportOf(planner)).problem === undefined;
+
+  test('a prayer marked while the clock stood at 1970 is kept', async () => {
+    const planner = await openPlanner({at: '1970-01-01T00:05:00+00:00'});
+    const date = selectToday(planner.store.getState());
+    const log = {id: `${date}/isha`, date, prayer: 'isha', status: 'onTime'};
+    expect(await planner.dispatch(write([create('prayerLog', log)]))).toBe(
+      true,
+    );
+    planner.resumeAt('2027-01-06T12:00:00Z');
+    expect(
+      readBackup(await exportOf(planner)).backup.data.prayerLog,
+    ).toMatchObject([{date: '1969-12-31'}]);
+  });
+
+  test('because a write that an import would refuse is refused', async () => {
+    const planner = await withOneTask();
+    const [{id}] = await planner.read(read => read.all('task'));
+    const field = fc.constantFrom(
+      ...Object.keys(FIELD_SCHEMAS.task).filter(each => each !== 'id'),
+    );
+    const value = fc.oneof(
+      fc.jsonValue({maxDepth: 1}),
+      fc.constantFrom('', '1900-01-01', -1, 0.5),
+    );
+    await fc.assert(
+      fc.asyncProperty(field, value, async (name, given) => {
+        await planner.dispatch(write([patch('task', id, {[name]: given})]));
+        expect(await reimports(planner)).toBe(true);
+      }),
+    );
+  });
+});
+
 test('rows past one page keep their order', async () => {
   const planner = await openPlanner();
   const ids = Array.from({length: 2000}, (_, at) => String(5000 - at));
@@ -129,14 +166,14 @@ test('an import resets sync, and marks its rows as unsent', async () => {
   await planner.db.batch([
     setMeta('sync.state', '{}'),
     setMeta('other', 'kept'),
-    ['UPDATE task SET unsent = NULL'],
+    ['UPDATE task SET dirty = NULL'],
   ]);
   await importInto(planner, await exportOf(planner));
   expect(await planner.db.query('SELECT key FROM meta')).toEqual([
     {key: 'other'},
   ]);
-  expect(await planner.db.query('SELECT unsent FROM task')).toEqual([
-    {unsent: '["*"]'},
+  expect(await planner.db.query('SELECT resend FROM task')).toEqual([
+    {resend: 1},
   ]);
 });
 
@@ -158,7 +195,7 @@ test.each([0, 1, 2, 3])(
     });
     await importInto(dying, text);
 
-    await applyStagedSettings(old.services);
+    await applyStagedValues(old.services);
     const reopened = await openPlanner({db, storage});
     expect([
       await titlesOn(reopened),

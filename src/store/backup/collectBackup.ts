@@ -7,9 +7,9 @@ import {
 } from '../../services/db/queries/backupQueries';
 import type {Database} from '../../services/db/engine/database';
 import {createReader, type Reader} from '../../services/db/engine/reader';
-import {SETTINGS_KEY} from '../../services/storedSettings';
+import {stagedValue} from '../../services/stagedValues';
+import {SETTINGS_KEY, decodeSettings} from '../../services/storedSettings';
 import type {AppThunk} from '../index';
-import {STAGED_SETTINGS} from './start';
 
 /** The account and Premium are no part of the settings, so they stay out. */
 export const collectBackup =
@@ -26,8 +26,9 @@ export const countStoredRows =
 
 async function storedSettings(read: Reader, storage: KeyValueStore) {
   const text =
-    (await read.meta(STAGED_SETTINGS)) ?? (await storage.getItem(SETTINGS_KEY));
-  return backupSettingsSchema.parse(JSON.parse(text ?? '{}'));
+    (await stagedValue(read, SETTINGS_KEY)) ??
+    (await storage.getItem(SETTINGS_KEY));
+  return backupSettingsSchema.parse(decodeSettings(text));
 }
 
 /**

@@ -1,12 +1,13 @@
 import {i18n} from '../../i18n';
 import type {Backup} from '../../model/backup';
 import {replaceEverything} from '../../services/db/queries/backupQueries';
-import {setMeta} from '../../services/db/engine/writer';
+import {reportError} from '../../services/errorLog';
+import {applyStagedValues, stageValue} from '../../services/stagedValues';
+import {SETTINGS_KEY, encodeSettings} from '../../services/storedSettings';
 import type {AppThunk} from '../index';
 import {loadSettings} from '../settings/settings';
 import {showToast} from '../toast/slice';
 import {saveFailed} from '../write';
-import {STAGED_SETTINGS, applyStagedSettings} from './start';
 
 /**
  * Replaces all rows and settings with a checked backup's. One batch decides it:
@@ -19,18 +20,20 @@ export const importBackup =
       await services.repository.run(({replace}) =>
         replace([
           ...replaceEverything(data),
-          setMeta(STAGED_SETTINGS, JSON.stringify(settings)),
+          stageValue(SETTINGS_KEY, encodeSettings(settings)),
         ]),
       );
-    } catch {
+    } catch (error) {
+      reportError('import', error);
       dispatch(saveFailed());
       return false;
     }
     try {
-      await applyStagedSettings(services);
+      await applyStagedValues(services);
       await dispatch(loadSettings());
       dispatch(showToast({text: i18n.t('backup.imported')}));
-    } catch {
+    } catch (error) {
+      reportError('import', error);
       dispatch(showToast({text: i18n.t('backup.restart'), isError: true}));
     }
     return true;

@@ -81,7 +81,13 @@ export async function openBreakable() {
         );
         const {settings, premium, times, writes} = planner.store.getState();
         return {
-          stored: {rows, keys: Object.fromEntries(items)},
+          stored: {
+            rows,
+            keys: {
+              ...Object.fromEntries(items),
+              settings: JSON.parse(items.get('settings')),
+            },
+          },
           shown: {settings, premium, times, language: i18n.language},
           lastOverlay: writes.journal.at(-1),
         };

@@ -1,3 +1,4 @@
+import {sampleEntry} from '../../../server/testing/samples';
 import {readBackup} from '../../domain/backup/readBackup';
 import {writeBackup} from '../../domain/backup/writeBackup';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
@@ -76,7 +77,7 @@ async function openInUse() {
     done: false,
   };
   const start = services.now() - 3 * 3_600_000;
-  const entry = {id: 'e', taskId: open, start, end: start + 600_000};
+  const entry = sampleEntry('e', open, {start, end: start + 600_000});
   await dispatch(tickTask(done));
   await dispatch(addMilestone(milestone));
   await dispatch(saveEntry(entry));
@@ -128,7 +129,7 @@ async function importing({dispatch}) {
 const ROW_WRITES = {
   'adding a task': () => newTask({}),
   'adding a series': () => newTask({repeat: weeklyOn(3)}),
-  'editing a task': app => renaming(app, app.open, 'one', 'none'),
+  'editing a task': app => renaming(app, app.open, 'one', null),
   'editing one occurrence': app => renaming(app, app.repeat, 'one', DAILY),
   'editing the following': app => renaming(app, app.repeat, 'following', DAILY),
   'deleting a task': app => removeTask(app.open, 'one'),

@@ -139,10 +139,10 @@ describe.each(DRIVERS)('%s', (_name, open) => {
 
   test('a migration that fails leaves the database as it was', async () => {
     const db = await open();
-    await db.batch([['CREATE TABLE meta (clash)']]);
+    await db.batch([['CREATE TABLE taskDirty (clash)']]);
     await expect(migrate(db)).rejects.toBeDefined();
     expect(await db.query('SELECT name FROM sqlite_master')).toEqual([
-      {name: 'meta'},
+      {name: 'taskDirty'},
     ]);
     expect(await db.query('PRAGMA user_version')).toEqual([{user_version: 0}]);
   });

@@ -10,6 +10,7 @@ const MAX_PREPARED = 200;
 
 const POOL = {
   name: STORAGE_NAME,
+  initialCapacity: 6,
   // By default, a pool that fails to start deletes its files.
   preserveOnInitFailure: true,
   forceReinitIfPreviouslyFailed: true,
@@ -34,6 +35,8 @@ async function openPool() {
 
 const opening = (async () => {
   const pool = await openPool();
+  // A first start that was cut short leaves the pool with too few files.
+  await pool.reserveMinimumCapacity(POOL.initialCapacity);
   const db = new pool.OpfsSAHPoolDb('/planner.db');
   db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
   return db;

@@ -27,7 +27,7 @@ export function createReader(db: Database) {
     params: SqlValue[] = [],
   ) {
     const sql = `SELECT ${columnsOf(kind)}, ${kind}.stamps AS stamps,
-      ${kind}.unsent AS unsent FROM ${kind} ${clause}`;
+      ${kind}.dirty AS dirty, ${kind}.resend AS resend FROM ${kind} ${clause}`;
     return (await db.query(sql, params)).map(raw => decodeStored(kind, raw));
   }
 
@@ -42,6 +42,12 @@ export function createReader(db: Database) {
     return (await Promise.all(parts)).flat();
   }
 
+  const storedIn = <K extends Kind>(
+    kind: K,
+    column: keyof Row<K> & string,
+    values: readonly string[],
+  ) => whereIn(column, values, (...rest) => selectStored(kind, ...rest));
+
   return {
     query: db.query,
     select,
@@ -52,8 +58,9 @@ export function createReader(db: Database) {
       column: keyof Row<K> & string,
       values: readonly string[],
     ) => whereIn(column, values, (...rest) => select(kind, ...rest)),
+    storedIn,
     storedByIds: <K extends Kind>(kind: K, ids: readonly string[]) =>
-      whereIn('id', ids, (...rest) => selectStored(kind, ...rest)),
+      storedIn(kind, 'id', ids),
     /** Every row of the kind that is not deleted, oldest first. */
     all: <K extends Kind>(kind: K) =>
       select(kind, 'WHERE deleted = 0 ORDER BY seq'),

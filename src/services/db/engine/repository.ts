@@ -2,6 +2,7 @@ import type {Instant} from '../../../model/basics';
 import type {Change} from '../../../model/change';
 import {KINDS, type Kind} from '../../../model/entities';
 import type {Database, Statement} from './database';
+import {keepTitles} from './keepTitles';
 import {migrate} from './migrate';
 import {createReader, type Reader} from './reader';
 import {
@@ -53,7 +54,7 @@ export async function openRepository(
     edits: readonly RowEdit[],
     also: Statement[] = [],
   ) {
-    const rows = await applyEdits(read, edits);
+    const rows = await keepTitles(read, await applyEdits(read, edits));
     const statements = [...(await storeRows(read, rows)), ...also];
     if (statements.length > 0) {
       await db.batch(statements);

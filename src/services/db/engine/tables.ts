@@ -1,9 +1,10 @@
 import {z} from 'zod';
 import {foldText} from '../../../domain/fold';
-import {latestStamp} from '../../../domain/stamps';
+import {isHidden, latestStamp, stampOf} from '../../../domain/stamps';
 import {
-  REGISTRY,
+  FIELD_SCHEMAS,
   perKind,
+  type DirtyFields,
   type Kind,
   type Row,
   type StampedRow,
@@ -17,17 +18,39 @@ import {
   type Statement,
 } from './database';
 
-/** A row as its table holds it. `unsent` has field names, or `*` for all. */
+/** A row as its table holds it, with what is still to be sent of it. */
 export interface StoredRow<K extends Kind = Kind> extends StampedRow<K> {
-  unsent: string[];
+  dirty?: DirtyFields;
+  /** Whether the server may lack it, so that all of it has to be sent. */
+  resend?: boolean;
 }
+
+export const isUnsent = ({dirty = {}, resend}: StoredRow) =>
+  Boolean(resend) || Object.keys(dirty).length > 0;
+
+/** A row's dirty fields once these are edited too. */
+export function withDirty(
+  {dirty, stamps}: StoredRow,
+  fields: readonly string[],
+): DirtyFields {
+  const replaced = fields.map(field => [field, stampOf(stamps, field)]);
+  return dirty && '*' in dirty
+    ? dirty
+    : {...Object.fromEntries(replaced), ...dirty};
+}
+
+/** The columns beside a kind's fields, in the order in which they are written. */
+const BOOKKEEPING = {
+  updatedAt: 'INTEGER NOT NULL',
+  stamps: 'TEXT NOT NULL',
+  dirty: 'TEXT',
+  resend: 'INTEGER NOT NULL',
+  hidden: 'INTEGER NOT NULL',
+};
 
 /** How a kind's fields map to columns, read off its schema. */
 function describe(kind: Kind) {
-  const shape: Record<string, z.ZodType> = {
-    ...REGISTRY[kind].schema.shape,
-    deleted: z.boolean(),
-  };
+  const shape = FIELD_SCHEMAS[kind];
   const fields = Object.keys(shape);
   const typeOf = (name: string) => {
     const schema = shape[name];
@@ -44,7 +67,7 @@ function describe(kind: Kind) {
   const nested = ofType('array', 'object', 'record', 'union');
   const numbers = ofType('boolean', 'number', 'literal');
   const derived = kind === 'task' ? ['titleKey'] : [];
-  const written = [...fields, 'updatedAt', 'stamps', 'unsent', ...derived];
+  const written = [...fields, ...Object.keys(BOOKKEEPING), ...derived];
   return {
     fields,
     flags,
@@ -60,13 +83,12 @@ function describe(kind: Kind) {
 
 const TABLES = perKind(describe);
 
-/**
- * `seq` is a rowid that survives VACUUM, and `unsent` lists the fields that no
- * server has confirmed.
- */
-export const createTable = (kind: Kind) =>
-  `CREATE TABLE ${kind} (seq INTEGER PRIMARY KEY, updatedAt INTEGER NOT NULL,
-    stamps TEXT NOT NULL, unsent TEXT, ${TABLES[kind].declared}, UNIQUE (id))`;
+/** `seq` is a rowid that survives VACUUM. `dirty` is null once all is sent. */
+export function createTable(kind: Kind) {
+  const bookkeeping = Object.entries(BOOKKEEPING).map(each => each.join(' '));
+  return `CREATE TABLE ${kind} (seq INTEGER PRIMARY KEY, ${bookkeeping},
+    ${TABLES[kind].declared}, UNIQUE (id))`;
+}
 
 export const columnsOf = (kind: Kind) => TABLES[kind].selected;
 
@@ -89,12 +111,13 @@ export function decodeRow<K extends Kind>(kind: K, raw: SqlRow): Row<K> {
 
 export function decodeStored<K extends Kind>(
   kind: K,
-  {stamps, unsent, ...raw}: SqlRow,
+  {stamps, dirty, resend, ...raw}: SqlRow,
 ): StoredRow<K> {
   return {
     row: decodeRow(kind, raw),
     stamps: JSON.parse(String(stamps)),
-    unsent: unsent ? JSON.parse(String(unsent)) : [],
+    dirty: JSON.parse(String(dirty ?? '{}')),
+    resend: resend === 1,
   };
 }
 
@@ -107,13 +130,16 @@ function encodeValue(value: unknown): SqlValue {
     : (value as SqlValue);
 }
 
-function encode(kind: Kind, {row, stamps, unsent}: StoredRow): SqlValue[] {
+function encode(kind: Kind, stored: StoredRow): SqlValue[] {
+  const {row, stamps, dirty = {}, resend} = stored;
   const values: Record<string, unknown> = row;
   return [
     ...TABLES[kind].fields.map(name => encodeValue(values[name])),
     latestStamp(stamps),
     JSON.stringify(stamps),
-    unsent.length > 0 ? JSON.stringify(unsent) : null,
+    isUnsent(stored) ? JSON.stringify(dirty) : null,
+    resend ? 1 : 0,
+    isHidden(stored) ? 1 : 0,
     ...(kind === 'task' ? [foldText(String(values.title))] : []),
   ];
 }

@@ -1,20 +1,21 @@
 import {changedRow, nextStamp} from '../../../domain/stamps';
 import type {Instant} from '../../../model/basics';
 import type {Change} from '../../../model/change';
-import {KINDS, type Kind} from '../../../model/entities';
+import {FIELD_SCHEMAS, KINDS, type Kind} from '../../../model/entities';
+import {checkFields} from './checkFields';
 import type {Statement} from './database';
 import type {Reader} from './reader';
 import {reindex} from './reindex';
-import {insertRows, updateRow, type StoredRow} from './tables';
+import {insertRows, updateRow, withDirty, type StoredRow} from './tables';
 
-/** Rewrites one row, stamps and marks included. Undefined leaves it alone. */
+/** Rewrites one row, its bookkeeping included. Undefined leaves it alone. */
 export interface RowEdit {
   kind: Kind;
   id: string;
   edit(current: StoredRow | undefined): StoredRow | undefined;
 }
 
-/** A user's change: stamped, and marked as unsent in the same batch. */
+/** A user's change: checked, stamped and marked as dirty in the same batch. */
 export function localEdit(change: Change, now: Instant): RowEdit {
   const edit = (current: StoredRow | undefined): StoredRow | undefined => {
     const row = changedRow(current?.row, change);
@@ -23,18 +24,14 @@ export function localEdit(change: Change, now: Instant): RowEdit {
       return undefined;
     }
     const stamp = nextStamp(current?.stamps, now);
-    if (fields.length === Object.keys(row).length) {
-      return {row, stamps: {'*': stamp}, unsent: ['*']};
-    }
+    const all = Object.keys(FIELD_SCHEMAS[change.kind]);
+    checkFields(change.kind, row, current ? fields : all, stamp);
+    const dirty = current ? withDirty(current, fields) : {'*': 0};
     const stamped = Object.fromEntries(fields.map(field => [field, stamp]));
-    const unsent = current?.unsent ?? ['*'];
-    return {
-      row,
-      stamps: {'*': 0, ...current?.stamps, ...stamped},
-      unsent: unsent.includes('*')
-        ? unsent
-        : [...new Set([...unsent, ...fields])],
-    };
+    const stamps = all.every(field => field in stamped)
+      ? {'*': stamp}
+      : {'*': 0, ...current?.stamps, ...stamped};
+    return {row, stamps, dirty, resend: current?.resend};
   };
   return {kind: change.kind, id: change.id, edit};
 }

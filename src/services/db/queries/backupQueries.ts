@@ -4,33 +4,24 @@ import {type BackupData, type BackupEntry} from '../../../model/backup';
 import {perKind, KINDS, type Kind} from '../../../model/entities';
 import type {Statement} from '../engine/database';
 import type {Reader} from '../engine/reader';
-import {CLEAR_SEARCH_INDEX, indexTasks} from '../engine/searchIndex';
-import {insertRows} from '../engine/tables';
+import type {StoredRow} from '../engine/tables';
+import {
+  EMPTY_TABLES,
+  fillTables,
+  formatOf,
+  readTables,
+  type StoredRows,
+} from '../engine/wholeTables';
 
-/** Android runs a query again for every 2 MB of its result. */
-const PAGE = 1000;
-
-/** Every stored row with its stamps, in the order in which they were made. */
+/**
+ * Every stored row with its stamps, in the order in which they were made. It
+ * also reads a database that could not be migrated.
+ */
 export async function loadEverything(read: Reader): Promise<BackupData> {
-  const data = perKind<BackupEntry[]>(() => []);
-  for (const kind of KINDS) {
-    const entries = data[kind];
-    for (let full = true; full;) {
-      const last = entries.at(-1);
-      const after =
-        last && `WHERE seq > (SELECT seq FROM ${kind} WHERE id = ?)`;
-      const page = await read.selectStored(
-        kind,
-        `${after ?? ''} ORDER BY seq LIMIT ${PAGE}`,
-        last ? [last.id] : [],
-      );
-      page.forEach(({row, stamps}) =>
-        entries.push(Object.assign(row, {stamps})),
-      );
-      full = page.length === PAGE;
-    }
-  }
-  return data as BackupData;
+  const stored = await readTables(read, await formatOf(read));
+  return perKind<BackupEntry[]>(kind =>
+    stored[kind].map(({row, stamps}) => Object.assign(row, {stamps})),
+  ) as BackupData;
 }
 
 export async function countRows(read: Reader): Promise<Record<Kind, number>> {
@@ -53,20 +44,17 @@ export function replaceEverything(data: BackupData): Statement[] {
   const privateSlots = new Set<BackupEntry>(
     slotHolders(data.task).filter(task => !shared.has(task.projectId)),
   );
-  const inserts = KINDS.flatMap(kind => {
-    const mark = SENT_KINDS.includes(kind) ? ['*'] : [];
-    const rows = data[kind].map(row => ({
+  const stored = perKind<StoredRow[]>(kind =>
+    data[kind].map(row => ({
       row,
       stamps: row.stamps,
-      unsent: !row.deleted || privateSlots.has(row) ? mark : [],
-    }));
-    return insertRows(kind, rows);
-  });
+      resend:
+        SENT_KINDS.includes(kind) && (!row.deleted || privateSlots.has(row)),
+    })),
+  );
   return [
     ["DELETE FROM meta WHERE key LIKE 'sync.%'"],
-    ...CLEAR_SEARCH_INDEX,
-    ...KINDS.map((table): Statement => [`DELETE FROM ${table}`]),
-    ...inserts,
-    ...indexTasks(data),
+    ...EMPTY_TABLES,
+    ...fillTables(stored as StoredRows),
   ];
 }

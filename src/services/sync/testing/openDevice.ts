@@ -1,11 +1,15 @@
 import {PASSWORD, type TestServer} from '../../../../server/testing/testServer';
 import {PROJECT, sampleTask} from '../../../../server/testing/samples';
+import {readBackup} from '../../../domain/backup/readBackup';
+import {writeBackup} from '../../../domain/backup/writeBackup';
 import {create, patch, type Change} from '../../../model/change';
-import {KINDS} from '../../../model/entities';
+import {collectBackup} from '../../../store/backup/collectBackup';
+import {importBackup} from '../../../store/backup/importBackup';
+import {createAppStore} from '../../../store/index';
 import {memoryStorage} from '../../../store/testing/openPlanner';
 import {openNodeDatabase} from '../../db/drivers/nodeDatabase';
 import {openRepository} from '../../db/engine/repository';
-import {insertRows} from '../../db/engine/tables';
+import {applyStagedValues} from '../../stagedValues';
 import {createCloud} from '../createCloud';
 
 /** What a test needs to give `createCloud`: no sockets, and no timers. */
@@ -22,10 +26,13 @@ export function cloudStandIns(line: ReturnType<TestServer['link']>) {
 /** A device's real database and sync, which runs only when it is told to. */
 export async function openDevice(
   server: TestServer,
-  {now = Date.now, ...more} = {},
+  {
+    now = Date.now,
+    db = openNodeDatabase(),
+    storage = memoryStorage(),
+    ...more
+  } = {},
 ) {
-  const db = openNodeDatabase();
-  const storage = memoryStorage();
   const line = server.link();
   const standIns = {...cloudStandIns(line), ...more};
   let power = {on: true};
@@ -45,20 +52,30 @@ export async function openDevice(
     const repository = await openRepository({...db, batch}, clock);
     const core = {
       repository,
-      storage: {...storage, setItem: mortal(storage.setItem)},
+      storage: {
+        ...storage,
+        setItem: mortal(storage.setItem),
+        removeItem: mortal(storage.removeItem),
+      },
+      newId: () => crypto.randomUUID(),
+      device: () => ({languageTag: 'en-GB', timeZone: 'Europe/Berlin'}),
       now: clock,
       onResume: () => undefined,
     };
+    await applyStagedValues(core);
     const services = createCloud(core, {
       ...standIns,
       adapter: mortal(line.adapter),
     });
-    Object.assign(device, services, {repository});
-    await services.cloud.start(state => mine.on && (device.state = state));
+    Object.assign(device, services, {repository, store: createAppStore(core)});
+    await services.cloud.start({
+      onState: state => mine.on && (device.state = state),
+    });
   }
 
   const device = {
     line,
+    db,
     storage,
     keychain: standIns.keychain,
     skewMs: 0,
@@ -72,13 +89,11 @@ export async function openDevice(
     },
     async signUp(name, planner = false) {
       const body = {name, email: `${name}@example.org`, password: PASSWORD};
-      await device.cloud.enter(await device.api.signUp({body}));
-      return device.cloud.syncPlanner(planner);
+      await device.cloud.enter(await device.api.signUp({body}), planner);
     },
-    async signIn(name, planner = false) {
+    async signIn(name, planner) {
       const body = {email: `${name}@example.org`, password: PASSWORD};
-      await device.cloud.enter(await device.api.signIn({body}));
-      return device.cloud.syncPlanner(planner);
+      await device.cloud.enter(await device.api.signIn({body}), planner);
     },
     async join(link) {
       await device.cloud.join(link.split('/').pop());
@@ -101,25 +116,10 @@ export async function openDevice(
     task: id => device.find('task', id),
     all: kind => device.repository.read(read => read.all(kind)),
     ids: async kind => (await device.all(kind)).map(row => row.id).sort(),
-    /** Gives a function that does what importing today's backup would do. */
+    /** Exports a backup, and gives a function that imports it. */
     async backUp() {
-      const kept = await device.repository.read(read =>
-        Promise.all(KINDS.map(kind => read.selectStored(kind))),
-      );
-      return () =>
-        device.repository.run(({replace}) =>
-          replace([
-            ["DELETE FROM meta WHERE key LIKE 'sync.%'"],
-            ['DELETE FROM taskSearch'],
-            ...KINDS.flatMap((kind, at) => [
-              [`DELETE FROM ${kind}`],
-              ...insertRows(
-                kind,
-                kept[at].map(each => ({...each, unsent: ['*']})),
-              ),
-            ]),
-          ]),
-        );
+      const text = writeBackup(await device.store.dispatch(collectBackup()));
+      return () => device.store.dispatch(importBackup(readBackup(text).backup));
     },
   };
   await boot();

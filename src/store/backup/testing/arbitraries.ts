@@ -27,6 +27,17 @@ function valuesOf(schema, key = '') {
       ...type.map(each => valuesOf({...schema, type: each}, key)),
     );
   }
+  if (type === 'object' && !schema.properties) {
+    const names = schema.propertyNames?.enum ?? ['a', 'b'];
+    const fields = names.map(name => [
+      name,
+      valuesOf(schema.additionalProperties, name),
+    ]);
+    return fc.record(Object.fromEntries(fields), {
+      noNullPrototype: true,
+      requiredKeys: schema.required ?? [],
+    });
+  }
   if (type === 'object') {
     const fields = Object.entries(schema.properties);
     return fc.record(

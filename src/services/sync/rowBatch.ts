@@ -1,16 +1,16 @@
 import type {Instant} from '../../model/basics';
-import {patch} from '../../model/change';
-import type {Kind, Row} from '../../model/entities';
+import {create, patch, type Change} from '../../model/change';
+import type {Entity, Kind, Row} from '../../model/entities';
 import type {Reader} from '../db/engine/reader';
 import type {StoredRow} from '../db/engine/tables';
 import {localEdit, type RowEdit} from '../db/engine/writer';
-import {PROJECT_PARTS} from './marks';
+import {PROJECT_PARTS} from './rowStates';
 import type {RowRef} from './outgoing';
 
-export type RowDraft = ReturnType<typeof createRowDraft>;
+export type RowBatch = ReturnType<typeof createRowBatch>;
 
 /** Rows as they will be once a run of changes is stored in one batch. */
-export function createRowDraft(read: Reader, now: Instant) {
+export function createRowBatch(read: Reader, now: Instant) {
   const tables = new Map<Kind, Map<string, StoredRow>>();
   const changed = new Map<StoredRow, Kind>();
 
@@ -27,24 +27,34 @@ export function createRowDraft(read: Reader, now: Instant) {
       .forEach(stored => rows.set(stored.row.id, stored));
   }
 
-  function set(kind: Kind, stored: StoredRow) {
+  function set<K extends Kind>(kind: K, given: StoredRow<K>) {
+    const stored = given as StoredRow;
     const old = table(kind).get(stored.row.id);
     if (old) {
-      changed.delete(old);
+      changed.delete(old as StoredRow);
     }
-    table(kind).set(stored.row.id, stored);
+    table(kind).set(stored.row.id, given);
     changed.set(stored, kind);
   }
 
-  /** `test` says of a row in the draft what `where` says of a stored one. */
+  /** `test` says of a row in the batch what `where` says of a stored one. */
   async function select<K extends Kind>(
     kind: K,
     where: string,
-    value: string,
+    params: string[],
     test: (row: Row<K>) => boolean,
   ) {
-    keep(kind, await read.selectStored(kind, `WHERE ${where}`, [value]));
+    keep(kind, await read.selectStored(kind, `WHERE ${where}`, params));
     return [...table(kind).values()].filter(stored => test(stored.row));
+  }
+
+  function edit(change: Change) {
+    const after = localEdit(change, now).edit(
+      table(change.kind).get(change.id),
+    );
+    if (after) {
+      set(change.kind, after);
+    }
   }
 
   return {
@@ -58,26 +68,23 @@ export function createRowDraft(read: Reader, now: Instant) {
         keep(kind, await read.storedByIds(kind, ids));
       }
     },
-    /** A change that counts as the user's own. */
-    change<K extends Kind>(kind: K, id: string, fields: Partial<Row<K>>) {
-      const {edit} = localEdit(patch(kind, id, fields), now);
-      const after = edit(table(kind).get(id));
-      if (after) {
-        set(kind, after);
-      }
-    },
+    /** These two count as the user's own edits. */
+    change: <K extends Kind>(kind: K, id: string, fields: Partial<Row<K>>) =>
+      edit(patch(kind, id, fields)),
+    add: <K extends Kind>(kind: K, entity: Entity<K>) =>
+      edit(create(kind, entity)),
     itemsOf: (taskId: string) =>
       select(
         'checklistItem',
         'taskId = ?',
-        taskId,
+        [taskId],
         row => row.taskId === taskId,
       ),
     async partsOf(id: string) {
       const part = <K extends keyof typeof PROJECT_PARTS>(
         kind: K,
         test: (row: Row<K>) => boolean,
-      ) => select(kind, PROJECT_PARTS[kind], id, test);
+      ) => select(kind, PROJECT_PARTS[kind], [id], test);
       const task = await part('task', row => row.projectId === id);
       const taskIds = new Set(task.map(stored => stored.row.id));
       return {

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {erased, type Version} from '../../src/domain/merge';
 import type {Instant} from '../../src/model/basics';
 import type {Context} from '../context';
 import {StaleRead, inSlices, transact, type Signal} from '../db/storage';
@@ -6,6 +7,7 @@ import type {Db, Tables} from '../db/tables';
 import {
   decodeEntry,
   keyOf,
+  newCommit,
   parentKeyOf,
   readAccess,
   type Entry,
@@ -18,7 +20,7 @@ import {
  * and stored together. Each takes its space's next `seq` under the lock, so
  * they commit in `seq` order and a cursor cannot skip one.
  */
-export class Ledger {
+export class SyncTransaction {
   readonly signals: Signal[] = [];
   private entries = new Map<string, StoredEntry[]>();
   private unsaved = new Map<string, Tables['record']>();
@@ -94,19 +96,28 @@ export class Ledger {
     return keys.flatMap(key => this.find(space, key) ?? []);
   }
 
-  put(space: Space, {kind, id, row, stamps, caps, by}: Entry) {
+  /** Stores a row, without its texts if it is deleted, and gives it as stored. */
+  put<T extends Entry>(space: Space, given: T): T {
+    const entry = given.row ? erased(given.kind, given as T & Version) : given;
+    const {kind, id, row, stamps, by} = entry;
     const key = keyOf(kind, id, space.ownerId);
-    const kept = {id, row, stamps, caps: caps?.length ? caps : undefined, by};
+    const unlessEmpty = <V extends object>(value: V | undefined) =>
+      Object.keys(value ?? {}).length > 0 ? value : undefined;
+    const [caps, authors] = [
+      unlessEmpty(entry.caps),
+      unlessEmpty(entry.authors),
+    ];
+    const kept = {id, row, stamps, caps, authors, by};
     const data = JSON.stringify(kept);
     const spaceId = space.id;
     this.forget(space, key);
     this.versions(key).push({...kept, kind, key, spaceId, size: data.length});
     space.size += data.length;
-    // Following the clock keeps old cursors valid after a restore from backup.
-    space.head = Math.max(space.head + 1, this.now);
+    space.head++;
     const parent = parentKeyOf(kind, row);
     const record = {key, spaceId, seq: space.head, kind, parent, data};
     this.unsaved.set(spaceId + key, record);
+    return entry;
   }
 
   /** Removes rows without a trace; devices must learn of it in another way. */
@@ -144,14 +155,25 @@ export class Ledger {
   async save() {
     await this.saveRecords();
     const spaces = [...this.touched.keys()];
+    const past = spaces.map(({id, commit}) => ({
+      spaceId: id,
+      id: commit,
+      createdAt: this.now,
+    }));
+    spaces.forEach(space => (space.commit = newCommit()));
+    await inSlices(past, slice =>
+      this.trx.insertInto('pastCommit').values(slice).execute(),
+    );
     await inSlices(spaces, slice =>
       this.trx
         .insertInto('space')
         .values(slice)
         .onConflict(conflict =>
-          conflict
-            .column('id')
-            .doUpdateSet({head: sql`excluded.head`, size: sql`excluded.size`}),
+          conflict.column('id').doUpdateSet({
+            head: sql`excluded.head`,
+            size: sql`excluded.size`,
+            commit: sql`excluded."commit"`,
+          }),
         )
         .execute(),
     );
@@ -194,10 +216,10 @@ export class Ledger {
  * Runs a job with every space of these users locked, and the `also` space if it
  * exists. Locks are taken in one order, so that jobs do not deadlock.
  */
-export async function withLedger<T>(
+export async function inSyncTransaction<T>(
   context: Context,
   userIds: string[],
-  job: (ledger: Ledger) => Promise<T>,
+  job: (txn: SyncTransaction) => Promise<T>,
   also = '',
 ): Promise<T> {
   const {result, signals} = await transact(context, async trx => {
@@ -217,10 +239,10 @@ export async function withLedger<T>(
       }
       locked.set(space.id, space);
     }
-    const ledger = new Ledger(trx, context.now(), access, locked);
-    const value = await job(ledger);
-    await ledger.save();
-    return {result: value, signals: ledger.signals};
+    const txn = new SyncTransaction(trx, context.now(), access, locked);
+    const value = await job(txn);
+    await txn.save();
+    return {result: value, signals: txn.signals};
   });
   context.signal(signals);
   return result;

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/basics/AppText';
+import {useCompact} from '../../hooks/useCompact';
+import {Handout} from './Handout';
+
+interface RecoveryCodeProps {
+  code: string;
+}
+
+export function RecoveryCode({code}: RecoveryCodeProps) {
+  const {t} = useTranslation();
+  const compact = useCompact();
+  return (
+    <>
+      <AppText>{t('account.code.text')}</AppText>
+      <Handout
+        text={code}
+        variant={compact ? 'label' : 'subheading'}
+        shareLabel={t('account.code.share')}
+        copyLabel={t('account.code.copy')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,168 @@
+import {pick} from '../../domain/fields';
+import {KINDS} from '../../model/entities';
+import type {Settings} from '../../model/settings';
+import type {CoreServices, KeyValueStore} from '../core';
+import type {Statement} from '../db/engine/database';
+import type {Reader} from '../db/engine/reader';
+import {EMPTY_TABLES} from '../db/engine/wholeTables';
+import {DRAFTS_KEY} from '../drafts';
+import {applyStagedValues, stageValue} from '../stagedValues';
+import {SETTINGS_KEY, decodeSettings, encodeSettings} from '../storedSettings';
+import {resendEverything} from '../sync/rowStates';
+import {saveState} from '../sync/syncState';
+import {
+  readPlanner,
+  savePlanner,
+  unrecordedOwner,
+  type Account,
+} from './planner';
+import {
+  bringBack,
+  copyAside,
+  dropAside,
+  listAside,
+  prefixOf,
+  type AsidePlanner,
+} from './putAside';
+
+/** What a planner has outside SQLite. */
+const OWN_KEYS = [SETTINGS_KEY, DRAFTS_KEY];
+
+/** A new planner starts with these of the last one's settings. */
+const LOOK: (keyof Settings)[] = ['locale', 'theme'];
+const PLACE: (keyof Settings)[] = [
+  'place',
+  'method',
+  'asrMadhab',
+  'nightRule',
+  'onboarded',
+];
+
+const CLEAR: Statement[] = [...EMPTY_TABLES, ['DELETE FROM meta']];
+
+/**
+ * Opens, puts aside and removes planners. Each step is one batch, so a kill
+ * leaves one planner or the other open, and neither in pieces.
+ */
+export function createPlannerSwitch(
+  core: CoreServices,
+  keychain: KeyValueStore,
+) {
+  const {repository, storage, now, newId} = core;
+
+  async function isBlank(read: Reader) {
+    const tables = KINDS.filter(kind => kind !== 'placePeriod');
+    const [found] = await read.query(
+      `SELECT ${tables.map(kind => `EXISTS (SELECT 1 FROM ${kind})`).join(' OR ')} AS any`,
+    );
+    return !found?.any && (await storage.getItem(DRAFTS_KEY)) === null;
+  }
+
+  /** Puts the open planner aside, unless it is nobody's and holds nothing. */
+  async function putAside(read: Reader): Promise<Statement[]> {
+    const planner = await readPlanner(read);
+    if (!planner.owner && (await isBlank(read))) {
+      return CLEAR;
+    }
+    const values = OWN_KEYS.map(async key =>
+      stageValue(key, await storage.getItem(key)),
+    );
+    return [
+      savePlanner(planner),
+      ...(await Promise.all(values)),
+      ...(await copyAside(read, planner, now())),
+      ...CLEAR,
+    ];
+  }
+
+  async function startNew(owner: Account | null, kept: (keyof Settings)[]) {
+    const settings = decodeSettings(await storage.getItem(SETTINGS_KEY));
+    return [
+      savePlanner({id: newId(), owner}),
+      stageValue(SETTINGS_KEY, encodeSettings(pick(settings, kept))),
+      stageValue(DRAFTS_KEY, null),
+    ];
+  }
+
+  /** Runs steps that read first, and stores what they give as one batch. */
+  async function swap(plan: (read: Reader) => Promise<Statement[]>) {
+    // A change of settings that a kill cut short belongs to the open planner.
+    await applyStagedValues(core);
+    await repository.run(async ({read, replace}) => replace(await plan(read)));
+    await applyStagedValues(core);
+  }
+
+  const reopen = (aside: AsidePlanner, also: Statement[] = []) =>
+    swap(async read => [
+      ...(await putAside(read)),
+      ...(await bringBack(read, aside)),
+      ...also,
+    ]);
+
+  /** Overwrites what is deleted next, and forgets the calendars' addresses. */
+  async function prepareToErase(read: Reader, prefix = '') {
+    await read.query('PRAGMA secure_delete = ON');
+    for (const {id} of await read.query(
+      `SELECT id FROM ${prefix}workCalendar`,
+    )) {
+      await keychain.removeItem(`calendar/${id}`);
+    }
+  }
+
+  const setOwner = (owner: Account | null) =>
+    repository.run(async ({read, merge}) =>
+      merge([], [savePlanner({...(await readPlanner(read)), owner})]),
+    );
+
+  return {
+    setOwner,
+    /** Records whose the planner is, if version 1 left that to be inferred. */
+    noteOwner: (last: Account | null) =>
+      repository.run(async ({read, merge}) => {
+        const owner = await unrecordedOwner(read, last);
+        const planner = await readPlanner(read);
+        await merge([], owner ? [savePlanner({...planner, owner})] : []);
+      }),
+    reopen: (aside: AsidePlanner) => reopen(aside),
+
+    /** Opens the account's planner: the open one, one put aside, or a new one. */
+    async openFor(account: Account) {
+      const isOwn = ({owner}: {owner: Account | null}) =>
+        owner?.userId === account.userId;
+      const [open, others] = await repository.read(read =>
+        Promise.all([readPlanner(read), listAside(read)]),
+      );
+      const own = others.find(isOwn);
+      if (isOwn(open) || (!open.owner && !own)) {
+        await setOwner(account);
+      } else if (own) {
+        await reopen(own, [savePlanner({id: own.id, owner: account})]);
+      } else {
+        await swap(async read => [
+          ...(await putAside(read)),
+          ...(await startNew(account, [...LOOK, ...PLACE])),
+        ]);
+      }
+    },
+
+    /** Makes a planner the account's, whose server has none of its rows. */
+    takeOver: (aside: AsidePlanner, account: Account) =>
+      reopen(aside, [
+        savePlanner({id: aside.id, owner: account}),
+        saveState(null),
+        ...resendEverything(),
+      ]),
+
+    removeOpen: () =>
+      swap(async read => {
+        await prepareToErase(read);
+        return [...CLEAR, ...(await startNew(null, LOOK))];
+      }),
+
+    removeAside: (aside: AsidePlanner) =>
+      repository.run(async ({read, merge}) => {
+        await prepareToErase(read, prefixOf(aside));
+        await merge([], await dropAside(read, aside));
+      }),
+  };
+}
