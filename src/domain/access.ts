@@ -13,7 +13,9 @@ export interface Access {
 /** How a free limit applies to a list. */
 export interface Allowance {
   mayAdd: boolean;
-  /** Items past the limit: they can be read, archived or deleted only. */
+  /** How many must go before one more can be added. */
+  excess: number;
+  /** Items past the limit, oldest first: they can be read, archived or deleted only. */
   lockedIds: Set<string>;
 }
 
@@ -27,6 +29,7 @@ function allowance(
   const extra = premium ? [] : oldestFirst.slice(FREE_LIMIT);
   return {
     mayAdd: premium || items.length < FREE_LIMIT,
+    excess: premium ? 0 : Math.max(0, items.length - FREE_LIMIT + 1),
     lockedIds: new Set(extra.map(item => item.id)),
   };
 }

@@ -6,6 +6,8 @@ export interface ProjectRights {
   owns: boolean;
   /** Past the free limit, and so read-only. */
   locked: boolean;
+  /** How many older projects must go to make it editable. */
+  inTheWay: number;
   mayRename: boolean;
   mayAddTasks: boolean;
   mayEditMilestones: boolean;
@@ -18,11 +20,14 @@ export function projectRights(
   access: Access,
 ): ProjectRights {
   const owns = !isJoined(project, access);
-  const locked = projectAllowance(projects, access).lockedIds.has(project.id);
+  const {lockedIds} = projectAllowance(projects, access);
+  const inTheWay = [...lockedIds].indexOf(project.id) + 1;
+  const locked = inTheWay > 0;
   const active = !locked && !project.archived;
   return {
     owns,
     locked,
+    inTheWay,
     mayRename: owns && !locked,
     mayAddTasks: active,
     mayEditMilestones: active && access.premium,

@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {projectAllowance} from '../domain/access';
 import type {IsoDate} from '../model/basics';
 import {countOpenTasks} from '../services/db/queries/searchQueries';
@@ -12,18 +11,13 @@ export function useProjects() {
   const live = useLiveRows(['projects'], ['project'], async read => ({
     project: await read.all('project'),
   }));
-  const rows = live.data?.project;
-  const derived = useMemo(() => {
-    const projects = (rows ?? []).filter(project => !project.deleted);
-    return {
-      projects,
-      byId: new Map<string | null, (typeof projects)[number]>(
-        projects.map(each => [each.id, each]),
-      ),
-      ...projectAllowance(projects, access),
-    };
-  }, [rows, access]);
-  return {live, ...derived};
+  const projects = (live.data?.project ?? []).filter(project => !project.deleted);
+  return {
+    live,
+    projects,
+    byId: new Map<string | null, (typeof projects)[number]>(projects.map(each => [each.id, each])),
+    ...projectAllowance(projects, access),
+  };
 }
 
 export const useOpenTaskCounts = (today: IsoDate) =>

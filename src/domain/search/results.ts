@@ -1,6 +1,6 @@
 import {PRAYERS, type IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
-import {occursOn, type TaskView} from '../series/recurrence';
+import {nextDate, occursOn, type TaskView} from '../series/recurrence';
 import {addDays} from '../time/dates';
 
 /**
@@ -11,27 +11,32 @@ export function standInDate(
   rule: Task,
   storedDates: ReadonlySet<IsoDate>,
   today: IsoDate,
+  hijriShift: number,
 ): IsoDate | null {
   const {date: first, untilDate: last} = rule;
-  const ended = last !== null && last < today;
-  let date = ended ? last : first > today ? first : today;
-  while (date >= first && (last === null || date <= last)) {
-    if (occursOn(rule, date) && !storedDates.has(date)) {
-      return date;
+  if (last !== null && last < today) {
+    for (let date = last; date >= first; date = addDays(date, -1)) {
+      if (occursOn(rule, date, hijriShift) && !storedDates.has(date)) {
+        return date;
+      }
     }
-    date = addDays(date, ended ? -1 : 1);
+    return null;
   }
-  return null;
+  let date = nextDate(rule, today, hijriShift);
+  while (date && storedDates.has(date)) {
+    date = nextDate(rule, addDays(date, 1), hijriShift);
+  }
+  return date;
 }
 
 const whenOf = ({task}: TaskView) =>
-  `${task.date}${PRAYERS.indexOf(task.anchorPrayer)}`;
+  task.later ? 'later' : `${task.date}${PRAYERS.indexOf(task.anchorPrayer)}`;
 
 const soonestFirst = (a: TaskView, b: TaskView) =>
   Number(whenOf(a) > whenOf(b)) - Number(whenOf(a) < whenOf(b));
 
 /**
- * Open tasks, soonest first, then the finished ones as they were given. A
+ * Open tasks, soonest first and those without a date last, then the finished ones as they were given. A
  * series' stand-in gives way to a nearer occurrence with the same title.
  */
 export function arrangeResults(

@@ -1,5 +1,6 @@
 import type {ChecklistItem, Priority, Task} from '../../model/task';
 import {foldText} from '../fold';
+import {runsIn} from './insideWords';
 
 // Each tag starts with a sign that folding removes, so no text can spell one.
 const PRIORITY_SIGN = '¶';
@@ -12,28 +13,30 @@ const priorityTag = (priority: Priority) => PRIORITY_SIGN + priority[0];
 const projectTag = (id: string) =>
   PROJECT_SIGN + foldText(id).replace(/ /g, '').slice(-4);
 
+const tagsOf = (projectId?: string, priority?: Priority) => [
+  ...(priority === undefined ? [] : [priorityTag(priority)]),
+  ...(projectId === undefined ? [] : [projectTag(projectId)]),
+];
+
 const symbolTags = (text: string) =>
   [...new Set(text.match(/[\p{P}\p{S}]/gu))].map(
     symbol => `${SYMBOL_SIGN}${symbol.codePointAt(0)?.toString(36)}`,
   );
 
-/** The words and tags under which a task is found. */
-export function documentOf(
-  task: Task,
-  checklist: readonly ChecklistItem[],
-): string {
+/** The words, the runs of letters and the tags under which a task is found. */
+export function documentOf(task: Task, checklist: readonly ChecklistItem[]) {
   const items = checklist.map(item => item.text);
   const text = [task.title, task.notes, ...items].join(' ');
-  return [
-    foldText(text),
-    ...symbolTags(text),
-    priorityTag(task.priority),
-    ...(task.projectId === null ? [] : [projectTag(task.projectId)]),
-  ].join(' ');
+  const folded = foldText(text);
+  const tags = tagsOf(task.projectId ?? undefined, task.priority);
+  return {
+    words: [folded, ...symbolTags(text), ...tags].join(' '),
+    runs: [runsIn(folded), ...tags].join(' '),
+  };
 }
 
 /** Each word as a prefix. Symbols count only in a text without words. */
-function textTerms(text: string): string[] {
+export function prefixTerms(text: string): string[] {
   const words = foldText(text);
   return words
     ? [...new Set(words.split(' '))].map(word => `${word}*`)
@@ -45,14 +48,9 @@ function textTerms(text: string): string[] {
  * operator, as Android's SQLite reads those differently from the others.
  */
 export function matchOf(
-  text: string,
+  terms: readonly string[],
   projectId: string | undefined,
   priority: Priority | undefined,
 ): string {
-  const terms = [
-    ...textTerms(text),
-    ...(projectId === undefined ? [] : [projectTag(projectId)]),
-    ...(priority === undefined ? [] : [priorityTag(priority)]),
-  ];
-  return terms.join(' ') || `${PRIORITY_SIGN}*`;
+  return [...terms, ...tagsOf(projectId, priority)].join(' ') || `${PRIORITY_SIGN}*`;
 }

@@ -1,7 +1,7 @@
 export const search = {
   search: {
     field: 'Aufgaben durchsuchen',
-    placeholder: 'Titel, Notiz, Checkliste',
+    placeholder: 'Aufgaben, Rückblicke',
     clearText: 'Suche leeren',
     statusLabel: 'Status',
     status: {
@@ -14,6 +14,12 @@ export const search = {
     clear: 'Aufheben',
     clearFilter: 'Filter aufheben',
     more: 'Mehr anzeigen',
+    insideWords: 'Im Wort gefunden',
+    reviews: 'Rückblicke',
+    noDate: 'Später, ohne Datum',
+    allReviews: 'Rückblicke durchsuchen',
+    reviewField: 'Wörter im Rückblick',
+    goToDate: 'Zu einem Datum',
     restore: 'Zurückholen',
     restoreSpoken: '{{title}} zurückholen',
     restored: 'Wieder offen: {{title}}',
@@ -22,7 +28,7 @@ export const search = {
       'Hier findest du jede Aufgabe, die du planst, auch wenn sie erledigt ist.',
     noMatchTitle: 'Nichts gefunden',
     noMatchText:
-      'Versuche es mit weniger Wörtern oder nur mit einem Wortanfang.',
+      'Versuche es mit weniger Wörtern oder nur mit einem Wortteil.',
     noMatchFiltered: 'Vielleicht verbirgt der Filter, was du suchst.',
     saved: 'Gespeicherte Filter',
     saveFilter: 'Filter speichern',

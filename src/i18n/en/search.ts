@@ -1,7 +1,7 @@
 export const search = {
   search: {
     field: 'Search tasks',
-    placeholder: 'Title, notes or checklist',
+    placeholder: 'Tasks, notes and reviews',
     clearText: 'Clear the search',
     statusLabel: 'Status',
     status: {
@@ -14,6 +14,12 @@ export const search = {
     clear: 'Clear',
     clearFilter: 'Clear filter',
     more: 'Show more',
+    insideWords: 'Inside words',
+    reviews: 'Reviews',
+    noDate: 'Later, no date',
+    allReviews: 'Search reviews',
+    reviewField: 'Words in a review',
+    goToDate: 'Go to a date',
     restore: 'Restore',
     restoreSpoken: 'Restore {{title}}',
     restored: 'Open again: {{title}}',
@@ -21,7 +27,7 @@ export const search = {
     noTasksText:
       'Every task that you plan can be found here, also after it is done.',
     noMatchTitle: 'Nothing found',
-    noMatchText: 'Try fewer words, or only the start of a word.',
+    noMatchText: 'Try fewer words, or only a part of a word.',
     noMatchFiltered: 'The filter may hide what you are looking for.',
     saved: 'Saved filters',
     saveFilter: 'Save filter',

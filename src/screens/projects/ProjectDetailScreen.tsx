@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
@@ -14,10 +15,9 @@ import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {deleteProject, setArchived} from '../../store/projects/projects';
 import {selectAccess} from '../../store/selectors';
 import {showToast} from '../../store/toast/slice';
-import {SharingSection} from '../sharing/SharingSection';
-import {Milestones} from './Milestones';
+import {space} from '../../theme';
+import {ProjectContents} from './ProjectContents';
 import {ProjectOptions} from './ProjectOptions';
-import {ProjectTasks} from './ProjectTasks';
 
 export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
   const {t} = useTranslation();
@@ -68,6 +68,7 @@ export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
   };
   return (
     <Screen
+      scrolls={false}
       title={project.name}
       actions={
         rights.owns && (
@@ -87,23 +88,24 @@ export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
           />
         )
       }>
-      {rights.locked && (
-        <Banner
-          kind="warning"
-          text={t('projects.lockedText', {limit: FREE_LIMIT})}
-          action={{label: t('projects.seePremium'), onPress: toPaywall}}
-        />
-      )}
-      {project.archived && (
-        <Banner
-          text={t('projects.archivedText')}
-          action={rights.owns ? unarchive : undefined}
-        />
-      )}
-      <ProjectTasks projectId={projectId} status="open" />
-      <Milestones project={project} rights={rights} />
-      <SharingSection project={project} />
-      <ProjectTasks projectId={projectId} status="done" />
+      <ProjectContents
+        project={project}
+        rights={rights}
+        header={
+          <View style={styles.header}>
+            {rights.locked && (
+              <Banner
+                kind="warning"
+                text={t('projects.lockedText', {limit: FREE_LIMIT, count: rights.inTheWay})}
+                action={{label: t('projects.seePremium'), onPress: toPaywall}}
+              />
+            )}
+            {project.archived && (
+              <Banner text={t('projects.archivedText')} action={rights.owns ? unarchive : undefined} />
+            )}
+          </View>
+        }
+      />
       {choosing && (
         <ProjectOptions
           project={project}
@@ -116,3 +118,5 @@ export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({header: {gap: space.md, paddingBottom: space.xs}});

@@ -8,6 +8,7 @@ import {IconButton} from '../../components/basics/IconButton';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
+import {List} from '../../components/lists/List';
 import {FREE_LIMIT} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useOpenTaskCounts, useProjects} from '../../queries/projects';
@@ -18,11 +19,13 @@ import {space} from '../../theme';
 import {ProjectCard} from './ProjectCard';
 import {ProjectSheet} from './ProjectSheet';
 
+type Item = {type: 'project'; project: Project; openTasks: number; locked: boolean} | {type: 'add'} | {type: 'archived'};
+
 export function ProjectsScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const {live, projects, mayAdd, lockedIds} = useProjects();
+  const {live, projects, mayAdd, excess, lockedIds} = useProjects();
   const counts = useOpenTaskCounts(today).data;
   const [adding, setAdding] = useState(false);
   const active = projects.filter(project => !project.archived);
@@ -33,18 +36,48 @@ export function ProjectsScreen() {
       ? setAdding(true)
       : navigation.navigate('Paywall', {feature: 'projects'});
 
-  const cardOf = (project: Project) => (
-    <ProjectCard
-      key={project.id}
-      project={project}
-      openTasks={counts?.get(project.id) ?? 0}
-      locked={lockedIds.has(project.id)}
-    />
-  );
+  const cardOf = (project: Project): Item => ({
+    type: 'project',
+    project,
+    openTasks: counts?.get(project.id) ?? 0,
+    locked: lockedIds.has(project.id),
+  });
+  const items: Item[] = [
+    ...active.map(cardOf),
+    {type: 'add'},
+    ...(archived.length > 0 ? [{type: 'archived'} as const] : []),
+    ...archived.map(cardOf),
+  ];
+
+  function renderItem(item: Item) {
+    if (item.type === 'project') {
+      return <ProjectCard {...item} />;
+    }
+    if (item.type === 'archived') {
+      return <Section title={t('projects.archived')}>{null}</Section>;
+    }
+    return (
+      <View style={styles.add}>
+        {active.length === 0 ? (
+          <EmptyState icon="folder-outline" title={t('projects.emptyTitle')} text={t('projects.emptyText')}>
+            <Button icon="plus" label={t('projects.new')} onPress={add} />
+          </EmptyState>
+        ) : (
+          <Button look="outlined" icon="plus" label={t('projects.new')} onPress={add} />
+        )}
+        {!mayAdd && (
+          <AppText variant="small" tone="muted" style={styles.hint}>
+            {t('projects.limitHint', {limit: FREE_LIMIT, count: excess})}
+          </AppText>
+        )}
+      </View>
+    );
+  }
 
   return (
     <Screen
       tab
+      scrolls={false}
       title={t('tab.Projects')}
       actions={
         <IconButton
@@ -53,34 +86,14 @@ export function ProjectsScreen() {
           onPress={() => navigation.navigate('Search')}
         />
       }>
-      <Pending live={live} />
-      {live.data && active.length === 0 && (
-        <EmptyState
-          icon="folder-outline"
-          title={t('projects.emptyTitle')}
-          text={t('projects.emptyText')}>
-          <Button icon="plus" label={t('projects.new')} onPress={add} />
-        </EmptyState>
-      )}
-      {active.length > 0 && (
-        <>
-          <View style={styles.list}>{active.map(cardOf)}</View>
-          <Button
-            look="outlined"
-            icon="plus"
-            label={t('projects.new')}
-            onPress={add}
-          />
-        </>
-      )}
-      {!mayAdd && (
-        <AppText variant="small" tone="muted" style={styles.hint}>
-          {t('projects.limitHint', {limit: FREE_LIMIT})}
-        </AppText>
-      )}
-      {archived.length > 0 && (
-        <Section title={t('projects.archived')}>{archived.map(cardOf)}</Section>
-      )}
+      <List
+        items={live.data ? items : []}
+        keyOf={item => (item.type === 'project' ? item.project.id : item.type)}
+        typeOf={item => item.type}
+        renderItem={renderItem}
+        gap={space.sm}
+        header={<View style={styles.header}><Pending live={live} /></View>}
+      />
       {adding && (
         <ProjectSheet projects={projects} onClose={() => setAdding(false)} />
       )}
@@ -89,6 +102,7 @@ export function ProjectsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: {gap: space.sm},
+  header: {paddingTop: space.xs},
+  add: {gap: space.md, paddingVertical: space.sm},
   hint: {textAlign: 'center'},
 });

@@ -1,32 +1,45 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {IconButton} from '../../components/basics/IconButton';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {TextField} from '../../components/forms/TextField';
-import {useResultRow} from '../../components/lists/useResultRow';
+import {List, type ListHandle} from '../../components/lists/List';
 import {NO_FILTER, sameFilter} from '../../domain/search/filter';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useTaskSearch} from '../../queries/search';
+import {useReviewSearch, useSearchInsideWords, useTaskSearch} from '../../queries/search';
 import {TASK_LIMITS} from '../../model/task';
 import {TOUCH, space} from '../../theme';
 import {FilterBar} from './FilterBar';
+import {moreItem, renderResult, reviewItem, taskItems, underHeading} from './resultItems';
+
+const FIRST_REVIEWS = 5;
 
 export function SearchScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const resultRow = useResultRow();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
-  const {live, views, more, showMore} = useTaskSearch(text, filter);
   const filtered = !sameFilter(filter, NO_FILTER);
+  const tasks = useTaskSearch({text, filter});
+  const inside = useSearchInsideWords({text, filter});
+  const past = useReviewSearch(filtered ? '' : text, FIRST_REVIEWS);
+  const searches = [tasks.live, inside.live, past.live];
+  const items = [
+    ...taskItems('start', tasks),
+    ...underHeading(t('search.insideWords'), taskItems('inside', inside)),
+    ...underHeading(t('search.reviews'), [
+      ...past.reviews.map(review => reviewItem(review, text)),
+      ...moreItem('reviews', past),
+    ]),
+  ];
 
-  const list = useRef<ScrollView>(null);
+  const list = useRef<ListHandle>(null);
   useEffect(() => {
-    list.current?.scrollTo({y: 0, animated: false});
+    list.current?.scrollToTop();
   }, [text]);
 
   const nothing =
@@ -77,18 +90,21 @@ export function SearchScreen() {
           </View>
         )}
       </View>
-      <ScrollView
+      <List
         ref={list}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}>
-        <FilterBar filter={filter} onChange={setFilter} />
-        <Pending live={live} />
-        {views.map(resultRow)}
-        {live.data && views.length === 0 && !more && nothing}
-        {more && (
-          <Button look="plain" label={t('search.more')} onPress={showMore} />
-        )}
-      </ScrollView>
+        items={items}
+        keyOf={item => item.key}
+        typeOf={item => item.type}
+        renderItem={renderResult}
+        gap={space.sm}
+        header={
+          <View style={styles.header}>
+            <FilterBar filter={filter} onChange={setFilter} />
+            <Pending live={searches.find(each => each.failed) ?? tasks.live} />
+          </View>
+        }
+        empty={searches.every(each => each.current) ? nothing : null}
+      />
     </Screen>
   );
 }
@@ -103,11 +119,5 @@ const styles = StyleSheet.create({
     bottom: 0,
     justifyContent: 'center',
   },
-  list: {
-    gap: space.sm,
-    padding: space.md,
-    paddingTop: space.sm,
-    // Room for the last row to clear a toast.
-    paddingBottom: 140,
-  },
+  header: {gap: space.sm, paddingVertical: space.sm},
 });

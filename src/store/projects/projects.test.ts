@@ -1,3 +1,4 @@
+import {projectAllowance} from '../../domain/access';
 import {projectRights} from '../../domain/projectRights';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {NO_FILTER} from '../../domain/search/filter';
@@ -5,6 +6,7 @@ import {patch} from '../../model/change';
 import {DAILY} from '../../model/repeat';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {countOpenTasks} from '../../services/db/queries/searchQueries';
+import {serveScreenRequests} from '../../services/screenRequests';
 import {deleteFilter, renameFilter, saveFilter} from '../search/filters';
 import {addMilestone, deleteMilestone, editMilestone} from './milestones';
 import {premiumChanged} from '../premium/slice';
@@ -106,6 +108,74 @@ describe('the free limits', () => {
     ]);
     await dispatch(deleteMilestone(milestone));
     expect(await all('milestone')).toEqual([]);
+  });
+});
+
+describe('a read-only project', () => {
+  /** The last of five projects, with a task and a series made before the downgrade. */
+  async function openLocked() {
+    const app = await open(5);
+    const projectId = app.ids[4];
+    const checklist = [{id: 'item', text: 'Step', done: false}];
+    app.setPremium(true);
+    const task = await app.addTask({title: 'Report', projectId, checklist});
+    await app.addTask({title: 'Walk', projectId, repeat: DAILY, checklist: [{...checklist[0], id: 'daily'}]});
+    const free = await app.addTask({title: 'Free'});
+    app.setPremium(false);
+    const {seriesId} = (await app.all('task'))[1];
+    const opened = [];
+    const stop = serveScreenRequests(request => opened.push(request.screen));
+    const friday = occurrenceId(seriesId, '2027-01-08');
+    const rows = async () => [await app.all('task'), await app.all('checklistItem')];
+    return {...app, projectId, task, free, friday, checklist, opened, stop, rows};
+  }
+
+  it.each([
+    ['adding or duplicating a task', app => app.addTask({title: 'Copy', projectId: app.projectId})],
+    ['renaming a task', app => app.editTask(app.task, {title: 'New'})],
+    ['editing a checklist', app => app.editTask(app.task, {checklist: [{...app.checklist[0], text: 'New'}]})],
+    ['moving a task to another day', app => app.editTask(app.task, {date: '2027-02-01'})],
+    ['moving a task in', app => app.editTask(app.free, {projectId: app.projectId})],
+    ['moving a task out', app => app.editTask(app.task, {projectId: null})],
+    ['editing an occurrence', app => app.editTask(app.friday, {notes: 'New'}, 'one', DAILY)],
+    ['editing a series', app => app.editTask(app.friday, {notes: 'New'}, 'following', DAILY)],
+  ])('answers %s with the paywall', async (_, edit) => {
+    const app = await openLocked();
+    const before = await app.rows();
+    await edit(app);
+    app.stop();
+    expect(await app.rows()).toEqual(before);
+    expect(app.opened).toEqual(['Paywall']);
+  });
+
+  it.each([
+    ['ticking a task', app => app.dispatch(tickTask(app.task))],
+    ['ticking an occurrence', app => app.dispatch(tickTask(app.friday))],
+    ['ticking an item', app => app.editTask(app.task, {checklist: [{...app.checklist[0], done: true}]})],
+    ['deleting a task', app => app.dispatch(removeTask(app.task, 'one'))],
+    ['deleting the rest of a series', app => app.dispatch(removeTask(app.friday, 'following'))],
+    ['deleting the project', app => app.dispatch(deleteProject(app.projectId))],
+    ['editing a task outside it', app => app.editTask(app.free, {title: 'New'})],
+  ])('allows %s', async (_, edit) => {
+    const app = await openLocked();
+    const before = await app.rows();
+    await edit(app);
+    app.stop();
+    expect(await app.rows()).not.toEqual(before);
+    expect(app.opened).toEqual([]);
+  });
+
+  it('says how many projects must be archived', async () => {
+    const {dispatch, store, ids, all} = await open(5);
+    const access = selectAccess(store.getState());
+    const projects = await all('project');
+    const {excess} = projectAllowance(projects, access);
+    expect(projectRights(projects[4], projects, access).inTheWay).toBe(2);
+    for (const id of ids.slice(0, excess)) {
+      expect(await dispatch(createProject('New'))).toBe('limit');
+      await dispatch(setArchived(id, true));
+    }
+    expect(await dispatch(createProject('New'))).toHaveProperty('id');
   });
 });
 

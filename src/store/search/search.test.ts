@@ -8,8 +8,9 @@ import {PRIORITIES} from '../../model/task';
 import {loadCarried} from '../../services/db/queries/backlogQueries';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
-import {searchTasks} from '../../services/db/queries/searchQueries';
+import {searchInsideWords, searchReviews, searchTasks} from '../../services/db/queries/searchQueries';
 import {createProject} from '../projects/projects';
+import {saveReviewText} from '../review/dayReview';
 import {selectToday} from '../selectors';
 import {removeTask} from '../tasks/edit';
 import {restoreTask, tickTask} from '../tasks/status';
@@ -18,9 +19,9 @@ import {openPlanner} from '../testing/openPlanner';
 describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
   async function open() {
     const planner = await openPlanner({db: await openDatabase()});
-    const page = (text, filter = {}, limit = 20) =>
+    const page = (text, filter = {}, limit = 20, search = searchTasks) =>
       planner.read(read =>
-        searchTasks(read, {
+        search(read, {
           text,
           filter: {...NO_FILTER, ...filter},
           today: selectToday(planner.store.getState()),
@@ -31,7 +32,8 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       (await page(...request)).views.map(view => view.task);
     const titles = async (...request) =>
       (await found(...request)).map(task => task.title);
-    return {...planner, page, found, titles};
+    const inside = (text, filter) => titles(text, filter, 20, searchInsideWords);
+    return {...planner, page, found, titles, inside};
   }
 
   it('finds words however they are spelled, at every letter typed', async () => {
@@ -57,6 +59,50 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
         expect(await titles(text.slice(0, typed))).toContain(title);
       }
     }
+  });
+
+  it('finds a word inside another, apart from the matches at a start', async () => {
+    const {addTask, titles, inside} = await open();
+    const cases = {
+      prüfung: ['Prüfung anmelden', 'Grammatikprüfung'],
+      leber: ['Leberwurst', 'Schweineleber kaufen'],
+      قرآن: ['قرآن كريم', 'قراءة الْقُرْآن'],
+      حج: ['حج', 'مناسك الحج'],
+      eintritt: ['Eintritt zahlen', 'Kinoeintritt'],
+      'zu plan': ['Plan zum Umzug', 'Wochenplan zur Ansicht'],
+    };
+    for (const title of Object.values(cases).flat()) {
+      await addTask({title});
+    }
+    for (const [text, [atStart, within]] of Object.entries(cases)) {
+      expect([await titles(text), await inside(text)]).toEqual([[atStart], [within]]);
+    }
+    for (const text of ['', 'ng', '*', '[a-z]?', 'rebel']) {
+      expect(await inside(text)).toEqual([]);
+    }
+  });
+
+  it('finds reviews, and forgets what was changed', async () => {
+    const {dispatch, read} = await open();
+    const dates = async text =>
+      (await read(from => searchReviews(from, text, 9))).map(each => each.date);
+    await dispatch(saveReviewText('2027-01-01', 'grateful', 'Die Prüfung'));
+    await dispatch(saveReviewText('2027-01-01', 'plan', 'Lernen'));
+    await dispatch(saveReviewText('2027-01-02', 'plan', 'Fahrprüfung'));
+    expect(await dates('pruefung')).toEqual(['2027-01-01', '2027-01-02']);
+    expect(await dates('lern prüf')).toEqual(['2027-01-01']);
+    expect(await dates('*')).toEqual([]);
+    await dispatch(saveReviewText('2027-01-01', 'grateful', ''));
+    expect(await dates('prüfung')).toEqual(['2027-01-02']);
+  });
+
+  it('lists tasks without a date after those that have one', async () => {
+    const {addTask, editTask, titles} = await open();
+    const id = await addTask({title: 'Someday'});
+    await addTask({title: 'In May', date: '2027-05-01'});
+    await editTask(id, {later: true});
+    expect(await titles('', {}, 1)).toEqual(['In May']);
+    expect(await titles('')).toEqual(['In May', 'Someday']);
   });
 
   it('treats operators and symbols as text', async () => {
@@ -195,7 +241,7 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
   });
 
   it('agrees with a plain scan after any edits', async () => {
-    const word = fc.constantFrom('tea', 'team', 'Tür', 'teambesprechung', 'a');
+    const word = fc.constantFrom('tea', 'team', 'Tür', 'teambesprechung', 'a', 'Haustür', 'steam');
     const words = fc.array(word, {minLength: 1, maxLength: 2});
     const step = fc.record({
       target: fc.nat(5),
@@ -237,22 +283,25 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       const projectIds = asked.projects.map(at => projects[at]);
       const allows = (list, value) => list.length === 0 || list.includes(value);
       const tasks = await read(from => from.all('task'));
-      const expected = tasks.filter(
+      const has = (task, each, lead) => ` ${foldText(task.title)}`.includes(lead + foldText(each));
+      const atStart = task => asked.words.every(each => has(task, each, ' '));
+      const matching = tasks.filter(
         task =>
-          asked.words.every(each =>
-            ` ${foldText(task.title)}`.includes(` ${foldText(each)}`),
-          ) &&
+          asked.words.every(each => has(task, each, each.length < 3 ? ' ' : '')) &&
           allows(projectIds, task.projectId) &&
           allows(priorities, task.priority) &&
           (status ?? task.status) === task.status,
       );
       const filter = {projectIds, priorities, status};
-      const actual = await found(asked.words.join(' '), filter);
-      expect(actual).toHaveLength(expected.length);
-      expect(actual).toEqual(expect.arrayContaining(expected));
-      expect(await db.query('SELECT COUNT(*) AS n FROM taskSearch')).toEqual([
-        {n: tasks.length},
-      ]);
+      for (const search of [searchTasks, searchInsideWords]) {
+        const expected = matching.filter(task => atStart(task) === (search === searchTasks));
+        const actual = await found(asked.words.join(' '), filter, 20, search);
+        expect(actual).toHaveLength(expected.length);
+        expect(actual).toEqual(expect.arrayContaining(expected));
+      }
+      for (const table of ['taskSearch', 'taskRuns']) {
+        expect(await db.query(`SELECT COUNT(*) AS n FROM ${table}`)).toEqual([{n: tasks.length}]);
+      }
     });
     await fc.assert(property, {numRuns: 200});
   });

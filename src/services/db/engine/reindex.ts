@@ -1,6 +1,6 @@
 import type {Kind, Row} from '../../../model/entities';
 import type {Reader} from './reader';
-import {indexTasks, unindexTasks} from './searchIndex';
+import {indexTasks, unindexReviews, unindexTasks} from './searchIndex';
 import type {WrittenRow} from './writer';
 
 /** What a search document holds, is filtered by or is ordered by. */
@@ -8,11 +8,16 @@ const SEARCHED_FIELDS = [
   'title',
   'notes',
   'text',
+  'grateful',
+  'plan',
   'projectId',
   'priority',
   'status',
   'completedAt',
+  'createdAt',
+  'later',
   'date',
+  'repeat',
   'untilDate',
   'deleted',
 ];
@@ -33,6 +38,7 @@ export async function reindex(read: Reader, written: readonly WrittenRow[]) {
     ...new Map(versions.flat().map(row => [row.id, row])).values(),
   ];
   const stale = written.filter(changesSearchText);
+  const dayReview = ofKind('dayReview', stale);
   const ids = new Set([
     ...ofKind('task', stale).map(task => task.id),
     ...ofKind('checklistItem', stale).map(item => item.taskId),
@@ -42,10 +48,11 @@ export async function reindex(read: Reader, written: readonly WrittenRow[]) {
     read.selectIn('checklistItem', 'taskId', [...ids]),
   ]);
   return {
-    unindex: unindexTasks(tasks.map(task => task.id)),
+    unindex: [...unindexTasks(tasks.map(task => task.id)), ...unindexReviews(dayReview.map(review => review.id))],
     index: indexTasks({
       task: latest(tasks, ofKind('task')).filter(task => ids.has(task.id)),
       checklistItem: latest(items, ofKind('checklistItem')),
+ dayReview,
     }),
   };
 }

@@ -6,9 +6,11 @@ import {
 } from '../../../domain/series/recurrence';
 import type {TaskFilter} from '../../../domain/search/filter';
 import {arrangeResults, standInDate} from '../../../domain/search/results';
-import {matchOf} from '../../../domain/search/terms';
+import {insideQuery} from '../../../domain/search/insideWords';
+import {matchOf, prefixTerms} from '../../../domain/search/terms';
 import type {IsoDate} from '../../../model/basics';
-import type {Priority, Task} from '../../../model/task';
+import type {Priority, Task, TaskStatus} from '../../../model/task';
+import {inChunks, MAX_PARAMS, placeholders} from '../engine/database';
 import type {Reader} from '../engine/reader';
 import {FIRST_OPEN_KEY, SEQ_SPAN} from '../engine/searchIndex';
 
@@ -18,6 +20,7 @@ export interface SearchRequest {
   text: string;
   filter: TaskFilter;
   today: IsoDate;
+  hijriShift?: number;
   limit: number;
 }
 
@@ -26,35 +29,39 @@ export interface SearchPage {
   more: boolean;
 }
 
-const STATUS_RANGE = {
-  open: `AND taskSearch.rowid >= ${FIRST_OPEN_KEY}`,
-  done: `AND taskSearch.rowid < ${FIRST_OPEN_KEY}`,
-};
+const inStatus = (table: string, status: TaskStatus | null) =>
+  status ? `AND ${table}.rowid ${status === 'open' ? '>=' : '<'} ${FIRST_OPEN_KEY}` : '';
 
 /** Leaves out missed occurrences and ended series. It takes today's date. */
 const NOT_LAPSED = `(status = 'done' OR seriesId IS NULL OR carriesOver = 1
   OR ? <= CASE WHEN repeat IS NULL THEN date ELSE COALESCE(untilDate, '9') END)`;
 
-/** The first matches in one project, or any, and of one priority, or any. */
-function readMatches(
+interface Query {
+  table: 'taskSearch' | 'taskRuns';
+  terms: string[];
+  conditions: string[];
+  params: string[];
+}
+
+/**
+ * The first matches in one project, or any, and of one priority, or any. A
+ * project's tag is not unique, so the task's row decides.
+ */
+function readKeys(
   read: Reader,
-  {text, filter: {status}, today, limit}: SearchRequest,
+  {filter, limit}: SearchRequest,
+  {table, terms, conditions, params}: Query,
   projectId: string | undefined,
   priority: Priority | undefined,
 ) {
-  const browsing = text.trim() === '';
+  const all = [...conditions, ...(projectId === undefined ? [] : ['projectId = ?'])];
   return read.query(
-    `SELECT taskSearch.rowid AS searchKey, id
-      FROM taskSearch CROSS JOIN task ON seq = taskSearch.rowid % ${SEQ_SPAN}
-      WHERE taskSearch MATCH ? ${status ? STATUS_RANGE[status] : ''}
-      ${projectId === undefined ? '' : 'AND projectId = ?'}
-      ${browsing ? `AND ${NOT_LAPSED}` : ''}
-      ORDER BY taskSearch.rowid DESC LIMIT ${limit + 1}`,
-    [
-      matchOf(text, projectId, priority),
-      ...(projectId === undefined ? [] : [projectId]),
-      ...(browsing ? [today] : []),
-    ],
+    `SELECT ${table}.rowid AS searchKey FROM ${table}
+      ${all.length > 0 ? `CROSS JOIN task ON seq = ${table}.rowid % ${SEQ_SPAN}` : ''}
+      WHERE ${table} MATCH ? ${inStatus(table, filter.status)}
+      ${all.map(condition => `AND ${condition}`).join(' ')}
+      ORDER BY ${table}.rowid DESC LIMIT ${limit + 1}`,
+    [matchOf(terms, projectId, priority), ...params, ...(projectId === undefined ? [] : [projectId])],
   );
 }
 
@@ -62,7 +69,7 @@ function readMatches(
 async function standIn(
   read: Reader,
   {task: rule, checklist}: TaskView,
-  today: IsoDate,
+  {today, hijriShift = 0}: SearchRequest,
 ) {
   const ended = rule.untilDate !== null && rule.untilDate < today;
   const stored = await read.query(
@@ -75,36 +82,33 @@ async function standIn(
     ],
   );
   const dates = new Set(stored.map(row => String(row.occurrenceDate)));
-  const date = standInDate(rule, dates, today);
+  const date = standInDate(rule, dates, today, hijriShift);
   return date ? [occurrenceOf(rule, checklist, date)] : [];
 }
 
 const orAny = <T>(choices: readonly T[]) =>
   choices.length > 0 ? [...new Set(choices)] : [undefined];
 
-/** The first `limit` tasks that have every word and pass the filter. */
-export async function searchTasks(
-  read: Reader,
-  request: SearchRequest,
-): Promise<SearchPage> {
+async function readPage(read: Reader, request: SearchRequest, query: Query): Promise<SearchPage> {
   const {filter, today, limit} = request;
   const lists = await Promise.all(
     orAny(filter.projectIds).flatMap(projectId =>
-      orAny(filter.priorities).map(priority =>
-        readMatches(read, request, projectId, priority),
-      ),
+      orAny(filter.priorities).map(priority => readKeys(read, request, query, projectId, priority)),
     ),
   );
-  const matches = lists
-    .flat()
-    .sort((a, b) => Number(b.searchKey) - Number(a.searchKey));
-  const ids = matches.slice(0, limit).map(match => String(match.id));
-  const [tasks, items] = await Promise.all([
-    read.selectIn('task', 'id', ids),
-    read.selectIn('checklistItem', 'taskId', ids),
-  ]);
-  const places = new Map(ids.map((id, place) => [id, place]));
-  tasks.sort((a, b) => Number(places.get(a.id)) - Number(places.get(b.id)));
+  const keys = lists
+    .flatMap(list => list.map(row => Number(row.searchKey)))
+    .sort((a, b) => b - a);
+  const seqs = keys.slice(0, limit).map(key => key % SEQ_SPAN);
+  // Rows come in the order of `seq`, and go back into that of their keys.
+  const bySeq = [...seqs].sort((a, b) => a - b);
+  const pages = inChunks(bySeq, MAX_PARAMS).map(chunk =>
+    read.select('task', `WHERE seq IN (${placeholders(chunk.length)}) ORDER BY seq`, chunk),
+  );
+  const rows = (await Promise.all(pages)).flat();
+  const taskAt = new Map(rows.map((task, at) => [bySeq[at], task]));
+  const tasks = seqs.flatMap(seq => taskAt.get(seq) ?? []);
+  const items = await read.selectIn('checklistItem', 'taskId', tasks.map(task => task.id));
   const checklists = checklistsByTask(items);
   const viewOf = (task: Task): TaskView => ({
     task,
@@ -112,13 +116,55 @@ export async function searchTasks(
     stored: true,
   });
   const standIns = await Promise.all(
-    tasks.filter(isRule).map(rule => standIn(read, viewOf(rule), today)),
+    tasks.filter(isRule).map(rule => standIn(read, viewOf(rule), request)),
   );
   const views = tasks.filter(task => !isRule(task)).map(viewOf);
   return {
     views: arrangeResults([...views, ...standIns.flat()], today),
-    more: matches.length > limit,
+    more: keys.length > limit,
   };
+}
+
+/** The first `limit` tasks that pass the filter and have a word's start for each word. */
+export function searchTasks(read: Reader, request: SearchRequest) {
+  const browsing = request.text.trim() === '';
+  return readPage(read, request, {
+    table: 'taskSearch',
+    terms: prefixTerms(request.text),
+    conditions: browsing ? [NOT_LAPSED] : [],
+    params: browsing ? [request.today] : [],
+  });
+}
+
+const matchesAll = (globs: readonly string[]) => globs.map(() => 'body GLOB ?').join(' AND ');
+
+/** The tasks that `searchTasks` misses because a word stands inside another. */
+export async function searchInsideWords(read: Reader, request: SearchRequest): Promise<SearchPage> {
+  const {runs, anywhere, atStart} = insideQuery(request.text);
+  const isInside = `EXISTS (SELECT 1 FROM (SELECT ' ' || taskSearch.body AS body
+      FROM taskSearch WHERE taskSearch.rowid = taskRuns.rowid)
+    WHERE NOT (${matchesAll(atStart)}) AND ${matchesAll(anywhere)})`;
+  return runs.length === 0
+    ? {views: [], more: false}
+    : readPage(read, request, {
+        table: 'taskRuns',
+        terms: runs,
+        conditions: [isInside],
+        params: [...atStart, ...anywhere],
+      });
+}
+
+/** Reviews with every word: the latest first, those with words' starts before the others. */
+export async function searchReviews(read: Reader, text: string, limit: number) {
+  const {anywhere, atStart} = insideQuery(text);
+  return anywhere.length === 0
+    ? []
+    : read.select(
+        'dayReview',
+        `JOIN reviewSearch ON reviewId = id WHERE ${matchesAll(anywhere)}
+          ORDER BY ${matchesAll(atStart)} DESC, date DESC LIMIT ${limit}`,
+        [...anywhere, ...atStart],
+      );
 }
 
 /** How many tasks are open in each project. A series counts once. */
