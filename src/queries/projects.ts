@@ -11,11 +11,15 @@ export function useProjects() {
   const live = useLiveRows(['projects'], ['project'], async read => ({
     project: await read.all('project'),
   }));
-  const projects = (live.data?.project ?? []).filter(project => !project.deleted);
+  const projects = (live.data?.project ?? []).filter(
+    project => !project.deleted,
+  );
   return {
     live,
     projects,
-    byId: new Map<string | null, (typeof projects)[number]>(projects.map(each => [each.id, each])),
+    byId: new Map<string | null, (typeof projects)[number]>(
+      projects.map(each => [each.id, each]),
+    ),
     ...projectAllowance(projects, access),
   };
 }

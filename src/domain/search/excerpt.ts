@@ -10,7 +10,11 @@ export function excerptOf(text: string, searched: string): string {
   const found =
     wanted.length === 0
       ? 0
-      : words.findIndex(word => wanted.some(each => foldText(word).includes(each)));
+      : words.findIndex(word =>
+          wanted.some(each => foldText(word).includes(each)),
+        );
   const from = Math.max(0, found - WORDS_BEFORE);
-  return (from > 0 ? '… ' : '') + words.slice(from, from + WORDS_SHOWN).join(' ');
+  return (
+    (from > 0 ? '… ' : '') + words.slice(from, from + WORDS_SHOWN).join(' ')
+  );
 }

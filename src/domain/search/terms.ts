@@ -52,5 +52,7 @@ export function matchOf(
   projectId: string | undefined,
   priority: Priority | undefined,
 ): string {
-  return [...terms, ...tagsOf(projectId, priority)].join(' ') || `${PRIORITY_SIGN}*`;
+  return (
+    [...terms, ...tagsOf(projectId, priority)].join(' ') || `${PRIORITY_SIGN}*`
+  );
 }

@@ -12,10 +12,14 @@ export const projects = {
     shared: 'Geteilt',
     readOnly: 'Nur lesbar',
     archived: 'Archiviert',
-    limitHint_one: 'Kostenlos sind {{limit}} aktive Projekte. Archiviere eines, um Platz zu schaffen, oder hol dir Premium.',
-    limitHint_other: 'Kostenlos sind {{limit}} aktive Projekte. Archiviere {{count}}, um Platz zu schaffen, oder hol dir Premium.',
-    lockedText_one: 'Dieses Projekt ist nur lesbar, denn kostenlos sind {{limit}} aktive Projekte. Archiviere ein älteres oder hol dir Premium.',
-    lockedText_other: 'Dieses Projekt ist nur lesbar, denn kostenlos sind {{limit}} aktive Projekte. Archiviere {{count}} ältere oder hol dir Premium.',
+    limitHint_one:
+      'Kostenlos sind {{limit}} aktive Projekte. Archiviere eines, um Platz zu schaffen, oder hol dir Premium.',
+    limitHint_other:
+      'Kostenlos sind {{limit}} aktive Projekte. Archiviere {{count}}, um Platz zu schaffen, oder hol dir Premium.',
+    lockedText_one:
+      'Dieses Projekt ist nur lesbar, denn kostenlos sind {{limit}} aktive Projekte. Archiviere ein älteres oder hol dir Premium.',
+    lockedText_other:
+      'Dieses Projekt ist nur lesbar, denn kostenlos sind {{limit}} aktive Projekte. Archiviere {{count}} ältere oder hol dir Premium.',
     seePremium: 'Premium ansehen',
     color: 'Farbe',
     colors: {

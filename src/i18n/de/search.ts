@@ -27,8 +27,7 @@ export const search = {
     noTasksText:
       'Hier findest du jede Aufgabe, die du planst, auch wenn sie erledigt ist.',
     noMatchTitle: 'Nichts gefunden',
-    noMatchText:
-      'Versuche es mit weniger Wörtern oder nur mit einem Wortteil.',
+    noMatchText: 'Versuche es mit weniger Wörtern oder nur mit einem Wortteil.',
     noMatchFiltered: 'Vielleicht verbirgt der Filter, was du suchst.',
     saved: 'Gespeicherte Filter',
     saveFilter: 'Filter speichern',

@@ -12,10 +12,14 @@ export const projects = {
     shared: 'Shared',
     readOnly: 'Read-only',
     archived: 'Archived',
-    limitHint_one: 'The free plan has {{limit}} active projects. Archive one to make room, or get Premium.',
-    limitHint_other: 'The free plan has {{limit}} active projects. Archive {{count}} to make room, or get Premium.',
-    lockedText_one: 'This project is read-only, as the free plan has {{limit}} active projects. Archive an older one, or get Premium.',
-    lockedText_other: 'This project is read-only, as the free plan has {{limit}} active projects. Archive {{count}} older ones, or get Premium.',
+    limitHint_one:
+      'The free plan has {{limit}} active projects. Archive one to make room, or get Premium.',
+    limitHint_other:
+      'The free plan has {{limit}} active projects. Archive {{count}} to make room, or get Premium.',
+    lockedText_one:
+      'This project is read-only, as the free plan has {{limit}} active projects. Archive an older one, or get Premium.',
+    lockedText_other:
+      'This project is read-only, as the free plan has {{limit}} active projects. Archive {{count}} older ones, or get Premium.',
     seePremium: 'See Premium',
     color: 'Colour',
     colors: {

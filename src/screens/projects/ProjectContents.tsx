@@ -9,7 +9,12 @@ import type {Row} from '../../model/entities';
 import type {TaskStatus} from '../../model/task';
 import {useTaskSearch} from '../../queries/search';
 import {space} from '../../theme';
-import {renderResult, taskItems, underHeading, type ResultItem} from '../search/resultItems';
+import {
+  renderResult,
+  taskItems,
+  underHeading,
+  type ResultItem,
+} from '../search/resultItems';
 import {SharingSection} from '../sharing/SharingSection';
 import {Milestones} from './Milestones';
 
@@ -33,7 +38,11 @@ const useProjectTasks = (projectId: string, status: TaskStatus) =>
   });
 
 /** A project's open tasks, its milestones and members, and its finished tasks. */
-export function ProjectContents({project, rights, header}: ProjectContentsProps) {
+export function ProjectContents({
+  project,
+  rights,
+  header,
+}: ProjectContentsProps) {
   const {t} = useTranslation();
   const open = useProjectTasks(project.id, 'open');
   const done = useProjectTasks(project.id, 'done');

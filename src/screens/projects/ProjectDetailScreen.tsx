@@ -96,12 +96,18 @@ export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
             {rights.locked && (
               <Banner
                 kind="warning"
-                text={t('projects.lockedText', {limit: FREE_LIMIT, count: rights.inTheWay})}
+                text={t('projects.lockedText', {
+                  limit: FREE_LIMIT,
+                  count: rights.inTheWay,
+                })}
                 action={{label: t('projects.seePremium'), onPress: toPaywall}}
               />
             )}
             {project.archived && (
-              <Banner text={t('projects.archivedText')} action={rights.owns ? unarchive : undefined} />
+              <Banner
+                text={t('projects.archivedText')}
+                action={rights.owns ? unarchive : undefined}
+              />
             )}
           </View>
         }
@@ -119,4 +125,6 @@ export function ProjectDetailScreen({route}: ScreenProps<'ProjectDetail'>) {
   );
 }
 
-const styles = StyleSheet.create({header: {gap: space.md, paddingBottom: space.xs}});
+const styles = StyleSheet.create({
+  header: {gap: space.md, paddingBottom: space.xs},
+});

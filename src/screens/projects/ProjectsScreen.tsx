@@ -19,7 +19,10 @@ import {space} from '../../theme';
 import {ProjectCard} from './ProjectCard';
 import {ProjectSheet} from './ProjectSheet';
 
-type Item = {type: 'project'; project: Project; openTasks: number; locked: boolean} | {type: 'add'} | {type: 'archived'};
+type Item =
+  | {type: 'project'; project: Project; openTasks: number; locked: boolean}
+  | {type: 'add'}
+  | {type: 'archived'};
 
 export function ProjectsScreen() {
   const {t} = useTranslation();
@@ -59,11 +62,19 @@ export function ProjectsScreen() {
     return (
       <View style={styles.add}>
         {active.length === 0 ? (
-          <EmptyState icon="folder-outline" title={t('projects.emptyTitle')} text={t('projects.emptyText')}>
+          <EmptyState
+            icon="folder-outline"
+            title={t('projects.emptyTitle')}
+            text={t('projects.emptyText')}>
             <Button icon="plus" label={t('projects.new')} onPress={add} />
           </EmptyState>
         ) : (
-          <Button look="outlined" icon="plus" label={t('projects.new')} onPress={add} />
+          <Button
+            look="outlined"
+            icon="plus"
+            label={t('projects.new')}
+            onPress={add}
+          />
         )}
         {!mayAdd && (
           <AppText variant="small" tone="muted" style={styles.hint}>
@@ -92,7 +103,11 @@ export function ProjectsScreen() {
         typeOf={item => item.type}
         renderItem={renderItem}
         gap={space.sm}
-        header={<View style={styles.header}><Pending live={live} /></View>}
+        header={
+          <View style={styles.header}>
+            <Pending live={live} />
+          </View>
+        }
       />
       {adding && (
         <ProjectSheet projects={projects} onClose={() => setAdding(false)} />

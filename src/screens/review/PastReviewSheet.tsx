@@ -22,7 +22,11 @@ const FIRST_PAGE = 20;
 export function PastReviewSheet({onClose}: PastReviewSheetProps) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
-  const {live, reviews, more, showMore} = useReviewSearch(text, FIRST_PAGE, LAST_DATE);
+  const {live, reviews, more, showMore} = useReviewSearch(
+    text,
+    FIRST_PAGE,
+    LAST_DATE,
+  );
   return (
     <Sheet scrolls={false} title={t('search.allReviews')} onClose={onClose}>
       <View style={styles.field}>
@@ -41,13 +45,19 @@ export function PastReviewSheet({onClose}: PastReviewSheetProps) {
         fit
         items={reviews}
         keyOf={review => review.id}
-        renderItem={review => <PastReviewCard review={review} searched={text} />}
+        renderItem={review => (
+          <PastReviewCard review={review} searched={text} />
+        )}
         rowHeight={100}
         gap={space.sm}
         onEndReached={more ? showMore : undefined}
         empty={
           live.current ? (
-            <EmptyState icon="magnify" title={t('search.noMatchTitle')} text={t('search.noMatchText')} />
+            <EmptyState
+              icon="magnify"
+              title={t('search.noMatchTitle')}
+              text={t('search.noMatchText')}
+            />
           ) : null
         }
       />

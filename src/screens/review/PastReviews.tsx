@@ -27,8 +27,16 @@ export function PastReviews({before}: PastReviewsProps) {
   return (
     <Section title={t('review.past')}>
       <ChipRow>
-        <Chip icon="calendar" label={t('search.goToDate')} onPress={() => setSheet('date')} />
-        <Chip icon="magnify" label={t('search.allReviews')} onPress={() => setSheet('search')} />
+        <Chip
+          icon="calendar"
+          label={t('search.goToDate')}
+          onPress={() => setSheet('date')}
+        />
+        <Chip
+          icon="magnify"
+          label={t('search.allReviews')}
+          onPress={() => setSheet('search')}
+        />
       </ChipRow>
       <Pending live={live} />
       {live.data?.length === 0 && (

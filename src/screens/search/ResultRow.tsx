@@ -23,7 +23,7 @@ const FINISHED = [
 ] as const;
 
 interface ResultRowProps {
- view: TaskView;
+  view: TaskView;
 }
 
 /** A task outside its day: with its date, and with Restore once it is done. */
@@ -62,17 +62,31 @@ export function ResultRow({view}: ResultRowProps) {
   }
 
   const assignee = members?.find(
-    ({projectId, userId}) => projectId === task.projectId && userId === task.assigneeId,
+    ({projectId, userId}) =>
+      projectId === task.projectId && userId === task.assigneeId,
   );
-  const row = taskRow(view, assignee ? `${whenOf()} · ${assignee.name}` : whenOf());
+  const row = taskRow(
+    view,
+    assignee ? `${whenOf()} · ${assignee.name}` : whenOf(),
+  );
   if (!row.done) {
     return <PlanRow {...row} />;
   }
   const spoken = t('search.restoreSpoken', {title: task.title});
   const action = compact ? (
-    <IconButton icon="restore" tone="primary" label={spoken} onPress={restore} />
+    <IconButton
+      icon="restore"
+      tone="primary"
+      label={spoken}
+      onPress={restore}
+    />
   ) : (
-    <Chip look="action" label={t('search.restore')} spoken={spoken} onPress={restore} />
+    <Chip
+      look="action"
+      label={t('search.restore')}
+      spoken={spoken}
+      onPress={restore}
+    />
   );
   return <PlanRow {...row} onToggle={restore} action={action} />;
 }

@@ -10,11 +10,21 @@ import {TextField} from '../../components/forms/TextField';
 import {List, type ListHandle} from '../../components/lists/List';
 import {NO_FILTER, sameFilter} from '../../domain/search/filter';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useReviewSearch, useSearchInsideWords, useTaskSearch} from '../../queries/search';
+import {
+  useReviewSearch,
+  useSearchInsideWords,
+  useTaskSearch,
+} from '../../queries/search';
 import {TASK_LIMITS} from '../../model/task';
 import {TOUCH, space} from '../../theme';
 import {FilterBar} from './FilterBar';
-import {moreItem, renderResult, reviewItem, taskItems, underHeading} from './resultItems';
+import {
+  moreItem,
+  renderResult,
+  reviewItem,
+  taskItems,
+  underHeading,
+} from './resultItems';
 
 const FIRST_REVIEWS = 5;
 

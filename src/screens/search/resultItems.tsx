@@ -18,21 +18,32 @@ export type ResultItem = {key: string} & (
 export const moreItem = (
   list: string,
   {more, showMore}: Pick<TaskPages, 'more' | 'showMore'>,
-): ResultItem[] => (more ? [{type: 'more', key: `${list}/more`, onPress: showMore}] : []);
+): ResultItem[] =>
+  more ? [{type: 'more', key: `${list}/more`, onPress: showMore}] : [];
 
 export const taskItems = (list: string, pages: TaskPages): ResultItem[] => [
-  ...pages.views.map(view => ({type: 'task' as const, key: `${list}/${view.task.id}`, view})),
+  ...pages.views.map(view => ({
+    type: 'task' as const,
+    key: `${list}/${view.task.id}`,
+    view,
+  })),
   ...moreItem(list, pages),
 ];
 
-export const reviewItem = (review: DayReview, searched: string): ResultItem => ({
+export const reviewItem = (
+  review: DayReview,
+  searched: string,
+): ResultItem => ({
   type: 'review',
   key: `review/${review.id}`,
   review,
   searched,
 });
 
-export const underHeading = (title: string, items: ResultItem[]): ResultItem[] =>
+export const underHeading = (
+  title: string,
+  items: ResultItem[],
+): ResultItem[] =>
   items.length > 0 ? [{type: 'heading', key: title, title}, ...items] : [];
 
 function ShowMore({onPress}: {onPress(): void}) {

@@ -119,26 +119,65 @@ describe('a read-only project', () => {
     const checklist = [{id: 'item', text: 'Step', done: false}];
     app.setPremium(true);
     const task = await app.addTask({title: 'Report', projectId, checklist});
-    await app.addTask({title: 'Walk', projectId, repeat: DAILY, checklist: [{...checklist[0], id: 'daily'}]});
+    await app.addTask({
+      title: 'Walk',
+      projectId,
+      repeat: DAILY,
+      checklist: [{...checklist[0], id: 'daily'}],
+    });
     const free = await app.addTask({title: 'Free'});
     app.setPremium(false);
     const {seriesId} = (await app.all('task'))[1];
     const opened = [];
     const stop = serveScreenRequests(request => opened.push(request.screen));
     const friday = occurrenceId(seriesId, '2027-01-08');
-    const rows = async () => [await app.all('task'), await app.all('checklistItem')];
-    return {...app, projectId, task, free, friday, checklist, opened, stop, rows};
+    const rows = async () => [
+      await app.all('task'),
+      await app.all('checklistItem'),
+    ];
+    return {
+      ...app,
+      projectId,
+      task,
+      free,
+      friday,
+      checklist,
+      opened,
+      stop,
+      rows,
+    };
   }
 
   it.each([
-    ['adding or duplicating a task', app => app.addTask({title: 'Copy', projectId: app.projectId})],
+    [
+      'adding or duplicating a task',
+      app => app.addTask({title: 'Copy', projectId: app.projectId}),
+    ],
     ['renaming a task', app => app.editTask(app.task, {title: 'New'})],
-    ['editing a checklist', app => app.editTask(app.task, {checklist: [{...app.checklist[0], text: 'New'}]})],
-    ['moving a task to another day', app => app.editTask(app.task, {date: '2027-02-01'})],
-    ['moving a task in', app => app.editTask(app.free, {projectId: app.projectId})],
+    [
+      'editing a checklist',
+      app =>
+        app.editTask(app.task, {
+          checklist: [{...app.checklist[0], text: 'New'}],
+        }),
+    ],
+    [
+      'moving a task to another day',
+      app => app.editTask(app.task, {date: '2027-02-01'}),
+    ],
+    [
+      'moving a task in',
+      app => app.editTask(app.free, {projectId: app.projectId}),
+    ],
     ['moving a task out', app => app.editTask(app.task, {projectId: null})],
-    ['editing an occurrence', app => app.editTask(app.friday, {notes: 'New'}, 'one', DAILY)],
-    ['editing a series', app => app.editTask(app.friday, {notes: 'New'}, 'following', DAILY)],
+    [
+      'editing an occurrence',
+      app => app.editTask(app.friday, {notes: 'New'}, 'one', DAILY),
+    ],
+    [
+      'editing a series',
+      app => app.editTask(app.friday, {notes: 'New'}, 'following', DAILY),
+    ],
   ])('answers %s with the paywall', async (_, edit) => {
     const app = await openLocked();
     const before = await app.rows();
@@ -151,11 +190,23 @@ describe('a read-only project', () => {
   it.each([
     ['ticking a task', app => app.dispatch(tickTask(app.task))],
     ['ticking an occurrence', app => app.dispatch(tickTask(app.friday))],
-    ['ticking an item', app => app.editTask(app.task, {checklist: [{...app.checklist[0], done: true}]})],
+    [
+      'ticking an item',
+      app =>
+        app.editTask(app.task, {
+          checklist: [{...app.checklist[0], done: true}],
+        }),
+    ],
     ['deleting a task', app => app.dispatch(removeTask(app.task, 'one'))],
-    ['deleting the rest of a series', app => app.dispatch(removeTask(app.friday, 'following'))],
+    [
+      'deleting the rest of a series',
+      app => app.dispatch(removeTask(app.friday, 'following')),
+    ],
     ['deleting the project', app => app.dispatch(deleteProject(app.projectId))],
-    ['editing a task outside it', app => app.editTask(app.free, {title: 'New'})],
+    [
+      'editing a task outside it',
+      app => app.editTask(app.free, {title: 'New'}),
+    ],
   ])('allows %s', async (_, edit) => {
     const app = await openLocked();
     const before = await app.rows();

@@ -8,7 +8,11 @@ import {PRIORITIES} from '../../model/task';
 import {loadCarried} from '../../services/db/queries/backlogQueries';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
-import {searchInsideWords, searchReviews, searchTasks} from '../../services/db/queries/searchQueries';
+import {
+  searchInsideWords,
+  searchReviews,
+  searchTasks,
+} from '../../services/db/queries/searchQueries';
 import {createProject} from '../projects/projects';
 import {saveReviewText} from '../review/dayReview';
 import {selectToday} from '../selectors';
@@ -32,7 +36,8 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       (await page(...request)).views.map(view => view.task);
     const titles = async (...request) =>
       (await found(...request)).map(task => task.title);
-    const inside = (text, filter) => titles(text, filter, 20, searchInsideWords);
+    const inside = (text, filter) =>
+      titles(text, filter, 20, searchInsideWords);
     return {...planner, page, found, titles, inside};
   }
 
@@ -75,7 +80,10 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       await addTask({title});
     }
     for (const [text, [atStart, within]] of Object.entries(cases)) {
-      expect([await titles(text), await inside(text)]).toEqual([[atStart], [within]]);
+      expect([await titles(text), await inside(text)]).toEqual([
+        [atStart],
+        [within],
+      ]);
     }
     for (const text of ['', 'ng', '*', '[a-z]?', 'rebel']) {
       expect(await inside(text)).toEqual([]);
@@ -241,7 +249,15 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
   });
 
   it('agrees with a plain scan after any edits', async () => {
-    const word = fc.constantFrom('tea', 'team', 'Tür', 'teambesprechung', 'a', 'Haustür', 'steam');
+    const word = fc.constantFrom(
+      'tea',
+      'team',
+      'Tür',
+      'teambesprechung',
+      'a',
+      'Haustür',
+      'steam',
+    );
     const words = fc.array(word, {minLength: 1, maxLength: 2});
     const step = fc.record({
       target: fc.nat(5),
@@ -283,24 +299,31 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       const projectIds = asked.projects.map(at => projects[at]);
       const allows = (list, value) => list.length === 0 || list.includes(value);
       const tasks = await read(from => from.all('task'));
-      const has = (task, each, lead) => ` ${foldText(task.title)}`.includes(lead + foldText(each));
+      const has = (task, each, lead) =>
+        ` ${foldText(task.title)}`.includes(lead + foldText(each));
       const atStart = task => asked.words.every(each => has(task, each, ' '));
       const matching = tasks.filter(
         task =>
-          asked.words.every(each => has(task, each, each.length < 3 ? ' ' : '')) &&
+          asked.words.every(each =>
+            has(task, each, each.length < 3 ? ' ' : ''),
+          ) &&
           allows(projectIds, task.projectId) &&
           allows(priorities, task.priority) &&
           (status ?? task.status) === task.status,
       );
       const filter = {projectIds, priorities, status};
       for (const search of [searchTasks, searchInsideWords]) {
-        const expected = matching.filter(task => atStart(task) === (search === searchTasks));
+        const expected = matching.filter(
+          task => atStart(task) === (search === searchTasks),
+        );
         const actual = await found(asked.words.join(' '), filter, 20, search);
         expect(actual).toHaveLength(expected.length);
         expect(actual).toEqual(expect.arrayContaining(expected));
       }
       for (const table of ['taskSearch', 'taskRuns']) {
-        expect(await db.query(`SELECT COUNT(*) AS n FROM ${table}`)).toEqual([{n: tasks.length}]);
+        expect(await db.query(`SELECT COUNT(*) AS n FROM ${table}`)).toEqual([
+          {n: tasks.length},
+        ]);
       }
     });
     await fc.assert(property, {numRuns: 200});

@@ -48,11 +48,14 @@ export async function reindex(read: Reader, written: readonly WrittenRow[]) {
     read.selectIn('checklistItem', 'taskId', [...ids]),
   ]);
   return {
-    unindex: [...unindexTasks(tasks.map(task => task.id)), ...unindexReviews(dayReview.map(review => review.id))],
+    unindex: [
+      ...unindexTasks(tasks.map(task => task.id)),
+      ...unindexReviews(dayReview.map(review => review.id)),
+    ],
     index: indexTasks({
       task: latest(tasks, ofKind('task')).filter(task => ids.has(task.id)),
       checklistItem: latest(items, ofKind('checklistItem')),
- dayReview,
+      dayReview,
     }),
   };
 }

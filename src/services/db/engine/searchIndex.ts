@@ -39,11 +39,15 @@ export function resetSearchIndex(fullText: Database['fullText']): Statement[] {
     ...TABLES.map((name): Statement => [`DROP TABLE IF EXISTS ${name}`]),
     [`CREATE VIRTUAL TABLE taskSearch USING ${table}, ${prefixes})`],
     [`CREATE VIRTUAL TABLE taskRuns USING ${table})`],
-    ['CREATE TABLE reviewSearch (reviewId TEXT PRIMARY KEY, body TEXT NOT NULL)'],
+    [
+      'CREATE TABLE reviewSearch (reviewId TEXT PRIMARY KEY, body TEXT NOT NULL)',
+    ],
   ];
 }
 
-export const CLEAR_SEARCH_INDEX = TABLES.map((name): Statement => [`DELETE FROM ${name}`]);
+export const CLEAR_SEARCH_INDEX = TABLES.map((name): Statement => [
+  `DELETE FROM ${name}`,
+]);
 
 /** A document's key is its rank times this, plus its task's `seq`. */
 export const SEQ_SPAN = 2 ** 24;
@@ -64,7 +68,10 @@ const KEY = `seq + ${SEQ_SPAN} * CASE
   ELSE ${OPEN_RANK + LAST_DAY} - CAST(julianday(date) AS INTEGER) END`;
 
 const deleteIn = (ids: readonly string[], sql: (list: string) => string) =>
-  inChunks(ids, MAX_PARAMS).map((chunk): Statement => [sql(placeholders(chunk.length)), chunk]);
+  inChunks(ids, MAX_PARAMS).map((chunk): Statement => [
+    sql(placeholders(chunk.length)),
+    chunk,
+  ]);
 
 /** Must run before the tasks' rows change or go, as their keys come from them. */
 export const unindexTasks = (ids: readonly string[]) =>
@@ -86,7 +93,10 @@ const isFindable = (task: Row<'task'>) =>
 
 const PAIRS_A_STATEMENT = MAX_PARAMS / 2;
 
-const insertDocuments = (table: string, documents: [id: string, body: string][]) =>
+const insertDocuments = (
+  table: string,
+  documents: [id: string, body: string][],
+) =>
   inChunks(documents, PAIRS_A_STATEMENT).map((chunk): Statement => [
     `INSERT INTO ${table} (rowid, body)
       WITH document (taskId, body) AS (VALUES ${chunk.map(() => '(?, ?)')})
@@ -96,7 +106,9 @@ const insertDocuments = (table: string, documents: [id: string, body: string][])
   ]);
 
 /** Makes these tasks and reviews findable. Run it once they are stored. */
-export function indexTasks(rows: Rows<'task' | 'checklistItem' | 'dayReview'>): Statement[] {
+export function indexTasks(
+  rows: Rows<'task' | 'checklistItem' | 'dayReview'>,
+): Statement[] {
   const checklists = checklistsByTask(rows.checklistItem);
   const tasks = rows.task.filter(isFindable).map(task => ({
     id: task.id,
@@ -106,8 +118,14 @@ export function indexTasks(rows: Rows<'task' | 'checklistItem' | 'dayReview'>): 
     .filter(review => !review.deleted)
     .map(({id, grateful, plan}) => [id, ` ${foldText(`${grateful} ${plan}`)}`]);
   return [
-    ...insertDocuments('taskSearch', tasks.map(({id, words}) => [id, words])),
-    ...insertDocuments('taskRuns', tasks.map(({id, runs}) => [id, runs])),
+    ...insertDocuments(
+      'taskSearch',
+      tasks.map(({id, words}) => [id, words]),
+    ),
+    ...insertDocuments(
+      'taskRuns',
+      tasks.map(({id, runs}) => [id, runs]),
+    ),
     ...inChunks(reviews, PAIRS_A_STATEMENT).map((chunk): Statement => [
       `INSERT INTO reviewSearch VALUES ${chunk.map(() => '(?, ?)')}`,
       chunk.flat(),

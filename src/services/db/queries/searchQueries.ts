@@ -30,7 +30,9 @@ export interface SearchPage {
 }
 
 const inStatus = (table: string, status: TaskStatus | null) =>
-  status ? `AND ${table}.rowid ${status === 'open' ? '>=' : '<'} ${FIRST_OPEN_KEY}` : '';
+  status
+    ? `AND ${table}.rowid ${status === 'open' ? '>=' : '<'} ${FIRST_OPEN_KEY}`
+    : '';
 
 /** Leaves out missed occurrences and ended series. It takes today's date. */
 const NOT_LAPSED = `(status = 'done' OR seriesId IS NULL OR carriesOver = 1
@@ -54,14 +56,21 @@ function readKeys(
   projectId: string | undefined,
   priority: Priority | undefined,
 ) {
-  const all = [...conditions, ...(projectId === undefined ? [] : ['projectId = ?'])];
+  const all = [
+    ...conditions,
+    ...(projectId === undefined ? [] : ['projectId = ?']),
+  ];
   return read.query(
     `SELECT ${table}.rowid AS searchKey FROM ${table}
       ${all.length > 0 ? `CROSS JOIN task ON seq = ${table}.rowid % ${SEQ_SPAN}` : ''}
       WHERE ${table} MATCH ? ${inStatus(table, filter.status)}
       ${all.map(condition => `AND ${condition}`).join(' ')}
       ORDER BY ${table}.rowid DESC LIMIT ${limit + 1}`,
-    [matchOf(terms, projectId, priority), ...params, ...(projectId === undefined ? [] : [projectId])],
+    [
+      matchOf(terms, projectId, priority),
+      ...params,
+      ...(projectId === undefined ? [] : [projectId]),
+    ],
   );
 }
 
@@ -89,11 +98,17 @@ async function standIn(
 const orAny = <T>(choices: readonly T[]) =>
   choices.length > 0 ? [...new Set(choices)] : [undefined];
 
-async function readPage(read: Reader, request: SearchRequest, query: Query): Promise<SearchPage> {
+async function readPage(
+  read: Reader,
+  request: SearchRequest,
+  query: Query,
+): Promise<SearchPage> {
   const {filter, today, limit} = request;
   const lists = await Promise.all(
     orAny(filter.projectIds).flatMap(projectId =>
-      orAny(filter.priorities).map(priority => readKeys(read, request, query, projectId, priority)),
+      orAny(filter.priorities).map(priority =>
+        readKeys(read, request, query, projectId, priority),
+      ),
     ),
   );
   const keys = lists
@@ -103,12 +118,20 @@ async function readPage(read: Reader, request: SearchRequest, query: Query): Pro
   // Rows come in the order of `seq`, and go back into that of their keys.
   const bySeq = [...seqs].sort((a, b) => a - b);
   const pages = inChunks(bySeq, MAX_PARAMS).map(chunk =>
-    read.select('task', `WHERE seq IN (${placeholders(chunk.length)}) ORDER BY seq`, chunk),
+    read.select(
+      'task',
+      `WHERE seq IN (${placeholders(chunk.length)}) ORDER BY seq`,
+      chunk,
+    ),
   );
   const rows = (await Promise.all(pages)).flat();
   const taskAt = new Map(rows.map((task, at) => [bySeq[at], task]));
   const tasks = seqs.flatMap(seq => taskAt.get(seq) ?? []);
-  const items = await read.selectIn('checklistItem', 'taskId', tasks.map(task => task.id));
+  const items = await read.selectIn(
+    'checklistItem',
+    'taskId',
+    tasks.map(task => task.id),
+  );
   const checklists = checklistsByTask(items);
   const viewOf = (task: Task): TaskView => ({
     task,
@@ -136,10 +159,14 @@ export function searchTasks(read: Reader, request: SearchRequest) {
   });
 }
 
-const matchesAll = (globs: readonly string[]) => globs.map(() => 'body GLOB ?').join(' AND ');
+const matchesAll = (globs: readonly string[]) =>
+  globs.map(() => 'body GLOB ?').join(' AND ');
 
 /** The tasks that `searchTasks` misses because a word stands inside another. */
-export async function searchInsideWords(read: Reader, request: SearchRequest): Promise<SearchPage> {
+export async function searchInsideWords(
+  read: Reader,
+  request: SearchRequest,
+): Promise<SearchPage> {
   const {runs, anywhere, atStart} = insideQuery(request.text);
   const isInside = `EXISTS (SELECT 1 FROM (SELECT ' ' || taskSearch.body AS body
       FROM taskSearch WHERE taskSearch.rowid = taskRuns.rowid)
