@@ -1,8 +1,9 @@
 /** Zones that phones with old zone data know only by another name. */
 const OLDER_NAMES: Record<string, string> = {
   'America/Ciudad_Juarez': 'America/Denver',
-  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Coyhaique': 'Etc/GMT+3',
   'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'Etc/GMT+3',
   'Asia/Atyrau': 'Asia/Aqtau',
   'Asia/Famagusta': 'Asia/Nicosia',
   'Asia/Qostanay': 'Asia/Almaty',

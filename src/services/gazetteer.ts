@@ -1,11 +1,13 @@
-import {createGazetteer} from '../domain/places/cities';
+import {createGazetteer, type Gazetteer} from '../domain/places/cities';
+import {loadCityData} from './cityData';
 
-let loading: Promise<ReturnType<typeof createGazetteer>> | undefined;
+let loading: Promise<Gazetteer> | undefined;
 
 /** The offline city list, read the first time that it is needed. */
 export function loadGazetteer() {
-  loading ??= import('../assets/cities.json').then(data =>
-    createGazetteer(data.default),
-  );
+  loading ??= loadCityData().then(createGazetteer, error => {
+    loading = undefined;
+    throw error;
+  });
   return loading;
 }

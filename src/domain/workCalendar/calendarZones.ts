@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
-import {findIana} from 'windows-iana';
+import {WINDOWS_TO_IANA_MAP, findIana} from 'windows-iana';
 import type {Instant} from '../../model/basics';
 import {knownZoneName} from '../../model/zoneName';
-import {DAY} from '../time/dates';
+import {DAY, MINUTE} from '../time/dates';
 import {zoneOffset} from '../time/zones';
 import {unfold} from './components';
 import {toIcalTime, type WallTime} from './wallTime';
@@ -57,6 +57,27 @@ function ianaName(id: string): string | undefined {
     .find(knownZoneName);
 }
 
+/** Windows' id, or its label: "(UTC+01:00) Amsterdam, Berlin", "Eastern Time (US)". */
+function windowsZoneName(id: string): string | undefined {
+  const label = id.replace(/^\(.*?\) */, '');
+  const cities = label.split(/, */).map(city => `/${city.replace(/ /g, '_')}`);
+  return (
+    findIana(id)[0] ??
+    findIana(label.replace(/ Time \(.*/, ' Standard Time'))[0] ??
+    WINDOWS_TO_IANA_MAP.flatMap((entry): readonly string[] => entry.iana).find(name =>
+      cities.some(city => name.endsWith(city)),
+    )
+  );
+}
+
+/** "UTC", "GMT+01:00" and the like. */
+function fixedZone(id: string): Zone | undefined {
+  const match = /^\(?(?:UTC|GMT) ?(?:([+-])(\d\d?):?(\d\d)?)?\)?$/i.exec(id);
+  const [, sign, hours = 0, minutes = 0] = match ?? [];
+  const offset = (sign === '-' ? -1 : 1) * (+hours * 60 + +minutes) * MINUTE;
+  return match ? wall => wall - offset : undefined;
+}
+
 /**
  * Looks up a calendar's zone ids. The device's rules for an IANA name come
  * first, as a file's copy of them may be old. Then come the file's own
@@ -72,11 +93,14 @@ export function zoneFinder(definitions: readonly string[]) {
 
   function find(id: string): Zone | undefined {
     const iana = ianaName(id);
-    const defined = !iana && definedZone(bodies.get(id) ?? '');
-    const isPlainName = /^(UTC|GMT|[CEW]ET)$/i.test(id);
-    const name = iana ?? (isPlainName ? id : findIana(id)[0]);
+    if (iana) {
+      return namedZone(iana);
+    }
+    const name = /^[CEW]ET$/.test(id) ? id : windowsZoneName(id);
     return (
-      defined || (name && knownZoneName(name) ? namedZone(name) : undefined)
+      definedZone(bodies.get(id) ?? '') ??
+      fixedZone(id) ??
+      (name && knownZoneName(name) ? namedZone(name) : undefined)
     );
   }
 

@@ -71,15 +71,19 @@ function* startsOf(series: EventEntry, reach: Span, expansion: Expansion) {
   }
 }
 
+/** Adds to `met` the slots that the series has, whether or not they are changed. */
 function* seriesOccurrences(
   series: EventEntry,
   seriesId: string,
   changes: EventEntry[],
   expansion: Expansion,
+  met: Set<string>,
 ) {
   const slotAt = (moment: Moment) => slotOf(moment, series.start.isDate);
-  const replaced = changes.flatMap(change => change.replaces?.start ?? []);
-  const taken = new Set([...series.excluded, ...replaced].map(slotAt));
+  const excluded = new Set(series.excluded.map(slotAt));
+  const taken = new Set(
+    changes.flatMap(change => change.replaces?.start ?? []).map(slotAt),
+  );
   const onward = changes
     .flatMap(change =>
       change.replaces?.onward
@@ -97,7 +101,13 @@ function* seriesOccurrences(
 
   for (const {start, length} of startsOf(series, reach, expansion)) {
     const slot = slotAt(start);
-    if (taken.has(slot) || taken.has(`d${dayOf(start)}`)) {
+    const isAmong = (slots: Set<string>) =>
+      slots.has(slot) || slots.has(`d${dayOf(start)}`);
+    if (isAmong(excluded)) {
+      continue;
+    }
+    met.add(slot).add(`d${dayOf(start)}`);
+    if (isAmong(taken)) {
       continue;
     }
     taken.add(slot);
@@ -152,19 +162,25 @@ export function* occurrencesOf(
     entry => slotOf(entry.replaces?.start ?? entry.start, !!main?.start.isDate),
   );
 
+  const met = new Set<string>();
   for (const [slot, entry] of mains) {
     const ownId = mains.size > 1 ? `${id}#${slot}` : id;
     if (entry.cancelled) {
       continue;
     }
     if (repeats(entry) || changes.size > 0) {
-      yield* seriesOccurrences(entry, ownId, [...changes.values()], expansion);
+      yield* seriesOccurrences(entry, ownId, [...changes.values()], expansion, met);
     } else {
       yield occurrenceOf(entry, {id: ownId, seriesId: null});
     }
   }
   for (const [slot, change] of changes) {
-    if (!change.cancelled) {
+    const was = instantAt(change.replaces?.start ?? change.start);
+    const {within} = expansion;
+    // A change to an occurrence that a later version of the series dropped.
+    const isStale =
+      change.sequence < newest && !met.has(slot) && was >= within.start && was < within.end;
+    if (!change.cancelled && !isStale) {
       yield occurrenceOf(change, {id: `${id}/${slot}`, seriesId: id});
     }
   }

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import type {Span} from '../schedule/spans';
-import {DAY} from '../time/dates';
+import {DAY, MINUTE} from '../time/dates';
 import {instantAt, type Moment} from './readEvent';
 import {fromIcalTime, readStamp, toIcalTime, type WallTime} from './wallTime';
 
@@ -85,6 +85,19 @@ function* wallsOf(
   }
 }
 
+function endOf(until: string | undefined, start: Moment) {
+  if (!until) {
+    return {lastWall: Infinity, isUtc: false};
+  }
+  const {wall, isDate, isUtc} = readStamp(until);
+  if (!start.isDate || !isUtc) {
+    return {lastWall: wall + (isDate ? DAY - 1 : 0), isUtc};
+  }
+  // An all-day series ends at its maker's midnight, or a second before it.
+  const midnight = Math.round(wall / DAY) * DAY;
+  return {lastWall: midnight - (wall % MINUTE === 0 ? 0 : 1), isUtc: false};
+}
+
 /**
  * The later starts of a series, on the clocks of its zone, through at least
  * `within`. Throws if the rule cannot be read.
@@ -101,8 +114,7 @@ export function* repeatsOf(
   if (!FREQUENCIES.includes(rule.freq)) {
     throw new Error('No meeting repeats this often');
   }
-  const until = untilText ? readStamp(untilText) : undefined;
-  const lastWall = until ? until.wall + (until.isDate ? DAY - 1 : 0) : Infinity;
+  const {lastWall, isUtc} = endOf(untilText, start);
   let left = (rule.count || Infinity) - 1;
   // Counting must begin at the first occurrence.
   const from = rule.count ? start.wall : within.start;
@@ -113,7 +125,7 @@ export function* repeatsOf(
   }
   for (const wall of wallsOf(rule, start.wall, {start: from, end: to}, onTry)) {
     const moment = {...start, wall};
-    const isPast = (until?.isUtc ? instantAt(moment) : wall) > lastWall;
+    const isPast = (isUtc ? instantAt(moment) : wall) > lastWall;
     if (isPast || left <= 0) {
       return;
     }

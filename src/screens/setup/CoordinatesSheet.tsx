@@ -10,12 +10,15 @@ import type {Place} from '../../model/settings';
 
 interface CoordinatesSheetProps {
   name: string;
+  /** Without the city list, no zone can be taken from it. */
+  needsZone: boolean;
   onChoose(point: Pick<Place, 'lat' | 'lng'> & Partial<Place>): void;
   onClose(): void;
 }
 
 export function CoordinatesSheet({
   name,
+  needsZone,
   onChoose,
   onClose,
 }: CoordinatesSheetProps) {
@@ -32,7 +35,7 @@ export function CoordinatesSheet({
     readCoordinate(form.lng, 'lng'),
   ];
   const [cityLabel, timeZone] = [form.name.trim(), form.zone.trim()];
-  const zoneValid = !timeZone || timeZoneSchema.safeParse(timeZone).success;
+  const zoneValid = timeZone ? timeZoneSchema.safeParse(timeZone).success : !needsZone;
 
   function submit() {
     setChecked(true);
@@ -76,7 +79,7 @@ export function CoordinatesSheet({
       <TextField
         {...field('zone')}
         label={t('setup.zone')}
-        hint={t('setup.zoneHint')}
+        hint={needsZone ? undefined : t('setup.zoneHint')}
         error={checked && !zoneValid ? t('setup.zoneError') : null}
       />
       <Button label={t('setup.useCoordinates')} onPress={submit} />

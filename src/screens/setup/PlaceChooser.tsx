@@ -6,9 +6,10 @@ import {Button} from '../../components/basics/Button';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {TextField} from '../../components/forms/TextField';
 import type {City} from '../../domain/places/cities';
-import {distanceKm} from '../../domain/places/distance';
-import {useAppSelector, useServices} from '../../queries/useStore';
+import {cityOfFix} from '../../domain/places/cityOfFix';
+import {distanceKm, type Point} from '../../domain/places/distance';
 import type {Place} from '../../model/settings';
+import {useAppSelector, useServices} from '../../queries/useStore';
 import {locateDevice} from '../../services/device/location';
 import {loadGazetteer} from '../../services/gazetteer';
 import {CoordinatesSheet} from './CoordinatesSheet';
@@ -20,9 +21,19 @@ interface PlaceChooserProps {
 
 const IN_TOWN_KM = 15;
 
+const degrees = ({lat, lng}: Point) => `${lat.toFixed(1)}°, ${lng.toFixed(1)}°`;
+
+/** Coordinates tell apart the rows that would read the same. */
+function detailOf(city: City, all: City[]): string {
+  const twins = all.filter(
+    each => each.cityLabel === city.cityLabel && each.regionName === city.regionName,
+  );
+  return twins.length > 1 ? `${city.regionName} · ${degrees(city)}` : city.regionName;
+}
+
 export function PlaceChooser({onChoose}: PlaceChooserProps) {
   const {t} = useTranslation();
-  const {device} = useServices();
+  const {device, now} = useServices();
   const locale = useAppSelector(state => state.settings.locale);
   const gazetteer = useGazetteer();
   const cityInput = useRef<TextInput>(null);
@@ -31,34 +42,38 @@ export function PlaceChooser({onChoose}: PlaceChooserProps) {
     'idle',
   );
   const [typing, setTyping] = useState(false);
-  const cities = gazetteer?.search(query, locale) ?? [];
+  const cities = gazetteer.data?.search(query, locale) ?? [];
 
   function chooseCity({lat, lng, cityLabel, timeZone, country}: City) {
     onChoose({lat, lng, cityLabel, timeZone}, country);
   }
 
-  /** What is not given is taken from the nearest city. */
-  async function choosePoint(
-    point: Pick<Place, 'lat' | 'lng'> & Partial<Place>,
-  ) {
-    const city = (await loadGazetteer()).nearest(point, locale);
-    const inTown = distanceKm(city, point) < IN_TOWN_KM;
-    const cityLabel = inTown
-      ? city.cityLabel
-      : t('setup.near', {city: city.cityLabel});
-    onChoose({cityLabel, timeZone: city.timeZone, ...point}, city.country);
+  /** What is not given is taken from a city near the point. */
+  function choosePoint(point: Point & Partial<Place>, city?: City) {
+    const name = city?.cityLabel;
+    const inTown = city && distanceKm(city, point) < IN_TOWN_KM;
+    const cityLabel =
+      name && !inTown ? t('setup.near', {city: name}) : (name ?? degrees(point));
+    const timeZone = city?.timeZone ?? device().timeZone;
+    onChoose({cityLabel, timeZone, ...point}, city?.country ?? '');
   }
+
+  const loadList = () => loadGazetteer().catch(() => undefined);
 
   async function locate() {
     setGps('busy');
-    const result = await locateDevice();
-    if (typeof result === 'string') {
-      setGps(result);
+    const [fix, list] = await Promise.all([locateDevice(), loadList()]);
+    if (typeof fix === 'string') {
+      setGps(fix);
       cityInput.current?.focus();
-    } else {
-      await choosePoint({...result, timeZone: device().timeZone});
-      setGps('idle');
+      return;
     }
+    // Without the list the point's zone is not known, and the banner says why.
+    if (list) {
+      const {timeZone} = device();
+      choosePoint(fix, cityOfFix(list, fix, {locale, timeZone, now: now()}));
+    }
+    setGps('idle');
   }
 
   return (
@@ -78,7 +93,7 @@ export function PlaceChooser({onChoose}: PlaceChooserProps) {
         label={t('setup.city')}
         placeholder={t('setup.cityPlaceholder')}
         hint={
-          gazetteer && query.trim() && cities.length === 0
+          gazetteer.data && query.trim() && cities.length === 0
             ? t('setup.noCity')
             : undefined
         }
@@ -88,12 +103,19 @@ export function PlaceChooser({onChoose}: PlaceChooserProps) {
         autoCorrect={false}
         enterKeyHint="search"
       />
+      {gazetteer.failed && (
+        <Banner
+          kind="error"
+          text={t('places.listFailed')}
+          action={{label: t('common.retry'), onPress: gazetteer.retry}}
+        />
+      )}
       {cities.map(city => (
         <OptionRow
-          key={`${city.lat},${city.lng}`}
+          key={`${city.cityLabel} ${city.lat} ${city.lng}`}
           icon="map-marker-outline"
           label={city.cityLabel}
-          detail={`${city.countryName} · ${city.lat.toFixed(1)}°, ${city.lng.toFixed(1)}°`}
+          detail={detailOf(city, cities)}
           onPress={() => chooseCity(city)}
         />
       ))}
@@ -105,7 +127,10 @@ export function PlaceChooser({onChoose}: PlaceChooserProps) {
       {typing && (
         <CoordinatesSheet
           name={query}
-          onChoose={choosePoint}
+          needsZone={Boolean(gazetteer.failed)}
+          onChoose={async point =>
+            choosePoint(point, (await loadList())?.nearest(point, locale))
+          }
           onClose={() => setTyping(false)}
         />
       )}

@@ -6,8 +6,9 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {inSameArea} from '../../domain/places/distance';
 import {usualMethod} from '../../domain/places/customs';
+import {placeName} from '../../i18n/placeName';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
-import type {Place} from '../../model/settings';
+import type {Method, Place} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';
 import {updateSettings} from '../../store/settings/settings';
 import {PlaceChooser} from './PlaceChooser';
@@ -15,13 +16,16 @@ import {PlaceChooser} from './PlaceChooser';
 export function PlaceField() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {place, mosque, onboarded} = useAppSelector(selectSettings);
+  const {place, mosque, onboarded, method, locale} = useAppSelector(selectSettings);
   const [changing, setChanging] = useState(false);
+  const [suggested, setSuggested] = useState<Method>();
   const [askingMosque, setAskingMosque] = useState(false);
 
   async function choose(chosen: Place, country: string) {
-    // A traveller keeps the method that they chose.
-    const preset = (!onboarded || !place) && {method: usualMethod(country)};
+    // A method that the user chose, or has lived by, stays.
+    const isOpen = !place || (!onboarded && method === suggested);
+    const preset = isOpen ? {method: usualMethod(country)} : undefined;
+    setSuggested(preset?.method);
     setChanging(false);
     if (await dispatch(updateSettings({place: chosen, ...preset}))) {
       setAskingMosque(mosque !== null && !inSameArea(mosque, chosen));
@@ -41,7 +45,7 @@ export function PlaceField() {
       {place && !changing ? (
         <ListRow
           icon="map-marker"
-          title={place.cityLabel}
+          title={placeName(place, locale)}
           detail={place.timeZone}
           end={null}
           onPress={() => setChanging(true)}

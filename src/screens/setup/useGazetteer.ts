@@ -1,11 +1,21 @@
 import {useEffect, useState} from 'react';
+import type {Gazetteer} from '../../domain/places/cities';
+import {reportError} from '../../services/errorLog';
 import {loadGazetteer} from '../../services/gazetteer';
 
 export function useGazetteer() {
-  const [gazetteer, setGazetteer] =
-    useState<Awaited<ReturnType<typeof loadGazetteer>>>();
+  const [state, setState] = useState<{data?: Gazetteer; failed?: boolean}>({});
+  const isLoading = !state.data && !state.failed;
   useEffect(() => {
-    loadGazetteer().then(setGazetteer);
-  }, []);
-  return gazetteer;
+    if (isLoading) {
+      loadGazetteer().then(
+        data => setState({data}),
+        error => {
+          reportError('city list', error);
+          setState({failed: true});
+        },
+      );
+    }
+  }, [isLoading]);
+  return {...state, retry: () => setState({})};
 }
