@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import data from '../../assets/cities.json';
 import {timeZoneSchema} from '../../model/basics';
-import {createGazetteer} from './cities';
+import {createGazetteer, keysOf} from './cities';
+import {cityOfFix} from './cityOfFix';
 import {readCoordinate} from './coordinates';
 import {usualMethod} from './customs';
 
@@ -29,6 +30,75 @@ test('every zone in the list is valid', () => {
   expect(
     data.zones.filter(zone => !timeZoneSchema.safeParse(zone).success),
   ).toEqual([]);
+});
+
+const CITIES = data.lines.split('\n').map(line => line.split('|'));
+
+test("every city's zone is one of its own country", () => {
+  const pairs = new Set(
+    CITIES.map(([, region, , , zone]) => `${region.slice(0, 2)} ${data.zones[zone]}`),
+  );
+  const foreign = [...pairs].filter(pair => {
+    const [country, timeZone] = pair.split(' ');
+    const {timeZones} = new Intl.Locale(`und-${country}`);
+    const format = new Intl.DateTimeFormat('en', {timeZone});
+    return !timeZones?.includes(format.resolvedOptions().timeZone);
+  });
+  // Kosovo has no zone of its own.
+  expect(foreign).toEqual(['XK Europe/Belgrade']);
+});
+
+test('the stored keys are those that the search folds to', () => {
+  const keys = data.keys.split('\n');
+  const stale = CITIES.filter(([names], at) => {
+    const [, key] = keysOf(names.split(';')).split(';');
+    return !keys[at].includes(`;${key};`);
+  });
+  expect(stale).toEqual([]);
+});
+
+test.each([
+  ['Ayvalık', 'Ayvalık', 'Europe/Istanbul'],
+  ['Kuala Selangor', 'Kuala Selangor', 'Asia/Kuala_Lumpur'],
+  ['Chaman', 'Chaman', 'Asia/Karachi'],
+  ['Madhubani', 'Madhubani', 'Asia/Kolkata'],
+  ['Jayapura', 'Jayapura', 'Asia/Jayapura'],
+  ['Arua', 'Arua', 'Africa/Kampala'],
+  ['Yuma', 'Yuma', 'America/Phoenix'],
+  ['Birmingham, UK', 'Birmingham', 'Europe/London'],
+  ['birmingham u.s.a.', 'Birmingham', 'America/Chicago'],
+  ['Birmingham, England, UK', 'Birmingham', 'Europe/London'],
+  ['Paterson NJ', 'Paterson', 'America/New_York'],
+  ['Portland, Maine, USA', 'Portland', 'America/New_York'],
+  ['London ON', 'London', 'America/Toronto'],
+  ['Newcastle NSW', 'Newcastle', 'Australia/Sydney'],
+  ['Washington DC', 'Washington, D.C.', 'America/New_York'],
+  ['Sharjah, UAE', 'Sharjah', 'Asia/Dubai'],
+  ['St. Gallen', 'Sankt Gallen', 'Europe/Zurich'],
+  ['Saint Louis, MO', 'St. Louis', 'America/Chicago'],
+  ['Offenbach, Hessen', 'Offenbach', 'Europe/Berlin'],
+  ['Tralee', 'Tralee', 'Europe/Dublin'],
+  ['Hamtramck', 'Hamtramck', 'America/Detroit'],
+  ['مكة', 'Makkah', 'Asia/Riyadh'],
+  ['قاهره', 'Cairo', 'Africa/Cairo'],
+  ['طرابلس لبنان', 'Tripoli', 'Asia/Beirut'],
+])('"%s" finds %s in %s', (text, cityLabel, timeZone) => {
+  expect(first(text)).toMatchObject({cityLabel, timeZone});
+});
+
+test('the Springfields are told apart by state', () => {
+  const rows = gazetteer.search('Springfield', 'en').map(city => city.regionName);
+  expect(rows).toContain('Illinois, United States');
+  expect(new Set(rows.slice(0, 6)).size).toBe(6);
+});
+
+test.each([
+  ['in Istanbul', {lat: 41.01, lng: 28.97}, 'Europe/Berlin', 'Europe/Istanbul'],
+  ['by the border', {lat: 59.375, lng: 28.2}, 'Europe/Moscow', 'Europe/Moscow'],
+  ['by the border', {lat: 59.375, lng: 28.2}, 'Europe/Helsinki', 'Europe/Tallinn'],
+])('a fix %s at %j, with the phone in %s, is in %s', (_name, point, timeZone, zone) => {
+  const device = {locale: 'en', timeZone, now: Date.UTC(2027, 0, 6)};
+  expect(cityOfFix(gazetteer, point, device).timeZone).toBe(zone);
 });
 
 test('a point takes its country, and so its method, from the nearest city', () => {

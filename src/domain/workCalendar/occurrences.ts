@@ -1,6 +1,7 @@
 import type {CalendarEvent} from '../../model/workCalendar';
 import type {Span} from '../schedule/spans';
 import {DAY, HOUR} from '../time/dates';
+import {UTC} from './calendarZones';
 import {CalendarRefusal} from './problems';
 import {instantAt, type EventEntry, type Moment} from './readEvent';
 import {repeatsOf} from './repeats';
@@ -81,9 +82,13 @@ function* seriesOccurrences(
 ) {
   const slotAt = (moment: Moment) => slotOf(moment, series.start.isDate);
   const excluded = new Set(series.excluded.map(slotAt));
-  const taken = new Set(
-    changes.flatMap(change => change.replaces?.start ?? []).map(slotAt),
-  );
+  const replaced = changes.flatMap(change => change.replaces?.start ?? []);
+  // Old changes can name the right day with the hour or zone of an earlier version.
+  const isOnceADay = series.added.length === 0 && !/HOUR/i.test(series.rules.join());
+  const taken = new Set([
+    ...replaced.map(slotAt),
+    ...replaced.flatMap(each => (isOnceADay && each.zone !== UTC && !series.start.isDate ? `d${dayOf(each)}` : [])),
+  ]);
   const onward = changes
     .flatMap(change =>
       change.replaces?.onward

@@ -1,19 +1,22 @@
 import {startTestServer} from '../../../server/testing/testServer';
 import {clockAt} from '../../domain/time/zones';
 import {mergeDrafts} from '../../domain/timetable/cells';
+import {draftOf} from '../../domain/timetable/readDraft';
 import {checkTable} from '../../domain/timetable/tableEdit';
 import {
   BERLIN,
   later,
   monthOfDays,
 } from '../../domain/timetable/testing/sheets';
+import {NO_RULES} from '../../model/ownTimes';
 import {startReminders} from '../reminders/start';
 import {selectAlmanac} from '../selectors';
 import {updateSettings} from '../settings/settings';
 import {openPlanner} from '../testing/openPlanner';
 import {refreshMosque} from './cache';
 import {startMosque} from './start';
-import {keepTable, openTable, publishTable} from './timetable';
+import {ownDraft, saveOwnTimes} from './ownTimes';
+import {addCells, keepTable, openTable, publishTable} from './timetable';
 
 const JANUARY = monthOfDays('2027-01', ['iqama']);
 let server, admin, mosque;
@@ -122,6 +125,28 @@ describe('the cache', () => {
     expect(notices[0].title).toBe('Asr 13:52');
   });
 
+  test('holds months that are published far ahead', async () => {
+    await publish(monthOfDays('2027-04'));
+    expect((await (await follower()).dayOn('2027-04-01')).source).toBe('mosque');
+  });
+
+  test('drops the coming days of a mosque that was removed', async () => {
+    const phone = await follower();
+    phone.resumeAt('2027-01-08T12:00:00+01:00');
+    await admin.api.deleteMosque({params: {id: mosque.id}});
+    await phone.dispatch(refreshMosque());
+    expect((await phone.dayOn('2027-01-07')).source).toBe('mosque');
+    expect((await phone.dayOn('2027-01-08')).source).toBe('unavailable');
+  });
+
+  test("the user's own iqama comes before the mosque's", async () => {
+    const phone = await follower();
+    await phone.dispatch(saveOwnTimes({...NO_RULES, asr: '+25'}));
+    const day = await phone.dayOn('2027-01-08');
+    expect([day.source, asrDelay(day)]).toEqual(['mosque', 25]);
+    expect(day.windows.isha.iqama).not.toBeNull();
+  });
+
   test('a refresh that finds nothing new writes nothing', async () => {
     const phone = await follower();
     const written = jest.fn();
@@ -190,6 +215,33 @@ describe('the editor', () => {
     });
     expect(await onServer(21)).toEqual(theirs[20]);
     expect(checkTable(done, mosque).changedDates).toEqual([]);
+  });
+
+  test('a cleared day is withdrawn, also from followers', async () => {
+    const reader = await follower();
+    const {phone, open} = await editing({});
+    await phone.dispatch(publishTable({...open, draft: {...open.draft, '2027-01-20': {}}}));
+    await reader.dispatch(refreshMosque());
+    expect((await reader.dayOn('2027-01-20')).source).toBe('unavailable');
+    expect((await reader.dayOn('2027-01-21')).source).toBe('mosque');
+  });
+
+  test('many months are kept through a kill, and published at once', async () => {
+    const {phone, open} = await editing({});
+    const days = ['2027-02', '2027-12', '2028-02'].flatMap(month => monthOfDays(month));
+    await phone.dispatch(keepTable(await phone.dispatch(addCells(open, draftOf(days)))));
+    const again = await device(admin, {storage: phone.storage});
+    await again.dispatch(publishTable(await again.dispatch(openTable(mosque.id, '2027-01'))));
+    const published = await admin.api.getMosqueDays({params: {id: mosque.id}, query: {month: '2027-02', months: 13}});
+    expect(published.map(day => day.times)).toEqual(days);
+  });
+
+  test("an admin's own times can be published", async () => {
+    const {phone, open} = await editing({});
+    await phone.dispatch(saveOwnTimes({...NO_RULES, dhuhr: '13:30'}));
+    const table = await phone.dispatch(addCells(open, phone.dispatch(ownDraft('2027-01'))));
+    await phone.dispatch(publishTable(table));
+    expect((await onServer(20)).dhuhr).toEqual({...JANUARY[19].dhuhr, iqama: '13:30'});
   });
 
   test('an emptied adhan is an error, and nothing is sent', async () => {

@@ -79,7 +79,7 @@ function withMarkedDittos(text: string, delimiter: string): string {
 /**
  * A quote that stands alone is a ditto mark to whoever typed it, and opens a
  * quoted cell to the parser. The parser's reading holds if it has no error and
- * more rows of the table's width.
+ * gives the sounder table: more rows of full width, and fewer scraps.
  */
 function parseCells(text: string, separator: string | undefined) {
   const parse = (source: string) =>
@@ -91,10 +91,13 @@ function parseCells(text: string, separator: string | undefined) {
   }
   const dittoed = parse(marked);
   const width = plain.data.find(row => row.slice(1).some(isClock))?.length;
-  const wholeRows = ({data}: typeof plain) =>
-    data.filter(row => row.length === width).length;
+  const isScrap = (row: string[]) =>
+    row.some(Boolean) && row.filter(isClock).length < 2;
+  const soundness = ({data}: typeof plain) =>
+    data.filter(row => row.length === width).length -
+    data.filter(row => row.length !== width && isScrap(row)).length;
   const isValid = !plain.errors.some(error => error.type === 'Quotes');
-  return isValid && wholeRows(plain) > wholeRows(dittoed) ? plain : dittoed;
+  return isValid && soundness(plain) > soundness(dittoed) ? plain : dittoed;
 }
 
 /** The sheet's lines that are not blank. */
