@@ -24,7 +24,9 @@ const cities = allCities
 /** Gives each entry of a table to the largest city that fits its key. */
 function assign(table, field) {
   for (const [key, value] of Object.entries(table)) {
-    const city = cities.find(({name, country, adminCode}) => [`${name}/${country}`, `${name}/${country}.${adminCode}`].includes(key));
+    const city = cities.find(({name, country, adminCode}) =>
+      [`${name}/${country}`, `${name}/${country}.${adminCode}`].includes(key),
+    );
     if (!city) {
       throw new Error(`No such city: ${key}`);
     }

@@ -99,7 +99,11 @@ test.each([
 });
 
 describe('removing', () => {
-  const failureOf = request => request.then(() => 'ok', error => error.failure);
+  const failureOf = request =>
+    request.then(
+      () => 'ok',
+      error => error.failure,
+    );
 
   test('only the sole admin removes a mosque, and its days go with it', async () => {
     const other = await server.signUp('other');
@@ -108,7 +112,9 @@ describe('removing', () => {
     expect(await failureOf(other.api.deleteMosque({params}))).toBe('forbidden');
     await admin.api.addMosqueAdmin({params, body: {email: other.email}});
     expect(await failureOf(other.api.deleteMosque({params}))).toBe('forbidden');
-    await admin.api.removeMosqueAdmin({params: {...params, userId: admin.userId}});
+    await admin.api.removeMosqueAdmin({
+      params: {...params, userId: admin.userId},
+    });
     await other.api.deleteMosque({params});
     expect(await anyone.searchMosques({query: {q: 'berlin'}})).toEqual([]);
     expect(await failureOf(daysOf('2027-01'))).toBe('notFound');
@@ -116,7 +122,12 @@ describe('removing', () => {
 
   test('a withdrawn day is gone, and no other', async () => {
     await publish(timetableDay('2027-01-30'), timetableDay('2027-01-31'));
-    await admin.api.publishMosqueDays({params, body: {days: [], withdrawn: ['2027-01-31']}});
-    expect((await daysOf('2027-01')).map(day => day.date)).toEqual(['2027-01-30']);
+    await admin.api.publishMosqueDays({
+      params,
+      body: {days: [], withdrawn: ['2027-01-31']},
+    });
+    expect((await daysOf('2027-01')).map(day => day.date)).toEqual([
+      '2027-01-30',
+    ]);
   });
 });

@@ -12,6 +12,10 @@ test('a phone with old zone data is given the older name', () => {
   const zones = ['Europe/Kyiv', 'America/Nuuk', 'Asia/Yangon'];
   const noon = Date.UTC(2027, 0, 6, 12);
   expect(zones.map(zone => timeZoneSchema.parse(zone))).toEqual(zones);
-  expect(zones.map(zone => clockAt(noon, zone))).toEqual(['14:00', '10:00', '18:30']);
+  expect(zones.map(zone => clockAt(noon, zone))).toEqual([
+    '14:00',
+    '10:00',
+    '18:30',
+  ]);
   expect(timeZoneSchema.safeParse('Europe/Atlantis').success).toBe(false);
 });

@@ -33,7 +33,10 @@ const SHORT_FORMS: Record<string, string> = {
   mount: 'mt',
 };
 const shortened = (key: string) =>
-  key.replace(/\b(sainte?|sankt|fort|mount)(?= )/g, word => SHORT_FORMS[word] ?? word);
+  key.replace(
+    /\b(sainte?|sankt|fort|mount)(?= )/g,
+    word => SHORT_FORMS[word] ?? word,
+  );
 
 /** What a city is found by, with a semicolon on either side of each form. */
 export function keysOf(names: string[]): string {
@@ -50,13 +53,18 @@ export function createGazetteer({zones, regions, ...data}: CityData) {
   const keys = data.keys.split('\n');
 
   function cityAt(index: number, locale: Locale): City {
-    const [names = '', region = '', lat, lng, zone] = (lines[index] ?? '').split('|');
+    const [names = '', region = '', lat, lng, zone] = (
+      lines[index] ?? ''
+    ).split('|');
     const [en = '', de = en] = names.split(';');
     const country = region.slice(0, 2);
-    const state = region === country ? [] : (regions[region]?.slice(0, 1) ?? []);
+    const state =
+      region === country ? [] : (regions[region]?.slice(0, 1) ?? []);
     return {
       cityLabel: {en, de}[locale],
-      regionName: [...state, regions[country]?.[locale === 'de' ? 1 : 0]].join(', '),
+      regionName: [...state, regions[country]?.[locale === 'de' ? 1 : 0]].join(
+        ', ',
+      ),
       country,
       lat: Number(lat),
       lng: Number(lng),
@@ -71,12 +79,16 @@ export function createGazetteer({zones, regions, ...data}: CityData) {
     const region = lines[index]?.split('|')[1] ?? '';
     const terms =
       termsByRegion.get(region) ??
-      [region, region.slice(0, 2)].flatMap(code => regions[code] ?? []).map(squeezed);
+      [region, region.slice(0, 2)]
+        .flatMap(code => regions[code] ?? [])
+        .map(squeezed);
     termsByRegion.set(region, terms);
     const begins = (rest: string) => terms.some(term => term.startsWith(rest));
     return (
       begins(text) ||
-      terms.some(term => text.startsWith(term) && begins(text.slice(term.length)))
+      terms.some(
+        term => text.startsWith(term) && begins(text.slice(term.length)),
+      )
     );
   }
 
@@ -95,11 +107,17 @@ export function createGazetteer({zones, regions, ...data}: CityData) {
       ...splits.map(({name, region}) => ({part: `;${name}`, region})),
     ];
     const [first] = words;
-    const near = first ? [...keys.keys()].filter(at => keys[at]?.includes(first)) : [];
+    const near = first
+      ? [...keys.keys()].filter(at => keys[at]?.includes(first))
+      : [];
     const found = new Set<number>();
     for (const {part, region} of tries) {
       for (const index of near) {
-        if (found.size < RESULTS && keys[index]?.includes(part) && (!region || liesIn(index, region))) {
+        if (
+          found.size < RESULTS &&
+          keys[index]?.includes(part) &&
+          (!region || liesIn(index, region))
+        ) {
           found.add(index);
         }
       }
@@ -121,14 +139,18 @@ export function createGazetteer({zones, regions, ...data}: CityData) {
      * The city that names a point and gives it its zone. Near a border it may
      * lie on either side, so one in a zone that `isLikely` comes first.
      */
-    nearest(point: Point, locale: Locale, isLikely: (zone: string) => boolean = () => false): City {
+    nearest(
+      point: Point,
+      locale: Locale,
+      isLikely: (zone: string) => boolean = () => false,
+    ): City {
       const distances = lines.map(line => {
         const [, , lat, lng] = line.split('|');
         return distanceKm(point, {lat: Number(lat), lng: Number(lng)});
       });
       const least = distances.reduce((a, b) => Math.min(a, b));
       const around = distances.flatMap((km, index) =>
-        km <= 2 * least + CENTRE_KM ? {km, city: cityAt(index, locale)} : [],
+        km <= 4 * least + CENTRE_KM ? {km, city: cityAt(index, locale)} : [],
       );
       const closestOf = (cities: typeof around) =>
         cities.reduce((best, each) => (each.km < best.km ? each : best));

@@ -15,6 +15,8 @@ export function cityOfFix(
 ) {
   const seasons = [device.now, device.now + 182 * DAY];
   return gazetteer.nearest(point, device.locale, zone =>
-    seasons.every(at => zoneOffset(at, zone) === zoneOffset(at, device.timeZone)),
+    seasons.every(
+      at => zoneOffset(at, zone) === zoneOffset(at, device.timeZone),
+    ),
   );
 }

@@ -36,7 +36,9 @@ const CITIES = data.lines.split('\n').map(line => line.split('|'));
 
 test("every city's zone is one of its own country", () => {
   const pairs = new Set(
-    CITIES.map(([, region, , , zone]) => `${region.slice(0, 2)} ${data.zones[zone]}`),
+    CITIES.map(
+      ([, region, , , zone]) => `${region.slice(0, 2)} ${data.zones[zone]}`,
+    ),
   );
   const foreign = [...pairs].filter(pair => {
     const [country, timeZone] = pair.split(' ');
@@ -87,19 +89,35 @@ test.each([
 });
 
 test('the Springfields are told apart by state', () => {
-  const rows = gazetteer.search('Springfield', 'en').map(city => city.regionName);
+  const rows = gazetteer
+    .search('Springfield', 'en')
+    .map(city => city.regionName);
   expect(rows).toContain('Illinois, United States');
   expect(new Set(rows.slice(0, 6)).size).toBe(6);
 });
 
 test.each([
+  [
+    'in a small town',
+    {lat: 38.88, lng: -7.16},
+    'Europe/Lisbon',
+    'Europe/Lisbon',
+  ],
   ['in Istanbul', {lat: 41.01, lng: 28.97}, 'Europe/Berlin', 'Europe/Istanbul'],
   ['by the border', {lat: 59.375, lng: 28.2}, 'Europe/Moscow', 'Europe/Moscow'],
-  ['by the border', {lat: 59.375, lng: 28.2}, 'Europe/Helsinki', 'Europe/Tallinn'],
-])('a fix %s at %j, with the phone in %s, is in %s', (_name, point, timeZone, zone) => {
-  const device = {locale: 'en', timeZone, now: Date.UTC(2027, 0, 6)};
-  expect(cityOfFix(gazetteer, point, device).timeZone).toBe(zone);
-});
+  [
+    'by the border',
+    {lat: 59.375, lng: 28.2},
+    'Europe/Helsinki',
+    'Europe/Tallinn',
+  ],
+])(
+  'a fix %s at %j, with the phone in %s, is in %s',
+  (_name, point, timeZone, zone) => {
+    const device = {locale: 'en', timeZone, now: Date.UTC(2027, 0, 6)};
+    expect(cityOfFix(gazetteer, point, device).timeZone).toBe(zone);
+  },
+);
 
 test('a point takes its country, and so its method, from the nearest city', () => {
   expect(

@@ -64,8 +64,8 @@ function windowsZoneName(id: string): string | undefined {
   return (
     findIana(id)[0] ??
     findIana(label.replace(/ Time \(.*/, ' Standard Time'))[0] ??
-    WINDOWS_TO_IANA_MAP.flatMap((entry): readonly string[] => entry.iana).find(name =>
-      cities.some(city => name.endsWith(city)),
+    WINDOWS_TO_IANA_MAP.flatMap((entry): readonly string[] => entry.iana).find(
+      name => cities.some(city => name.endsWith(city)),
     )
   );
 }

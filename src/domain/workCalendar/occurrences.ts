@@ -84,10 +84,15 @@ function* seriesOccurrences(
   const excluded = new Set(series.excluded.map(slotAt));
   const replaced = changes.flatMap(change => change.replaces?.start ?? []);
   // Old changes can name the right day with the hour or zone of an earlier version.
-  const isOnceADay = series.added.length === 0 && !/HOUR/i.test(series.rules.join());
+  const isOnceADay =
+    series.added.length === 0 && !/HOUR/i.test(series.rules.join());
   const taken = new Set([
     ...replaced.map(slotAt),
-    ...replaced.flatMap(each => (isOnceADay && each.zone !== UTC && !series.start.isDate ? `d${dayOf(each)}` : [])),
+    ...replaced.flatMap(each =>
+      isOnceADay && each.zone !== UTC && !series.start.isDate
+        ? `d${dayOf(each)}`
+        : [],
+    ),
   ]);
   const onward = changes
     .flatMap(change =>
@@ -174,7 +179,13 @@ export function* occurrencesOf(
       continue;
     }
     if (repeats(entry) || changes.size > 0) {
-      yield* seriesOccurrences(entry, ownId, [...changes.values()], expansion, met);
+      yield* seriesOccurrences(
+        entry,
+        ownId,
+        [...changes.values()],
+        expansion,
+        met,
+      );
     } else {
       yield occurrenceOf(entry, {id: ownId, seriesId: null});
     }
@@ -184,7 +195,10 @@ export function* occurrencesOf(
     const {within} = expansion;
     // A change to an occurrence that a later version of the series dropped.
     const isStale =
-      change.sequence < newest && !met.has(slot) && was >= within.start && was < within.end;
+      change.sequence < newest &&
+      !met.has(slot) &&
+      was >= within.start &&
+      was < within.end;
     if (!change.cancelled && !isStale) {
       yield occurrenceOf(change, {id: `${id}/${slot}`, seriesId: id});
     }

@@ -35,7 +35,9 @@ export function CoordinatesSheet({
     readCoordinate(form.lng, 'lng'),
   ];
   const [cityLabel, timeZone] = [form.name.trim(), form.zone.trim()];
-  const zoneValid = timeZone ? timeZoneSchema.safeParse(timeZone).success : !needsZone;
+  const zoneValid = timeZone
+    ? timeZoneSchema.safeParse(timeZone).success
+    : !needsZone;
 
   function submit() {
     setChecked(true);

@@ -26,9 +26,12 @@ const degrees = ({lat, lng}: Point) => `${lat.toFixed(1)}°, ${lng.toFixed(1)}°
 /** Coordinates tell apart the rows that would read the same. */
 function detailOf(city: City, all: City[]): string {
   const twins = all.filter(
-    each => each.cityLabel === city.cityLabel && each.regionName === city.regionName,
+    each =>
+      each.cityLabel === city.cityLabel && each.regionName === city.regionName,
   );
-  return twins.length > 1 ? `${city.regionName} · ${degrees(city)}` : city.regionName;
+  return twins.length > 1
+    ? `${city.regionName} · ${degrees(city)}`
+    : city.regionName;
 }
 
 export function PlaceChooser({onChoose}: PlaceChooserProps) {
@@ -53,7 +56,9 @@ export function PlaceChooser({onChoose}: PlaceChooserProps) {
     const name = city?.cityLabel;
     const inTown = city && distanceKm(city, point) < IN_TOWN_KM;
     const cityLabel =
-      name && !inTown ? t('setup.near', {city: name}) : (name ?? degrees(point));
+      name && !inTown
+        ? t('setup.near', {city: name})
+        : (name ?? degrees(point));
     const timeZone = city?.timeZone ?? device().timeZone;
     onChoose({cityLabel, timeZone, ...point}, city?.country ?? '');
   }

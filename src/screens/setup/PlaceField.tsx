@@ -16,7 +16,8 @@ import {PlaceChooser} from './PlaceChooser';
 export function PlaceField() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {place, mosque, onboarded, method, locale} = useAppSelector(selectSettings);
+  const {place, mosque, onboarded, method, locale} =
+    useAppSelector(selectSettings);
   const [changing, setChanging] = useState(false);
   const [suggested, setSuggested] = useState<Method>();
   const [askingMosque, setAskingMosque] = useState(false);

@@ -127,7 +127,9 @@ describe('the cache', () => {
 
   test('holds months that are published far ahead', async () => {
     await publish(monthOfDays('2027-04'));
-    expect((await (await follower()).dayOn('2027-04-01')).source).toBe('mosque');
+    expect((await (await follower()).dayOn('2027-04-01')).source).toBe(
+      'mosque',
+    );
   });
 
   test('drops the coming days of a mosque that was removed', async () => {
@@ -220,7 +222,9 @@ describe('the editor', () => {
   test('a cleared day is withdrawn, also from followers', async () => {
     const reader = await follower();
     const {phone, open} = await editing({});
-    await phone.dispatch(publishTable({...open, draft: {...open.draft, '2027-01-20': {}}}));
+    await phone.dispatch(
+      publishTable({...open, draft: {...open.draft, '2027-01-20': {}}}),
+    );
     await reader.dispatch(refreshMosque());
     expect((await reader.dayOn('2027-01-20')).source).toBe('unavailable');
     expect((await reader.dayOn('2027-01-21')).source).toBe('mosque');
@@ -228,20 +232,34 @@ describe('the editor', () => {
 
   test('many months are kept through a kill, and published at once', async () => {
     const {phone, open} = await editing({});
-    const days = ['2027-02', '2027-12', '2028-02'].flatMap(month => monthOfDays(month));
-    await phone.dispatch(keepTable(await phone.dispatch(addCells(open, draftOf(days)))));
+    const days = ['2027-02', '2027-12', '2028-02'].flatMap(month =>
+      monthOfDays(month),
+    );
+    await phone.dispatch(
+      keepTable(await phone.dispatch(addCells(open, draftOf(days)))),
+    );
     const again = await device(admin, {storage: phone.storage});
-    await again.dispatch(publishTable(await again.dispatch(openTable(mosque.id, '2027-01'))));
-    const published = await admin.api.getMosqueDays({params: {id: mosque.id}, query: {month: '2027-02', months: 13}});
+    await again.dispatch(
+      publishTable(await again.dispatch(openTable(mosque.id, '2027-01'))),
+    );
+    const published = await admin.api.getMosqueDays({
+      params: {id: mosque.id},
+      query: {month: '2027-02', months: 13},
+    });
     expect(published.map(day => day.times)).toEqual(days);
   });
 
   test("an admin's own times can be published", async () => {
     const {phone, open} = await editing({});
     await phone.dispatch(saveOwnTimes({...NO_RULES, dhuhr: '13:30'}));
-    const table = await phone.dispatch(addCells(open, phone.dispatch(ownDraft('2027-01'))));
+    const table = await phone.dispatch(
+      addCells(open, phone.dispatch(ownDraft('2027-01'))),
+    );
     await phone.dispatch(publishTable(table));
-    expect((await onServer(20)).dhuhr).toEqual({...JANUARY[19].dhuhr, iqama: '13:30'});
+    expect((await onServer(20)).dhuhr).toEqual({
+      ...JANUARY[19].dhuhr,
+      iqama: '13:30',
+    });
   });
 
   test('an emptied adhan is an error, and nothing is sent', async () => {

@@ -96,8 +96,12 @@ function parseCells(text: string, separator: string | undefined) {
   const soundness = ({data}: typeof plain) =>
     data.filter(row => row.length === width).length -
     data.filter(row => row.length !== width && isScrap(row)).length;
-  const isValid = !plain.errors.some(error => error.type === 'Quotes');
-  return isValid && soundness(plain) > soundness(dittoed) ? plain : dittoed;
+  const isValid = ({errors}: typeof plain) =>
+    !errors.some(error => error.type === 'Quotes');
+  return isValid(plain) &&
+    (!isValid(dittoed) || soundness(plain) > soundness(dittoed))
+    ? plain
+    : dittoed;
 }
 
 /** The sheet's lines that are not blank. */

@@ -5,7 +5,14 @@ export const eventOf = lines =>
   ['BEGIN:VEVENT', ...lines.split(' | '), 'END:VEVENT'].join('\r\n');
 
 export const calendarOf = (events, head = []) =>
-  ['BEGIN:VCALENDAR', 'VERSION:2.0', ...head, ...events.map(eventOf), 'END:VCALENDAR', ''].join('\r\n');
+  [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    ...head,
+    ...events.map(eventOf),
+    'END:VCALENDAR',
+    '',
+  ].join('\r\n');
 
 export const stampOf = instant =>
   new Date(instant).toISOString().replace(/[-:]|\.000/g, '');
@@ -14,7 +21,8 @@ export const stampOf = instant =>
 export function manyEvents(count) {
   const first = Date.UTC(2022, 0, 1, 7);
   const events = Array.from({length: count}, (_, at) => {
-    const start = first + Math.floor((at * 3652) / count) * DAY + (at % 9) * HOUR;
+    const start =
+      first + Math.floor((at * 3652) / count) * DAY + (at % 9) * HOUR;
     const wall = instant => stampOf(instant).slice(0, -1);
     return [
       `UID:${at}@example.org`,
