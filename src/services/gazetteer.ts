@@ -1,5 +1,5 @@
 import {createGazetteer, type Gazetteer} from '../domain/places/cities';
-import {loadCityData} from './cityData';
+import {loadCityData} from './gazetteerData';
 
 let loading: Promise<Gazetteer> | undefined;
 

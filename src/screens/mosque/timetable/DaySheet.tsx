@@ -43,14 +43,16 @@ export function DaySheet({
   // A half-typed time is not a mistake yet.
   const shown = problems.filter(problem => columnKey(problem) !== typingIn);
 
+  function type(key: string, text: string) {
+    setTypingIn(key);
+    onChange({[key]: text});
+  }
+
   const field = (column: Column) =>
     ({
       'aria-label': nameOf(column),
       value: row[columnKey(column)] ?? '',
-      onChangeText: (text: string) => {
-        setTypingIn(columnKey(column));
-        onChange({[columnKey(column)]: text});
-      },
+      onChangeText: (text: string) => type(columnKey(column), text),
       onBlur: () => setTypingIn(undefined),
       keyboardType: 'numbers-and-punctuation',
       autoCorrect: false,

@@ -1,5 +1,5 @@
-import {clockAt} from '../domain/time/zones';
-import {timeZoneSchema} from './basics';
+import {clockAt} from '../time/zones';
+import {timeZoneSchema} from '../../model/basics';
 
 test('a phone with old zone data is given the older name', () => {
   const Real = Intl.DateTimeFormat;
