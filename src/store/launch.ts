@@ -1,6 +1,5 @@
 import {openServices} from '../services';
 import {startAccount} from './account/start';
-import {finishImport} from './backup/start';
 import {keepClockRunning} from './clock/clock';
 import {startCompanions} from './companion/start';
 import {createAppStore, type AppStore} from './index';
@@ -12,7 +11,6 @@ import {startWorkCalendar} from './workCalendar/start';
 
 async function start(onWait?: () => void): Promise<AppStore> {
   const store = createAppStore(await openServices(onWait));
-  await finishImport(store);
   await Promise.all([startPlanner(store), startPremium(store)]);
   await startAccount(store);
   store.dispatch(keepClockRunning());
