@@ -3,12 +3,9 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
 import {noteLaunch} from './src/services/device/address';
-import {registerCompanionTasks} from './src/store/companion/background';
-import {registerReminderEvents} from './src/store/reminders/background';
+import {registerBackgroundWork} from './src/store/background/register';
 
-// The system can start any of these with no window.
-registerReminderEvents();
-registerCompanionTasks();
+registerBackgroundWork();
 
 /** `launchLink` comes from SceneDelegate.swift. */
 function Root({launchLink}) {

@@ -18,8 +18,12 @@ export interface SnapshotPrayer {
   adhan: Instant;
   /** The adhan as the app shows it, in the place's zone. */
   time: string;
-  /** The iqama, or where the time comes from. */
+  /** The iqama or where the time comes from, and what a meeting does to it. */
   detail: string;
+  /** Under its name in a list: the adhan, the moved slot, or "No time". */
+  note: string;
+  /** Where it sorts among the day's tasks. */
+  start: Instant;
   /** Neither marked nor excused. */
   open: boolean;
 }
@@ -48,17 +52,25 @@ export interface SnapshotDay {
  */
 export interface Snapshot {
   version: typeof SNAPSHOT_VERSION;
+  /** Whose days these are. A tick names it again. */
+  planner: string | null;
   texts: Record<'openApp' | 'waiting' | 'allDone', string>;
   days: SnapshotDay[];
   /** The ids of the ticks that the days already reflect. */
   confirmed: string[];
 }
 
+/** Something that can be ticked off outside the app, on a day's list. */
+export type Tickable = {date: IsoDate} & (
+  {kind: 'prayer'; target: Prayer} | {kind: 'task'; target: string}
+);
+
 const tickFields = {
   id: z.uuid(),
-  /** The day whose list it was ticked in. */
   date: dateSchema,
   at: instantSchema,
+  /** Absent if its snapshot named none. */
+  planner: z.string().optional(),
 };
 
 /** Something ticked off on the watch. Mirrored by Tick.kt. */

@@ -1,13 +1,15 @@
-import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
+import {PRAYERS, type Instant, type IsoDate, type Prayer} from '../../model/basics';
 import {
   SNAPSHOT_VERSION,
   type Snapshot,
   type SnapshotDay,
+  type SnapshotPrayer,
   type SnapshotTask,
 } from '../../model/companion';
 import type {Rows} from '../../model/entities';
 import {isExcused} from '../practices/days';
 import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
+import type {Block, DayLayout} from '../schedule/dayLayout';
 import {itemsOf} from '../schedule/layOutDay';
 import {
   carriedOver,
@@ -16,9 +18,10 @@ import {
   type DayRows,
   type PlanContext,
 } from '../schedule/planDays';
+import type {TaskView} from '../series/recurrence';
 import {addDays, dateRange} from '../time/dates';
 
-/** Today and tomorrow. */
+/** Today and tomorrow are laid out; later days have only their prayer times. */
 export const DAYS_WITH_TASKS = 2;
 const DAYS = 14;
 
@@ -30,13 +33,17 @@ const MAX_TITLE = 60;
 export interface Wording {
   texts: Snapshot['texts'];
   carried: string;
+  noRoom: string;
   moreOnPhone: string;
-  time(instant: Instant): string;
+  time(instant: Instant, timeZone: string): string;
   name(window: PrayerWindow): string;
   detail(window: PrayerWindow, day: PrayerDay): string;
+  /** What a meeting does to the prayer, or null. */
+  clash(block: Block, day: PrayerDay): string | null;
 }
 
 export interface SnapshotInput {
+  planner: string | null;
   today: IsoDate;
   /** Null while there is no place. */
   context: PlanContext | null;
@@ -55,30 +62,51 @@ function shorten(title: string): string {
 }
 
 function openTasks(
-  {rows, carried, wording}: SnapshotInput,
-  context: PlanContext,
-  date: IsoDate,
-  index: number,
+  layout: DayLayout,
+  carried: TaskView[],
+  wording: Wording,
 ): SnapshotTask[] {
-  const layout = planDay(rows, date, context);
-  const planned = [...layout.beforeFajr, ...itemsOf(layout)]
-    .filter(item => item.kind === 'task' && item.view.task.status === 'open')
-    .map(({id, title, start}) => ({
-      id,
-      title,
-      time: wording.time(start),
-      start,
-    }));
-  const earlier = carried[index];
-  const left = (earlier ? carriedOver(earlier, date, context.userId) : []).map(
-    ({task: {id, title}}) => ({
-      id,
-      title,
-      time: wording.carried,
-      start: layout.day.windows.isha.end,
-    }),
+  const {day, blocks, beforeFajr} = layout;
+  const line = ({task}: TaskView, time: string, start: Instant) =>
+    task.status === 'open'
+      ? [{id: task.id, title: shorten(task.title), time, start}]
+      : [];
+  const timed = [...beforeFajr, ...itemsOf(layout)].flatMap(item =>
+    item.kind === 'task'
+      ? line(item.view, wording.time(item.start, day.timeZone), item.start)
+      : [],
   );
-  return [...planned, ...left];
+  // As on Today, a task without room stands last in its block.
+  const withoutRoom = Object.values(blocks).flatMap(({noRoom, window}) =>
+    noRoom.flatMap(view => line(view, wording.noRoom, window.end - 1)),
+  );
+  const listed = [...timed, ...withoutRoom].sort((a, b) => a.start - b.start);
+  // Last night's task can be both before Fajr and carried over.
+  const earlier = carried
+    .filter(view => !listed.some(({id}) => id === view.task.id))
+    .flatMap(view => line(view, wording.carried, day.windows.isha.end));
+  return [...listed, ...earlier];
+}
+
+function snapshotPrayer(
+  {rows, wording}: SnapshotInput,
+  day: PrayerDay,
+  key: Prayer,
+  block: Block | undefined,
+): SnapshotPrayer {
+  const window = day.windows[key];
+  const time = wording.time(window.adhan, day.timeZone);
+  const clash = block ? wording.clash(block, day) : null;
+  return {
+    key,
+    name: wording.name(window),
+    adhan: window.adhan,
+    time,
+    detail: [clash, wording.detail(window, day)].filter(Boolean).join(' · '),
+    note: clash ?? time,
+    start: block?.slot.state === 'moved' ? block.slot.start : window.adhan,
+    open: !isExcused(rows, day.date) && markOf(rows, day.date, key) === 'unset',
+  };
 }
 
 function snapshotDay(
@@ -89,37 +117,30 @@ function snapshotDay(
 ): SnapshotDay {
   const {rows, wording} = input;
   const day = context.almanac(date);
-  const excused = isExcused(rows, date);
-  const listed = index < DAYS_WITH_TASKS;
-  const tasks = listed ? openTasks(input, context, date, index) : [];
+  const earlier = input.carried[index];
+  const layout = earlier && planDay(rows, date, context);
+  const tasks = layout
+    ? openTasks(layout, carriedOver(earlier, date, context.userId), wording)
+    : [];
   return {
     date,
     end: day.windows.isha.end,
-    prayers: PRAYERS.map(key => {
-      const window = day.windows[key];
-      return {
-        key,
-        name: wording.name(window),
-        adhan: window.adhan,
-        time: wording.time(window.adhan),
-        detail: wording.detail(window, day),
-        open: !excused && markOf(rows, date, key) === 'unset',
-      };
-    }),
-    tasks: tasks
-      .slice(0, MAX_TASKS_A_DAY)
-      .map(task => ({...task, title: shorten(task.title)})),
+    prayers: PRAYERS.map(key =>
+      snapshotPrayer(input, day, key, layout?.blocks[key]),
+    ),
+    tasks: tasks.slice(0, MAX_TASKS_A_DAY),
     footnote:
-      listed && tasks.length <= MAX_TASKS_A_DAY ? null : wording.moreOnPhone,
+      layout && tasks.length <= MAX_TASKS_A_DAY ? null : wording.moreOnPhone,
   };
 }
 
 /** What the widgets and the watch show for the next two weeks. */
 export function buildSnapshot(input: SnapshotInput): Snapshot {
-  const {today, context, confirmed, wording} = input;
+  const {planner, today, context, confirmed, wording} = input;
   const dates = dateRange(today, addDays(today, DAYS - 1));
   return {
     version: SNAPSHOT_VERSION,
+    planner,
     texts: wording.texts,
     days: context
       ? dates.map((date, index) => snapshotDay(input, context, date, index))

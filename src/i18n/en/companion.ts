@@ -4,6 +4,8 @@ export const companion = {
     waiting: 'Waiting for phone',
     allDone: 'All done for today',
     moreOnPhone: 'See your phone for all of today’s tasks',
+    noRoom: 'No room',
+    sitting: 'Starts at {{time}}',
     zone: '{{zone}} time',
   },
 };

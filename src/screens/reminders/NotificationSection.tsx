@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
-import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/planReminders';
+import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/dayReminders';
 import {
   useAppDispatch,
   useAppSelector,
@@ -12,13 +12,11 @@ import {
 } from '../../queries/useStore';
 import {chooseReminders} from '../../store/reminders/permission';
 import {selectSettings} from '../../store/selectors';
+import {updateSettings} from '../../store/settings/settings';
 import {PauseBanner} from '../ibadat/PauseControls';
+import {LeadRow} from './LeadRow';
+import {PrayerAlerts} from './PrayerAlerts';
 import {ReminderObstacle} from './ReminderObstacle';
-
-const SWITCHES = [
-  {key: 'prayerReminders', icon: 'bell-outline'},
-  {key: 'reviewReminder', icon: 'notebook-heart-outline'},
-] as const;
 
 export function NotificationSection() {
   const {t} = useTranslation();
@@ -33,24 +31,40 @@ export function NotificationSection() {
     prayerReminders: granted && settings.prayerReminders,
     reviewReminder: granted && settings.reviewReminder,
   };
+  const switchOf = (key: keyof typeof on) => ({
+    on: on[key],
+    disabled: !usable,
+    onPress: () => dispatch(chooseReminders({...on, [key]: !on[key]})),
+  });
   const duration = format.duration(REVIEW_AFTER_ISHA_MIN);
 
   return (
     <Section title={t('reminders.title')}>
-      <ReminderObstacle anyOn={on.prayerReminders || on.reviewReminder} />
+      <ReminderObstacle anyOn={granted} />
       {on.prayerReminders && <PauseBanner />}
       <View>
-        {SWITCHES.map(({key, icon}) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            title={t(`reminders.${key}`)}
-            detail={t(`reminders.${key}Detail`, {duration})}
-            on={on[key]}
-            disabled={!usable}
-            onPress={() => dispatch(chooseReminders({...on, [key]: !on[key]}))}
-          />
-        ))}
+        <ListRow
+          icon="bell-outline"
+          title={t('reminders.prayerReminders')}
+          {...switchOf('prayerReminders')}
+        />
+        {on.prayerReminders && <PrayerAlerts />}
+        <ListRow
+          icon="notebook-heart-outline"
+          title={t('reminders.reviewReminder')}
+          detail={t('reminders.reviewReminderDetail', {duration})}
+          {...switchOf('reviewReminder')}
+        />
+        <LeadRow
+          icon="calendar-clock-outline"
+          title={t('reminders.appointments')}
+          choices={[0, 5, 10, 15, 30, 60]}
+          value={settings.appointmentReminderMin}
+          disabled={!usable}
+          onChange={appointmentReminderMin =>
+            dispatch(updateSettings({appointmentReminderMin}))
+          }
+        />
       </View>
       {usable && !worksWhenClosed && (
         <AppText variant="small" tone="muted">

@@ -4,7 +4,7 @@ import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Icon} from '../../components/basics/Icon';
-import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/planReminders';
+import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/dayReminders';
 import {
   useAppDispatch,
   useAppSelector,
@@ -23,6 +23,7 @@ export function ReminderOffer() {
       reminders.permission?.status === 'unasked' &&
       (settings.prayerReminders || settings.reviewReminder),
   );
+  const exact = useAppSelector(state => state.reminders.permission?.exact);
   const choose = (on: boolean) =>
     dispatch(chooseReminders({prayerReminders: on, reviewReminder: on}));
   const duration = format.duration(REVIEW_AFTER_ISHA_MIN);
@@ -36,6 +37,7 @@ export function ReminderOffer() {
         </AppText>
         <AppText variant="small" tone="label">
           {t('reminders.offerText', {duration})}
+          {exact ? '' : ` ${t('reminders.offerAlarms')}`}
         </AppText>
         <ChipRow>
           <Chip

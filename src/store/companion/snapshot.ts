@@ -5,29 +5,59 @@ import {
 } from '../../domain/companion/buildSnapshot';
 import {addDays, dateRange} from '../../domain/time/dates';
 import type {Snapshot} from '../../model/companion';
+import type {CompanionLink} from '../../services/companion/companionLink';
 import {loadTickIds} from '../../services/companion/tickLedger';
 import {loadCarried} from '../../services/db/queries/backlogQueries';
 import {loadDayRows} from '../../services/db/queries/dayQueries';
+import {reportError} from '../../services/errorLog';
+import {latestOnly} from '../../services/latestOnly';
+import {selectPlannerId} from '../background/selectPlanSources';
 import type {AppThunk} from '../index';
 import {selectPlanContext, selectToday, selectUserId} from '../selectors';
 import {wordingOf} from './wording';
 
 export const loadSnapshot =
   (): AppThunk<Promise<Snapshot>> =>
-  (_dispatch, getState, {repository}) =>
-    repository.read(async read => {
-      const state = getState();
-      const today = selectToday(state);
-      const last = addDays(today, DAYS_WITH_TASKS - 1);
-      // One more than is shown tells whether any are left out.
-      const carriedTo = (date: string) =>
-        loadCarried(read, date, selectUserId(state), MAX_TASKS_A_DAY + 1);
-      const [rows, carried, confirmed] = await Promise.all([
-        loadDayRows(read, today, last),
-        Promise.all(dateRange(today, last).map(carriedTo)),
-        loadTickIds(read),
-      ]);
-      const context = selectPlanContext(state);
-      const wording = wordingOf(state);
-      return buildSnapshot({today, context, rows, carried, confirmed, wording});
-    });
+  async (_dispatch, getState, {repository}) =>
+    // It is built after the read, so that no write waits for the layout.
+    buildSnapshot(
+      await repository.read(async read => {
+        const state = getState();
+        const today = selectToday(state);
+        const last = addDays(today, DAYS_WITH_TASKS - 1);
+        // One more than is shown tells whether any are left out.
+        const carriedTo = (date: string) =>
+          loadCarried(read, date, selectUserId(state), MAX_TASKS_A_DAY + 1);
+        const [rows, carried, confirmed] = await Promise.all([
+          loadDayRows(read, today, last),
+          Promise.all(dateRange(today, last).map(carriedTo)),
+          loadTickIds(read),
+        ]);
+        return {
+          planner: selectPlannerId(state),
+          today,
+          context: selectPlanContext(state),
+          rows,
+          carried,
+          confirmed,
+          wording: wordingOf(state),
+        };
+      }),
+    );
+
+const publishers = new WeakMap<CompanionLink, () => Promise<void>>();
+
+/** If it fails, the last snapshot stays until the next change or resume. */
+export const publishSnapshot =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {companion: link}) => {
+    if (link) {
+      const publish =
+        publishers.get(link) ??
+        latestOnly(async () =>
+          link.publish(JSON.stringify(await dispatch(loadSnapshot()))),
+        );
+      publishers.set(link, publish);
+      await publish().catch(error => reportError('publish snapshot', error));
+    }
+  };

@@ -1,28 +1,27 @@
 import type {Wording} from '../../domain/companion/buildSnapshot';
 import type {PrayerDay, PrayerWindow} from '../../domain/prayer/prayerDay';
+import {congregationTime} from '../../domain/schedule/anchors';
 import {zoneOffset} from '../../domain/time/zones';
 import {i18n} from '../../i18n';
+import {prayerName, slotWords} from '../background/slotWords';
 import type {AppState} from '../index';
 import {selectFormat} from '../selectors';
 
 export function wordingOf(state: AppState): Wording {
-  const {locale, jumuahSitting} = state.settings;
-  const t = i18n.getFixedT(locale);
+  const t = i18n.getFixedT(state.settings.locale);
   const {time} = selectFormat(state);
 
-  function congregation(window: PrayerWindow, {jumuah, source}: PrayerDay) {
-    const {prayer, iqama, jamaa, estimated} = window;
-    const sitting = jumuah[jumuahSitting] ?? jumuah[0];
-    if (prayer === 'dhuhr' && sitting) {
-      return `${t('jumuah')} ${time(sitting)}`;
+  function congregation(window: PrayerWindow, day: PrayerDay) {
+    const {isJumuah, iqama, jamaa, estimated} = window;
+    const gathering = time(congregationTime(day, window), day.timeZone);
+    if (isJumuah && day.jumuah.length > 0) {
+      return t('companion.sitting', {time: gathering});
     }
-    if (iqama) {
-      return t('today.iqama', {time: time(iqama)});
+    if (iqama || jamaa) {
+      return t(iqama ? 'today.iqama' : 'today.jamaa', {time: gathering});
     }
-    if (jamaa) {
-      return t('today.jamaa', {time: time(jamaa)});
-    }
-    const tag = t(source === 'mosque' ? 'source.mosque' : 'source.calculated');
+    const source = day.source === 'unavailable' ? 'calculated' : day.source;
+    const tag = t(`source.${source}`);
     return estimated ? `${tag}, ${t('today.estimated')}` : tag;
   }
 
@@ -33,9 +32,11 @@ export function wordingOf(state: AppState): Wording {
       allDone: t('companion.allDone'),
     },
     carried: t('backlog.carried'),
+    noRoom: t('companion.noRoom'),
     moreOnPhone: t('companion.moreOnPhone'),
     time,
-    name: window => t(`prayer.${window.prayer}`),
+    name: prayerName,
+    clash: (block, day) => slotWords(block, at => time(at, day.timeZone)),
     detail(window, day) {
       const call = congregation(window, day);
       const own = zoneOffset(window.adhan, state.clock.device.timeZone);

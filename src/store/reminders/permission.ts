@@ -1,23 +1,25 @@
 import type {Settings} from '../../model/settings';
 import type {KeyValueStore} from '../../services/core';
+import {reportError} from '../../services/errorLog';
 import type {NoticePermission} from '../../services/reminders/notifierTypes';
 import type {AppThunk} from '../index';
 import {updateSettings} from '../settings/settings';
 import {permissionRead} from './slice';
 
-const ANSWERED_KEY = 'notificationsAnswered';
+const NOTIFICATIONS_KEY = 'notificationsAnswered';
+const ALARMS_KEY = 'exactAlarmsAsked';
 
 /** If this fails, the app merely offers the question once more. */
-const noteAnswered = (storage: KeyValueStore) =>
-  storage.setItem(ANSWERED_KEY, 'yes').catch(() => undefined);
+const noteAnswered = (storage: KeyValueStore, key: string) =>
+  storage.setItem(key, 'yes').catch(() => undefined);
 
 export const readPermission =
   (): AppThunk<Promise<NoticePermission>> =>
   async (dispatch, _getState, {notifier, storage}) => {
     const permission = {...(await notifier.permission())};
-    const answered = await storage.getItem(ANSWERED_KEY);
+    const answered = await storage.getItem(NOTIFICATIONS_KEY);
     if (!answered && permission.status === 'granted') {
-      await noteAnswered(storage);
+      await noteAnswered(storage, NOTIFICATIONS_KEY);
     }
     // Android reports a refusal before it has asked.
     if (!answered && permission.status === 'denied' && notifier.openSettings) {
@@ -27,14 +29,28 @@ export const readPermission =
     return permission;
   };
 
-/** Shows the system's question, unless the user has answered it before. */
+/**
+ * Asks for notifications, and on Android then for exact alarms, each unless the
+ * user has been asked before. It never rejects.
+ */
 export const askForNotifications =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {notifier, storage}) => {
-    if (getState().reminders.permission?.status === 'unasked') {
-      await notifier.ask();
-      await noteAnswered(storage);
-      await dispatch(readPermission());
+    try {
+      let {permission} = getState().reminders;
+      if (permission?.status === 'unasked') {
+        await notifier.ask();
+        await noteAnswered(storage, NOTIFICATIONS_KEY);
+        permission = await dispatch(readPermission());
+      }
+      const inexact = permission?.status === 'granted' && !permission.exact;
+      if (inexact && !(await storage.getItem(ALARMS_KEY))) {
+        await noteAnswered(storage, ALARMS_KEY);
+        // Android has no dialog for this, only a page with a switch.
+        await notifier.openSettings?.('alarms');
+      }
+    } catch (error) {
+      reportError('ask for notifications', error);
     }
   };
 

@@ -1,20 +1,26 @@
-import {servicesOf, watchState, type AppState, type AppStore} from '../index';
-import {selectAlmanac, selectFormat, selectToday} from '../selectors';
+import {createSelector} from '@reduxjs/toolkit';
+import {reportError} from '../../services/errorLog';
+import {followQuietly} from '../background/followQuietly';
+import {selectPlanSources} from '../background/selectPlanSources';
+import type {AppState, AppStore} from '../index';
+import {selectSettings} from '../selectors';
+import {readPermission} from './permission';
 import {renewReminders} from './renew';
 
-/** The almanac also changes with every setting. */
-const WATCHED: ((state: AppState) => unknown)[] = [
-  selectAlmanac,
-  selectFormat,
-  selectToday,
-  state => state.reminders.permission?.status,
-  state => state.writes.revisions.pause,
-];
+const selectSources = createSelector(
+  [
+    selectPlanSources,
+    selectSettings,
+    (state: AppState) => state.reminders.permission,
+  ],
+  (...sources) => sources,
+);
 
 /** Keeps the reminders in step with the app. It never asks for permission. */
 export function startReminders(store: AppStore) {
-  const renew = () => store.dispatch(renewReminders());
-  WATCHED.forEach(select => watchState(store, select, renew));
-  servicesOf(store).onResume(renew);
-  renew();
+  // The first screen may offer reminders, so this part does not wait.
+  store
+    .dispatch(readPermission())
+    .catch(error => reportError('notification permission', error));
+  followQuietly(store, selectSources, () => store.dispatch(renewReminders()));
 }

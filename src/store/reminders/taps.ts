@@ -1,5 +1,6 @@
 import type {KeyValueStore} from '../../services/core';
-import {requestScreen, type ScreenRequest} from '../../services/screenRequests';
+import type {TimedNotice} from '../../services/reminders/notifierTypes';
+import {requestScreen} from '../../services/screenRequests';
 
 const TAPS_KEY = 'notificationTaps';
 const TAPS_KEPT = 50;
@@ -12,8 +13,9 @@ let earlier: Promise<unknown> = Promise.resolve();
  */
 export function followTap(
   storage: KeyValueStore,
-  {key, opens}: {key: string; opens: ScreenRequest},
+  {id, at, opens}: TimedNotice,
 ): Promise<unknown> {
+  const key = `${id}@${at}`;
   async function follow() {
     const taps: string[] = JSON.parse(
       (await storage.getItem(TAPS_KEY)) ?? '[]',
