@@ -26,7 +26,11 @@ export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
 export const DEFAULT_REMINDERS: ReminderSettings = {
   prayerReminders: true,
-  prayerAlerts: perPrayer(() => ({on: true, moment: 'adhan', minutesBefore: 0})),
+  prayerAlerts: perPrayer(() => ({
+    on: true,
+    moment: 'adhan',
+    minutesBefore: 0,
+  })),
   prayerEndReminderMin: null,
   reviewReminder: true,
   appointmentReminderMin: 10,

@@ -1,4 +1,9 @@
-import {PRAYERS, type Instant, type IsoDate, type Prayer} from '../../model/basics';
+import {
+  PRAYERS,
+  type Instant,
+  type IsoDate,
+  type Prayer,
+} from '../../model/basics';
 import {
   SNAPSHOT_VERSION,
   type Snapshot,

@@ -42,7 +42,8 @@ function prayerReminders(
     return [];
   }
   const id = prayerLogId(day.date, window.prayer);
-  const call = moment === 'adhan' ? window.adhan : congregationTime(day, window);
+  const call =
+    moment === 'adhan' ? window.adhan : congregationTime(day, window);
   const at = call - minutesBefore * MINUTE;
   const reminders: Reminder[] = [{kind: 'prayer', id, at, day, block}];
   const add = (kind: 'movedSlot' | 'prayerEnd', instant: Instant) => {

@@ -20,7 +20,8 @@ export const reminders = {
     earlier: '{{duration}} vorher',
     minutesBefore: 'Minuten vorher',
     noIqama: 'An Tagen ohne Iqama-Zeit gilt der Adhan.',
-    alsoAtSlot: 'Verschiebt ein Termin das Gebet, wirst du zur neuen Zeit noch einmal erinnert.',
+    alsoAtSlot:
+      'Verschiebt ein Termin das Gebet, wirst du zur neuen Zeit noch einmal erinnert.',
     useForAll: 'Für alle fünf Gebete übernehmen',
     prayerEndSetting: 'Bevor ein offenes Gebet endet',
     prayerEndHint: 'Bei Isha vor deiner Schlafenszeit.',
@@ -29,14 +30,19 @@ export const reminders = {
     noTime: 'Keine Zeit für {{prayer}}',
     prayerEnd: '{{prayer}} ist noch nicht eingetragen',
     endsAt: 'Die Gebetszeit endet um {{time}}.',
-    button: {prayed: 'Gebetet', done: 'Erledigt', snooze: 'In {{minutes}} Minuten'},
+    button: {
+      prayed: 'Gebetet',
+      done: 'Erledigt',
+      snooze: 'In {{minutes}} Minuten',
+    },
     reviewReminder: 'An den Rückblick erinnern',
     reviewReminderDetail: '{{duration}} nach Isha',
     reviewBody: 'Wofür bist du heute dankbar?',
     last: 'Öffne die App, damit weitere Erinnerungen kommen.',
     offerTitle: 'Eine Erinnerung zu jedem Adhan?',
     offerText: 'Und eine für deinen Tagesrückblick, {{duration}} nach Isha.',
-    offerAlarms: 'Android fragt danach, ob die App Wecker stellen darf, damit sie pünktlich kommen.',
+    offerAlarms:
+      'Android fragt danach, ob die App Wecker stellen darf, damit sie pünktlich kommen.',
     turnOn: 'Einschalten',
     noThanks: 'Nein danke',
     denied:

@@ -20,7 +20,8 @@ export const reminders = {
     earlier: '{{duration}} before',
     minutesBefore: 'Minutes before',
     noIqama: 'On a day with no iqama time, the adhan stands in.',
-    alsoAtSlot: 'If a meeting moves the prayer, you are reminded again at its new time.',
+    alsoAtSlot:
+      'If a meeting moves the prayer, you are reminded again at its new time.',
     useForAll: 'Use for all five prayers',
     prayerEndSetting: 'Before an unmarked prayer ends',
     prayerEndHint: 'For Isha, before your bedtime.',
@@ -36,7 +37,8 @@ export const reminders = {
     last: 'Open the app to keep your reminders coming.',
     offerTitle: 'A reminder at each adhan?',
     offerText: 'And one for your evening review, {{duration}} after Isha.',
-    offerAlarms: 'Android then asks you to allow alarms, so that they come on time.',
+    offerAlarms:
+      'Android then asks you to allow alarms, so that they come on time.',
     turnOn: 'Turn on',
     noThanks: 'No thanks',
     denied:

@@ -34,7 +34,11 @@ export function LeadRow(props: LeadRowProps) {
 
   return (
     <>
-      <ListRow {...row} detail={nameOf(value)} onPress={() => setChoosing(true)} />
+      <ListRow
+        {...row}
+        detail={nameOf(value)}
+        onPress={() => setChoosing(true)}
+      />
       {choosing && (
         <ChoiceSheet
           title={row.title}

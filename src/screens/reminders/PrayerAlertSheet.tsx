@@ -69,7 +69,7 @@ export function PrayerAlertSheet(props: PrayerAlertSheetProps) {
         onPress={() => onSave(alert, [prayer])}
       />
       <Button
-        look="outline"
+        look="outlined"
         label={t('reminders.useForAll')}
         disabled={blocked}
         onPress={() => onSave(alert, PRAYERS)}

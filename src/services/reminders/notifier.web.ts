@@ -1,6 +1,11 @@
 import {MINUTE} from '../../domain/time/dates';
 import {requestScreen} from '../screenRequests';
-import type {LocalNotice, NoticePermission, Notifier, TimedNotice} from './notifierTypes';
+import type {
+  LocalNotice,
+  NoticePermission,
+  Notifier,
+  TimedNotice,
+} from './notifierTypes';
 
 /** A sleeping computer holds timers back; such a reminder would mislead. */
 const MAX_DELAY = 10 * MINUTE;
@@ -16,7 +21,10 @@ function status(): NoticePermission['status'] {
 
 /** A page's notifications have no buttons. */
 export function createNotifier(): Notifier {
-  const timers = new Map<string, [TimedNotice, ReturnType<typeof setTimeout>]>();
+  const timers = new Map<
+    string,
+    [TimedNotice, ReturnType<typeof setTimeout>]
+  >();
   const banners = new Map<string, [LocalNotice, Notification]>();
 
   function display(notice: LocalNotice) {

@@ -1,5 +1,8 @@
 import {followQuietly} from '../background/followQuietly';
-import {selectPlanSources, selectPlannerId} from '../background/selectPlanSources';
+import {
+  selectPlanSources,
+  selectPlannerId,
+} from '../background/selectPlanSources';
 import {servicesOf, type AppStore} from '../index';
 import {publishSnapshot} from './snapshot';
 import {takeTick, takeWaitingTicks} from './takeTicks';

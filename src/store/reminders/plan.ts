@@ -1,7 +1,4 @@
-import {
-  dayReminders,
-  type Reminder,
-} from '../../domain/reminders/dayReminders';
+import {dayReminders, type Reminder} from '../../domain/reminders/dayReminders';
 import {
   isPickSettled,
   pickReminders,
