@@ -1,7 +1,6 @@
-import {PRAYERS, type Instant} from '../../model/basics';
+import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
 import type {Rows} from '../../model/entities';
 import type {ReminderSettings} from '../../model/reminderSettings';
-import {isExcused} from '../practices/days';
 import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
 import {congregationTime} from '../schedule/anchors';
 import type {Block, DayLayout, PlacedTask} from '../schedule/dayLayout';
@@ -73,6 +72,13 @@ function taskReminders(day: PrayerDay, item: PlacedTask): Reminder[] {
   return [{kind: 'task', id: `task/${id}`, at, day, item}];
 }
 
+/** The day on which a pause is ended is still excused, but prayer resumes on it. */
+const isPaused = ({pause}: Rows<'pause'>, date: IsoDate) =>
+  pause.some(
+    ({deleted, startDate, endDate}) =>
+      !deleted && startDate <= date && (endDate === null || date < endDate),
+  );
+
 /** Every reminder of one Fajr-to-Fajr day, also those whose time has passed. */
 export function dayReminders(
   layout: DayLayout,
@@ -80,7 +86,7 @@ export function dayReminders(
   settings: ReminderSettings,
 ): Reminder[] {
   const {day, blocks} = layout;
-  const praying = settings.prayerReminders && !isExcused(rows, day.date);
+  const praying = settings.prayerReminders && !isPaused(rows, day.date);
   const review: Reminder = {
     kind: 'review',
     id: `${day.date}/review`,

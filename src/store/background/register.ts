@@ -9,6 +9,7 @@ import {launch} from '../launch';
 import {pressButton} from '../reminders/buttons';
 import {renewReminders} from '../reminders/renew';
 import {followTap} from '../reminders/taps';
+import {refreshInputs} from '../times/refreshInputs';
 import {loadTimes} from '../times/times';
 
 async function wake() {
@@ -28,6 +29,7 @@ async function refresh() {
   const store = await wake();
   // This comes first as well, since the network may use up all the time.
   await catchUp(store);
+  await store.dispatch(refreshInputs());
   await store.dispatch(loadTimes());
   await catchUp(store);
 }

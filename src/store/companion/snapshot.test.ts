@@ -63,12 +63,51 @@ test('it lists the open tasks of today and tomorrow at their times on Today', as
   expect(later.footnote).toMatch(/See your phone/);
   expect(today.prayers.map(({open, detail}) => [open, detail])).toEqual([
     [false, 'Iqama 06:30'],
-    [true, 'Jumu’ah 12:45'],
+    [true, 'Starts at 12:45'],
     [true, 'Jamaa 14:15'],
     [true, 'Mosque'],
     [true, 'Iqama 19:00'],
   ]);
   expect(later.prayers[0].detail).toBe('Calculated');
+});
+
+test('it follows Today: Jumu’ah, a moved slot, no time, no room, Later and events', async () => {
+  const {addTask, dispatch, link} = await pairedPlanner();
+  const fixed = {anchorMode: 'fixed', durationMin: 60};
+  await addTask({...fixed, title: 'Meeting', fixedTime: '14:00'});
+  await addTask({...fixed, title: 'Flight', fixedTime: '16:00', durationMin: 180});
+  await addTask({title: 'Essay', anchorPrayer: 'maghrib', anchorMode: 'window'});
+  await addTask({title: 'Some day', later: true});
+  const event = {
+    id: 'event',
+    calendarId: 'work',
+    title: 'Stand-up',
+    start: instant('2027-01-15T15:30'),
+    end: instant('2027-01-15T15:45'),
+    allDay: false,
+    busy: true,
+    canPrayDuring: false,
+  };
+  await dispatch(
+    write([create('calendarEvent', event)]),
+  );
+  await settled();
+
+  const [{prayers, tasks}] = link.latest().days;
+  expect(prayers.slice(1, 4)).toMatchObject([
+    {name: 'Jumu’ah'},
+    {
+      note: 'Pray Asr 15:00',
+      detail: 'Pray Asr 15:00 · Calculated',
+      start: instant('2027-01-15T15:00'),
+    },
+    {note: 'No time for Maghrib', start: prayers[3].adhan},
+  ]);
+  expect(tasks.map(({title, time}) => `${time} ${title}`)).toEqual([
+    '14:00 Meeting',
+    '16:00 Flight',
+    'No room Essay',
+  ]);
 });
 
 test('written at 12:00, it has the next prayer two days later, and ends after 14 days', async () => {

@@ -4,6 +4,7 @@ import type {Block} from '../../domain/schedule/dayLayout';
 import {dateAt} from '../../domain/time/zones';
 import {i18n} from '../../i18n';
 import {congregationWords} from '../../i18n/congregation';
+import {placeName} from '../../i18n/placeName';
 import type {Instant} from '../../model/basics';
 import type {
   LocalNotice,
@@ -26,7 +27,7 @@ function callWords(
     ...congregationWords(day, prayer, time),
     ...(day.source === 'mosque'
       ? [state.settings.mosque?.name]
-      : [day.placeName, i18n.t(`source.${day.source}`)]),
+      : [placeName({cityLabel: day.placeName, timeZone: day.timeZone}, state.settings.locale), i18n.t(`source.${day.source}`)]),
   ];
   return {
     title: `${i18n.t(`prayer.${prayer}`)} ${time(adhan)}`,

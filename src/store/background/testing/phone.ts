@@ -1,7 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {BERLIN, aTask} from '../../../domain/testing/builders';
+import {BERLIN, viewOf} from '../../../domain/testing/builders';
 import {create} from '../../../model/change';
 import {createSqliteModule} from '../../../services/db/drivers/testing/sqliteModule';
 import {createDeviceModules} from './deviceModules';
@@ -12,6 +12,9 @@ import {createRefreshScheduler} from './refreshScheduler';
 
 const node = {setTimeout, clearTimeout};
 const phones = [];
+
+// With an empty cache, the first start has Babel compile the whole app.
+jest.setTimeout(240_000);
 
 export const pause = milliseconds =>
   new Promise(resolve => node.setTimeout(resolve, milliseconds));
@@ -208,8 +211,10 @@ export function createPhone(os, at = '2027-01-14T09:00:00+01:00') {
       read: services.repository.read,
       change: settings =>
         dispatch(require('../../settings/settings').updateSettings(settings)),
-      addTask: fields =>
-        dispatch(require('../../write').write([create('task', aTask(fields))])),
+      addTask: (id, fields) =>
+        dispatch(
+          require('../../write').write([create('task', viewOf(fields, id).task)]),
+        ),
       /** Opens the window, as the scene or the activity does. */
       show(link) {
         const {createElement} = require('react');
