@@ -5,7 +5,8 @@ import {spawnServer} from '../../../server/testing/serverProcess';
 import {BERLIN, mosqueDay, viewOf} from '../../domain/testing/builders';
 import {DAY} from '../../domain/time/dates';
 import {create} from '../../model/change';
-import {eventually, setUpPhone} from './testing/phone';
+import {eventually} from './testing/eventually';
+import {setUpPhone} from './testing/phone';
 
 const PASSWORD = 'correct horse battery';
 const DATE = '2027-01-14';
@@ -110,7 +111,7 @@ describe.each(['android', 'ios'])('a background run on %s', os => {
     await app.change({mosque});
     await close(phone);
 
-    await (await admin.phone.open()).services.api.putMosqueDays({
+    await (await admin.phone.open()).services.api.publishMosqueDays({
       params: {id: mosque.id},
       body: {days: [mosqueDay(DATE, {dhuhr: {adhan: '12:40'}}).times]},
     });

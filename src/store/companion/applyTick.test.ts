@@ -6,7 +6,8 @@ import {DAILY} from '../../model/repeat';
 import {markPrayer} from '../day/prayerLog';
 import {tickTask, untickTask} from '../tasks/status';
 import {write} from '../write';
-import {serveWatch} from './start';
+import {publishSnapshot} from './snapshot';
+import {takeWaitingTicks} from './takeTicks';
 import {
   instant,
   pairedPlanner,
@@ -30,6 +31,11 @@ const tickOf = (kind, target, fields = {}) =>
 const markIn = async ({read}, prayer, date = TODAY) =>
   (await read(each => each.find('prayerLog', `${date}/${prayer}`)))?.status;
 const taskIn = ({read}, id) => read(each => each.find('task', id));
+
+async function serveWatch({dispatch}) {
+  await dispatch(takeWaitingTicks());
+  await dispatch(publishSnapshot());
+}
 
 test('ticks made while the app was closed count for their own day and time', async () => {
   const before = await pairedPlanner();

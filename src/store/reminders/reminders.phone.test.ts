@@ -1,4 +1,5 @@
-import {eventually, setUpPhone} from '../background/testing/phone';
+import {eventually} from '../background/testing/eventually';
+import {setUpPhone} from '../background/testing/phone';
 
 const DATE = '2027-01-14';
 const at = time => Date.parse(`${DATE}T${time}+01:00`);

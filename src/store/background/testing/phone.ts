@@ -8,6 +8,7 @@ import {createDeviceModules} from './deviceModules';
 import {createFileSystem} from './fileSystem';
 import {createNetwork} from './network';
 import {createNotificationCentre} from './notificationCentre';
+import {openWindow} from './openWindow';
 import {createRefreshScheduler} from './refreshScheduler';
 
 const node = {setTimeout, clearTimeout};
@@ -15,22 +16,6 @@ const phones = [];
 
 // With an empty cache, the first start has Babel compile the whole app.
 jest.setTimeout(240_000);
-
-export const pause = milliseconds =>
-  new Promise(resolve => node.setTimeout(resolve, milliseconds));
-
-/** Repeats a check until it passes, and gives its result. */
-export async function eventually(check, tries = 1000) {
-  try {
-    return await check();
-  } catch (error) {
-    if (tries === 0) {
-      throw error;
-    }
-    await pause(20);
-    return eventually(check, tries - 1);
-  }
-}
 
 /** Takes from this test file's globals what Hermes lacks. */
 function becomeHermes() {
@@ -215,19 +200,7 @@ export function createPhone(os, at = '2027-01-14T09:00:00+01:00') {
         dispatch(
           require('../../write').write([create('task', viewOf(fields, id).task)]),
         ),
-      /** Opens the window, as the scene or the activity does. */
-      show(link) {
-        const {createElement} = require('react');
-        const library = require('@testing-library/react-native/pure');
-        phone.intentLink = os === 'android' ? link : null;
-        const properties = os === 'ios' ? {launchLink: link} : {};
-        phone.process.screen = library.render(
-          createElement(phone.process.Root, properties),
-        );
-        // The app answers its database in its own time, as on a phone.
-        global.IS_REACT_ACT_ENVIRONMENT = false;
-        return {...phone.process.screen, fireEvent: library.fireEvent};
-      },
+      show: link => openWindow(phone, link),
     };
   }
 
