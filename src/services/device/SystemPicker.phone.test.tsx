@@ -1,5 +1,9 @@
 // The picker library's own JavaScript for each platform, over its native halves.
-const LIBRARY = '@react-native-community/datetimepicker/src';
+import {existsSync, readdirSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+
+const LIBRARY = dirname(require.resolve('@react-native-community/datetimepicker'));
+const ANDROID_FILES = readdirSync(LIBRARY).filter(file => file.endsWith('.android.js'));
 
 function load(os) {
   jest.resetModules();
@@ -10,10 +14,10 @@ function load(os) {
     NativeModules[`RNC${name}Picker`] = dialog;
   }
   // Jest finds only the files for iOS by itself.
-  const files = 'datetimepicker DateTimePickerAndroid picker datepicker timepicker';
-  for (const file of os === 'android' ? files.split(' ') : []) {
-    jest.doMock(`${LIBRARY}/${file}`, () => require(`${LIBRARY}/${file}.android`), {
-      virtual: !require('node:fs').existsSync(`node_modules/${LIBRARY}/${file}.js`),
+  for (const file of os === 'android' ? ANDROID_FILES : []) {
+    const path = join(LIBRARY, file.replace('.android.js', ''));
+    jest.doMock(path, () => jest.requireActual(join(LIBRARY, file)), {
+      virtual: !['.js', '.ios.js'].some(ending => existsSync(path + ending)),
     });
   }
 
