@@ -34,7 +34,8 @@ const questions = page => page.evaluate(() => window.questions);
 const toggle = (page, name) => page.getByRole('switch', {name});
 
 async function runUntil(page, at) {
-  await page.waitForTimeout(500);
+  // Reminders are set once the screens have been quiet for a moment.
+  await page.waitForTimeout(2000);
   const now = await page.evaluate(() => Date.now());
   await page.clock.fastForward(Date.parse(at) - now);
 }
@@ -67,7 +68,7 @@ test('Istanbul’s Dhuhr is announced at 10:14 UTC on a device in Berlin', async
   await runUntil(page, '2027-01-15T10:13:30Z');
   expect(await titles(page)).toEqual([]);
   await runUntil(page, '2027-01-15T10:14:05Z');
-  expect(await titles(page)).toEqual(['Dhuhr 13:14']);
+  expect(await titles(page)).toEqual(['Jumu’ah 13:14']);
 });
 
 test('permission is asked for only when the user turns reminders on', async ({
@@ -102,4 +103,26 @@ test('a refusal disables the reminders, and Settings says why', async ({
   await expect(toggle(page, 'Prayer reminders')).not.toBeChecked();
   await runUntil(page, '2027-01-06T13:53+01:00');
   expect(await titles(page)).toEqual([]);
+});
+
+test('a prayer’s reminder can come early, and one more before its end', async ({
+  page,
+}) => {
+  await recordNotifications(page, {permission: 'granted'});
+  await onboard(page);
+  await openMore(page, 'Settings');
+  await button(page, /^Asr At the adhan/).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox', {name: 'Minutes before'}).fill('500');
+  await expect(button(sheet, 'Save')).toBeDisabled();
+  await sheet.getByRole('textbox', {name: 'Minutes before'}).fill('10');
+  await button(sheet, 'Save').click();
+  await expect(button(page, /^Asr 10 min before the adhan/)).toBeVisible();
+  await expect(button(page, /^Maghrib At the adhan/)).toBeVisible();
+  await button(page, /^Before an unmarked prayer ends/).click();
+  await page.getByRole('radio', {name: '20 min before'}).click();
+
+  await runUntil(page, '2027-01-06T13:33+01:00');
+  await runUntil(page, '2027-01-06T13:43+01:00');
+  expect(await titles(page)).toEqual(['Dhuhr is not marked yet', 'Asr 13:52']);
 });

@@ -28,7 +28,11 @@ function plan(place, now, someRows = {}, chosen = {}) {
   const {from, to} = reminderDays(dayAt(almanac, now).date);
   const days = dateRange(from, to).map(date => ({
     fajr: almanac(date).windows.fajr.adhan,
-    all: dayReminders(planDay(rows, date, {almanac, userId: null}), rows, settings),
+    all: dayReminders(
+      planDay(rows, date, {almanac, userId: null}),
+      rows,
+      settings,
+    ),
   }));
   const all = days.flatMap(day => day.all);
   return {almanac, room, days, all, picked: pickReminders(all, room)};
@@ -46,7 +50,12 @@ const anyCrowd = fc
   })
   .map(tasks => ({
     task: tasks.map(([offsetMin, reminderMin], index) => {
-      const fields = {title: 'Task', anchorMode: 'offset', offsetMin, reminderMin};
+      const fields = {
+        title: 'Task',
+        anchorMode: 'offset',
+        offsetMin,
+        reminderMin,
+      };
       const id = `series${index}`;
       return {...viewOf(fields, id).task, repeat: DAILY, seriesId: id};
     }),
@@ -91,8 +100,12 @@ test('a crowd of tasks leaves three days’ adhans, and the rest goes to the soo
       const isKept = ({kind, at}) => kind === 'prayer' && at < now + 3 * DAY;
       expect(ids.size).toBe(50);
       expect(left.filter(isKept)).toEqual([]);
-      expect(picked.filter(each => each.at > soonestLeft && !isKept(each))).toEqual([]);
-      expect(picked.find(each => each.last).at).toBeLessThanOrEqual(soonestLeft);
+      expect(
+        picked.filter(each => each.at > soonestLeft && !isKept(each)),
+      ).toEqual([]);
+      expect(picked.find(each => each.last).at).toBeLessThanOrEqual(
+        soonestLeft,
+      );
     }),
     few,
   );

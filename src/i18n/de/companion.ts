@@ -4,7 +4,6 @@ export const companion = {
     waiting: 'Wartet aufs Handy',
     allDone: 'Für heute ist alles erledigt',
     moreOnPhone: 'Alle heutigen Aufgaben findest du auf dem Handy',
-    noRoom: 'Kein Platz',
     sitting: 'Beginn {{time}}',
     zone: 'Ortszeit {{zone}}',
   },

@@ -27,7 +27,6 @@ export const reminders = {
     prayerEndHint: 'Bei Isha vor deiner Schlafenszeit.',
     appointments: 'Erinnerung für neue Termine',
     movedSlot: '{{prayer}} um {{time}} beten',
-    noTime: 'Keine Zeit für {{prayer}}',
     prayerEnd: '{{prayer}} ist noch nicht eingetragen',
     endsAt: 'Die Gebetszeit endet um {{time}}.',
     button: {

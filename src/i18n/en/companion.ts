@@ -4,7 +4,6 @@ export const companion = {
     waiting: 'Waiting for phone',
     allDone: 'All done for today',
     moreOnPhone: 'See your phone for all of today’s tasks',
-    noRoom: 'No room',
     sitting: 'Starts at {{time}}',
     zone: '{{zone}} time',
   },

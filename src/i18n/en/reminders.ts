@@ -27,7 +27,6 @@ export const reminders = {
     prayerEndHint: 'For Isha, before your bedtime.',
     appointments: 'Reminder for new appointments',
     movedSlot: 'Pray {{prayer}} {{time}}',
-    noTime: 'No time for {{prayer}}',
     prayerEnd: '{{prayer}} is not marked yet',
     endsAt: 'Its time ends at {{time}}.',
     button: {prayed: 'Prayed', done: 'Done', snooze: 'In {{minutes}} minutes'},

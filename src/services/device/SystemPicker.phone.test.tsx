@@ -2,8 +2,12 @@
 import {existsSync, readdirSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 
-const LIBRARY = dirname(require.resolve('@react-native-community/datetimepicker'));
-const ANDROID_FILES = readdirSync(LIBRARY).filter(file => file.endsWith('.android.js'));
+const LIBRARY = dirname(
+  require.resolve('@react-native-community/datetimepicker'),
+);
+const ANDROID_FILES = readdirSync(LIBRARY).filter(file =>
+  file.endsWith('.android.js'),
+);
 
 function load(os) {
   jest.resetModules();
@@ -45,34 +49,45 @@ const CASES = [
   ['date', '2027-03-27', 48 * HOUR, '2027-03-29'],
 ];
 const shownAs = (mode, instant) =>
-  new Date(instant).toISOString().slice(...(mode === 'date' ? [0, 10] : [11, 16]));
+  new Date(instant)
+    .toISOString()
+    .slice(...(mode === 'date' ? [0, 10] : [11, 16]));
 
 describe('on iOS', () => {
-  test.each(CASES)('the %s picker opens at %s', (mode, value, moved, result) => {
-    const {render, fireEvent, picker, onChange} = load('ios');
-    const view = render(picker(mode, value)).getByLabelText('Pick');
-    const {date, timeZoneName} = view.props;
-    // The native view takes only a date that differs from its default, 0.
-    expect(date).not.toBe(0);
-    expect([timeZoneName, shownAs(mode, date)]).toEqual(['UTC', value]);
+  test.each(CASES)(
+    'the %s picker opens at %s',
+    (mode, value, moved, result) => {
+      const {render, fireEvent, picker, onChange} = load('ios');
+      const view = render(picker(mode, value)).getByLabelText('Pick');
+      const {date, timeZoneName} = view.props;
+      // The native view takes only a date that differs from its default, 0.
+      expect(date).not.toBe(0);
+      expect([timeZoneName, shownAs(mode, date)]).toEqual(['UTC', value]);
 
-    fireEvent(view, 'change', {nativeEvent: {timestamp: date + moved}});
-    expect(onChange.mock.calls).toEqual([[result]]);
-  });
+      fireEvent(view, 'change', {nativeEvent: {timestamp: date + moved}});
+      expect(onChange.mock.calls).toEqual([[result]]);
+    },
+  );
 });
 
 describe('on Android', () => {
-  test.each(CASES)('the %s dialog opens at %s', async (mode, value, moved, result) => {
-    const {render, waitFor, picker, dialog, onChange} = load('android');
-    dialog.open.mockImplementation(async options => ({
-      action: `${mode}SetAction`,
-      timestamp: options.value + moved,
-    }));
-    render(picker(mode, value));
-    await waitFor(() => expect(onChange.mock.calls).toEqual([[result]]));
-    const [options] = dialog.open.mock.lastCall;
-    expect([options.timeZoneName, shownAs(mode, options.value)]).toEqual(['UTC', value]);
-  });
+  test.each(CASES)(
+    'the %s dialog opens at %s',
+    async (mode, value, moved, result) => {
+      const {render, waitFor, picker, dialog, onChange} = load('android');
+      dialog.open.mockImplementation(async options => ({
+        action: `${mode}SetAction`,
+        timestamp: options.value + moved,
+      }));
+      render(picker(mode, value));
+      await waitFor(() => expect(onChange.mock.calls).toEqual([[result]]));
+      const [options] = dialog.open.mock.lastCall;
+      expect([options.timeZoneName, shownAs(mode, options.value)]).toEqual([
+        'UTC',
+        value,
+      ]);
+    },
+  );
 
   test('a redraw does not reopen the dialog, and the newest handler is called', async () => {
     const {render, waitFor, picker, dialog, onDismiss} = load('android');

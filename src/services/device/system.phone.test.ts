@@ -9,7 +9,9 @@ describe.each(['android', 'ios'])('when an %s phone changes its zone', os => {
     const screen = app.show();
     const dhuhr = () => phone.snapshot.days[0].prayers[1];
     await eventually(() => expect(dhuhr().detail).toBe('Calculated'));
-    await eventually(() => expect(phone.notifications.timeOf(DHUHR)).toBe(dhuhr().adhan));
+    await eventually(() =>
+      expect(phone.notifications.timeOf(DHUHR)).toBe(dhuhr().adhan),
+    );
     const {time, adhan} = dhuhr();
     expect(screen.queryByText(/Berlin time/)).toBeNull();
 

@@ -24,7 +24,9 @@ describe.each(['android', 'ios'])('on %s', os => {
     await onboarding.press('button', /^Import/);
     await onboarding.press('button', /^Replace/);
     await eventually(async () =>
-      expect(await read(each => each.all('task'))).toMatchObject([{title: TITLE}]),
+      expect(await read(each => each.all('task'))).toMatchObject([
+        {title: TITLE},
+      ]),
     );
     expect(fresh.files.disk.size).toBe(0);
   });
@@ -34,7 +36,10 @@ describe.each(['android', 'ios'])('on %s', os => {
     const {pickTextFile} = require('./files');
     expect(await pickTextFile(1000)).toBe('cancelled');
 
-    phone.files.picking = {name: 'a.csv', bytes: Buffer.from('März;1', 'latin1')};
+    phone.files.picking = {
+      name: 'a.csv',
+      bytes: Buffer.from('März;1', 'latin1'),
+    };
     expect(await pickTextFile(1000)).toEqual({name: 'a.csv', text: 'März;1'});
     expect(await pickTextFile(3)).toBe('tooLarge');
   });

@@ -23,7 +23,9 @@ afterAll(async () => {
 
 async function close(phone) {
   await eventually(() => expect(phone.snapshot.days).toHaveLength(14));
-  await eventually(() => expect(phone.notifications.waiting.size).toBeGreaterThan(49));
+  await eventually(() =>
+    expect(phone.notifications.waiting.size).toBeGreaterThan(49),
+  );
   await phone.kill();
 }
 
@@ -66,7 +68,9 @@ describe.each(['android', 'ios'])('a background run on %s', os => {
     );
     const link = await owner.app.services.cloud.invite(projectId);
     await owner.phone.kill();
-    await (await member.phone.open()).services.cloud.join(link.split('/').pop());
+    await (
+      await member.phone.open()
+    ).services.cloud.join(link.split('/').pop());
     await member.phone.kill();
 
     const {dispatch, services} = await owner.phone.open();
@@ -111,7 +115,9 @@ describe.each(['android', 'ios'])('a background run on %s', os => {
     await app.change({mosque});
     await close(phone);
 
-    await (await admin.phone.open()).services.api.publishMosqueDays({
+    await (
+      await admin.phone.open()
+    ).services.api.publishMosqueDays({
       params: {id: mosque.id},
       body: {days: [mosqueDay(DATE, {dhuhr: {adhan: '12:40'}}).times]},
     });

@@ -15,7 +15,7 @@ export function slotWords(
   return slot.state === 'usual'
     ? null
     : i18n.t(
-        slot.state === 'moved' ? 'reminders.movedSlot' : 'reminders.noTime',
+        slot.state === 'moved' ? 'reminders.movedSlot' : 'today.noTimeFor',
         words,
       );
 }

@@ -75,8 +75,17 @@ test('it follows Today: Jumu’ah, a moved slot, no time, no room, Later and eve
   const {addTask, dispatch, link} = await pairedPlanner();
   const fixed = {anchorMode: 'fixed', durationMin: 60};
   await addTask({...fixed, title: 'Meeting', fixedTime: '14:00'});
-  await addTask({...fixed, title: 'Flight', fixedTime: '16:00', durationMin: 180});
-  await addTask({title: 'Essay', anchorPrayer: 'maghrib', anchorMode: 'window'});
+  await addTask({
+    ...fixed,
+    title: 'Flight',
+    fixedTime: '16:00',
+    durationMin: 180,
+  });
+  await addTask({
+    title: 'Essay',
+    anchorPrayer: 'maghrib',
+    anchorMode: 'window',
+  });
   await addTask({title: 'Some day', later: true});
   const event = {
     id: 'event',
@@ -88,9 +97,7 @@ test('it follows Today: Jumu’ah, a moved slot, no time, no room, Later and eve
     busy: true,
     canPrayDuring: false,
   };
-  await dispatch(
-    write([create('calendarEvent', event)]),
-  );
+  await dispatch(write([create('calendarEvent', event)]));
   await settled();
 
   const [{prayers, tasks}] = link.latest().days;

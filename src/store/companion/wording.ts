@@ -32,7 +32,7 @@ export function wordingOf(state: AppState): Wording {
       allDone: t('companion.allDone'),
     },
     carried: t('backlog.carried'),
-    noRoom: t('companion.noRoom'),
+    noRoom: t('today.noRoom'),
     moreOnPhone: t('companion.moreOnPhone'),
     time,
     name: prayerName,

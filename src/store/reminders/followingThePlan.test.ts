@@ -100,7 +100,9 @@ describe('a task’s reminder', () => {
   test('each day of a series has its own', async () => {
     const app = await open();
     await app.addTask(appointment('11:00', 15, {repeat: DAILY}));
-    const [first, second] = app.waiting().filter(each => each.topic === 'tasks');
+    const [first, second] = app
+      .waiting()
+      .filter(each => each.topic === 'tasks');
     await app.act(pressButton(await app.deliver(first.id), 'done'));
     expect(timeOf(app, second.id)).toBe(at('10:50', '2027-01-15'));
     const [done] = itemsOf(await app.layoutOf());
@@ -162,7 +164,10 @@ describe('a task’s reminder', () => {
             await app.act((step === 'tick' ? tickTask : untickTask)(id));
           }
         }
-        const rows = [await app.layoutOf('2027-01-15'), await app.layoutOf(date)]
+        const rows = [
+          await app.layoutOf('2027-01-15'),
+          await app.layoutOf(date),
+        ]
           .flatMap(itemsOf)
           .map(({start, view: {task}}) => ({start, ...task}))
           .filter(task => task.status === 'open' && task.reminderMin !== null)
@@ -188,9 +193,12 @@ describe('a prayer’s reminder', () => {
       fajr: {...alert, on: false},
     };
     await app.act(updateSettings({prayerAlerts, reviewReminder: false}));
-    expect(app.waiting().slice(0, 4).map(each => each.at)).toEqual(
-      ['12:20', '13:45', '16:05', '18:50'].map(time => at(time)),
-    );
+    expect(
+      app
+        .waiting()
+        .slice(0, 4)
+        .map(each => each.at),
+    ).toEqual(['12:20', '13:45', '16:05', '18:50'].map(time => at(time)));
     expect(app.waiting()[4].id).toBe('2027-01-15/dhuhr');
   });
 
@@ -199,7 +207,11 @@ describe('a prayer’s reminder', () => {
     const id = await app.addTask(appointment('12:00', 75, {reminderMin: null}));
     expect(app.waiting().slice(0, 2)).toMatchObject([
       {at: at('12:15'), body: 'Pray Dhuhr 13:15 · Jamaa 12:30 · Central'},
-      {at: at('13:15'), title: 'Pray Dhuhr 13:15', body: 'Its time ends at 13:55.'},
+      {
+        at: at('13:15'),
+        title: 'Pray Dhuhr 13:15',
+        body: 'Its time ends at 13:55.',
+      },
     ]);
     await app.editTask(id, {durationMin: 120});
     expect(app.waiting()[0].body).toMatch(/^No time for Dhuhr/);
@@ -218,7 +230,9 @@ describe('a prayer’s reminder', () => {
       title: 'Dhuhr is not marked yet',
     });
     const {sunrise} = (await app.layoutOf('2027-01-15')).day;
-    expect(timeOf(app, '2027-01-15/fajr/prayerEnd')).toBe(sunrise - 20 * MINUTE);
+    expect(timeOf(app, '2027-01-15/fajr/prayerEnd')).toBe(
+      sunrise - 20 * MINUTE,
+    );
     expect(timeOf(app, `${DATE}/isha/prayerEnd`)).toBe(at('22:40'));
 
     await app.deliver(`${DATE}/dhuhr`);

@@ -27,10 +27,16 @@ function callWords(
     ...congregationWords(day, prayer, time),
     ...(day.source === 'mosque'
       ? [state.settings.mosque?.name]
-      : [placeName({cityLabel: day.placeName, timeZone: day.timeZone}, state.settings.locale), i18n.t(`source.${day.source}`)]),
+      : [
+          placeName(
+            {cityLabel: day.placeName, timeZone: day.timeZone},
+            state.settings.locale,
+          ),
+          i18n.t(`source.${day.source}`),
+        ]),
   ];
   return {
-    title: `${i18n.t(`prayer.${prayer}`)} ${time(adhan)}`,
+    title: `${prayerName(block.window)} ${time(adhan)}`,
     body: facts.filter(Boolean).join(' · '),
   };
 }

@@ -47,10 +47,15 @@ describe.each(['android', 'ios'])('on %s, with the app closed', os => {
     expect(notifications.shown.get('task/call').title).toBe(
       os === 'ios' ? 'Call <the> bank' : 'Call &#60;the&#62; bank',
     );
-    expect(notifications.buttons('task/call')).toEqual(['Done', 'In 10 minutes']);
+    expect(notifications.buttons('task/call')).toEqual([
+      'Done',
+      'In 10 minutes',
+    ]);
 
     await notifications.press('task/call', 'Done');
-    await afterButton(phone, () => expect(phone.snapshot.days[0].tasks).toEqual([]));
+    await afterButton(phone, () =>
+      expect(phone.snapshot.days[0].tasks).toEqual([]),
+    );
 
     const app = await phone.open();
     expect(await app.read(read => read.find('task', 'call'))).toMatchObject({
@@ -65,7 +70,9 @@ describe.each(['android', 'ios'])('on %s, with the app closed', os => {
     await notifications.deliver('task/call');
     await notifications.press('task/call', 'In 10 minutes');
     await afterButton(phone, () =>
-      expect(notifications.timeOf('task/call')).toBeGreaterThanOrEqual(at('11:00')),
+      expect(notifications.timeOf('task/call')).toBeGreaterThanOrEqual(
+        at('11:00'),
+      ),
     );
     await phone.refresh.run();
 
@@ -164,7 +171,9 @@ describe('on Android', () => {
     const app = await phone.open();
     const {chooseReminders, readPermission} = require('./permission');
     await app.dispatch(readPermission());
-    await app.dispatch(chooseReminders({prayerReminders: true, reviewReminder: true}));
+    await app.dispatch(
+      chooseReminders({prayerReminders: true, reviewReminder: true}),
+    );
     expect(phone.notifications.opened).toEqual(['alarms']);
   });
 });

@@ -25,7 +25,7 @@ test('a move to Istanbul rewrites the reminders at once, and keeps the logs', as
     id: '2027-01-15/dhuhr',
     at: Date.parse('2027-01-15T10:14:00Z'),
     topic: 'prayers',
-    title: 'Dhuhr 13:14',
+    title: 'Jumu’ah 13:14',
     body: 'Istanbul · Calculated',
     opens: {screen: 'Today', date: '2027-01-15'},
   });
@@ -65,7 +65,7 @@ test('the mosque’s times are used, and rewritten when it republishes', async (
   await app.act(updateSettings({mosque}));
   await app.act(publish('12:20'));
   expect(app.waiting()[0]).toMatchObject({
-    title: 'Dhuhr 12:20',
+    title: 'Jumu’ah 12:20',
     body: 'Jumu’ah 13:00, 13:45 · Iqama 12:45 · Central Mosque',
   });
   await app.act(publish('12:30'));

@@ -10,7 +10,8 @@ export function createDeviceModules(phone) {
         keys.map(key => ({key, value: values.get(key) ?? null})),
       setValues: async (_db, entries) =>
         entries.forEach(({key, value}) => values.set(key, value)),
-      removeValues: async (_db, keys) => keys.forEach(key => values.delete(key)),
+      removeValues: async (_db, keys) =>
+        keys.forEach(key => values.delete(key)),
       getKeys: async () => [...values.keys()],
     },
     RNKeychainManager: {
@@ -41,7 +42,9 @@ export function createDeviceModules(phone) {
     // With scenes, iOS no longer knows the launching link.
     LinkingManager: {getInitialURL: async () => null},
     IntentAndroid: {getInitialURL: async () => phone.intentLink},
-    WearConnectivity: {sendMessage: receipt => phone.watch.receipts.push(receipt)},
+    WearConnectivity: {
+      sendMessage: receipt => phone.watch.receipts.push(receipt),
+    },
     Companion: {
       publish: async snapshot => (phone.snapshot = JSON.parse(snapshot)),
       pendingTicks: async () => phone.watch.ticks,

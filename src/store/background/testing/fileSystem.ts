@@ -55,7 +55,9 @@ export function createFileSystem(phone) {
   const RNDocumentPicker = {
     async pick() {
       if (!files.picking) {
-        throw Object.assign(new Error('cancelled'), {code: 'OPERATION_CANCELED'});
+        throw Object.assign(new Error('cancelled'), {
+          code: 'OPERATION_CANCELED',
+        });
       }
       const {name, bytes} = files.picking;
       return [{uri: 'content://picked', name, size: bytes.length, type: null}];
@@ -63,7 +65,13 @@ export function createFileSystem(phone) {
     async keepLocalCopy({files: [{uri, fileName}]}) {
       const path = `${CACHE}/a copy/${fileName}`;
       disk.set(path, files.picking.bytes);
-      return [{status: 'success', sourceUri: uri, localUri: encodeURI(`file://${path}`)}];
+      return [
+        {
+          status: 'success',
+          sourceUri: uri,
+          localUri: encodeURI(`file://${path}`),
+        },
+      ];
     },
   };
 

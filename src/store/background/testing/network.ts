@@ -9,7 +9,10 @@ export function createNetwork(phone) {
   const running = new Map();
   let count = 0;
 
-  function sendRequest({method, url, data, headers, incrementalUpdates}, began) {
+  function sendRequest(
+    {method, url, data, headers, incrementalUpdates},
+    began,
+  ) {
     const id = ++count;
     const tell = (event, ...args) =>
       running.has(id) && phone.emit(event, [id, ...args]);
@@ -32,7 +35,12 @@ export function createNetwork(phone) {
     const options = {method, headers, agent: false};
     const sent = request(network.server + path, options, response => {
       let text = '';
-      tell('didReceiveNetworkResponse', response.statusCode, response.headers, url);
+      tell(
+        'didReceiveNetworkResponse',
+        response.statusCode,
+        response.headers,
+        url,
+      );
       response.setEncoding('utf8');
       response.on('data', piece => {
         text += piece;

@@ -84,7 +84,8 @@ export function createNotificationCentre(phone) {
   const buttonsOf = ({android, ios}) =>
     isAndroid
       ? android.actions.map(({title, pressAction}) => ({title, ...pressAction}))
-      : (centre.categories.find(({id}) => id === ios.categoryId)?.actions ?? []);
+      : (centre.categories.find(({id}) => id === ios.categoryId)?.actions ??
+        []);
 
   /** Android remembers a button too as what launched the app. */
   function respond(type, notification, pressAction) {

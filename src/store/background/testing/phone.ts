@@ -40,14 +40,16 @@ function installTimers(process, mayRun) {
 /** A process that has been killed gets no more answers. */
 const whileAlive = (process, nativeModule) =>
   Object.fromEntries(
-    Object.entries({addListener() {}, removeListeners() {}, ...nativeModule}).map(
-      ([name, member]) => [
-        name,
-        typeof member === 'function'
-          ? (...args) => (process.alive ? member(...args) : new Promise(() => {}))
-          : member,
-      ],
-    ),
+    Object.entries({
+      addListener() {},
+      removeListeners() {},
+      ...nativeModule,
+    }).map(([name, member]) => [
+      name,
+      typeof member === 'function'
+        ? (...args) => (process.alive ? member(...args) : new Promise(() => {}))
+        : member,
+    ]),
   );
 
 /**
@@ -96,7 +98,13 @@ export function createPhone(os, at = '2027-01-14T09:00:00+01:00') {
     jest.resetModules();
     jest.dontMock('react-native/Libraries/AppState/AppState');
     jest.dontMock('react-native/Libraries/Linking/Linking');
-    const process = {state, alive: true, timers: [], parked: [], tasks: new Map()};
+    const process = {
+      state,
+      alive: true,
+      timers: [],
+      parked: [],
+      tasks: new Map(),
+    };
     phone.process = process;
     installTimers(
       process,
@@ -105,7 +113,10 @@ export function createPhone(os, at = '2027-01-14T09:00:00+01:00') {
 
     const {Platform, NativeModules} = require('react-native');
     Platform.OS = os;
-    process.sqlite = createSqliteModule({platform: os, file: join(folder, 'db')});
+    process.sqlite = createSqliteModule({
+      platform: os,
+      file: join(folder, 'db'),
+    });
     const modules = {
       ...device,
       ...parts.files.nativeModules,
@@ -117,7 +128,9 @@ export function createPhone(os, at = '2027-01-14T09:00:00+01:00') {
         getConstants: () => ({initialAppState: process.state}),
         getCurrentAppState() {},
       },
-      HeadlessJsTaskSupport: {notifyTaskFinished: id => process.tasks.get(id)()},
+      HeadlessJsTaskSupport: {
+        notifyTaskFinished: id => process.tasks.get(id)(),
+      },
     };
     for (const [name, nativeModule] of Object.entries(modules)) {
       NativeModules[name] = whileAlive(process, nativeModule);
@@ -198,7 +211,9 @@ export function createPhone(os, at = '2027-01-14T09:00:00+01:00') {
         dispatch(require('../../settings/settings').updateSettings(settings)),
       addTask: (id, fields) =>
         dispatch(
-          require('../../write').write([create('task', viewOf(fields, id).task)]),
+          require('../../write').write([
+            create('task', viewOf(fields, id).task),
+          ]),
         ),
       show: link => openWindow(phone, link),
     };

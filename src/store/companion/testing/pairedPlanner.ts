@@ -56,7 +56,11 @@ export async function pairedPlanner({link = recordingLink(), ...options} = {}) {
   const newId = () => chosenId ?? crypto.randomUUID();
   const planner = await openPlanner({
     at: '2027-01-15T12:00:00+01:00',
-    extend: core => ({...Object.assign(core, {newId}), companion: link, lull: async () => {}}),
+    extend: core => ({
+      ...Object.assign(core, {newId}),
+      companion: link,
+      lull: async () => {},
+    }),
     ...options,
   });
   startCompanions(planner.store);
