@@ -125,7 +125,11 @@ function snapshotDay(
   const earlier = input.carried[index];
   const layout = earlier && planDay(rows, date, context);
   const tasks = layout
-    ? openTasks(layout, carriedOver(earlier, date, context.userId, Infinity, day.hijriShift), wording)
+    ? openTasks(
+        layout,
+        carriedOver(earlier, date, context.userId, Infinity, day.hijriShift),
+        wording,
+      )
     : [];
   return {
     date,

@@ -1,6 +1,7 @@
 import {onBackgroundRefresh} from '../../services/background/refresh';
 import {onWatchCall} from '../../services/companion/companion';
 import {listenToNotices} from '../../services/reminders/notifier';
+import {syncInBackground} from '../account/notices';
 import {readClock} from '../clock/clock';
 import {publishSnapshot} from '../companion/snapshot';
 import {takeWaitingTicks} from '../companion/takeTicks';
@@ -29,7 +30,11 @@ async function refresh() {
   const store = await wake();
   // This comes first as well, since the network may use up all the time.
   await catchUp(store);
-  await store.dispatch(refreshInputs());
+  await Promise.all([
+    store.dispatch(refreshInputs()),
+    store.dispatch(syncInBackground()),
+  ]);
+  // Newly stored mosque days reach the store in their own time.
   await store.dispatch(loadTimes());
   await catchUp(store);
 }

@@ -27,7 +27,13 @@ export const loadSnapshot =
         const last = addDays(today, DAYS_WITH_TASKS - 1);
         // One more than is shown tells whether any are left out.
         const carriedTo = (date: string) =>
-          loadCarried(read, date, selectUserId(state), MAX_TASKS_A_DAY + 1, state.settings.hijriShift);
+          loadCarried(
+            read,
+            date,
+            selectUserId(state),
+            MAX_TASKS_A_DAY + 1,
+            state.settings.hijriShift,
+          );
         const [rows, carried, confirmed] = await Promise.all([
           loadDayRows(read, today, last),
           Promise.all(dateRange(today, last).map(carriedTo)),
