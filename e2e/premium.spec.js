@@ -28,9 +28,11 @@ test('a free user sees a labelled example that leads to the paywall', async ({
   await expect(page.getByText(/nothing is charged/)).toBeVisible();
   await expect(page.getByRole('radio', {name: /^Monthly/})).toBeVisible();
   await expect(page.getByRole('radio', {name: /^Yearly/})).toBeChecked();
+  await expect(page.getByRole('button', {name: /^Test store/})).toBeHidden();
 });
 
 test('only a purchase that goes through gives Premium', async ({page}) => {
+  await page.addInitScript(() => Object.assign(window, {TEST_STORE: true}));
   await onboard(page);
   await openTab(page, 'Insights');
   await button(page, UNLOCK).click();

@@ -3,6 +3,7 @@ import {overlapOf} from '../schedule/spans';
 import {addDays, datesOfMonth, weekdayOf} from '../time/dates';
 import {inLanes} from './lanes';
 import {datesShown, stepPeriod} from './periods';
+import {withSoftHyphens} from './syllables';
 
 it('never draws two spans over each other, and gives a lone one the width', () => {
   const span = fc
@@ -10,7 +11,7 @@ it('never draws two spans over each other, and gives a lone one the width', () =
     .map(([start, length]) => ({start, end: start + length}));
   fc.assert(
     fc.property(fc.array(span, {maxLength: 15}), spans => {
-      const placed = inLanes(spans);
+      const {placed} = inLanes(spans, Infinity);
       expect(placed).toHaveLength(spans.length);
       for (const one of placed) {
         const met = placed.filter(
@@ -24,6 +25,42 @@ it('never draws two spans over each other, and gives a lone one the width', () =
         }
       }
     }),
+  );
+});
+
+it('counts what does not fit the lanes, and draws nothing over another', () => {
+  const span = fc
+    .tuple(fc.nat(200), fc.integer({min: 1, max: 60}))
+    .map(([start, length]) => ({start, end: start + length}));
+  fc.assert(
+    fc.property(
+      fc.array(span, {maxLength: 30}),
+      fc.integer({min: 2, max: 3}),
+      (spans, most) => {
+        const {placed, overflows} = inLanes(spans, most);
+        const hidden = overflows.reduce((sum, each) => sum + each.count, 0);
+        expect(placed.length + hidden).toBe(spans.length);
+        const drawn = [...placed, ...overflows];
+        for (const one of drawn) {
+          expect(one.lane).toBeLessThan(Math.min(one.lanes, most));
+          expect(
+            drawn.filter(
+              other => other.lane === one.lane && overlapOf(one, other) > 0,
+            ),
+          ).toEqual([one]);
+        }
+      },
+    ),
+  );
+});
+
+it('offers breaks between the syllables of long words only', () => {
+  const broken = withSoftHyphens(
+    'Buy groceries, Quartalsbericht Workshop Einkaufen',
+    6,
+  );
+  expect(broken.replaceAll('\u00ad', '-')).toBe(
+    'Buy gro-ce-ries, Quar-tals-be-richt Work-shop Ein-kau-fen',
   );
 });
 

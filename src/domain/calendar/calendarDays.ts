@@ -1,27 +1,28 @@
-import {
-  PRAYERS,
-  type Instant,
-  type IsoDate,
-  type Prayer,
-} from '../../model/basics';
-import {itemsOf, type PlacedTask} from '../schedule/layOutDay';
+import {PRAYERS, type IsoDate} from '../../model/basics';
+import type {CalendarEvent} from '../../model/workCalendar';
+import type {TimesSource} from '../prayer/dayCalls';
+import type {PrayerWindow} from '../prayer/prayerDay';
+import type {PlacedEvent, PlacedTask, PrayerSlot} from '../schedule/dayLayout';
+import {itemsOf, noRoomOf} from '../schedule/layOutDay';
 import {planDay, type DayRows, type PlanContext} from '../schedule/planDays';
 import type {Span} from '../schedule/spans';
+import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays, dateRange} from '../time/dates';
 import {dateAt, minuteOfDayAt} from '../time/zones';
 
 export const DAY_MINUTES = 24 * 60;
 
-/** A task's part of one date. Its span is in minutes on that date's clock. */
+/** A task's or an event's part of one date, in minutes on that date's clock. */
 export interface CalendarBlock extends Span {
-  item: PlacedTask;
+  item: PlacedTask | PlacedEvent;
   /** Whether it began on the date before. */
   continued: boolean;
 }
 
 export interface PrayerLine {
-  prayer: Prayer;
-  adhan: Instant;
+  window: PrayerWindow;
+  slot: PrayerSlot;
+  /** The adhan's. */
   minute: number;
 }
 
@@ -29,9 +30,12 @@ export interface PrayerLine {
 export interface CalendarDay {
   date: IsoDate;
   timeZone: string;
+  source: TimesSource;
   lines: PrayerLine[];
   /** In order of their start. */
   blocks: CalendarBlock[];
+  allDay: CalendarEvent[];
+  noRoom: TaskView[];
 }
 
 /** The rows must cover the day before `from`, whose night reaches into it. */
@@ -42,33 +46,42 @@ export function calendarDays(
   context: PlanContext,
 ): CalendarDay[] {
   const days = dateRange(from, to).map((date): CalendarDay => {
-    const {timeZone} = context.almanac(date);
-    return {date, timeZone, lines: [], blocks: []};
+    const {timeZone, source} = context.almanac(date);
+    return {
+      date,
+      timeZone,
+      source,
+      lines: [],
+      blocks: [],
+      allDay: [],
+      noRoom: [],
+    };
   });
   const byDate = new Map(days.map(day => [day.date, day]));
+  const drawn = new Set<string>();
 
   for (const date of dateRange(addDays(from, -1), to)) {
     const layout = planDay(rows, date, context);
-    const {timeZone, windows} = layout.day;
-    const dayOf = (instant: Instant) => byDate.get(dateAt(instant, timeZone));
+    const {timeZone} = layout.day;
+    Object.assign(byDate.get(date) ?? {}, {
+      allDay: layout.allDay,
+      noRoom: noRoomOf(layout),
+    });
 
-    for (const prayer of PRAYERS) {
-      const {adhan} = windows[prayer];
-      const minute = minuteOfDayAt(adhan, timeZone);
-      dayOf(adhan)?.lines.push({prayer, adhan, minute});
+    for (const {window, slot} of PRAYERS.map(each => layout.blocks[each])) {
+      const minute = minuteOfDayAt(window.adhan, timeZone);
+      byDate
+        .get(dateAt(window.adhan, timeZone))
+        ?.lines.push({window, slot, minute});
     }
 
-    for (const item of itemsOf(layout).filter(each => each.kind === 'task')) {
-      const [first, last] = [dayOf(item.start), dayOf(item.end - 1)];
-      const start = minuteOfDayAt(item.start, timeZone);
-      const clockEnd = minuteOfDayAt(item.end - 1, timeZone) + 1;
-      // The clock may be put back while it runs.
-      const ownEnd =
-        clockEnd > start ? clockEnd : start + (item.end - item.start) / MINUTE;
-      const end = first === last ? ownEnd : DAY_MINUTES;
-      first?.blocks.push({item, start, end, continued: false});
-      if (last !== first) {
-        last?.blocks.push({item, start: 0, end: clockEnd, continued: true});
+    // An event of several days is overnight on each of them.
+    for (const item of [...layout.overnight, ...itemsOf(layout)]) {
+      if (item.kind !== 'practice' && !drawn.has(item.id)) {
+        drawn.add(item.id);
+        for (const [day, span] of partsOf(item, timeZone, from, to)) {
+          byDate.get(day)?.blocks.push({item, ...span});
+        }
       }
     }
   }
@@ -77,6 +90,35 @@ export function calendarDays(
   return days;
 }
 
-/** The tasks that begin on the date. */
-export const tasksOn = (day: CalendarDay): PlacedTask[] =>
-  day.blocks.filter(block => !block.continued).map(block => block.item);
+/** Splits a span at each midnight. */
+function partsOf(span: Span, timeZone: string, from: IsoDate, to: IsoDate) {
+  const lastInstant = Math.max(span.start, span.end - 1);
+  const [first, last] = [
+    dateAt(span.start, timeZone),
+    dateAt(lastInstant, timeZone),
+  ];
+  return dateRange(first > from ? first : from, last < to ? last : to).map(
+    date => {
+      const start = date === first ? minuteOfDayAt(span.start, timeZone) : 0;
+      const clockEnd =
+        date === last ? minuteOfDayAt(lastInstant, timeZone) + 1 : DAY_MINUTES;
+      // The clock may be put back while it runs.
+      const end =
+        clockEnd > start ? clockEnd : start + (span.end - span.start) / MINUTE;
+      return [date, {start, end, continued: date !== first}] as const;
+    },
+  );
+}
+
+/** How many tasks the date lists, those from the night before included. */
+export const taskCountOf = (day: CalendarDay) =>
+  day.blocks.filter(block => block.item.kind === 'task').length +
+  day.noRoom.length;
+
+export const withoutTime = (day: CalendarDay) =>
+  day.lines
+    .filter(line => line.slot.state === 'noTime')
+    .map(line => line.window);
+
+export const isCalculated = ({source}: CalendarDay) =>
+  source === 'calculated' || source === 'unavailable';

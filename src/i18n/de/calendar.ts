@@ -16,7 +16,17 @@ export const calendar = {
       week: 'Nächste Woche',
       month: 'Nächster Monat',
     },
-    showFrom: 'Drei Tage ab {{date}} zeigen',
+    list: '{{date}} auflisten',
+    more: '{{count}} weitere',
+    noRoom: '{{count}} ohne Platz',
+    prayAt: 'beten um {{time}}',
+    continued: 'Seit dem Vortag',
+    legend: {
+      noTime: 'Keine Zeit für ein Gebet',
+      noRoom: 'Kein Platz',
+      allDay: 'Ganztägig',
+      calculated: 'Berechnete Zeiten',
+    },
     tasks_one: '{{count}} Aufgabe',
     tasks_other: '{{count}} Aufgaben',
     needs: {

@@ -22,7 +22,6 @@ export const search = {
     goToDate: 'Zu einem Datum',
     restore: 'Zurückholen',
     restoreSpoken: '{{title}} zurückholen',
-    restored: 'Wieder offen: {{title}}',
     noTasksTitle: 'Noch keine Aufgaben',
     noTasksText:
       'Hier findest du jede Aufgabe, die du planst, auch wenn sie erledigt ist.',

@@ -16,7 +16,17 @@ export const calendar = {
       week: 'Next week',
       month: 'Next month',
     },
-    showFrom: 'Show three days from {{date}}',
+    list: 'List {{date}}',
+    more: '{{count}} more',
+    noRoom: '{{count}} with no room',
+    prayAt: 'pray at {{time}}',
+    continued: 'From the day before',
+    legend: {
+      noTime: 'No time for a prayer',
+      noRoom: 'No room',
+      allDay: 'All day',
+      calculated: 'Calculated times',
+    },
     tasks_one: '{{count}} task',
     tasks_other: '{{count}} tasks',
     needs: {

@@ -22,7 +22,6 @@ export const search = {
     goToDate: 'Go to a date',
     restore: 'Restore',
     restoreSpoken: 'Restore {{title}}',
-    restored: 'Open again: {{title}}',
     noTasksTitle: 'No tasks yet',
     noTasksText:
       'Every task that you plan can be found here, also after it is done.',

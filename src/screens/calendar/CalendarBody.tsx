@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Pending} from '../../components/layout/Pending';
 import {calendarDays} from '../../domain/calendar/calendarDays';
@@ -9,6 +8,7 @@ import {useDayRows} from '../../queries/day';
 import {useProjects} from '../../queries/projects';
 import type {IsoDate} from '../../model/basics';
 import {space} from '../../theme';
+import {Legend} from './DayMarks';
 import {MonthGrid} from './MonthGrid';
 import {TimeGrid} from './TimeGrid';
 
@@ -29,23 +29,28 @@ export function CalendarBody({
   to,
   date,
   context,
+  onDate,
   ...rest
 }: CalendarBodyProps) {
   const live = useDayRows(addDays(from, -1), to);
   const {byId: projects} = useProjects();
   const rows = live.data;
-  const days = useMemo(
-    () => rows && calendarDays(rows, from, to, context),
-    [rows, from, to, context],
-  );
+  const days = rows && calendarDays(rows, from, to, context);
   return (
     <>
       <View style={styles.pending}>
         <Pending live={live} />
       </View>
+      {days && <Legend days={days} />}
       {days &&
         (view === 'month' ? (
-          <MonthGrid {...rest} days={days} date={date} projects={projects} />
+          <MonthGrid
+            {...rest}
+            days={days}
+            date={date}
+            onDate={onDate}
+            projects={projects}
+          />
         ) : (
           <TimeGrid {...rest} days={days} projects={projects} />
         ))}

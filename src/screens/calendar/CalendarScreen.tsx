@@ -100,10 +100,7 @@ export function CalendarScreen() {
       />
       <CalendarBody
         {...{view, from, to, date, today, context}}
-        onDate={picked => {
-          setChosen(picked);
-          setView(view === 'week' ? 'days' : view);
-        }}
+        onDate={setChosen}
       />
     </Screen>
   );

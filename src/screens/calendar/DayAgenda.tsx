@@ -1,72 +1,103 @@
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {IconButton} from '../../components/basics/IconButton';
-import {PlanRow} from '../../components/lists/PlanRow';
-import {Section} from '../../components/layout/Section';
-import {tasksOn, type CalendarDay} from '../../domain/calendar/calendarDays';
+import {List} from '../../components/lists/List';
+import type {CalendarDay} from '../../domain/calendar/calendarDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFormat} from '../../queries/useStore';
-import {useTaskRows} from '../../hooks/useTaskRows';
-import {space, themedStyles} from '../../theme';
+import {space} from '../../theme';
+import {AgendaRow, type AgendaEntry} from './AgendaRow';
 
 interface DayAgendaProps {
   day: CalendarDay;
+  /** Scrolls with the list, above it. */
+  above?: ReactElement;
+  fit?: boolean;
 }
 
-/** A date's prayers and tasks, in the order of their times. */
-export function DayAgenda({day}: DayAgendaProps) {
+function entriesOf({
+  allDay,
+  lines,
+  blocks,
+  noRoom,
+  timeZone,
+}: CalendarDay): AgendaEntry[] {
+  const timed = [
+    ...lines.map(line => ({
+      type: 'prayer' as const,
+      key: `${line.window.adhan}`,
+      at: line.window.adhan,
+      line,
+      timeZone,
+    })),
+    ...blocks.map(block => ({
+      type: 'block' as const,
+      key: block.item.id,
+      at: block.item.start,
+      block,
+      timeZone,
+    })),
+  ];
+  return [
+    ...allDay.map(({id, title}) => ({type: 'allDay' as const, key: id, title})),
+    ...timed.sort((a, b) => a.at - b.at),
+    ...noRoom.map(view => ({type: 'noRoom' as const, key: view.task.id, view})),
+  ];
+}
+
+const renderEntry = (entry: AgendaEntry) => <AgendaRow entry={entry} />;
+
+/** A date's prayers, tasks and events, in the order of their times. */
+export function DayAgenda({day, above, fit}: DayAgendaProps) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const taskRow = useTaskRows();
-  const {date, timeZone} = day;
-
-  const prayers = day.lines.map(({prayer, adhan}) => ({
-    at: adhan,
-    row: (
-      <View key={adhan} style={styles.prayer}>
-        <AppText variant="smallStrong" tone="primary">
-          {t(`prayer.${prayer}`)} {format.time(adhan, timeZone)}
-        </AppText>
-        <View style={styles.line} />
+  const {date} = day;
+  const header = (
+    <>
+      <View style={styles.bleed}>{above}</View>
+      <View style={styles.head}>
+        <View style={styles.words}>
+          {above && (
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="subheading"
+              tone="heading">
+              {format.date(date)}
+            </AppText>
+          )}
+          <AppText variant="small" tone="muted">
+            {t(`source.${day.source}`)}
+          </AppText>
+        </View>
+        <IconButton
+          icon="plus"
+          tone="primary"
+          label={t('projects.addTask')}
+          onPress={() => navigation.navigate('TaskEditor', {date})}
+        />
       </View>
-    ),
-  }));
-  const tasks = tasksOn(day).map(({id, view, start}) => ({
-    at: start,
-    row: (
-      <PlanRow
-        key={id}
-        {...taskRow(view)}
-        time={format.time(start, timeZone)}
-      />
-    ),
-  }));
-
+    </>
+  );
   return (
-    <View style={styles.agenda}>
-      <Section
-        title={format.date(date)}
-        action={
-          <IconButton
-            icon="plus"
-            tone="primary"
-            label={t('projects.addTask')}
-            onPress={() => navigation.navigate('TaskEditor', {date})}
-          />
-        }>
-        {[...prayers, ...tasks]
-          .sort((a, b) => a.at - b.at)
-          .map(entry => entry.row)}
-      </Section>
-    </View>
+    <List
+      fit={fit}
+      items={entriesOf(day)}
+      keyOf={entry => entry.key}
+      typeOf={entry => entry.type}
+      renderItem={renderEntry}
+      rowHeight={48}
+      gap={space.sm}
+      header={header}
+    />
   );
 }
 
-const useStyles = themedStyles(color => ({
-  agenda: {marginHorizontal: space.md},
-  prayer: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  line: {flex: 1, height: 1, backgroundColor: color.accent},
-}));
+const styles = StyleSheet.create({
+  bleed: {marginHorizontal: -space.md},
+  head: {flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm},
+  words: {flex: 1},
+});

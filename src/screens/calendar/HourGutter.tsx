@@ -4,7 +4,6 @@ import {AppText} from '../../components/basics/AppText';
 import type {PrayerLine} from '../../domain/calendar/calendarDays';
 import {minutesToClock} from '../../domain/time/dates';
 import {useFormat} from '../../queries/useStore';
-import {space} from '../../theme';
 import {GUTTER, heightOf} from './grid';
 
 interface HourGutterProps {
@@ -35,7 +34,7 @@ export function HourGutter({lines, timeZone}: HourGutterProps) {
           {format.clock(minutesToClock(hour))}
         </AppText>
       ))}
-      {lines.map(({prayer, adhan, minute}) => (
+      {lines.map(({window: {prayer, adhan}, minute}) => (
         <AppText
           key={adhan}
           aria-hidden
@@ -54,8 +53,9 @@ const styles = StyleSheet.create({
   gutter: {width: GUTTER},
   label: {
     position: 'absolute',
-    right: space.xs,
-    fontSize: 11,
+    right: 2,
+    fontSize: 10.5,
+    letterSpacing: -0.2,
     lineHeight: LINE,
     textAlign: 'right',
   },

@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import Svg, {Line, Rect} from 'react-native-svg';
+import {View} from 'react-native';
+import Svg, {Line, Path} from 'react-native-svg';
 import {Touch} from '../../components/basics/Touch';
 import {
   DAY_MINUTES,
-  tasksOn,
+  taskCountOf,
   type CalendarDay,
 } from '../../domain/calendar/calendarDays';
 import {useFormat} from '../../queries/useStore';
 import {NO_PROJECT_COLOR, radius, themedStyles, usePalette} from '../../theme';
+import {DayMarks} from './DayMarks';
 import {DayNumber} from './DayNumber';
 import type {ProjectsById} from './grid';
+import {useDayNotes} from './useDayNotes';
 
 interface MonthCellProps {
   day: CalendarDay;
@@ -17,6 +20,7 @@ interface MonthCellProps {
   chosen: boolean;
   /** In the month before or after. */
   outside: boolean;
+  marksCalculated: boolean;
   projects: ProjectsById;
   onPress(): void;
 }
@@ -26,12 +30,32 @@ const THINNEST = 2.5;
 
 const yOf = (minute: number) => (minute / DAY_MINUTES) * (HEIGHT - THINNEST);
 
+/** One path for each colour, however many tasks the day has. */
+function barsByColor(
+  {blocks}: CalendarDay,
+  projects: ProjectsById,
+  eventColor: string,
+) {
+  const paths = new Map<string, Set<string>>();
+  for (const {item, start, end} of blocks) {
+    const color =
+      item.kind === 'event'
+        ? eventColor
+        : (projects.get(item.view.task.projectId)?.color ?? NO_PROJECT_COLOR);
+    const height = Math.max(THINNEST, Math.round(yOf(end - start)));
+    const bar = `M27 ${yOf(start).toFixed(1)}h65v${height}h-65z`;
+    paths.set(color, (paths.get(color) ?? new Set<string>()).add(bar));
+  }
+  return paths;
+}
+
 /** A day in small, from midnight down: a mark a prayer and a bar a task. */
 export function MonthCell({
   day,
   isToday,
   chosen,
   outside,
+  marksCalculated,
   projects,
   onPress,
 }: MonthCellProps) {
@@ -39,17 +63,25 @@ export function MonthCell({
   const styles = useStyles();
   const palette = usePalette();
   const format = useFormat();
-  const tasks = t('calendar.tasks', {count: tasksOn(day).length});
+  const notesOf = useDayNotes();
+  const tasks = t('calendar.tasks', {count: taskCountOf(day)});
   return (
     <Touch
       role="radio"
       aria-checked={chosen}
-      aria-label={`${format.date(day.date, 'full')}, ${tasks}`}
+      aria-label={[format.date(day.date, 'full'), tasks, ...notesOf(day)].join(
+        ', ',
+      )}
       onPress={onPress}
       style={[styles.cell, !outside && styles.inside, chosen && styles.chosen]}>
       <DayNumber date={day.date} isToday={isToday} quiet={outside} />
-      <Svg width="100%" height={HEIGHT} opacity={outside ? 0.4 : 1}>
-        {day.lines.map(({prayer, adhan, minute}) => (
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 100 ${HEIGHT}`}
+        preserveAspectRatio="none"
+        opacity={outside ? 0.4 : 1}>
+        {day.lines.map(({window: {prayer, adhan}, slot, minute}) => (
           <Line
             key={adhan}
             testID={`mark-${prayer}`}
@@ -57,24 +89,19 @@ export function MonthCell({
             x2="20%"
             y1={yOf(minute)}
             y2={yOf(minute)}
-            stroke={palette.accent}
+            stroke={slot.state === 'noTime' ? palette.error : palette.accent}
             strokeWidth={1.5}
           />
         ))}
-        {day.blocks.map(({item, start, end}) => (
-          <Rect
-            key={item.id}
-            x="27%"
-            width="65%"
-            y={yOf(start)}
-            height={Math.max(THINNEST, yOf(end - start))}
-            rx={1}
-            fill={
-              projects.get(item.view.task.projectId)?.color ?? NO_PROJECT_COLOR
-            }
-          />
-        ))}
+        {[...barsByColor(day, projects, palette.outline)].map(
+          ([color, bars]) => (
+            <Path key={color} d={[...bars].join('')} fill={color} />
+          ),
+        )}
       </Svg>
+      <View style={styles.marks}>
+        <DayMarks day={day} marksCalculated={marksCalculated} />
+      </View>
     </Touch>
   );
 }
@@ -87,6 +114,13 @@ const useStyles = themedStyles(color => ({
     borderWidth: 1,
     borderColor: color.clear,
     borderRadius: radius.sm,
+  },
+  marks: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    borderRadius: radius.xs,
+    backgroundColor: color.surface,
   },
   inside: {borderColor: color.border, backgroundColor: color.surface},
   chosen: {borderColor: color.primary, backgroundColor: color.tint},

@@ -1,14 +1,14 @@
-import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
-import {AppText} from '../../components/basics/AppText';
-import {Touch} from '../../components/basics/Touch';
-import {DAY_MINUTES} from '../../domain/calendar/calendarDays';
+import {useRef, useState} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {Sheet} from '../../components/sheets/Sheet';
+import {DAY_MINUTES, isCalculated} from '../../domain/calendar/calendarDays';
 import {minuteOfDayAt} from '../../domain/time/zones';
+import type {IsoDate} from '../../model/basics';
 import {useFormat, useServices} from '../../queries/useStore';
-import {space, themedStyles} from '../../theme';
+import {COLUMN, space, themedStyles} from '../../theme';
+import {DayAgenda} from './DayAgenda';
 import {DayColumn} from './DayColumn';
-import {DayNumber} from './DayNumber';
+import {DayHead} from './DayHead';
 import {GUTTER, heightOf, type GridProps} from './grid';
 import {HourGutter} from './HourGutter';
 
@@ -16,15 +16,18 @@ import {HourGutter} from './HourGutter';
 const LEAD = {now: 150, fajr: 30};
 
 /** Days side by side, each from midnight to midnight. */
-export function TimeGrid({days, today, projects, onDate}: GridProps) {
-  const {t} = useTranslation();
+export function TimeGrid({days, today, projects}: GridProps) {
   const styles = useStyles();
   const format = useFormat();
   const {now} = useServices();
+  const width =
+    (Math.min(useWindowDimensions().width, COLUMN) - GUTTER) / days.length;
+  const [listedDate, setListedDate] = useState<IsoDate | null>(null);
+  const listed = days.find(day => day.date === listedDate);
   const scroller = useRef<ScrollView>(null);
   const named = days.find(day => day.date === today) ?? days[0];
   const lines = named?.lines ?? [];
-  const fajr = lines.find(line => line.prayer === 'fajr')?.minute ?? 0;
+  const fajr = lines.find(line => line.window.prayer === 'fajr')?.minute ?? 0;
   const scrolled = useRef(false);
 
   function scrollOnce() {
@@ -42,23 +45,14 @@ export function TimeGrid({days, today, projects, onDate}: GridProps) {
   return (
     <>
       <View style={styles.heads}>
-        {days.map(({date}) => (
-          <Touch
-            key={date}
-            aria-label={t('calendar.showFrom', {
-              date: format.date(date, 'full'),
-            })}
-            onPress={() => onDate(date)}
-            style={styles.head}>
-            <AppText
-              variant="caption"
-              tone="muted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}>
-              {format.date(date, 'dayShort')}
-            </AppText>
-            <DayNumber date={date} isToday={date === today} />
-          </Touch>
+        {days.map(day => (
+          <DayHead
+            key={day.date}
+            day={day}
+            isToday={day.date === today}
+            marksCalculated={!days.every(isCalculated)}
+            onPress={() => setListedDate(day.date)}
+          />
         ))}
       </View>
       <ScrollView ref={scroller} onContentSizeChange={scrollOnce}>
@@ -69,12 +63,21 @@ export function TimeGrid({days, today, projects, onDate}: GridProps) {
               key={day.date}
               day={day}
               isToday={day.date === today}
-              wide={days.length <= 3}
+              width={width}
               projects={projects}
+              onAgenda={() => setListedDate(day.date)}
             />
           ))}
         </View>
       </ScrollView>
+      {listed && (
+        <Sheet
+          scrolls={false}
+          title={format.date(listed.date, 'full')}
+          onClose={() => setListedDate(null)}>
+          <DayAgenda fit day={listed} />
+        </Sheet>
+      )}
     </>
   );
 }
@@ -87,7 +90,6 @@ const useStyles = themedStyles(color => ({
     borderBottomWidth: 1,
     borderBottomColor: color.outline,
   },
-  head: {flex: 1, minWidth: 0, alignItems: 'center'},
   grid: {
     height: heightOf(DAY_MINUTES),
     flexDirection: 'row',

@@ -9,11 +9,10 @@ export interface GridProps {
   days: CalendarDay[];
   today: IsoDate;
   projects: ProjectsById;
-  onDate(date: IsoDate): void;
 }
 
 /** The width of the column that names the hours and prayers. */
-export const GUTTER = 58;
+export const GUTTER = 52;
 const HOUR_HEIGHT = 72;
 
 export const heightOf = (minutes: number) => (minutes * HOUR_HEIGHT) / 60;

@@ -8,6 +8,7 @@ import {FREE_LIMIT} from '../../domain/access';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import type {PlanId} from '../../services/billing/billing';
+import {showsTestControls} from '../../services/billing/localBilling';
 import {
   buyPremium,
   endPremium,
@@ -92,7 +93,7 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>) {
           onPress={() => dispatch(endPremium())}
         />
       )}
-      <TestStoreRow />
+      {showsTestControls() && <TestStoreRow />}
     </Screen>
   );
 }

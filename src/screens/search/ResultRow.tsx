@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {pick} from '../../domain/fields';
 import type {TaskView} from '../../domain/series/recurrence';
 import {dateAt} from '../../domain/time/zones';
 import {useCompact} from '../../hooks/useCompact';
@@ -7,20 +6,10 @@ import {useDayName} from '../../hooks/useDayName';
 import {useAllMembers} from '../../queries/members';
 import {useAppDispatch, useFormat} from '../../queries/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';
-import {patch} from '../../model/change';
 import {restoreTask} from '../../store/tasks/status';
-import {showToast} from '../../store/toast/slice';
 import {Chip} from '../../components/forms/Chip';
 import {IconButton} from '../../components/basics/IconButton';
 import {PlanRow} from '../../components/lists/PlanRow';
-
-const FINISHED = [
-  'status',
-  'completedAt',
-  'completedBy',
-  'doneAt',
-  'carriesOver',
-] as const;
 
 interface ResultRowProps {
   view: TaskView;
@@ -53,14 +42,7 @@ export function ResultRow({view}: ResultRowProps) {
     return `${dayName(task.date)}, ${time}`;
   }
 
-  async function restore() {
-    if (await dispatch(restoreTask(task.id))) {
-      const text = t('search.restored', {title: task.title});
-      const undo = [patch('task', task.id, pick(task, FINISHED))];
-      dispatch(showToast({text, undo}));
-    }
-  }
-
+  const restore = () => dispatch(restoreTask(task.id));
   const assignee = members?.find(
     ({projectId, userId}) =>
       projectId === task.projectId && userId === task.assigneeId,

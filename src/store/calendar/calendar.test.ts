@@ -1,9 +1,15 @@
-import {calendarDays, tasksOn} from '../../domain/calendar/calendarDays';
+import {
+  calendarDays,
+  taskCountOf,
+  withoutTime,
+} from '../../domain/calendar/calendarDays';
 import {addDays, minutesToClock} from '../../domain/time/dates';
+import {create} from '../../model/change';
 import {DAILY} from '../../model/repeat';
 import {loadDayRows} from '../../services/db/queries/dayQueries';
 import {selectPlanContext} from '../selectors';
 import {openPlanner} from '../testing/openPlanner';
+import {write} from '../write';
 
 async function open(options) {
   const planner = await openPlanner(options);
@@ -39,7 +45,7 @@ it('shows an appointment before Fajr once, on its own date', async () => {
   expect((await days('2027-01-14')).map(spans)).toEqual([['05:00–05:30']]);
 });
 
-it('splits a task at midnight, and counts it once', async () => {
+it('splits a task at midnight, and lists it on both days', async () => {
   const {appoint, days} = await open();
   await appoint('2027-01-14', '23:30', 75);
   await appoint('2027-01-15', '23:00', 60);
@@ -49,7 +55,7 @@ it('splits a task at midnight, and counts it once', async () => {
     ['00:00–00:45', '23:00–00:00'],
     [],
   ]);
-  expect(shown.map(day => tasksOn(day).length)).toEqual([1, 1, 0]);
+  expect(shown.map(day => taskCountOf(day))).toEqual([1, 2, 0]);
 });
 
 it.each([
@@ -87,7 +93,7 @@ it('draws an Isha after midnight on the date of its clock time', async () => {
     timeZone: 'Europe/Berlin',
   };
   const [{lines}] = await (await open({place})).days('2027-06-22');
-  expect(lines.map(line => line.prayer)).toEqual([
+  expect(lines.map(line => line.window.prayer)).toEqual([
     'isha',
     'fajr',
     'dhuhr',
@@ -95,4 +101,36 @@ it('draws an Isha after midnight on the date of its clock time', async () => {
     'maghrib',
   ]);
   expect(lines[0].minute).toBeLessThan(15);
+});
+
+it('marks a prayer that has no time, and keeps a task that has no room', async () => {
+  const {appoint, addTask, days} = await open();
+  await appoint('2027-01-14', '16:00', 165);
+  await addTask({
+    title: 'Read',
+    date: '2027-01-14',
+    anchorPrayer: 'maghrib',
+    anchorMode: 'window',
+  });
+  const [day, next] = await days('2027-01-14', '2027-01-15');
+  expect(withoutTime(day)).toMatchObject([{prayer: 'maghrib'}]);
+  expect(day.noRoom).toMatchObject([{task: {title: 'Read'}}]);
+  expect([withoutTime(next), next.noRoom]).toEqual([[], []]);
+});
+
+it('draws an event on each of its dates, also if it began long before', async () => {
+  const {dispatch, days} = await open();
+  const event = {
+    id: 'fair',
+    seriesId: null,
+    title: 'Fair',
+    start: Date.parse('2027-01-10T09:00+01:00'),
+    end: Date.parse('2027-01-15T12:00+01:00'),
+    allDay: false,
+    busy: true,
+    canPrayDuring: true,
+  };
+  await dispatch(write([create('calendarEvent', event)]));
+  const shown = await days('2027-01-14', '2027-01-16');
+  expect(shown.map(spans)).toEqual([['00:00–00:00'], ['00:00–12:00'], []]);
 });

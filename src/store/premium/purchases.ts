@@ -1,4 +1,5 @@
 import type {Billing, PlanId} from '../../services/billing/billing';
+import {reportError} from '../../services/errorLog';
 import type {AppThunk} from '../index';
 import {saveFailed} from '../write';
 import {premiumChanged} from './slice';
@@ -21,7 +22,8 @@ const askStore =
       const outcome = await call(billing);
       dispatch(premiumChanged({active: await billing.isPremium()}));
       return outcome;
-    } catch {
+    } catch (error) {
+      reportError('billing', error);
       return 'failed';
     } finally {
       dispatch(premiumChanged({busy: null}));
@@ -42,7 +44,8 @@ export const endPremium =
     try {
       await billing.endSubscription();
       dispatch(premiumChanged({active: false}));
-    } catch {
+    } catch (error) {
+      reportError('billing', error);
       dispatch(saveFailed());
     }
   };
