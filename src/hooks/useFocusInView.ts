@@ -12,7 +12,7 @@ import {space} from '../theme';
  * Props for a scroll view that keep its focused field in sight when the
  * keyboard shrinks the view or the content grows. Browsers do this themselves.
  */
-export function useFocusInView(onScroll?: () => void) {
+export function useFocusInView(onScroll?: (offset: number) => void) {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
 
@@ -43,7 +43,7 @@ export function useFocusInView(onScroll?: () => void) {
     scrollEventThrottle: 50,
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
       offset.current = event.nativeEvent.contentOffset.y;
-      onScroll?.();
+      onScroll?.(offset.current);
     },
   };
 }

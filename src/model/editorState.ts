@@ -34,13 +34,17 @@ export type TaskDraft = z.infer<typeof draftSchema>;
 export const editorStateSchema = z.object({
   id: idSchema,
   isNew: z.boolean(),
-  /** When the form was opened, which is what "tomorrow" in its title counts from. */
-  openedAt: instantSchema.nullable(),
+  /** When the title was last typed, which is what its "tomorrow" counts from. */
+  typedAt: instantSchema.nullable(),
   opened: draftSchema,
   /** Its title is the typed text, short syntax included. */
   draft: draftSchema,
   /** Parts of the title that are not to be read as syntax. */
   ignored: z.array(z.string()),
+  /** The lines of a title that was pasted as several. */
+  pasted: z.array(z.string()),
+  /** Whether the reminder is still the one that new appointments get. */
+  remindsByDefault: z.boolean(),
   /** The text in the checklist's "Add item" field. */
   nextItem: z.string(),
   /** Typed numbers that are out of range. */

@@ -18,9 +18,10 @@ export function WeekdayPicker({label, weekdays, onChange}: WeekdayPickerProps) {
   const format = useFormat();
 
   function toggle(day: number) {
-    const others = weekdays.filter(each => each !== day);
-    if (others.length > 0) {
-      onChange(weekdays.includes(day) ? others : [...others, day].sort());
+    if (!weekdays.includes(day)) {
+      onChange([...weekdays, day].sort());
+    } else if (weekdays.length > 1) {
+      onChange(weekdays.filter(each => each !== day));
     }
   }
 

@@ -71,6 +71,16 @@ export function* datesFrom(rule: Schedule, from: IsoDate, hijriShift = 0) {
   }
 }
 
+export function firstDates(rule: Schedule, count: number, hijriShift = 0) {
+  const dates: IsoDate[] = [];
+  for (const date of datesFrom(rule, rule.date, hijriShift)) {
+    if (dates.push(date) === count) {
+      break;
+    }
+  }
+  return dates;
+}
+
 /**
  * The rule of one series that has a slot on a date, in Ramadan or not: an
  * occurrence that was shown once stays reachable if the Hijri date is shifted.

@@ -45,6 +45,9 @@ export const changesSchedule = (draft: TaskDraft, opened: TaskDraft) =>
   !sameRepeat(draft.repeat, opened.repeat) ||
   draft.untilDate !== opened.untilDate;
 
+export const endsSeries = (draft: TaskDraft, opened: TaskDraft) =>
+  opened.repeat !== null && draft.repeat === null;
+
 /** How a series goes on from an occurrence. With no repeat, it has ended. */
 export function scheduleAt(rules: readonly RuleView[], date: IsoDate) {
   const stretches = stretchesFrom(rules, date);

@@ -6,6 +6,7 @@ import type {Task, Timing} from '../../model/task';
 import {differences, pick} from '../fields';
 import {keepBoth} from '../mergeText';
 import {dayAt, windowAt, type Almanac} from '../prayer/prayerDay';
+import {pinnedStart} from '../schedule/anchors';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays} from '../time/dates';
 import {instantOf} from '../time/zones';
@@ -77,7 +78,10 @@ export function draftOf(
   };
 }
 
-/** The window that a task stands in. An appointment's is the one at its time. */
+export const hasOffset = ({anchorMode}: Pick<Timing, 'anchorMode'>) =>
+  anchorMode === 'before' || anchorMode === 'offset';
+
+/** The window that a task belongs to. An appointment's is the one at its time. */
 export function homeWindow(
   timing: Pick<Task, 'date' | 'anchorPrayer' | 'anchorMode' | 'fixedTime'>,
   almanac: Almanac,
@@ -94,14 +98,10 @@ export function nextDateAhead(
   {now, almanac}: EditContext,
 ): IsoDate {
   const endOn = (date: IsoDate) => {
-    const {timeZone, windows} = almanac(date);
-    const {adhan, end} = windows[timing.anchorPrayer];
-    const start =
-      timing.anchorMode === 'fixed' && timing.fixedTime
-        ? instantOf(date, timing.fixedTime, timeZone)
-        : adhan + timing.offsetMin * MINUTE;
-    return timing.anchorMode === 'window'
-      ? end
+    const day = almanac(date);
+    const start = pinnedStart(day, timing);
+    return start === null
+      ? day.windows[timing.anchorPrayer].end
       : start + timing.durationMin * MINUTE;
   };
   const eve = addDays(dayAt(almanac, now).date, -1);
@@ -149,17 +149,19 @@ export function applyDraft(
   const fields: TaskFields = {
     ...pick(draft, EDITED_FIELDS),
     title: draft.title.trim(),
+    anchorPoint: hasOffset(draft) ? draft.anchorPoint : 'adhan',
     fixedTime: draft.anchorMode === 'fixed' ? draft.fixedTime : null,
   };
   const stays =
     before?.date === draft.date &&
+    before.later === draft.later &&
     before.anchorMode === draft.anchorMode &&
     before.anchorPrayer === draft.anchorPrayer &&
     before.fixedTime === fields.fixedTime;
   if (stays) {
     return {...before, ...fields};
   }
-  const running = now >= window.adhan && now < window.end;
+  const running = !draft.later && now >= window.adhan && now < window.end;
   return {
     ...(before ?? newTask(original.id, fields, original.createdAt)),
     ...fields,

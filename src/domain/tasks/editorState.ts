@@ -1,104 +1,88 @@
 import type {EditorState, TaskDraft} from '../../model/editorState';
-import {
-  TASK_LIMITS,
-  checklistItemSchema,
-  taskSchema,
-  type Task,
-} from '../../model/task';
+import {TASK_LIMITS, taskSchema, type Task} from '../../model/task';
 import {pick} from '../fields';
+import {sameRepeat, startOf} from '../series/pattern';
+import {nextDate} from '../series/recurrence';
+import {changesSchedule} from '../series/saveChanges';
+import {hasLineBreak, isItemTooLong, readLines} from './checklist';
+import {hasOffset} from './draft';
 import {
-  readQuickEntry,
-  type QuickEntryContext,
-  type QuickPart,
-} from '../quickEntry/readQuickEntry';
-import {repeatOn} from '../series/pattern';
-import {nextDateAhead, type EditContext} from './draft';
-
-/** Far past the title's limit, even with every part of the syntax. */
-const LONGEST_READ = 1000;
+  LONGEST_READ,
+  atPresent,
+  fieldsSetBy,
+  followingDate,
+  keepTitleAsText,
+  readEditor,
+  settleSyntax,
+  type ReadingContext,
+} from './titleSyntax';
 
 export function openEditor(
   id: string,
   isNew: boolean,
   opened: TaskDraft,
-  openedAt: number | null = null,
+  typedAt: number | null = null,
 ): EditorState {
-  const invalid = {offsetMin: null, durationMin: null};
   return {
     id,
     isNew,
-    openedAt,
+    typedAt,
     opened,
     draft: opened,
     ignored: [],
+    pasted: [],
+    remindsByDefault: isNew && opened.title === '',
     nextItem: '',
-    invalid,
+    invalid: {offsetMin: null, durationMin: null},
   };
 }
 
-export const RECURRENCES = ['none', 'daily', 'weekly'] as const;
-
-const UNITS = {
-  daily: 'day',
-  weekly: 'week',
-  monthly: 'month',
-  yearly: 'year',
-} as const;
-
-export const usualRepeat = (word: keyof typeof UNITS | 'none', date: string) =>
-  word === 'none' ? null : repeatOn(UNITS[word], date);
-
-type ReadingContext = QuickEntryContext & {moment?: EditContext};
-
-/** The draft with the title's short syntax applied. */
-export interface Reading {
-  draft: TaskDraft;
-  parts: QuickPart[];
-}
-
-/** Only a new task's title is read: a saved one is text for good. */
-export function readEditor(
-  {draft, isNew, ignored}: EditorState,
-  context: ReadingContext,
-): Reading {
-  if (!isNew || draft.title.length > LONGEST_READ) {
-    return {draft, parts: []};
-  }
-  const {parts, recurrence, ...fields} = readQuickEntry(draft.title, {
-    ...context,
-    ignore: ignored,
-  });
-  const read = {...draft, ...fields};
-  // "Suhoor at 3am", typed in the evening, means the coming night.
-  const dateIsOpen =
-    fields.anchorMode && !fields.date && draft.date === context.today;
-  const date =
-    dateIsOpen && context.moment
-      ? nextDateAhead(read, context.moment)
-      : read.date;
-  const repeat = recurrence ? usualRepeat(recurrence, date) : read.repeat;
-  return {draft: {...read, date, repeat}, parts};
-}
-
-/** Marks all of the title as text, so that only what is added is read. */
-export function keepTitleAsText(
+/** A title is one line. Several pasted ones are kept, to be offered as tasks. */
+export function typeTitle(
   state: EditorState,
+  text: string,
   context: ReadingContext,
 ): EditorState {
-  const found = readEditor(state, context).parts.map(part => part.text);
-  const fresh = found.filter(text => !state.ignored.includes(text));
-  return fresh.length > 0
-    ? keepTitleAsText(
-        {...state, ignored: [...state.ignored, ...fresh]},
-        context,
-      )
-    : state;
+  const lines = hasLineBreak(text)
+    ? readLines(text).map(each => each.text)
+    : [];
+  const line = hasLineBreak(text) ? lines.join(' ') : text;
+  const title = line.length > LONGEST_READ ? line.replace(/\s+/g, ' ') : line;
+  const present = atPresent(state, context);
+  // If the day has just turned, the old parts have left the title.
+  const settled = present.draft.title !== state.draft.title;
+  const added = title.startsWith(state.draft.title)
+    ? present.draft.title + title.slice(state.draft.title.length)
+    : title;
+  return {
+    ...present,
+    pasted: state.isNew && lines.length > 1 ? lines : [],
+    draft: {...present.draft, title: settled ? added : title},
+  };
 }
 
-const fieldsOf = (parts: readonly QuickPart[]) =>
-  parts
-    .flatMap(part => Object.keys(part.fields))
-    .map(field => (field === 'recurrence' ? 'repeat' : field));
+/** What a change implies for the other fields. */
+function withConsequences(
+  {draft, opened}: EditorState,
+  change: Partial<TaskDraft>,
+): TaskDraft {
+  const next = {...draft, ...change};
+  const ownRepeat = !sameRepeat(draft.repeat, opened.repeat);
+  if (change.projectId !== undefined && change.projectId !== draft.projectId) {
+    next.assigneeId = null;
+  }
+  if (change.date && ownRepeat && change.repeat === undefined) {
+    next.repeat = followingDate(draft, change.date);
+  }
+  if (change.date || change.repeat) {
+    next.later = change.later ?? false;
+  }
+  if (next.later && ownRepeat) {
+    next.repeat = opened.repeat;
+    next.untilDate = opened.untilDate;
+  }
+  return {...next, untilDate: next.repeat && next.untilDate};
+}
 
 /**
  * Sets fields by hand. If the title's syntax sets one of them too, the syntax
@@ -109,32 +93,37 @@ export function changeFields(
   change: Partial<TaskDraft>,
   context: ReadingContext,
 ): EditorState {
-  const reading = readEditor(state, context);
-  let {invalid} = state;
-  if ('offsetMin' in change || 'anchorMode' in change) {
-    invalid = {...invalid, offsetMin: null};
-  }
-  if ('durationMin' in change) {
-    invalid = {...invalid, durationMin: null};
-  }
-  const leavesProject =
-    'projectId' in change && change.projectId !== reading.draft.projectId;
-  const fields = {...(leavesProject && {assigneeId: null}), ...change};
-  const implied = reading.draft.date === state.draft.date ? [] : ['date'];
-  return [...fieldsOf(reading.parts), ...implied].some(field => field in change)
-    ? keepTitleAsText(
-        {...state, invalid, draft: {...reading.draft, ...fields}},
-        context,
-      )
-    : {...state, invalid, draft: {...state.draft, ...fields}};
+  const {draft, parts} = readEditor(state, context);
+  const typed = fieldsSetBy(parts);
+  const contested = [
+    ...typed,
+    ...(draft.date === state.draft.date ? [] : ['date']),
+    ...(draft.later && typed.includes('later') ? ['date', 'repeat'] : []),
+  ];
+  const base = contested.some(field => field in change)
+    ? settleSyntax(state, context)
+    : state;
+  const {offsetMin, durationMin} = state.invalid;
+  return {
+    ...base,
+    draft: withConsequences(base, change),
+    remindsByDefault: base.remindsByDefault && !('reminderMin' in change),
+    invalid: {
+      offsetMin:
+        'offsetMin' in change || 'anchorMode' in change ? null : offsetMin,
+      durationMin: 'durationMin' in change ? null : durationMin,
+    },
+  };
 }
 
 export const REUSED_FIELDS = [
   'anchorPrayer',
   'anchorMode',
+  'anchorPoint',
   'offsetMin',
   'fixedTime',
   'durationMin',
+  'canPrayDuring',
   'projectId',
 ] as const;
 
@@ -144,15 +133,10 @@ export function reuseTask(
   earlier: Task,
   context: ReadingContext,
 ): EditorState {
-  const {parts} = readEditor(state, context);
-  const typed = Object.assign({}, ...parts.map(part => part.fields));
-  const draft = {
-    ...state.draft,
-    ...pick(earlier, REUSED_FIELDS),
-    ...typed,
-    title: earlier.title,
-  };
-  return keepTitleAsText({...state, draft}, context);
+  const habits = {...state.draft, ...pick(earlier, REUSED_FIELDS)};
+  const settled = settleSyntax({...state, draft: habits}, context);
+  const draft = {...settled.draft, title: earlier.title};
+  return keepTitleAsText({...settled, draft}, context);
 }
 
 /** The draft as Save stores it, with the half-typed item and no blank ones. */
@@ -161,19 +145,20 @@ export function finishDraft(
   nextItem: string,
   newId: () => string,
 ): TaskDraft {
-  const items = nextItem.trim()
-    ? [...draft.checklist, {id: newId(), text: nextItem, done: false}]
-    : draft.checklist;
-  const checklist = items
+  const added = readLines(nextItem).map(line => ({...line, id: newId()}));
+  const checklist = [...draft.checklist, ...added]
     .map(item => ({...item, text: item.text.trim()}))
     .filter(item => item.text);
   return {...draft, checklist};
 }
 
 const sameValues = (a: TaskDraft, b: TaskDraft) =>
+  !changesSchedule(a, b) &&
   (Object.keys(a) as (keyof TaskDraft)[]).every(
     key =>
-      a[key] === b[key] || JSON.stringify(a[key]) === JSON.stringify(b[key]),
+      key === 'repeat' ||
+      a[key] === b[key] ||
+      JSON.stringify(a[key]) === JSON.stringify(b[key]),
   );
 
 export function hasChanges({
@@ -200,28 +185,56 @@ export function changesOnlyTicks(draft: TaskDraft, opened: TaskDraft): boolean {
   return sameValues(unticked(draft), unticked(opened));
 }
 
-export type FieldName =
-  'title' | 'offsetMin' | 'durationMin' | 'checklist' | 'notes';
+/** The rule that a draft's series would have. */
+export const scheduleOf = <T extends Pick<TaskDraft, 'repeat' | 'date'>>(
+  draft: T,
+): T => ({
+  ...draft,
+  date: draft.repeat ? startOf(draft.repeat, draft.date) : draft.date,
+});
 
-export const isItemTooLong = (text: string) =>
-  text.trim() !== '' &&
-  !checklistItemSchema.shape.text.safeParse(text.trim()).success;
+/** Whether a repeat that was chosen just now ends before its first date. */
+export function hasNoDate(
+  draft: TaskDraft,
+  opened: TaskDraft,
+  hijriShift: number,
+): boolean {
+  return (
+    draft.repeat !== null &&
+    changesSchedule(draft, opened) &&
+    nextDate(scheduleOf(draft), draft.date, hijriShift) === null
+  );
+}
+
+export type FieldName =
+  | 'title'
+  | 'offsetMin'
+  | 'durationMin'
+  | 'repeat'
+  | 'checklistItem'
+  | 'nextItem'
+  | 'notes';
+
+export const isTitleValid = (title: string) =>
+  taskSchema.shape.title.safeParse(title).success;
 
 /** The fields that keep a draft from being saved, in the form's order. */
 export function faultyFields(
   draft: TaskDraft,
-  {invalid, nextItem}: EditorState,
+  {invalid, nextItem, opened}: EditorState,
+  hijriShift: number,
 ): FieldName[] {
-  const texts = [
-    ...draft.checklist.map(item => item.text),
-    ...nextItem.split('\n'),
-  ].filter(text => text.trim());
+  const items = draft.checklist.filter(item => item.text.trim());
+  const lines = readLines(nextItem);
   const faults: Record<FieldName, boolean> = {
-    title: !taskSchema.shape.title.safeParse(draft.title).success,
-    offsetMin: draft.anchorMode === 'offset' && invalid.offsetMin !== null,
+    title: !isTitleValid(draft.title),
+    offsetMin: hasOffset(draft) && invalid.offsetMin !== null,
     durationMin: invalid.durationMin !== null,
-    checklist:
-      texts.length > TASK_LIMITS.checklistItems || texts.some(isItemTooLong),
+    repeat: hasNoDate(draft, opened, hijriShift),
+    checklistItem: items.some(item => isItemTooLong(item.text)),
+    nextItem:
+      items.length + lines.length > TASK_LIMITS.checklistItems ||
+      lines.some(line => isItemTooLong(line.text)),
     notes: !taskSchema.shape.notes.safeParse(draft.notes).success,
   };
   return (Object.keys(faults) as FieldName[]).filter(name => faults[name]);

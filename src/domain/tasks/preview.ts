@@ -1,57 +1,139 @@
-import {PRAYERS} from '../../model/basics';
-import type {Task} from '../../model/task';
+import type {IsoDate} from '../../model/basics';
+import type {Task, Timing} from '../../model/task';
+import type {Almanac} from '../prayer/prayerDay';
+import {pinnedStart} from '../schedule/anchors';
+import type {
+  Block,
+  DayLayout,
+  LayoutInput,
+  PlacedItem,
+} from '../schedule/dayLayout';
+import {itemsOf, layOutDay, noRoomOf} from '../schedule/layOutDay';
+import {withLivedTime} from '../schedule/livedTime';
 import {
-  itemsOf,
-  layOutDay,
-  type DayLayout,
-  type LayoutInput,
-  type PlacedItem,
-} from '../schedule/layOutDay';
+  layoutInput,
+  type DayRows,
+  type PlanContext,
+} from '../schedule/planDays';
 import type {TaskView} from '../series/recurrence';
-import {applyDraft, type EditContext, type TaskFields} from './draft';
+import {takesPlaceOf} from '../series/saveChanges';
+import {addDays} from '../time/dates';
+import type {EditContext} from './draft';
+
+/** The days around the task that is being edited. */
+export interface Surroundings extends EditContext {
+  inputOn(date: IsoDate): LayoutInput;
+}
+
+/** `rowsFor` gives the rows that hold a date. */
+export function surroundingsOf(
+  rowsFor: (date: IsoDate) => DayRows,
+  context: PlanContext,
+  now: number,
+): Surroundings {
+  const inputs = new Map<IsoDate, LayoutInput>();
+  return {
+    now,
+    almanac: context.almanac,
+    inputOn(date) {
+      const input =
+        inputs.get(date) ??
+        withLivedTime(
+          layoutInput({...rowsFor(date), checklistItem: []}, date, context),
+          now,
+        );
+      inputs.set(date, input);
+      return input;
+    },
+  };
+}
+
+/** The same days without a series, whose dates are about to change. */
+export function withoutSeries(around: Surroundings, seriesId: string) {
+  const stays = ({task}: TaskView) =>
+    task.seriesId !== seriesId || task.status === 'done';
+  return {
+    ...around,
+    inputOn(date: IsoDate) {
+      const input = around.inputOn(date);
+      return {...input, tasks: input.tasks.filter(stays)};
+    },
+  };
+}
 
 /** A day as it would be with one task changed. */
 export interface Preview {
   layout: DayLayout;
-  item: PlacedItem;
+  block: Block;
+  /** Null if its window has no room for it. */
+  item: PlacedItem | null;
 }
 
-/** Null if the task does not fall on the day. */
-export function previewTask(input: LayoutInput, task: Task): Preview | null {
-  const others = input.tasks.filter(view => view.task.id !== task.id);
+export interface Outlook extends Preview {
+  /** The titles of other tasks that no longer fit, only because of this one. */
+  displaced: string[];
+  past: boolean;
+}
+
+/** The Fajr-to-Fajr day that a task starts in. */
+export function standingDate(task: Timing, almanac: Almanac): IsoDate {
+  const day = almanac(task.date);
+  const start = pinnedStart(day, task) ?? Infinity;
+  return start < day.windows.fajr.adhan ? addDays(task.date, -1) : task.date;
+}
+
+const othersIn = ({tasks}: LayoutInput, task: Task) =>
+  tasks.filter(view => view.task.id !== task.id && !takesPlaceOf(task, view));
+
+export const layoutWithout = (input: LayoutInput, task: Task) =>
+  layOutDay({...input, tasks: othersIn(input, task)});
+
+export function previewTask(input: LayoutInput, task: Task): Preview {
   const layout = layOutDay({
     ...input,
-    tasks: [...others, {task, checklist: [], stored: true}],
+    tasks: [...othersIn(input, task), {task, checklist: [], stored: true}],
   });
-  const item = itemsOf(layout).find(each => each.id === task.id);
-  return item ? {layout, item} : null;
+  const item = itemsOf(layout).find(each => each.id === task.id) ?? null;
+  return {
+    layout,
+    item,
+    block: layout.blocks[item?.prayer ?? task.anchorPrayer],
+  };
 }
 
-export const fits = ({overrunMin, overlap}: PlacedItem) =>
-  overrunMin === 0 && overlap === null;
+const misfitsIn = (layout: DayLayout) => [
+  ...itemsOf(layout).filter(item => item.overrunMin > 0),
+  ...noRoomOf(layout).map(view => view.task),
+];
 
-/**
- * Where a carried-over task goes today: its own place if that is still ahead
- * and has room, else the first window from now on that has.
- */
-export function placeToday(
-  view: TaskView,
-  input: LayoutInput,
-  context: EditContext,
-): Partial<TaskFields> {
-  const {date, windows} = input.day;
-  const ahead = PRAYERS.filter(prayer => windows[prayer].end > context.now);
-  const elsewhere = ahead.map(anchorPrayer => ({
-    date,
-    anchorPrayer,
-    anchorMode: 'window' as const,
-  }));
-  const suits = (move: Partial<TaskFields>) => {
-    const item = previewTask(
-      input,
-      applyDraft(view.task, {...view.task, ...move}, context),
-    )?.item;
-    return item && item.start >= context.now && fits(item);
+export function outlookOf(task: Task, around: Surroundings): Outlook {
+  const input = around.inputOn(standingDate(task, around.almanac));
+  const preview = previewTask(input, task);
+  const misfits = misfitsIn(preview.layout).filter(({id}) => id !== task.id);
+  const before =
+    misfits.length > 0 ? misfitsIn(layoutWithout(input, task)) : [];
+  const idsBefore = new Set(before.map(each => each.id));
+  const end = preview.item?.end ?? preview.block.window.end;
+  return {
+    ...preview,
+    displaced: misfits
+      .filter(each => !idsBefore.has(each.id))
+      .map(each => each.title),
+    past: task.status === 'open' && end <= around.now,
   };
-  return [{date}, ...elsewhere].find(suits) ?? elsewhere[0] ?? {date};
+}
+
+/** Whether it has a time that is ahead, and troubles nothing. */
+export const fits = ({item, displaced, past}: Outlook) =>
+  item !== null &&
+  !past &&
+  displaced.length === 0 &&
+  item.noTimeFor.length === 0 &&
+  item.overrunMin === 0 &&
+  item.overlap === null;
+
+/** What comes just before and just after the task in its block. */
+export function neighboursOf({block: {items}, item}: Preview) {
+  const at = item ? items.indexOf(item) : NaN;
+  return {before: items[at - 1]?.title, after: items[at + 1]?.title};
 }

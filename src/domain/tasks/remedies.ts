@@ -1,178 +1,175 @@
 import type {Instant, IsoDate} from '../../model/basics';
-import type {Repeat} from '../../model/repeat';
-import {TASK_LIMITS, type Task, type Timing} from '../../model/task';
-import {windowAfter, type PrayerWindow} from '../prayer/prayerDay';
+import type {Task} from '../../model/task';
+import {windowAfter, windowAt, type PrayerWindow} from '../prayer/prayerDay';
+import type {PlacedItem, PrayerSlot} from '../schedule/dayLayout';
+import {lengthOf, type Span} from '../schedule/spans';
+import {MINUTE, minutesBetween} from '../time/dates';
+import {applyDraft, nextDateAhead, type TaskFields} from './draft';
 import {
-  itemsOf,
-  layOutDay,
-  type LayoutInput,
-  type PlacedItem,
-} from '../schedule/layOutDay';
-import {lengthOf} from '../schedule/spans';
-import {MINUTE, addDays, minutesBetween} from '../time/dates';
-import {clockAt, dateAt} from '../time/zones';
-import {applyDraft, homeWindow, type EditContext} from './draft';
-import {fits, previewTask, type Preview} from './preview';
+  fits,
+  layoutWithout,
+  outlookOf,
+  type Outlook,
+  type Preview,
+  type Surroundings,
+} from './preview';
+import {STEP_MIN, timingAt} from './timing';
 
-export const STEP_MIN = 5;
 const WINDOWS_TRIED = 5;
-const FORECAST_DAYS = 366;
+/** Each try lays out a day. */
+const TRIES_OF_A_KIND = 6;
 
-/** The days around the task that is being edited. */
-export interface Surroundings extends EditContext {
-  inputOn(date: IsoDate): LayoutInput;
-}
-
-export interface Outlook extends Preview {
-  /** Other tasks that overrun only because of this one. */
-  displaced: PlacedItem[];
-}
-
-function layoutWithout(task: Task, input: LayoutInput) {
-  return layOutDay({
-    ...input,
-    tasks: input.tasks.filter(view => view.task.id !== task.id),
-  });
-}
-
-export function outlookOf(
-  task: Task,
-  {almanac, inputOn}: Surroundings,
-): Outlook | null {
-  const input = inputOn(homeWindow(task, almanac).date);
-  const preview = previewTask(input, task);
-  const late = preview
-    ? itemsOf(preview.layout).filter(
-        item => item.overrunMin > 0 && item.id !== task.id,
-      )
-    : [];
-  const before = late.length > 0 ? itemsOf(layoutWithout(task, input)) : [];
-  const displaced = late.filter(item =>
-    before.some(was => was.id === item.id && was.overrunMin === 0),
-  );
-  return preview && {...preview, displaced};
-}
-
-/** The timing that starts a task at an instant, by its prayer if it can. */
-export function timingAt(
-  task: Timing,
-  window: PrayerWindow,
-  start: Instant,
-  timeZone: string,
-): Partial<Timing> {
-  const offsetMin = minutesBetween(window.adhan, start);
-  return task.anchorMode === 'fixed' || offsetMin > TASK_LIMITS.offsetMin
-    ? {
-        anchorMode: 'fixed',
-        date: dateAt(start, timeZone),
-        fixedTime: clockAt(start, timeZone),
-      }
-    : {
-        anchorMode: 'offset',
-        date: window.date,
-        anchorPrayer: window.prayer,
-        offsetMin,
-      };
-}
+type Change = Partial<TaskFields>;
 
 export interface Remedy {
-  kind: 'start' | 'shorten' | 'window';
-  change: Partial<Timing>;
+  kind: 'day' | 'start' | 'shorten' | 'window' | 'pray';
+  change: Change;
   /** Where the task then stands. */
   item: PlacedItem;
   date: IsoDate;
 }
 
-/** One fix of each kind. Each has been laid out, and troubles no other task. */
-export function remediesFor(
-  task: Task,
-  {item, layout}: Preview,
-  around: Surroundings,
-): Remedy[] {
-  const {window} = layout.blocks[item.prayer];
-  const input = around.inputOn(window.date);
-  const {gaps} = layoutWithout(task, input).blocks[item.prayer];
+const roundDown = (minutes: number) => minutes - (minutes % STEP_MIN);
+const roundUp = (instant: Instant) =>
+  Math.ceil(instant / (STEP_MIN * MINUTE)) * STEP_MIN * MINUTE;
+
+function windowsFrom(first: PrayerWindow, {almanac}: Surroundings) {
+  const windows = [first];
+  while (windows.length <= WINDOWS_TRIED) {
+    windows.push(windowAfter(almanac, windows.at(-1) ?? first));
+  }
+  return windows;
+}
+
+/** The starts that are nearest to `wanted`, one for each gap that is long enough. */
+function startsIn(gaps: Span[], task: Task, wanted: Instant, from: Instant) {
   const length = task.durationMin * MINUTE;
-  const earliest = Math.min(around.now, item.start);
-
-  const starts = gaps
-    .map(gap => ({
-      start: Math.max(gap.start, window.end > around.now ? earliest : 0),
-      end: gap.end,
-    }))
+  return gaps
+    .map(({start, end}) => ({start: Math.max(start, from), end}))
     .filter(gap => lengthOf(gap) >= length)
-    .map(gap => Math.max(gap.start, Math.min(item.start, gap.end - length)))
-    .sort((a, b) => Math.abs(a - item.start) - Math.abs(b - item.start));
+    .map(gap => Math.max(gap.start, Math.min(wanted, gap.end - length)))
+    .sort((a, b) => Math.abs(a - wanted) - Math.abs(b - wanted));
+}
 
+/** The prayers that the task leaves no time for, with their slots. */
+function crowdedOut({layout, item}: Preview) {
+  return (item?.noTimeFor ?? [])
+    .map(prayer => layout.blocks[prayer])
+    .filter(({slot}) => slot.state === 'noTime');
+}
+
+const latestEnd = ({window, slot}: {window: PrayerWindow; slot: PrayerSlot}) =>
+  window.isJumuah
+    ? slot.start
+    : window.lastsUntil - Math.max(MINUTE, lengthOf(slot));
+
+/** The longest that the task can be and still leave time to pray afterwards. */
+export function minutesLeavingTime(preview: Preview): number {
+  const end = Math.min(...crowdedOut(preview).map(latestEnd));
+  return preview.item && end < Infinity
+    ? roundDown(minutesBetween(preview.item.start, end))
+    : 0;
+}
+
+export const isWorthShortening = (task: Task, minutes: number) =>
+  minutes >= Math.max(STEP_MIN, task.durationMin / 2) &&
+  minutes < task.durationMin;
+
+function changesToTry(task: Task, outlook: Outlook, around: Surroundings) {
+  const {now, almanac} = around;
+  const {item, block, past} = outlook;
+  const gapsIn = ({date, prayer}: PrayerWindow) =>
+    layoutWithout(around.inputOn(date), task).blocks[prayer].gaps;
+  const windows = windowsFrom(
+    past ? windowAt(almanac, now) : block.window,
+    around,
+  );
+  const gaps = past ? [] : gapsIn(block.window);
+  const pinned = task.anchorMode !== 'window';
+
+  const afterPrayer = crowdedOut(outlook).map(({slot}) => slot.end);
+  const starts = past
+    ? startsIn(pinned ? windows.flatMap(gapsIn) : [], task, now, roundUp(now))
+    : [
+        ...(item
+          ? startsIn(gaps, task, item.start, Math.min(now, item.start))
+          : []),
+        ...afterPrayer,
+      ];
   const durations = gaps
     .flatMap(gap =>
-      [gap.start, item.start, task.notBefore ?? gap.start].map(from =>
-        minutesBetween(from, gap.end),
+      [gap.start, item?.start ?? now, task.notBefore ?? gap.start].map(from =>
+        roundDown(minutesBetween(from, gap.end)),
       ),
     )
-    .map(minutes => minutes - (minutes % STEP_MIN))
-    .filter(
-      minutes => minutes >= task.durationMin / 2 && minutes < task.durationMin,
-    )
+    .concat(minutesLeavingTime(outlook))
+    .filter(minutes => isWorthShortening(task, minutes))
     .sort((a, b) => b - a);
-
-  const windows = [window];
   // An appointment's time is given, so another window is no remedy for it.
-  while (task.anchorMode !== 'fixed' && windows.length <= WINDOWS_TRIED) {
-    windows.push(windowAfter(around.almanac, windows.at(-1) ?? window));
-  }
+  const elsewhere =
+    task.anchorMode === 'fixed' || (past && pinned)
+      ? []
+      : windows.slice(past ? 0 : 1);
 
-  const candidates: [Remedy['kind'], Partial<Timing>[]][] = [
-    [
-      'start',
-      starts.map(start => timingAt(task, window, start, input.day.timeZone)),
-    ],
+  const tries: [Remedy['kind'], Change[]][] = [
+    ['start', starts.map(start => timingAt(task, start, almanac))],
     ['shorten', [...new Set(durations)].map(durationMin => ({durationMin}))],
     [
       'window',
-      windows
-        .slice(1)
-        .filter(each => each.end > around.now)
-        .map(({date, prayer}) => ({
-          date,
-          anchorPrayer: prayer,
-          anchorMode: 'window',
-        })),
+      elsewhere.map(({date, prayer}) => ({
+        date,
+        anchorPrayer: prayer,
+        anchorMode: 'window',
+        anchorPoint: 'adhan',
+      })),
+    ],
+    ['day', past ? [{date: nextDateAhead(task, around)}] : []],
+    [
+      'pray',
+      task.anchorMode === 'fixed' && item?.noTimeFor.length
+        ? [{canPrayDuring: true}]
+        : [],
     ],
   ];
-  return candidates.flatMap(([kind, changes]) => {
-    for (const change of changes) {
-      const outlook = outlookOf(
-        applyDraft(task, {...task, ...change}, around),
-        around,
-      );
-      if (outlook && fits(outlook.item) && outlook.displaced.length === 0) {
-        return [
-          {kind, change, item: outlook.item, date: outlook.layout.day.date},
-        ];
-      }
-    }
-    return [];
-  });
+  return tries;
 }
 
-/** The first later date on which a series overruns, within a year. */
-export function firstOverrun(
+/** A prayer with no time outweighs an overrun, so ending that is remedy enough. */
+function mends(before: Outlook, after: Outlook): boolean {
+  const hadNoTime = Boolean(before.item?.noTimeFor.length);
+  const overlapMin = ({item}: Outlook) =>
+    item?.overlap?.kind === 'item' ? item.overlap.minutes : 0;
+  return hadNoTime && !after.past
+    ? after.item?.noTimeFor.length === 0 &&
+        overlapMin(after) <= overlapMin(before)
+    : fits(after);
+}
+
+/** One fix of each kind. Each has been laid out, and mends what is wrong. */
+export function remediesFor(
   task: Task,
-  repeat: Repeat | null,
-  {almanac, inputOn}: Surroundings,
-) {
-  const step = repeat?.unit === 'week' ? 7 : 1;
-  for (let days = step; days <= FORECAST_DAYS; days += step) {
-    const later = {...task, date: addDays(task.date, days)};
-    const input = inputOn(homeWindow(later, almanac).date);
-    const tasks = input.tasks.filter(
-      view => !task.seriesId || view.task.seriesId !== task.seriesId,
-    );
-    const item = previewTask({...input, tasks}, later)?.item;
-    if (item && item.overrunMin > 0) {
-      return {date: later.date, prayer: item.prayer};
-    }
-  }
-  return null;
+  outlook: Outlook,
+  around: Surroundings,
+): Remedy[] {
+  const remedies = changesToTry(task, outlook, around).flatMap(
+    ([kind, changes]) => {
+      for (const change of changes.slice(0, TRIES_OF_A_KIND)) {
+        const after = outlookOf(
+          applyDraft(task, {...task, ...change}, around),
+          around,
+        );
+        if (after.item && mends(outlook, after)) {
+          return [
+            {kind, change, item: after.item, date: change.date ?? task.date},
+          ];
+        }
+      }
+      return [];
+    },
+  );
+  const placeOf = ({item}: Remedy) => `${item.start}/${item.end}`;
+  return remedies.filter(
+    (remedy, at) =>
+      remedies.findIndex(each => placeOf(each) === placeOf(remedy)) === at,
+  );
 }

@@ -1,8 +1,12 @@
+import {PRAYERS, type Instant, type Prayer} from '../../model/basics';
 import {TASK_LIMITS, type Timing} from '../../model/task';
-import type {PrayerWindow} from '../prayer/prayerDay';
-import {lengthOf, type Span} from '../schedule/spans';
-import {HOUR, MINUTE, minutesBetween} from '../time/dates';
-import {STEP_MIN, timingAt} from './remedies';
+import type {Almanac} from '../prayer/prayerDay';
+import {momentOf} from '../schedule/anchors';
+import {itemsOf} from '../schedule/layOutDay';
+import {lengthOf, overlapOf, type Span} from '../schedule/spans';
+import {HOUR, MINUTE} from '../time/dates';
+import type {Preview} from './preview';
+import {STEP_MIN, timingAt} from './timing';
 
 /** In a longer stretch a short task would be too thin to see or to grab. */
 const WIDEST = 3.5 * HOUR;
@@ -13,37 +17,92 @@ const clamp = (value: number, low: number, high: number) =>
 const snap = (minutes: number) => Math.round(minutes / STEP_MIN) * STEP_MIN;
 
 /** The stretch that the timeline shows: the window, or its part near the task. */
-export function stretchFor(window: PrayerWindow, item: Span): Span {
-  const whole = {start: window.adhan, end: Math.max(window.end, item.end)};
+export function stretchFor({block: {window}, item}: Preview): Span {
+  const near = item ?? {start: window.adhan, end: window.adhan};
+  const whole = {start: window.adhan, end: Math.max(window.end, near.end)};
   const length = Math.max(
     WIDEST,
-    Math.ceil((lengthOf(item) * 2) / HOUR) * HOUR,
+    Math.ceil((lengthOf(near) * 2) / HOUR) * HOUR,
   );
   if (lengthOf(whole) <= length * 1.25) {
     return whole;
   }
   const centred =
-    Math.round((item.start + item.end - length) / 2 / ROUND) * ROUND;
+    Math.round((near.start + near.end - length) / 2 / ROUND) * ROUND;
   const start = clamp(centred, whole.start, whole.end - length);
   return {start, end: start + length};
 }
 
-/** A drag's result, in steps from the adhan or on the clock's five minutes. */
+/** Where an instant lies in a stretch, from 0 to 1. */
+export const shareOf = (stretch: Span, instant: Instant) =>
+  clamp((instant - stretch.start) / lengthOf(stretch), 0, 1);
+
+/** What the timeline draws besides the task itself. */
+export function sceneOf({layout, item}: Preview, stretch: Span) {
+  const shows = (span: Span) => overlapOf(span, stretch) > 0;
+  const {day, blocks, overnight} = layout;
+  return {
+    sleep: day.sleep.filter(shows),
+    slots: PRAYERS.map(prayer => blocks[prayer].slot).filter(
+      slot => slot.state !== 'noTime' && shows(slot),
+    ),
+    others: [...overnight, ...itemsOf(layout)].filter(
+      each => each !== item && shows(each),
+    ),
+  };
+}
+
+/** A labelled place on the axis: an adhan, or an end of the stretch. */
+export interface AxisMark {
+  at: Instant;
+  prayer: Prayer | null;
+  /** False where its label would cover another. */
+  labelled: boolean;
+}
+
+/** `labelShare` is the part of the axis that a prayer's label takes up. */
+export function axisOf(
+  {layout: {day}}: Preview,
+  stretch: Span,
+  labelShare: number,
+): AxisMark[] {
+  const adhans = [
+    ...PRAYERS.map(prayer => ({prayer, at: day.windows[prayer].adhan})),
+    {prayer: 'fajr' as const, at: day.windows.isha.end},
+  ].filter(({at}) => at >= stretch.start && at <= stretch.end);
+  const ends = [stretch.start, stretch.end]
+    .filter(end => !adhans.some(({at}) => at === end))
+    .map(at => ({prayer: null, at}));
+  // A label slides from starting at its mark to ending there.
+  function labelSpan({at, prayer}: Omit<AxisMark, 'labelled'>): Span {
+    const width = prayer ? labelShare : labelShare / 2;
+    const start = shareOf(stretch, at) * (1 - width);
+    return {start, end: start + width};
+  }
+  const marks: AxisMark[] = [];
+  for (const mark of [...adhans, ...ends]) {
+    const labelled = marks.every(
+      other =>
+        !other.labelled || overlapOf(labelSpan(other), labelSpan(mark)) === 0,
+    );
+    marks.push({...mark, labelled});
+  }
+  return marks.sort((a, b) => a.at - b.at);
+}
+
+/** A drag's result, in steps from the task's moment or on the clock's five minutes. */
 export function movedBy(
   task: Timing,
-  window: PrayerWindow,
-  item: Span,
+  {block: {window}, item}: Preview,
   minutes: number,
-  timeZone: string,
-) {
-  const wanted = item.start + minutes * MINUTE;
-  const onClock =
-    task.anchorMode === 'fixed' ||
-    minutesBetween(window.adhan, wanted) > TASK_LIMITS.offsetMin;
-  const origin = onClock ? 0 : window.adhan;
+  almanac: Almanac,
+): Partial<Timing> {
+  const wanted = (item?.start ?? window.adhan) + minutes * MINUTE;
+  const origin =
+    task.anchorMode === 'fixed' ? 0 : momentOf(almanac(task.date), task);
   const start = origin + snap((wanted - origin) / MINUTE) * MINUTE;
   const last = Math.max(window.adhan, window.end - STEP_MIN * MINUTE);
-  return timingAt(task, window, clamp(start, window.adhan, last), timeZone);
+  return timingAt(task, clamp(start, window.adhan, last), almanac);
 }
 
 export function resizedBy(task: Timing, minutes: number): Partial<Timing> {

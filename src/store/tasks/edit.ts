@@ -1,33 +1,13 @@
-import {isJoined} from '../../domain/access';
-import {
-  endSeries,
-  ownDaysAfter,
-  type OwnDays,
-} from '../../domain/series/endSeries';
-import {occurrenceId} from '../../domain/series/recurrence';
-import {
-  changesSchedule,
-  saveAsLast,
-  saveFollowing,
-  saveOne,
-  takesPlaceOf,
-} from '../../domain/series/saveChanges';
-import {
-  dropTask,
-  isSettled,
-  type Edit,
-  type TimedView,
-} from '../../domain/series/series';
-import {startSeries} from '../../domain/series/startSeries';
-import {applyDraft, rebaseDraft} from '../../domain/tasks/draft';
-import {deleteTask} from '../../domain/tasks/taskChanges';
+import {ownDaysAfter, type OwnDays} from '../../domain/series/endSeries';
+import {endsSeries} from '../../domain/series/saveChanges';
+import type {Edit, TimedView} from '../../domain/series/series';
+import {applyDraft, draftOf, rebaseDraft} from '../../domain/tasks/draft';
 import {i18n} from '../../i18n';
-import type {Instant, IsoDate} from '../../model/basics';
 import type {Change} from '../../model/change';
 import type {TaskDraft} from '../../model/editorState';
+import type {Task} from '../../model/task';
 import type {Reader} from '../../services/db/engine/reader';
-import {findTask} from '../../services/db/queries/dayQueries';
-import {loadEntriesOf, loadSeries} from '../../services/db/queries/taskQueries';
+import {findWithSchedule} from '../../services/db/queries/taskQueries';
 import {holdLivedTime} from '../day/holdLivedTime';
 import type {AppState, AppThunk} from '../index';
 import {
@@ -37,13 +17,18 @@ import {
   selectToday,
 } from '../selectors';
 import {showToast} from '../toast/slice';
-import {stopTimerOn} from '../tracking/stopTimer';
-import {write} from '../write';
 import {writeIfAllowed} from '../writes/writeIfAllowed';
+import {
+  findTimed,
+  inSeries,
+  leavesJoinedProject,
+  planRemoval,
+  planSave,
+  type Scope,
+} from './editPlan';
 import {undoOf} from './editUndo';
 
-/** Which occurrences of a series an edit reaches. */
-export type Scope = 'one' | 'following';
+export type {Scope};
 
 export function editContext(state: AppState) {
   const almanac = selectAlmanac(state);
@@ -53,57 +38,28 @@ export function editContext(state: AppState) {
   return {almanac, now: selectNow(state), today: selectToday(state)};
 }
 
-async function findTimed(read: Reader, id: string): Promise<TimedView | null> {
-  const view = await findTask(read, id);
-  return view && {...view, entries: await loadEntriesOf(read, [id])};
-}
-
-/** An occurrence in its series; null for a one-off task. */
-async function inSeries(read: Reader, view: TimedView | null, date?: IsoDate) {
-  const {seriesId, occurrenceDate: slot} = view?.task ?? {};
-  if (!view || !seriesId || !slot) {
-    return null;
-  }
-  const [since = slot] = [slot, view.task.date, date ?? slot].sort();
-  return {
-    opened: {...view, slot, deleted: false},
-    series: await loadSeries(read, seriesId, since),
+/** Stores a plan's changes, unless it refuses. With `doneText`, it offers Undo. */
+const writeEdit =
+  (
+    plan: (read: Reader) => Promise<Change[] | false>,
+    doneText?: string,
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    let undo: Change[] = [];
+    const outcome = await dispatch(
+      writeIfAllowed(async read => {
+        const changes = await plan(read);
+        undo = changes && doneText ? await undoOf(read, changes) : [];
+        return changes && holdLivedTime(read, getState(), changes);
+      }),
+    );
+    if (outcome === 'refused') {
+      dispatch(showToast({text: i18n.t('editor.ownerOnly'), isError: true}));
+    } else if (outcome === 'saved' && doneText && undo.length > 0) {
+      dispatch(showToast({text: doneText, undo}));
+    }
+    return outcome === 'saved';
   };
-}
-
-/** Also stops the timer, if the changes delete the task that it runs on. */
-async function withStoppedTimer(read: Reader, changes: Change[], at: Instant) {
-  const deleted = changes
-    .filter(({kind, set}) => kind === 'task' && set.deleted)
-    .map(change => change.id);
-  const running = (await loadEntriesOf(read, deleted)).find(
-    entry => entry.end === null,
-  );
-  return running
-    ? [...changes, ...(await stopTimerOn(read, running.taskId, at))]
-    : changes;
-}
-
-async function saveAlone(read: Reader, edit: Edit): Promise<Change[]> {
-  const {seriesId, date} = edit.after;
-  const resident =
-    seriesId && date !== edit.view?.task.date && !edit.after.later
-      ? await findTask(read, occurrenceId(seriesId, date))
-      : null;
-  return resident && takesPlaceOf(edit.after, resident)
-    ? [...saveOne(edit), ...deleteTask(resident)]
-    : saveOne(edit);
-}
-
-async function leavesJoinedProject(
-  read: Reader,
-  state: AppState,
-  {view, after}: Edit,
-) {
-  const id = view?.task.projectId;
-  const left = id && id !== after.projectId && (await read.find('project', id));
-  return left ? isJoined(left, selectAccess(state)) : false;
-}
 
 export interface SaveRequest {
   /** A new task's id is chosen beforehand, so saving twice makes one task. */
@@ -115,71 +71,87 @@ export interface SaveRequest {
   ownDays?: OwnDays;
 }
 
+/** `lateness` makes a new task that many milliseconds younger. */
+const editOf =
+  (
+    {id, draft: typed, opened}: Omit<SaveRequest, 'scope'>,
+    view: TimedView | null,
+    lateness = 0,
+  ): AppThunk<Edit> =>
+  (_dispatch, getState, {newId, now}) => {
+    const context = editContext(getState());
+    const draft = view ? rebaseDraft(typed, opened, view) : typed;
+    const original = view?.task ?? {id, createdAt: now() + lateness};
+    return {
+      view,
+      after: applyDraft(original, draft, context),
+      draft,
+      opened,
+      now: now(),
+      today: context.today,
+      hijriShift: getState().settings.hijriShift,
+      newId,
+    };
+  };
+
 export const saveTask =
-  ({
-    id,
-    draft: typed,
-    opened,
-    scope,
-    ownDays = 'keep',
-  }: SaveRequest): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, {newId, now}) => {
-    let undo: Change[] | undefined;
-
-    async function changesFor(read: Reader, edit: Edit) {
-      const {view, draft} = edit;
-      if (!view?.task.seriesId) {
-        return draft.repeat ? startSeries(edit, draft.repeat) : saveOne(edit);
-      }
-      const reachesSeries =
-        scope === 'following' || changesSchedule(draft, opened);
-      const found = reachesSeries && (await inSeries(read, view, draft.date));
-      if (!found) {
-        return saveAlone(read, edit);
-      }
-      if (draft.repeat || !opened.repeat) {
-        return saveFollowing(edit, found.opened, found.series);
-      }
-      const ending = saveAsLast(edit, found.opened, found.series, ownDays);
-      const changes = await withStoppedTimer(read, ending, now());
-      undo = await undoOf(read, changes);
-      return changes;
+  (request: SaveRequest, doneText?: string): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const {id, draft, opened, scope, ownDays = 'keep'} = request;
+    async function plan(read: Reader) {
+      const edit = dispatch(editOf(request, await findTimed(read, id)));
+      const refused = await leavesJoinedProject(
+        read,
+        edit,
+        selectAccess(getState()),
+      );
+      return !refused && planSave(read, edit, scope, ownDays);
     }
+    const ended = endsSeries(draft, opened)
+      ? i18n.t('editor.seriesEnded')
+      : undefined;
+    return dispatch(writeEdit(plan, doneText ?? ended));
+  };
 
-    const outcome = await dispatch(
-      writeIfAllowed(async read => {
-        const state = getState();
-        const context = editContext(state);
-        const view = await findTimed(read, id);
-        const draft = view ? rebaseDraft(typed, opened, view) : typed;
-        const original = view?.task ?? {id, createdAt: now()};
-        const edit = {
-          view,
-          after: applyDraft(original, draft, context),
-          draft,
-          opened,
-          now: now(),
-          today: context.today,
-          hijriShift: state.settings.hijriShift,
-          newId,
-        };
-        return (
-          !(await leavesJoinedProject(read, state, edit)) &&
-          holdLivedTime(read, state, await changesFor(read, edit))
-        );
-      }),
+/** Changes a series from one of its occurrences on, and offers to undo that. */
+export const changeFollowing =
+  (
+    id: string,
+    fields: Partial<TaskDraft>,
+    doneText: string,
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {repository}) => {
+    const found = await repository.read(read => findWithSchedule(read, id));
+    if (!found) {
+      return false;
+    }
+    const opened = draftOf(found.view, found.repeat, found.untilDate);
+    const draft = {...opened, ...fields};
+    return dispatch(
+      saveTask({id, opened, draft, scope: 'following'}, doneText),
     );
-    if (outcome === 'refused') {
-      dispatch(showToast({text: i18n.t('editor.ownerOnly'), isError: true}));
-    } else if (outcome === 'saved' && undo) {
-      dispatch(showToast({text: i18n.t('editor.seriesEnded'), undo}));
+  };
+
+/** Saves several new tasks as one write, and offers to undo that. */
+export const addTasks =
+  (drafts: readonly TaskDraft[]): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {newId}) => {
+    async function plan(read: Reader) {
+      // Window tasks line up by age, so they keep the order of their lines.
+      const edits = drafts.map((draft, at) =>
+        dispatch(editOf({id: newId(), draft, opened: draft}, null, at)),
+      );
+      const changes = edits.map(edit => planSave(read, edit, 'one', 'keep'));
+      return (await Promise.all(changes)).flat();
     }
-    return outcome === 'saved';
+    return dispatch(
+      writeEdit(plan, i18n.t('editor.tasksSaved', {count: drafts.length})),
+    );
   };
 
 /** The days that ending a series at this occurrence has to ask about. */
 export const findOwnDays =
-  (id: string): AppThunk<Promise<ReturnType<typeof ownDaysAfter>>> =>
+  (id: string): AppThunk<Promise<Task[]>> =>
   (_dispatch, _getState, {repository}) =>
     repository.read(async read => {
       const found = await inSeries(read, await findTimed(read, id));
@@ -193,23 +165,13 @@ export const removeTask =
     scope: Scope,
     ownDays: OwnDays = 'keep',
   ): AppThunk<Promise<boolean>> =>
-  (dispatch, getState, {now}) =>
+  (dispatch, _getState, {now}) =>
     dispatch(
-      write(async read => {
-        const view = await findTimed(read, id);
-        if (!view) {
-          return [];
-        }
-        const found = scope === 'following' && (await inSeries(read, view));
-        const deletions = found
-          ? [
-              ...endSeries(found.series, view.task, ownDays),
-              ...(view.stored && !isSettled(view) ? dropTask(view) : []),
-            ]
-          : dropTask(view);
-        const changes = await withStoppedTimer(read, deletions, now());
-        const text = i18n.t(found ? 'editor.seriesEnded' : 'task.deleted');
-        dispatch(showToast({text, undo: await undoOf(read, changes)}));
-        return holdLivedTime(read, getState(), changes);
-      }),
+      writeEdit(
+        async read => {
+          const view = await findTimed(read, id);
+          return view ? planRemoval(read, view, scope, ownDays, now()) : [];
+        },
+        i18n.t(scope === 'one' ? 'task.deleted' : 'editor.seriesEnded'),
+      ),
     );

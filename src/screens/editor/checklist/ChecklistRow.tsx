@@ -1,20 +1,15 @@
-import {memo, useRef, useState, type Ref} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {Platform, TextInput, View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {IconButton} from '../../../components/basics/IconButton';
-import {Labelled} from '../../../components/forms/Labelled';
 import {Touch} from '../../../components/basics/Touch';
+import {Labelled} from '../../../components/forms/Labelled';
+import {isItemTooLong} from '../../../domain/tasks/checklist';
 import type {DraftItem} from '../../../domain/tasks/draft';
-import {isItemTooLong} from '../../../domain/tasks/editorState';
 import {TASK_LIMITS} from '../../../model/task';
 import {TOUCH, radius, softShadow, sora, themedStyles} from '../../../theme';
-import type {ItemActions} from './useChecklist';
+import type {ItemActions} from './itemActions';
 
 interface ChecklistRowProps {
   item: DraftItem;
@@ -22,58 +17,47 @@ interface ChecklistRowProps {
   /** The row that last had the focus shows its delete button. */
   active: boolean;
   autoFocus: boolean;
-  inputRef?: Ref<TextInput>;
+  /** How far it is being dragged. */
+  liftedBy?: number;
   actions: ItemActions;
+  inputRef?(input: TextInput | null): void;
+  onFocus(id: string): void;
+  onMenu(id: string): void;
+  onHeight(id: string, height: number): void;
 }
 
-export const ChecklistRow = memo(function Row({
-  item: {id, text, done},
-  number,
-  active,
-  autoFocus,
-  inputRef,
-  actions,
-}: ChecklistRowProps) {
+function Row(props: ChecklistRowProps) {
+  const {
+    item,
+    number,
+    active,
+    autoFocus,
+    liftedBy,
+    actions,
+    inputRef,
+    onFocus,
+    onMenu,
+    onHeight,
+  } = props;
+  const {id, text, done} = item;
   const {t} = useTranslation();
   const styles = useRowStyles();
-  const [lifted, setLifted] = useState(false);
-  const dragged = useRef(false);
-  const grabbedAt = useRef(0);
-  const distance = useSharedValue(0);
-  const following = useAnimatedStyle(
-    () => ({transform: [{translateY: distance.value}]}),
-    [distance],
-  );
-  const pan = usePanGesture({
-    runOnJS: true,
-    minDistance: 4,
-    onBegin: event => {
-      dragged.current = false;
-      grabbedAt.current = event.absoluteY;
-    },
-    onActivate: () => {
-      dragged.current = true;
-      setLifted(true);
-    },
-    onUpdate: event => distance.set(event.absoluteY - grabbedAt.current),
-    onDeactivate: event => {
-      actions.drop(
-        id,
-        event.canceled ? 0 : event.absoluteY - grabbedAt.current,
-      );
-      distance.set(0);
-      setLifted(false);
-    },
-  });
+  const size = {limit: TASK_LIMITS.checklistText, length: text.trim().length};
   const moves = [
     {name: 'up', label: t('checklist.up')},
     {name: 'down', label: t('checklist.down')},
   ];
 
   return (
-    <Animated.View
-      onLayout={event => actions.measure(id, event.nativeEvent.layout.height)}
-      style={[styles.row, lifted && styles.lifted, following]}>
+    <View
+      onLayout={event => onHeight(id, event.nativeEvent.layout.height)}
+      style={[
+        styles.row,
+        liftedBy !== undefined && [
+          styles.lifted,
+          {transform: [{translateY: liftedBy}]},
+        ],
+      ]}>
       <Touch
         role="checkbox"
         aria-checked={done}
@@ -86,14 +70,7 @@ export const ChecklistRow = memo(function Row({
         />
       </Touch>
       <Labelled
-        error={
-          isItemTooLong(text)
-            ? t('common.tooLong', {
-                limit: TASK_LIMITS.checklistText,
-                length: text.trim().length,
-              })
-            : null
-        }
+        error={isItemTooLong(text) ? t('common.tooLong', size) : null}
         style={styles.field}>
         <TextInput
           ref={inputRef}
@@ -101,8 +78,8 @@ export const ChecklistRow = memo(function Row({
           aria-label={t('checklist.item', {number})}
           value={text}
           autoFocus={autoFocus}
-          onFocus={() => actions.focus(id)}
-          onChangeText={typed => actions.type(id, typed)}
+          onFocus={() => onFocus(id)}
+          onChangeText={typed => actions.type(item, typed)}
           style={[styles.input, done && styles.done]}
         />
       </Labelled>
@@ -112,36 +89,34 @@ export const ChecklistRow = memo(function Row({
           size={18}
           tone="muted"
           label={t('checklist.remove', {text})}
-          onPress={() => actions.remove(id)}
+          onPress={() => actions.remove(item)}
         />
       )}
-      <GestureDetector gesture={pan}>
-        <View collapsable={false}>
-          <Touch
-            aria-label={t('checklist.arrange', {text})}
-            accessibilityActions={moves}
-            onAccessibilityAction={event =>
-              actions.shift(id, event.nativeEvent.actionName === 'up' ? -1 : 1)
-            }
-            onPress={() => {
-              // A browser reports the end of a drag as a click too.
-              actions.openMenu(dragged.current ? null : id);
-              dragged.current = false;
-            }}
-            style={styles.control}>
-            <Icon name="drag-horizontal-variant" tone="muted" />
-          </Touch>
-        </View>
-      </GestureDetector>
-    </Animated.View>
+      <Touch
+        aria-label={t('checklist.arrange', {text})}
+        accessibilityActions={moves}
+        onAccessibilityAction={event =>
+          actions.shift(id, event.nativeEvent.actionName === 'up' ? -1 : 1)
+        }
+        onPress={() => onMenu(id)}
+        style={[styles.control, DRAGS_NOT_SCROLLS]}>
+        <Icon name="drag-horizontal-variant" tone="muted" />
+      </Touch>
+    </View>
   );
-});
+}
+
+/** A key in one row leaves the others alone. */
+export const ChecklistRow = memo(Row);
+
+/** A browser would scroll the form under a finger on the handle. */
+const DRAGS_NOT_SCROLLS: object =
+  Platform.OS === 'web' ? {touchAction: 'none'} : {};
 
 export const useRowStyles = themedStyles(color => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    marginHorizontal: -10,
     borderRadius: radius.sm,
   },
   lifted: {zIndex: 1, backgroundColor: color.tint, ...softShadow(color)},
@@ -152,10 +127,9 @@ export const useRowStyles = themedStyles(color => ({
     justifyContent: 'center',
   },
   field: {flex: 1},
-  lastField: {flex: 1, marginRight: 10},
   input: {
     minHeight: TOUCH,
-    maxHeight: 240,
+    maxHeight: 144,
     paddingHorizontal: 4,
     paddingTop: 12,
     paddingBottom: 10,

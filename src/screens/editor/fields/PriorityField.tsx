@@ -1,40 +1,53 @@
-import {memo} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '../../../components/forms/Chip';
-import type {Priority} from '../../../model/task';
-import type {ChangeFields} from '../useEditorState';
+import {Chip} from '../../../components/forms/Chip';
+import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
+import {PRIORITIES} from '../../../model/task';
+import {usePalette} from '../../../theme';
+import {useField, type FieldProps} from '../form/useField';
 
-interface PriorityFieldProps {
-  priority: Priority;
-  onChange: ChangeFields;
-}
+const TONES = {
+  high: 'error',
+  medium: 'warning',
+  low: 'muted',
+  none: 'heading',
+} as const;
+const flagOf = (priority: string) =>
+  priority === 'none' ? 'flag-outline' : 'flag';
 
-const FLAGS = [
-  {value: 'high', tone: 'error'},
-  {value: 'medium', tone: 'warning'},
-  {value: 'low', tone: 'muted'},
-] as const;
-
-export const PriorityField = memo(function Flags({
-  priority,
-  onChange,
-}: PriorityFieldProps) {
+export function PriorityField({form}: FieldProps) {
   const {t} = useTranslation();
+  const palette = usePalette();
+  const priority = useField(form, ({draft}) => draft.priority);
+  const [open, setOpen] = useState(false);
+  const label = t('editor.priority');
+  const name = t(`priority.${priority}`);
+  const set = priority !== 'none';
   return (
-    <ChipRow scrolls label={t('editor.priority')}>
-      {FLAGS.map(({value, tone}) => (
-        <Chip
-          key={value}
-          icon={value === priority ? 'flag' : 'flag-outline'}
-          iconTone={tone}
-          label={t(`priority.${value}`)}
-          spoken={`${t('editor.priority')}: ${t(`priority.${value}`)}`}
-          selected={value === priority}
-          onPress={() =>
-            onChange({priority: value === priority ? 'none' : value})
-          }
+    <>
+      <Chip
+        icon={flagOf(priority)}
+        iconTone={TONES[priority]}
+        look={set ? 'chosen' : 'neutral'}
+        label={set ? name : label}
+        spoken={set ? `${label}: ${name}` : label}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ChoiceSheet
+          title={label}
+          subtitle={t('editor.priorityHint')}
+          options={[...PRIORITIES].reverse().map(value => ({
+            value,
+            label: t(`priority.${value}`),
+            icon: flagOf(value),
+            iconColor: palette[TONES[value]],
+          }))}
+          value={priority}
+          onChoose={chosen => form.change({priority: chosen})}
+          onClose={() => setOpen(false)}
         />
-      ))}
-    </ChipRow>
+      )}
+    </>
   );
-});
+}

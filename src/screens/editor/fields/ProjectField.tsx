@@ -1,28 +1,41 @@
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {OptionRow} from '../../../components/forms/OptionRow';
+import {List} from '../../../components/lists/List';
 import {NameSheet} from '../../../components/sheets/NameSheet';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {isJoined} from '../../../domain/access';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useProjects} from '../../../queries/projects';
-import {useAppDispatch} from '../../../queries/useStore';
 import {nameSchema} from '../../../model/project';
+import {useProjects} from '../../../queries/projects';
+import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import {createProject} from '../../../store/projects/projects';
-import type {ChangeFields} from '../useEditorState';
+import {selectAccess} from '../../../store/selectors';
+import {showToast} from '../../../store/toast/slice';
+import {space} from '../../../theme';
+import {useField, type FieldProps} from '../form/useField';
 
-interface ProjectFieldProps {
-  projectId: string | null;
-  onChange: ChangeFields;
-}
+/** With more projects than this, the rest are in a list. */
+const CHIPS = 4;
 
-export const ProjectField = memo(function Projects({
-  projectId,
-  onChange,
-}: ProjectFieldProps) {
+export function ProjectField({form}: FieldProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const {projects, lockedIds, mayAdd} = useProjects();
-  const [creating, setCreating] = useState(false);
+  const access = useAppSelector(selectAccess);
+  const projectId = useField(form, ({draft}) => draft.projectId);
+  const savedIn = useField(form, ({state}) =>
+    state.isNew ? null : state.opened.projectId,
+  );
+  const {projects, byId, lockedIds, mayAdd} = useProjects();
+  const [sheet, setSheet] = useState<'new' | 'all' | null>(null);
+  const home = byId.get(savedIn);
+  const bound = home !== undefined && isJoined(home, access);
+  const offered = projects.filter(
+    ({id, archived}) => id === projectId || (!archived && !bound),
+  );
+  const chips = offered.filter(({id}, at) => at < CHIPS || id === projectId);
   const paywall = () => navigation.navigate('Paywall', {feature: 'projects'});
 
   async function create(name: string) {
@@ -30,49 +43,83 @@ export const ProjectField = memo(function Projects({
     if (result === 'limit') {
       paywall();
     } else if (result !== 'failed') {
-      onChange({projectId: result.id});
+      form.change({projectId: result.id});
     }
     return result !== 'failed';
   }
 
   function toggle(id: string) {
-    if (id !== projectId && lockedIds.has(id)) {
+    setSheet(null);
+    if (bound) {
+      dispatch(showToast({text: t('editor.ownerOnly')}));
+    } else if (id !== projectId && lockedIds.has(id)) {
       paywall();
     } else {
-      onChange({projectId: id === projectId ? null : id});
+      form.change({projectId: id === projectId ? null : id});
     }
   }
 
   return (
     <>
       <ChipRow label={t('editor.project')}>
-        {projects
-          .filter(project => !project.archived || project.id === projectId)
-          .map(({id, name, color}) => (
-            <Chip
-              key={id}
-              dot={color}
-              icon={lockedIds.has(id) ? 'lock-outline' : undefined}
-              label={name}
-              selected={id === projectId}
-              onPress={() => toggle(id)}
-            />
-          ))}
-        <Chip
-          icon="plus"
-          label={t('editor.newProject')}
-          onPress={mayAdd ? () => setCreating(true) : paywall}
-        />
+        {chips.map(({id, name, color}) => (
+          <Chip
+            key={id}
+            dot={color}
+            icon={bound || lockedIds.has(id) ? 'lock-outline' : undefined}
+            label={name}
+            selected={id === projectId}
+            onPress={() => toggle(id)}
+          />
+        ))}
+        {offered.length > chips.length && (
+          <Chip
+            icon="dots-horizontal"
+            label={t('editor.allProjects')}
+            onPress={() => setSheet('all')}
+          />
+        )}
+        {!bound && (
+          <Chip
+            icon="plus"
+            label={t('editor.project')}
+            spoken={t('editor.newProject')}
+            onPress={mayAdd ? () => setSheet('new') : paywall}
+          />
+        )}
       </ChipRow>
-      {creating && (
+      {sheet === 'new' && (
         <NameSheet
           title={t('editor.newProject')}
           label={t('editor.projectName')}
           schema={nameSchema}
           onSave={create}
-          onClose={() => setCreating(false)}
+          onClose={() => setSheet(null)}
         />
+      )}
+      {sheet === 'all' && (
+        <Sheet
+          title={t('editor.project')}
+          scrolls={false}
+          onClose={() => setSheet(null)}>
+          <List
+            fit
+            items={offered}
+            keyOf={project => project.id}
+            rowHeight={52}
+            gap={space.sm}
+            renderItem={({id, name, color}) => (
+              <OptionRow
+                label={name}
+                icon={lockedIds.has(id) ? 'lock-outline' : 'circle'}
+                iconColor={color}
+                chosen={id === projectId}
+                onPress={() => toggle(id)}
+              />
+            )}
+          />
+        </Sheet>
       )}
     </>
   );
-});
+}

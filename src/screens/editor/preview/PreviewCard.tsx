@@ -1,141 +1,114 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Card} from '../../../components/basics/Card';
-import {Chip, ChipRow} from '../../../components/forms/Chip';
-import {followingPrayer} from '../../../domain/prayer/prayerDay';
-import {nextDateAhead} from '../../../domain/tasks/draft';
-import {remediesFor, type Remedy} from '../../../domain/tasks/remedies';
-import {useDayName} from '../../../hooks/useDayName';
+import {fits, neighboursOf} from '../../../domain/tasks/preview';
+import {addDays} from '../../../domain/time/dates';
+import {dateAt} from '../../../domain/time/zones';
+import {useProjects} from '../../../queries/projects';
 import {useFormat} from '../../../queries/useStore';
-import {useClashWords} from '../../../hooks/useTaskRows';
-import type {Prayer} from '../../../model/basics';
-import type {Repeat} from '../../../model/repeat';
 import {space} from '../../../theme';
-import type {ChangeFields} from '../useEditorState';
-import type {Planned} from '../usePlanned';
-import {Forecast} from './Forecast';
+import {useField, type FieldProps} from '../form/useField';
+import {Remedies} from './Remedies';
 import {Timeline} from './Timeline';
+import {useForecast} from './useForecast';
+import type {Planned} from './usePlanned';
+import {useVerdicts} from './useVerdicts';
 import {Verdict} from './Verdict';
 
-interface PreviewCardProps {
-  planned: Planned;
-  repeat: Repeat | null;
-  color?: string;
-  onChange: ChangeFields;
-}
-
-/** Answers "when will this really happen?" before Save. */
-export const PreviewCard = memo(function Answer({
-  planned,
-  repeat,
-  color,
-  onChange,
-}: PreviewCardProps) {
+/** The day, where the chips do not tell it, and the neighbours. */
+function Context({
+  form,
+  planned: {task, outlook},
+}: FieldProps & {planned: Planned}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const dayName = useDayName();
-  const clashWords = useClashWords();
-  const {task, around, outlook} = planned;
-  if (!around || !outlook) {
-    return <Card style={styles.card} />;
-  }
-
-  const {item, layout, displaced} = outlook;
+  const chosenDate = useField(form, ({draft}) => draft.date);
+  const {item, layout} = outlook;
   const {date, timeZone} = layout.day;
-  const nextAfter = (prayer: Prayer) => t(`prayer.${followingPrayer(prayer)}`);
-  const warnings = [
-    ...clashWords(item),
-    ...displaced
-      .slice(0, 1)
-      .map(({title, prayer}) =>
-        t('preview.displaces', {title, prayer: nextAfter(prayer)}),
-      ),
-  ];
-  const remedies =
-    warnings.length > 0 ? remediesFor(task, outlook, around) : [];
-  const past =
-    task.status === 'open' && repeat === null && item.end <= around.now;
+  const {before, after} = neighboursOf(outlook);
+  const words = [
+    task.date !== chosenDate &&
+      t('preview.firstOn', {date: format.date(task.date)}),
+    item &&
+      dateAt(item.start, timeZone) > date &&
+      t('preview.night', {
+        from: format.date(date, 'dayName'),
+        to: format.date(addDays(date, 1), 'dayName'),
+      }),
+    fits(outlook) && before && t('preview.after', {title: before}),
+    fits(outlook) && after && t('preview.before', {title: after}),
+  ].filter(Boolean);
+  return (
+    words.length > 0 && (
+      <AppText variant="caption" tone="label" numberOfLines={2}>
+        {words.join(' · ')}
+      </AppText>
+    )
+  );
+}
 
-  const ahead = past ? nextDateAhead(task, around) : task.date;
-
-  function nameOf(remedy: Remedy) {
-    const words = {
-      time: format.time(remedy.item.start, timeZone),
-      duration: format.duration(remedy.change.durationMin ?? 0),
-      prayer: t(`prayer.${remedy.item.prayer}`),
-      day: dayName(remedy.date),
-    };
-    return t(
-      `preview.${remedy.date === date ? remedy.kind : 'windowOn'}`,
-      words,
-    );
-  }
+function Answer({form, planned}: FieldProps & {planned: Planned}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const projectId = useField(form, ({draft}) => draft.projectId);
+  const color = useProjects().byId.get(projectId)?.color;
+  const forecast = useForecast(form, planned);
+  const [first, ...others] = useVerdicts(planned, forecast);
+  const {item, layout} = planned.outlook;
+  const time = (instant: number) => format.time(instant, layout.day.timeZone);
 
   return (
     <Card role="group" aria-label={t('preview.label')} style={styles.card}>
       <View aria-live="polite" style={styles.head}>
-        <AppText variant="subheading" tone="heading">
-          {`${format.time(item.start, timeZone)} – ${format.time(item.end, timeZone)}`}
-        </AppText>
-        <AppText variant="small" tone="muted">
-          {dayName(task.date)}
-        </AppText>
-      </View>
-      <Timeline
-        task={task}
-        outlook={outlook}
-        now={around.now}
-        color={color}
-        onChange={onChange}
-      />
-      <View aria-live="polite" style={styles.verdicts}>
-        {warnings.map(text => (
-          <Verdict key={text} kind="warning" text={text} />
-        ))}
-        {past && <Verdict kind="note" text={t('preview.past')} />}
-        {warnings.length === 0 && !past && (
-          <Verdict
-            kind="good"
-            text={t('preview.fits', {prayer: nextAfter(item.prayer)})}
-          />
+        {item && (
+          <AppText variant="strong" tone="heading">
+            {`${time(item.start)} – ${time(item.end)}`}
+          </AppText>
         )}
-        {repeat !== null && item.overrunMin === 0 && (
-          <Forecast planned={planned} repeat={repeat} />
-        )}
+        {first && <Verdict {...first} />}
       </View>
-      {(remedies.length > 0 || ahead !== task.date) && (
-        <ChipRow>
-          {ahead !== task.date && (
-            <Chip
-              look="action"
-              label={t('preview.day', {day: dayName(ahead)})}
-              onPress={() => onChange({date: ahead})}
-            />
-          )}
-          {remedies.map(remedy => (
-            <Chip
-              key={remedy.kind}
-              look="action"
-              label={nameOf(remedy)}
-              onPress={() => onChange(remedy.change)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <Timeline form={form} planned={planned} color={color} />
+      <Context form={form} planned={planned} />
+      {others.map(verdict => (
+        <Verdict key={verdict.text} {...verdict} />
+      ))}
+      <Remedies form={form} planned={planned} forecast={forecast} />
     </Card>
   );
-});
+}
+
+interface PreviewCardProps extends FieldProps {
+  planned: Planned | null;
+  later: boolean;
+}
+
+/** Answers "when will this really happen?" before Save. */
+export function PreviewCard({form, planned, later}: PreviewCardProps) {
+  const {t} = useTranslation();
+  return planned ? (
+    <Answer form={form} planned={planned} />
+  ) : (
+    <Card style={[styles.card, styles.empty]}>
+      {later && <Verdict kind="note" text={t('preview.later')} />}
+    </Card>
+  );
+}
 
 const styles = StyleSheet.create({
-  card: {minHeight: 142, gap: space.xs, padding: space.ms},
+  card: {
+    minHeight: 110,
+    gap: space.xs,
+    paddingHorizontal: space.ms,
+    paddingVertical: 10,
+  },
+  empty: {justifyContent: 'center'},
   head: {
+    minHeight: 22,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  verdicts: {gap: space.xs, marginTop: 2},
 });

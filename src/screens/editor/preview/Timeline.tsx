@@ -1,105 +1,88 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {View, useWindowDimensions} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
-import {followingPrayer} from '../../../domain/prayer/prayerDay';
-import {itemsOf} from '../../../domain/schedule/layOutDay';
-import {lengthOf, overlapOf, type Span} from '../../../domain/schedule/spans';
-import type {Preview} from '../../../domain/tasks/preview';
-import {movedBy, resizedBy, stretchFor} from '../../../domain/tasks/timeline';
-import {MINUTE} from '../../../domain/time/dates';
-import {useFormat} from '../../../queries/useStore';
-import type {Instant} from '../../../model/basics';
-import type {Task} from '../../../model/task';
+import type {Span} from '../../../domain/schedule/spans';
 import {
+  axisOf,
+  sceneOf,
+  shareOf,
+  type AxisMark,
+} from '../../../domain/tasks/timeline';
+import {usePrayerName} from '../../../hooks/usePrayerName';
+import type {Instant} from '../../../model/basics';
+import {useFormat} from '../../../queries/useStore';
+import {
+  COLUMN,
   ON_PROJECT,
   TOUCH,
   lightPalette,
   radius,
   space,
   themedStyles,
+  typeScale,
 } from '../../../theme';
-import type {ChangeFields} from '../useEditorState';
+import type {FieldProps} from '../form/useField';
+import {useBarDrag} from './useBarDrag';
+import type {Planned} from './usePlanned';
 
-interface TimelineProps {
-  task: Task;
-  outlook: Preview;
-  now: Instant;
+interface TimelineProps extends FieldProps {
+  planned: Planned;
   color?: string;
-  onChange: ChangeFields;
 }
 
-/** How far a finger must go sideways before a drag begins. */
-const SLOP = 4;
-/** The part of the bar's end that resizes, besides a thumb's width past it. */
-const GRIP = 22;
+/** The screen's and the card's margins, on both sides. */
+const MARGINS = 2 * (space.md + space.ms);
+const AXIS_LABEL_WIDTH = 92;
+const WIDTH_FOR_ICON = 16;
+const WIDTH_FOR_NAME = 36;
+const WIDTH_FOR_OWN_NAME = 76;
+const BAR_TEXT = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
 
-/** The window with the prayer, the other tasks, and this one to drag. */
+/** The window with sleep, the prayer, the other tasks, and this one to drag. */
 export function Timeline({
-  task,
-  outlook: {item, layout},
-  now,
+  form,
+  planned,
   color = lightPalette.primary,
-  onChange,
 }: TimelineProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const {timeZone} = layout.day;
-  const {window, kept} = layout.blocks[item.prayer];
-  const width = useRef(0);
-  const dragTo = useRef<((distance: number) => void) | null>(null);
-  // The scale holds still during a drag, or the bar would slip under the finger.
-  const [held, setHeld] = useState<Span | null>(null);
-  const stretch = held ?? stretchFor(window, item);
-  const share = (instant: Instant) =>
-    Math.max(0, Math.min(1, (instant - stretch.start) / lengthOf(stretch)));
+  const prayerName = usePrayerName();
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(Math.min(screen.width, COLUMN) - MARGINS);
+  const {pan, stretch} = useBarDrag(form, planned, width);
+  const {outlook, around} = planned;
+  const {item, block, layout} = outlook;
+  const {sleep, slots, others} = sceneOf(outlook, stretch);
+  const scale = Math.min(screen.fontScale, BAR_TEXT.maxFontSizeMultiplier);
+  const marks = axisOf(
+    outlook,
+    stretch,
+    Math.min(0.5, (AXIS_LABEL_WIDTH * scale) / width),
+  );
 
-  function grab(x: number) {
-    const [from, to] = [
-      share(item.start) * width.current,
-      share(item.end) * width.current,
-    ];
-    const resizes = x > to - Math.min(GRIP, (to - from) / 3) && x < to + TOUCH;
-    let last = '';
-    dragTo.current = at => {
-      const minutes = (((at - x) / width.current) * lengthOf(stretch)) / MINUTE;
-      const change = resizes
-        ? resizedBy(task, minutes)
-        : movedBy(task, window, item, minutes, timeZone);
-      if (JSON.stringify(change) !== last) {
-        last = JSON.stringify(change);
-        onChange(change);
-      }
-    };
-  }
-
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-3 * SLOP, 3 * SLOP],
-    onBegin: event => grab(event.x),
-    onActivate: () => setHeld(stretch),
-    onUpdate: event => dragTo.current?.(event.x),
-    onFinalize: () => setHeld(null),
-  });
-
+  const percent = (instant: Instant) => shareOf(stretch, instant) * 100;
+  const at = (instant: Instant) => ({left: `${percent(instant)}%`}) as const;
   const over = ({start, end}: Span) =>
-    ({
-      left: `${share(start) * 100}%`,
-      right: `${100 - share(end) * 100}%`,
-    }) as const;
-  const lineAt = (instant: Instant) =>
-    ({left: `${share(instant) * 100}%`}) as const;
+    ({...at(start), right: `${100 - percent(end)}%`}) as const;
+  const widthOf = ({start, end}: Span) =>
+    ((percent(end) - percent(start)) * width) / 100;
   const isInside = (instant: Instant) =>
     instant > stretch.start && instant < stretch.end;
-  const others = itemsOf(layout).filter(
-    each => each !== item && overlapOf(each, stretch) > 0,
-  );
-  const time = (instant: Instant) => format.time(instant, timeZone);
-  const prayer = t(`prayer.${window.prayer}`);
+  const time = (instant: Instant) => format.time(instant, layout.day.timeZone);
+  const labelOf = ({prayer, at: instant}: AxisMark) =>
+    prayer
+      ? `${prayerName(layout.day.windows[prayer])} ${time(instant)}`
+      : time(instant);
+  const clashes = item && (item.overlap !== null || item.overrunMin > 0);
+  const fill = item?.noTimeFor.length
+    ? lightPalette.error
+    : clashes
+      ? lightPalette.warning
+      : color;
 
   return (
     <View>
@@ -108,60 +91,90 @@ export function Timeline({
           accessible
           role="img"
           aria-label={t('preview.timeline', {
-            prayer,
-            from: time(window.adhan),
-            to: time(window.end),
+            prayer: prayerName(block.window),
+            from: time(stretch.start),
+            to: time(stretch.end),
             others: others.length,
           })}
-          onLayout={event => (width.current = event.nativeEvent.layout.width)}
+          onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
           style={styles.track}>
-          {overlapOf(kept, stretch) > 0 && (
-            <View style={[styles.bar, styles.prayer, over(kept)]}>
-              <Icon name="mosque" size={14} tone="primary" />
+          {sleep.map(span => (
+            <View
+              key={span.start}
+              style={[styles.bar, styles.sleep, over(span)]}>
+              {widthOf(span) >= WIDTH_FOR_ICON && (
+                <Icon name="bed-outline" size={14} tone="muted" />
+              )}
+              {widthOf(span) >= WIDTH_FOR_OWN_NAME && (
+                <AppText {...BAR_TEXT} variant="caption" tone="muted">
+                  {t('preview.sleep')}
+                </AppText>
+              )}
             </View>
-          )}
+          ))}
           {others.map(other => (
             <View
               key={other.id}
-              style={[styles.bar, styles.other, over(other)]}
-            />
+              style={[styles.bar, styles.other, over(other)]}>
+              {widthOf(other) >= WIDTH_FOR_NAME && (
+                <AppText {...BAR_TEXT} variant="caption" style={styles.name}>
+                  {other.title}
+                </AppText>
+              )}
+            </View>
           ))}
-          <View
-            style={[
-              styles.bar,
-              styles.own,
-              over(item),
-              {backgroundColor: color},
-            ]}
-          />
-          {item.overrunMin > 0 && (
+          {slots.map(slot => (
+            <View
+              key={slot.start}
+              style={[styles.bar, styles.prayer, over(slot)]}>
+              {widthOf(slot) >= WIDTH_FOR_ICON && (
+                <Icon name="mosque" size={14} tone="primary" />
+              )}
+            </View>
+          ))}
+          {marks
+            .filter(mark => isInside(mark.at))
+            .map(mark => (
+              <View key={mark.at} style={[styles.line, at(mark.at)]} />
+            ))}
+          {item && (
             <View
               style={[
                 styles.bar,
                 styles.own,
-                styles.overrun,
-                over({start: Math.max(item.start, window.end), end: item.end}),
-              ]}
-            />
+                over(item),
+                {backgroundColor: fill},
+              ]}>
+              {widthOf(item) >= WIDTH_FOR_OWN_NAME && (
+                <AppText
+                  {...BAR_TEXT}
+                  variant="captionStrong"
+                  style={styles.ownName}>
+                  {t('preview.thisTask')}
+                </AppText>
+              )}
+              <View style={styles.grip} />
+            </View>
           )}
-          <View style={[styles.grip, lineAt(item.end)]} />
-          {isInside(window.end) && (
-            <View style={[styles.line, lineAt(window.end)]} />
+          {isInside(around.now) && (
+            <View style={[styles.now, at(around.now)]} />
           )}
-          {isInside(now) && <View style={[styles.now, lineAt(now)]} />}
         </View>
       </GestureDetector>
-      <View aria-hidden style={styles.ends}>
-        <AppText variant="caption" tone="muted">
-          {stretch.start === window.adhan
-            ? `${prayer} ${time(window.adhan)}`
-            : time(stretch.start)}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {stretch.end >= window.end
-            ? `${t(`prayer.${followingPrayer(window.prayer)}`)} ${time(window.end)}`
-            : time(stretch.end)}
-        </AppText>
+      <View
+        aria-hidden
+        style={[styles.axis, {height: typeScale.caption.lineHeight * scale}]}>
+        {marks
+          .filter(mark => mark.labelled)
+          .map(mark => (
+            <View key={mark.at} style={styles.labelRow}>
+              <View style={{flexGrow: percent(mark.at)}} />
+              <AppText {...BAR_TEXT} variant="caption" tone="muted">
+                {labelOf(mark)}
+              </AppText>
+              <View style={{flexGrow: 100 - percent(mark.at)}} />
+            </View>
+          ))}
       </View>
     </View>
   );
@@ -178,41 +191,45 @@ const useStyles = themedStyles(color => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
     overflow: 'hidden',
     borderRadius: radius.sm,
     pointerEvents: 'none',
   },
-  prayer: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: color.sage,
+  sleep: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: color.outline,
+    backgroundColor: color.surface,
   },
+  prayer: {backgroundColor: color.sage},
   other: {
+    justifyContent: 'flex-start',
     borderWidth: 1,
     borderColor: color.sunken,
-    backgroundColor: color.outline,
+    backgroundColor: color.border,
   },
+  name: {flexShrink: 1, paddingHorizontal: space.xs},
   own: {top: 6, bottom: 6, minWidth: 6},
-  overrun: {
-    borderTopLeftRadius: 0,
-    borderBottomLeftRadius: 0,
-    backgroundColor: color.warningFill,
-  },
+  ownName: {paddingRight: space.xs, color: ON_PROJECT},
   grip: {
     position: 'absolute',
-    top: 14,
-    bottom: 14,
-    width: 3,
-    marginLeft: -7,
-    borderRadius: 2,
+    right: 4,
+    top: 9,
+    bottom: 9,
+    width: 2,
+    borderRadius: 1,
     backgroundColor: ON_PROJECT,
-    pointerEvents: 'none',
   },
   line: {
     position: 'absolute',
     top: -2,
-    bottom: -2,
+    bottom: -4,
     width: 2,
+    marginLeft: -1,
     backgroundColor: color.heading,
     pointerEvents: 'none',
   },
@@ -226,10 +243,6 @@ const useStyles = themedStyles(color => ({
     backgroundColor: color.heading,
     pointerEvents: 'none',
   },
-  ends: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    marginTop: space.xs,
-  },
+  axis: {marginTop: space.xs},
+  labelRow: {position: 'absolute', left: 0, right: 0, flexDirection: 'row'},
 }));

@@ -5,10 +5,11 @@ import {
   parseOccurrenceId,
   storedView,
 } from '../../../domain/series/recurrence';
+import {scheduleAt} from '../../../domain/series/saveChanges';
 import type {Series} from '../../../domain/series/series';
 import type {IsoDate} from '../../../model/basics';
 import type {Reader} from '../engine/reader';
-import {loadRules, withChecklists} from './dayQueries';
+import {findTask, loadRules, withChecklists} from './dayQueries';
 
 export async function loadEntriesOf(read: Reader, taskIds: readonly string[]) {
   const entries = await read.selectIn('timeEntry', 'taskId', taskIds);
@@ -50,6 +51,15 @@ export async function loadSeries(
       entries: entries.filter(entry => entry.taskId === task.id),
     })),
   };
+}
+
+/** A task, with how its series goes on from there. */
+export async function findWithSchedule(read: Reader, id: string) {
+  const view = await findTask(read, id);
+  const seriesId = view?.task.seriesId;
+  const rules = seriesId ? await loadRules(read, seriesId) : [];
+  const views = rules.map(task => ({task, checklist: []}));
+  return view && {view, ...scheduleAt(views, view.task.date)};
 }
 
 const TITLES_SCANNED = 12;

@@ -7,25 +7,23 @@ import {Labelled} from '../../../components/forms/Labelled';
 import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {useStepperStyles} from '../../../components/forms/Stepper';
 import {Touch} from '../../../components/basics/Touch';
-import {STEP_MIN} from '../../../domain/tasks/remedies';
-import {clockToMinutes, minutesToClock} from '../../../domain/time/dates';
+import {STEP_MIN} from '../../../domain/tasks/timing';
 import {useFormat} from '../../../queries/useStore';
 import type {ClockTime} from '../../../model/basics';
 
 interface TimeFieldProps {
   time: ClockTime;
-  onChange(time: ClockTime): void;
+  onPick(time: ClockTime): void;
+  onStep(minutes: number): void;
   style: StyleProp<ViewStyle>;
 }
 
-export function TimeField({time, onChange, style}: TimeFieldProps) {
+export function TimeField({time, onPick, onStep, style}: TimeFieldProps) {
   const {t} = useTranslation();
   const styles = useStepperStyles();
   const shown = useFormat().clock(time);
   const [picking, setPicking] = useState(false);
   const label = t('editor.time');
-  const stepBy = (minutes: number) =>
-    onChange(minutesToClock(clockToMinutes(time) + minutes));
 
   return (
     <Labelled label={label} style={style}>
@@ -35,7 +33,7 @@ export function TimeField({time, onChange, style}: TimeFieldProps) {
           size={20}
           tone="primary"
           label={t('common.less', {label})}
-          onPress={() => stepBy(-STEP_MIN)}
+          onPress={() => onStep(-STEP_MIN)}
         />
         <Touch
           aria-label={`${label} ${shown}`}
@@ -50,7 +48,7 @@ export function TimeField({time, onChange, style}: TimeFieldProps) {
           size={20}
           tone="primary"
           label={t('common.more', {label})}
-          onPress={() => stepBy(STEP_MIN)}
+          onPress={() => onStep(STEP_MIN)}
         />
       </View>
       {picking && (
@@ -58,7 +56,7 @@ export function TimeField({time, onChange, style}: TimeFieldProps) {
           mode="time"
           title={label}
           value={time}
-          onPick={onChange}
+          onPick={onPick}
           onClose={() => setPicking(false)}
         />
       )}

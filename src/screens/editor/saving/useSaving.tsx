@@ -1,0 +1,125 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {endsSeries} from '../../../domain/series/saveChanges';
+import {blankDraft, homeWindow} from '../../../domain/tasks/draft';
+import {
+  faultyFields,
+  finishDraft,
+  openEditor,
+} from '../../../domain/tasks/editorState';
+import {useDayName} from '../../../hooks/useDayName';
+import type {TaskDraft} from '../../../model/editorState';
+import {useAppDispatch, useServices} from '../../../queries/useStore';
+import {askForNotifications} from '../../../store/reminders/permission';
+import {addTasks, saveTask} from '../../../store/tasks/edit';
+import {showToast} from '../../../store/toast/slice';
+import type {Form} from '../form/createForm';
+import {PastedSheet} from './PastedSheet';
+import {useSaveQuestions} from './useSaveQuestions';
+
+/** Validates, asks what needs asking, and stores. */
+export function useSaving(form: Form, close: () => void) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const dayName = useDayName();
+  const {newId} = useServices();
+  const {askAll, sheet} = useSaveQuestions();
+  const [checked, setChecked] = useState(false);
+  const [splitting, setSplitting] = useState(false);
+  const [lastSaved, setLastSaved] = useState<string | null>(null);
+  const busy = useRef(false);
+
+  /** A second tap during the write, or while the screen closes, does nothing. */
+  async function once(drafts: TaskDraft[], store: () => Promise<boolean>) {
+    if (busy.current) {
+      return false;
+    }
+    busy.current = true;
+    const saved = await store();
+    busy.current = saved;
+    if (saved && drafts.some(draft => draft.reminderMin !== null)) {
+      dispatch(askForNotifications());
+    }
+    return saved;
+  }
+
+  function startNext(saved: TaskDraft) {
+    const {almanac, now} = form.context();
+    const {date, prayer} = homeWindow(saved, almanac);
+    const {projectId, later} = saved;
+    const next = {...blankDraft(date, prayer), projectId, later};
+    form.edit(() => openEditor(newId(), true, next, now));
+    busy.current = false;
+    form.focus('title');
+  }
+
+  async function submit(addAnother: boolean) {
+    const values = form.get();
+    const {id, isNew, opened, nextItem, pasted} = values.state;
+    const {hijriShift} = form.context().almanac(values.draft.date);
+    const [fault] = faultyFields(values.draft, values.state, hijriShift).filter(
+      field => field !== 'title' || pasted.length === 0,
+    );
+    setChecked(fault !== undefined);
+    if (fault) {
+      return form.focus(fault);
+    }
+    if (pasted.length > 0) {
+      return setSplitting(true);
+    }
+    if (!isNew && !values.dirty) {
+      return close();
+    }
+    const draft = finishDraft(values.draft, nextItem, newId);
+    const answers = await askAll(values, draft);
+    if (
+      !(await once([draft], () =>
+        dispatch(saveTask({id, opened, draft, ...answers})),
+      ))
+    ) {
+      return;
+    }
+    const text = t('editor.planned', {
+      day: draft.later ? t('editor.later') : dayName(draft.date),
+      title: draft.title.trim(),
+    });
+    if (addAnother) {
+      setLastSaved(text);
+      return startNext(draft);
+    }
+    const elsewhere =
+      draft.date !== opened.date || draft.later !== opened.later;
+    // Ending a series has its own message, with Undo.
+    if (elsewhere && !endsSeries(draft, opened)) {
+      dispatch(showToast({text}));
+    }
+    close();
+  }
+
+  async function saveEach(drafts: TaskDraft[]) {
+    if (await once(drafts, () => dispatch(addTasks(drafts)))) {
+      close();
+    }
+  }
+
+  return {
+    save: () => submit(false),
+    saveAndAdd: () => submit(true),
+    /** Whether Save has found a fault, so that an empty title shows as one. */
+    checked,
+    /** What "Add another" has just saved, in words. */
+    lastSaved,
+    sheets: (
+      <>
+        {sheet}
+        {splitting && (
+          <PastedSheet
+            form={form}
+            onSave={saveEach}
+            onClose={() => setSplitting(false)}
+          />
+        )}
+      </>
+    ),
+  };
+}
