@@ -19,8 +19,6 @@ export type TabParams = {
 export interface EditorParams {
   taskId?: string;
   copyOf?: string;
-  title?: string;
-  later?: boolean;
   date?: IsoDate;
   prayer?: Prayer;
   projectId?: string;

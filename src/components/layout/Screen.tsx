@@ -21,7 +21,7 @@ interface ScreenFrameProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a long list. */
   scrolls?: boolean;
-  onScroll?(): void;
+  onScroll?(offset: number): void;
   children: ReactNode;
 }
 

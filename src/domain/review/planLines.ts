@@ -3,7 +3,8 @@ import type {TaskDraft} from '../../model/editorState';
 import {TASK_LIMITS} from '../../model/task';
 import type {Almanac} from '../prayer/prayerDay';
 import {blankDraft} from '../tasks/draft';
-import {openEditor, readEditor} from '../tasks/editorState';
+import {openEditor} from '../tasks/editorState';
+import {readEditor} from '../tasks/titleSyntax';
 import {addDays} from '../time/dates';
 
 const BULLET = /^(?:[-–*•]|\d{1,2}[.)])\s+/;
@@ -39,8 +40,8 @@ export function draftOfLine(
   const typed = {...blankDraft(addDays(reviewDate, 1), 'fajr'), title: line};
   const {draft, parts} = readEditor(openEditor('', true, typed), {
     ...context,
-    today: reviewDate,
-    moment: {almanac: context.almanac, now},
+    now,
+    appointmentReminderMin: null,
   });
   const anyTime = !parts.some(
     ({fields}) => fields.anchorMode ?? fields.anchorPrayer,
