@@ -15,7 +15,7 @@ const DAYS_BACK = 31;
 const isOfTask = (change: Change): change is Change<'task'> =>
   change.kind === 'task';
 
-/** The days up to today that the changes could disturb, and those of ticks. */
+/** The days whose finished or begun tasks the changes could disturb. */
 async function datesReached(
   read: Reader,
   changes: readonly Change[],
@@ -38,12 +38,9 @@ async function datesReached(
       return task ? since(set.untilDate ?? task.date) : [];
     }
     // A night belongs to two dates, so a task can stand in or reach its neighbours.
-    const around = [task.date, set.date ?? task.date].flatMap(date =>
+    return [task.date, set.date ?? task.date].flatMap(date =>
       dateRange(addDays(date, -1), addDays(date, 1)),
     );
-    return set.status === 'done'
-      ? around
-      : around.filter(date => date <= today);
   });
   // A practice keeps its past times itself, but an event may be of any day.
   const has = (kind: Change['kind']) =>
@@ -99,9 +96,18 @@ async function holdDays(
   return (await Promise.all(perRun)).flat();
 }
 
-/** Fixes what has happened today, before a setting changes its times. */
-export const holdToday = (read: Reader, state: AppState) =>
-  holdDays(read, state, [selectToday(state)]);
+/**
+ * What keeps a change of place or settings from disturbing what has happened.
+ * A journey can bring back yesterday, or arrive in the middle of tomorrow.
+ */
+export async function holdAcrossSettings(read: Reader, before: AppState, after: AppState) {
+  const [today, until] = [selectToday(before), selectNow(before)];
+  const skippedTo = selectPlanContext(before) ? dateRange(addDays(today, 1), selectToday(after)) : [];
+  return [
+    ...(await holdDays(read, before, [addDays(today, -1), today])),
+    ...skippedTo.map(date => create('livedDay', {id: date, date, until})),
+  ];
+}
 
 /**
  * Adds to changes of tasks, practices or calendar events what keeps begun and

@@ -9,7 +9,7 @@ import type {Reader} from '../../services/db/engine/reader';
 import {readSettings, storeSettings} from '../../services/storedSettings';
 import {reportError} from '../../services/errorLog';
 import {readClock} from '../clock/clock';
-import {holdToday} from '../day/holdLivedTime';
+import {holdAcrossSettings} from '../day/holdLivedTime';
 import type {AppThunk} from '../index';
 import {settingsChanged} from './slice';
 import {saveFailed} from '../write';
@@ -70,7 +70,7 @@ export const updateSettings =
       await services.repository.run(async ({read, commit}) => {
         const period = await newPeriod(read, settings, services);
         const held =
-          period.length > 0 ? await holdToday(read, stateBefore) : [];
+          period.length > 0 && before.onboarded ? await holdAcrossSettings(read, stateBefore, getState()) : [];
         await commit([...held, ...period]);
       });
       return true;
