@@ -4,7 +4,7 @@ const {
   onboard,
   resumeAt,
   button,
-  block,
+  markPrayer,
   openMore,
   reload,
 } = require('./support/app');
@@ -16,14 +16,14 @@ test('acceptance 7: Fajr set to jamaa is saved, and the review shows it', async 
   page,
 }) => {
   await onboard(page);
-  await button(block(page, 'Fajr'), 'Fajr status: Mark prayer').click();
+  await button(page, 'Fajr status: Mark prayer').click();
+  await button(page, 'Fajr status: On time').click();
   await page.getByRole('radio', {name: 'In congregation'}).click();
   await reload(page);
   await openMore(page, 'Evening review');
   await expect(button(page, 'Fajr status: In congregation')).toBeVisible();
 
-  await button(page, 'Dhuhr status: Mark prayer').click();
-  await page.getByRole('radio', {name: 'Late'}).click();
+  await markPrayer(page, 'Dhuhr', 'Late');
   await reload(page);
   await expect(button(page, 'Dhuhr status: Late')).toBeVisible();
 });

@@ -7,6 +7,7 @@ const {
   button,
   block,
   addTask,
+  reach,
   reload,
 } = require('./support/app');
 
@@ -123,10 +124,11 @@ test('the day lasts until Fajr, then rolls over and carries open tasks', async (
   await resumeAt(page, '2027-01-12T07:00+01:00');
   await expect(page.getByText(/^Tue 12 Jan/)).toBeVisible();
   await button(page, 'Fajr status: Mark prayer').click();
-  await page.getByRole('radio', {name: 'On time'}).click();
+  await button(page, '1 carried over').click();
   await button(page, 'Do today: Pay the rent').click();
+  await button(page, 'Close').click();
   await expect(tick(block(page, 'Isha'), 'Pay the rent')).toBeVisible();
-  await expect(block(page, 'Carried over')).toHaveCount(0);
+  await expect(button(page, '1 carried over')).toHaveCount(0);
 
   await reload(page);
   await expect(button(page, 'Fajr status: On time')).toBeVisible();
@@ -154,20 +156,25 @@ test('a ticked carried task stays in sight, and a daily task can be skipped', as
   await addTask(page, 'Mail');
   await addTask(page, 'Walk every day');
   await resumeAt(page, '2027-01-12T09:00+01:00');
-  await tick(block(page, 'Carried over'), 'Mail').click();
+  await button(page, '1 carried over').click();
+  await tick(page, 'Mail').click();
+  await expect(tick(page, 'Mail')).toBeChecked();
+  await button(page, 'Close').click();
   await button(page, 'Options for Walk').click();
   await expect(button(page, 'Move to tomorrow')).toHaveCount(0);
   await button(page, 'Skip this time').click();
   await reload(page);
-  await expect(tick(block(page, 'Carried over'), 'Mail')).toBeChecked();
+  await expect(heading(page, /^Asr/)).toBeVisible();
   await expect(tick(page, 'Walk')).toHaveCount(0);
+  await button(page, 'Previous day').click();
+  await expect(tick(page, 'Mail')).toBeChecked();
 });
 
 test('resuming shows the running block, and a new day its top', async ({
   page,
 }) => {
   await onboard(page, {at: '2027-01-11T07:00+01:00'});
-  for (const title of ['One', 'Two', 'Three', 'Four']) {
+  for (const title of ['One', 'Two', 'Three', 'Four', 'Five', 'Six']) {
     await addTask(page, title, 'Fajr');
   }
   await resumeAt(page, '2027-01-11T19:00+01:00');
@@ -197,4 +204,112 @@ test('each second changes the countdown and nothing else', async ({page}) => {
     return [...roles];
   });
   expect(changed).toEqual(['timer']);
+});
+
+test('a late day is replanned in two taps, and one undo takes it back', async ({
+  page,
+}) => {
+  await onboard(page, {at: '2027-01-06T07:00+01:00'});
+  await addTask(page, 'Bank', 'Fajr');
+  await addTask(page, 'Letters', 'Fajr');
+  await resumeAt(page, '2027-01-06T09:30+01:00');
+  await expect(page.getByText('Overdue')).toHaveCount(2);
+  await button(page, 'Replan').click();
+  await expect(
+    page.getByRole('checkbox', {name: 'Letters: from 07:30 to 10:00'}),
+  ).toBeChecked();
+  await button(page, 'Move 2 tasks').click();
+  await expect(
+    page.getByRole('button', {name: /^10:00 Letters/}),
+  ).toBeVisible();
+  await expect(page.getByText('Overdue')).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(
+    page.getByRole('button', {name: /^07:30 Letters.*Overdue/}),
+  ).toBeVisible();
+
+  await button(page, 'Options for Letters').click();
+  await button(page, 'Do now').click();
+  await expect(
+    page.getByRole('button', {name: /^09:30 Letters/}),
+  ).toBeVisible();
+});
+
+test('a double tap on "Do today" or on a sheet’s option does one thing', async ({
+  page,
+}) => {
+  async function doubleTap(target) {
+    await target.click({trial: true});
+    const {x, y, width, height} = await target.boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.waitForTimeout(120);
+    await page.mouse.click(x + width / 2, y + height / 2);
+  }
+  await onboard(page, {at: '2027-01-11T09:00+01:00'});
+  for (const title of ['One', 'Two', 'Three']) {
+    await addTask(page, title);
+  }
+  await resumeAt(page, '2027-01-12T09:00+01:00');
+  await button(page, '3 carried over').click();
+  await doubleTap(button(page, 'Do today: Three'));
+  await button(page, 'Close').click();
+  await expect(button(page, '2 carried over')).toBeVisible();
+
+  await button(page, 'Options for Three').click();
+  await doubleTap(button(page, 'Move to Later'));
+  await expect(button(page, '1 later')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('textbox', {name: 'Title'})).toHaveCount(0);
+});
+
+test('in June, "tomorrow morning" waits for the end of sleep, which onboarding asks for', async ({
+  page,
+}) => {
+  await page.clock.install({time: new Date('2027-06-14T12:00+01:00')});
+  await page.goto('/');
+  await page.getByRole('textbox', {name: 'City'}).fill('Manchester');
+  await page
+    .getByRole('button', {name: /^Manchester .*United Kingdom/})
+    .click();
+  await expect(
+    page.getByRole('button', {name: /^Sleep 23:00–06:30/}),
+  ).toBeVisible();
+  await button(page, 'Start planning').click();
+  await addTask(page, 'Call the doctor tomorrow morning for 15 min');
+  await button(page, 'Next day').click();
+  await expect(
+    page.getByRole('button', {name: /^06:30 Call the doctor/}),
+  ).toBeVisible();
+
+  await page.goto('/settings');
+  await page.getByRole('button', {name: /^Sleep/}).click();
+  await page.getByRole('switch', {name: 'I stay up from Fajr'}).click();
+  await reload(page);
+  await page.goto('/');
+  await button(page, 'Next day').click();
+  await expect(
+    page.getByRole('button', {name: /^03:5\d Call the doctor/}),
+  ).toBeVisible();
+});
+
+test('on Monday at 23:00, 00:30 from Isha’s + is 90 minutes ahead', async ({
+  page,
+}) => {
+  await onboard(page, {at: '2027-01-11T23:00+01:00'});
+  await addTask(page, 'Airport at 00:30', 'Isha');
+  await expect(
+    block(page, 'Isha').getByRole('button', {name: /^00:30 Airport/}),
+  ).toBeVisible();
+  await expect(heading(page, 'Before Fajr')).toHaveCount(0);
+});
+
+test('scrolled down, the countdown and one + stay in reach', async ({page}) => {
+  await page.setViewportSize({width: 390, height: 480});
+  await onboard(page, {at: '2027-01-06T07:00+01:00'});
+  await (await reach(page, button(page, 'No thanks'))).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('timer')).not.toBeInViewport();
+  await expect(
+    page.getByRole('button', {name: /^Dhuhr in 5:/}),
+  ).toBeInViewport();
+  await expect(button(page, 'Add a task')).toBeInViewport();
 });

@@ -10,9 +10,14 @@ const day = berlinAlmanac()('2027-01-06');
 const styleOf = element => StyleSheet.flatten(element.props.style);
 
 test('Late and Missed differ in icon and in colour', async () => {
-  const Chips = () => ['late', 'missed'].map(mark => <MarkChip key={mark} window={day.windows.fajr} mark={mark} />);
+  const Chips = () =>
+    ['late', 'missed'].map(mark => (
+      <MarkChip key={mark} window={day.windows.fajr} mark={mark} />
+    ));
   await showOnPhone(await openPlanner(), {Chips});
-  expect(styleOf(screen.getByText('Late')).color).not.toBe(styleOf(screen.getByText('Missed')).color);
+  expect(styleOf(screen.getByText('Late')).color).not.toBe(
+    styleOf(screen.getByText('Missed')).color,
+  );
   for (const name of new Set([MARK_GLYPHS.late, MARK_GLYPHS.missed])) {
     expect(screen.UNSAFE_getAllByProps({name})).not.toHaveLength(0);
   }
@@ -33,5 +38,7 @@ test('at 200% text with a 12-hour clock, the strip wraps and cuts nothing', asyn
   const cell = screen.getByLabelText('Maghrib 4:09 PM');
   expect(styleOf(cell)).toMatchObject({minWidth: 116});
   expect(styleOf(cell).flexShrink ?? 0).toBe(0);
-  expect(screen.root.findAll(each => styleOf(each)?.flexWrap === 'wrap')).not.toHaveLength(0);
+  expect(
+    screen.root.findAll(each => styleOf(each)?.flexWrap === 'wrap'),
+  ).not.toHaveLength(0);
 });

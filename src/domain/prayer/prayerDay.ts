@@ -85,13 +85,23 @@ export function createAlmanac(
     const nextFajr = callsOn(nextDate).calls.fajr.adhan;
     const atJumuah = routine.attendsJumuah && weekdayOf(date) === FRIDAY;
     const windows = perPrayer(prayer => {
-      const {adhan} = calls[prayer];
+      const {adhan, jamaa, iqama, estimated} = calls[prayer];
       const next =
         prayer === 'isha' ? nextFajr : calls[followingPrayer(prayer)].adhan;
       const end = Math.max(next, adhan + MINUTE);
       const lastsUntil = prayer === 'fajr' ? Math.min(sunrise, end) : end;
       const isJumuah = atJumuah && prayer === 'dhuhr';
-      return {...calls[prayer], date, prayer, end, lastsUntil, isJumuah};
+      return {
+        adhan,
+        jamaa,
+        iqama,
+        estimated,
+        date,
+        prayer,
+        end,
+        lastsUntil,
+        isJumuah,
+      };
     });
     return {
       date,

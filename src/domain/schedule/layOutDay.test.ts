@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import {PRAYERS} from '../../model/basics';
 import {PRACTICE_DEFAULTS} from '../../model/worship';
-import {anyDate, anyTiming, appointment, eventOf, inputOf, mosqueDay} from '../testing/builders';
+import {
+  anyDate,
+  anyTiming,
+  appointment,
+  eventOf,
+  inputOf,
+  mosqueDay,
+} from '../testing/builders';
 import {clockAt} from '../time/zones';
 import {freeMinutes, itemsOf, layOutDay, noRoomOf} from './layOutDay';
 import {overlapOf} from './spans';
@@ -9,7 +16,14 @@ import {overlapOf} from './spans';
 const DATE = '2027-01-06';
 const clock = instant => clockAt(instant, 'Europe/Berlin');
 const layOut = (tasks, options?) => layOutDay(inputOf(tasks, options));
-const practiceOf = fields => ({...PRACTICE_DEFAULTS, id: 'p', name: 'Adhkar', active: true, startDate: DATE, ...fields});
+const practiceOf = fields => ({
+  ...PRACTICE_DEFAULTS,
+  id: 'p',
+  name: 'Adhkar',
+  active: true,
+  startDate: DATE,
+  ...fields,
+});
 
 const starts = layout =>
   itemsOf(layout).map(item => `${item.title} ${clock(item.start)}`);
@@ -87,7 +101,13 @@ test('overlaps are named, and free time counts from now', () => {
 });
 
 test('tasks and practices count from the iqama, sunrise and the last third', () => {
-  const at = (title, anchorMode, anchorPrayer, anchorPoint, offsetMin) => ({title, anchorMode, anchorPrayer, anchorPoint, offsetMin});
+  const at = (title, anchorMode, anchorPrayer, anchorPoint, offsetMin) => ({
+    title,
+    anchorMode,
+    anchorPrayer,
+    anchorPoint,
+    offsetMin,
+  });
   const layout = layOut(
     [
       at('walk', 'offset', 'fajr', 'sunrise', 20),
@@ -97,27 +117,54 @@ test('tasks and practices count from the iqama, sunrise and the last third', () 
     ],
     {
       published: [mosqueDay(DATE), mosqueDay('2027-01-07')],
-      practices: [practiceOf({name: 'Tahajjud', anchorPrayer: 'isha', anchorPoint: 'lastThird', offsetMin: 0})],
+      practices: [
+        practiceOf({
+          name: 'Tahajjud',
+          anchorPrayer: 'isha',
+          anchorPoint: 'lastThird',
+          offsetMin: 0,
+        }),
+      ],
     },
   );
-  expect(starts(layout)).toEqual(['walk 08:36', 'no iqama 14:15', 'cook 15:10', 'leave 18:30', 'Tahajjud 01:30']);
+  expect(starts(layout)).toEqual([
+    'walk 08:36',
+    'no iqama 14:15',
+    'cook 15:10',
+    'leave 18:30',
+    'Tahajjud 01:30',
+  ]);
   expect(layout.blocks.asr.items.at(-1).title).toBe('cook');
 });
 
 test('a task before Fajr keeps that Fajr’s date, and shows on both days', () => {
-  const suhoor = [{title: 'Suhoor', date: DATE, anchorMode: 'before', anchorPrayer: 'fajr', offsetMin: 45}];
+  const suhoor = [
+    {
+      title: 'Suhoor',
+      date: DATE,
+      anchorMode: 'before',
+      anchorPrayer: 'fajr',
+      offsetMin: 45,
+    },
+  ];
   const own = layOut(suhoor);
   expect(itemsOf(own)).toEqual([]);
   const {start} = own.beforeFajr[0];
   expect(own.day.windows.fajr.adhan - start).toBe(45 * 60_000);
-  expect(layOut(suhoor, {date: '2027-01-05'}).blocks.isha.items).toMatchObject([{start}]);
+  expect(layOut(suhoor, {date: '2027-01-05'}).blocks.isha.items).toMatchObject([
+    {start},
+  ]);
 });
 
 test('window tasks keep clear of busy events only, and an all-day one holds no time', () => {
   const events = [
     eventOf('Call', `${DATE}T12:30+01:00`, `${DATE}T13:00+01:00`),
-    eventOf('Maybe', `${DATE}T13:00+01:00`, `${DATE}T13:30+01:00`, {busy: false}),
-    eventOf('Holiday', `${DATE}T00:00+01:00`, '2027-01-07T00:00+01:00', {allDay: true}),
+    eventOf('Maybe', `${DATE}T13:00+01:00`, `${DATE}T13:30+01:00`, {
+      busy: false,
+    }),
+    eventOf('Holiday', `${DATE}T00:00+01:00`, '2027-01-07T00:00+01:00', {
+      allDay: true,
+    }),
   ];
   const layout = layOut([{title: 'A'}], {events});
   expect(starts(layout)).toEqual(['Call 12:30', 'Maybe 13:00', 'A 13:00']);
@@ -125,12 +172,19 @@ test('window tasks keep clear of busy events only, and an all-day one holds no t
 });
 
 describe('sleep', () => {
-  const manchester = {lat: 53.48, lng: -2.24, cityLabel: 'Manchester', timeZone: 'Europe/London'};
+  const manchester = {
+    lat: 53.48,
+    lng: -2.24,
+    cityLabel: 'Manchester',
+    timeZone: 'Europe/London',
+  };
 
   test('a morning task in June waits until getting up, unless that is at Fajr', () => {
     const startWith = settings => {
       const call = {anchorPrayer: 'fajr', durationMin: 15};
-      const [item] = itemsOf(layOut([call], {date: '2027-06-15', place: manchester, ...settings}));
+      const [item] = itemsOf(
+        layOut([call], {date: '2027-06-15', place: manchester, ...settings}),
+      );
       return clockAt(item.start, manchester.timeZone);
     };
     expect(startWith({})).toBe('06:30');
@@ -138,17 +192,31 @@ describe('sleep', () => {
   });
 
   test('of ten hour-long tasks in Isha none starts after bedtime, where free time ends', () => {
-    const layout = layOut(Array(10).fill({anchorPrayer: 'isha', durationMin: 60}));
+    const layout = layOut(
+      Array(10).fill({anchorPrayer: 'isha', durationMin: 60}),
+    );
     const {items, noRoom, slot} = layout.blocks.isha;
-    expect(items.map(item => item.overruns)).toEqual([null, null, null, null, 'bedtime']);
+    expect(items.map(item => item.overruns)).toEqual([
+      null,
+      null,
+      null,
+      null,
+      'bedtime',
+    ]);
     expect(clock(items.at(-1).start) < '23:00').toBe(true);
     expect(noRoom).toHaveLength(5);
     expect(freeMinutes(layout.blocks.isha, 0)).toBe(0);
-    expect(freeMinutes(layOut([]).blocks.isha, 0)).toBe((Date.parse(`${DATE}T23:00+01:00`) - slot.end) / 60_000);
+    expect(freeMinutes(layOut([]).blocks.isha, 0)).toBe(
+      (Date.parse(`${DATE}T23:00+01:00`) - slot.end) / 60_000,
+    );
   });
 
   test('an appointment ignores it, and a night worker sleeps by day', () => {
-    const tasks = [{title: 'A'}, {title: 'B', anchorPrayer: 'isha', durationMin: 480}, appointment('C', '10:00', 30)];
+    const tasks = [
+      {title: 'A'},
+      {title: 'B', anchorPrayer: 'isha', durationMin: 480},
+      appointment('C', '10:00', 30),
+    ];
     const layout = layOut(tasks, {bedtime: '08:00', wakeTime: '13:00'});
     expect(starts(layout).slice(0, 2)).toEqual(['C 10:00', 'A 13:00']);
     expect(layout.blocks.isha.items).toMatchObject([{overruns: null}]);
@@ -156,14 +224,24 @@ describe('sleep', () => {
 });
 
 test('of three 2-hour tasks in Maghrib’s window, two have no room', () => {
-  const layout = layOut(Array(3).fill({anchorPrayer: 'maghrib', durationMin: 120}));
+  const layout = layOut(
+    Array(3).fill({anchorPrayer: 'maghrib', durationMin: 120}),
+  );
   expect(itemsOf(layout)).toMatchObject([{id: 't0', overruns: 'isha'}]);
-  expect(layout.blocks.maghrib.noRoom.map(view => view.task.id)).toEqual(['t1', 't2']);
+  expect(layout.blocks.maghrib.noRoom.map(view => view.task.id)).toEqual([
+    't1',
+    't2',
+  ]);
 });
 
 test('a task that runs past Fajr makes the morning’s wait', () => {
   const tasks = [
-    {title: 'night', date: '2027-01-05', anchorPrayer: 'isha', durationMin: 600},
+    {
+      title: 'night',
+      date: '2027-01-05',
+      anchorPrayer: 'isha',
+      durationMin: 600,
+    },
     appointment('visit', '18:30', 240, {date: '2027-01-05'}),
     {title: 'morning', anchorPrayer: 'fajr'},
   ];
@@ -180,20 +258,38 @@ test('each task shows once, in the order of time, and a window task that is not 
       fc.integer({min: 0, max: 60}),
       fc.boolean(),
       (date, list, prayerMin, atMosque) => {
-        const layout = layOut(list, {date, prayerMin, published: atMosque ? [mosqueDay(date)] : []});
+        const layout = layOut(list, {
+          date,
+          prayerMin,
+          published: atMosque ? [mosqueDay(date)] : [],
+        });
         const all = [...layout.beforeFajr, ...itemsOf(layout)];
         expect(all.length + noRoomOf(layout).length).toBe(list.length);
         const times = all.map(item => item.start);
         expect(times).toEqual([...times].sort((a, b) => a - b));
 
-        const kept = [...PRAYERS.map(prayer => layout.blocks[prayer].slot), ...layout.day.sleep];
+        const kept = [
+          ...PRAYERS.map(prayer => layout.blocks[prayer].slot),
+          ...layout.day.sleep,
+        ];
         for (const item of all) {
-          const others = all.filter(other => other !== item && overlapOf(item, other) > 0);
+          const others = all.filter(
+            other => other !== item && overlapOf(item, other) > 0,
+          );
           expect(others.length === 0 || item.overlap !== null).toBe(true);
           if (item.view.task.anchorMode === 'window' && !item.overruns) {
-            const {adhan, end} = layout.day.windows[item.view.task.anchorPrayer];
+            const {adhan, end} =
+              layout.day.windows[item.view.task.anchorPrayer];
             expect(item.start >= adhan && item.end <= end).toBe(true);
-            expect([...kept, ...others.filter(other => other.view.task.anchorMode !== 'window' || !other.overruns)].filter(other => overlapOf(item, other) > 0)).toEqual([]);
+            expect(
+              [
+                ...kept,
+                ...others.filter(
+                  other =>
+                    other.view.task.anchorMode !== 'window' || !other.overruns,
+                ),
+              ].filter(other => overlapOf(item, other) > 0),
+            ).toEqual([]);
           }
         }
       },

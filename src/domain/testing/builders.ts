@@ -14,11 +14,36 @@ export const BERLIN = {
   timeZone: 'Europe/Berlin',
 };
 
-export const FRANKFURT = {...BERLIN, lat: 50.1155, lng: 8.6842, cityLabel: 'Frankfurt'};
-export const MUNICH = {...BERLIN, lat: 48.1374, lng: 11.5755, cityLabel: 'Munich'};
-export const ISTANBUL = {lat: 41.0138, lng: 28.9497, cityLabel: 'Istanbul', timeZone: 'Europe/Istanbul'};
-export const LOS_ANGELES = {lat: 34.05, lng: -118.24, cityLabel: 'Los Angeles', timeZone: 'America/Los_Angeles'};
-export const AUCKLAND = {lat: -36.85, lng: 174.76, cityLabel: 'Auckland', timeZone: 'Pacific/Auckland'};
+export const FRANKFURT = {
+  ...BERLIN,
+  lat: 50.1155,
+  lng: 8.6842,
+  cityLabel: 'Frankfurt',
+};
+export const MUNICH = {
+  ...BERLIN,
+  lat: 48.1374,
+  lng: 11.5755,
+  cityLabel: 'Munich',
+};
+export const ISTANBUL = {
+  lat: 41.0138,
+  lng: 28.9497,
+  cityLabel: 'Istanbul',
+  timeZone: 'Europe/Istanbul',
+};
+export const LOS_ANGELES = {
+  lat: 34.05,
+  lng: -118.24,
+  cityLabel: 'Los Angeles',
+  timeZone: 'America/Los_Angeles',
+};
+export const AUCKLAND = {
+  lat: -36.85,
+  lng: 174.76,
+  cityLabel: 'Auckland',
+  timeZone: 'Pacific/Auckland',
+};
 
 /** A task's fields for an appointment. */
 export const appointment = (title, fixedTime, durationMin, more = {}) => ({
@@ -64,12 +89,23 @@ export function viewOf({createdAt = 0, ...fields}, id = 'task') {
 }
 
 /** A layout's input. Each task is given by its fields, and is older than the next. */
-export function inputOf(tasks, {date = '2027-01-06', published = [], practices = [], events = [], ...settings} = {}) {
+export function inputOf(
+  tasks,
+  {
+    date = '2027-01-06',
+    published = [],
+    practices = [],
+    events = [],
+    ...settings
+  } = {},
+) {
   const almanac = berlinAlmanac(published, settings);
   return {
     day: almanac(date),
     almanac,
-    tasks: tasks.map((fields, index) => viewOf({date, createdAt: index, ...fields}, `t${index}`)),
+    tasks: tasks.map((fields, index) =>
+      viewOf({date, createdAt: index, ...fields}, `t${index}`),
+    ),
     practices,
     events,
     heldTimes: new Map(),

@@ -13,28 +13,39 @@ async function doing(action) {
   await act(async () => action());
   await settle();
 }
-const press = (name, role = 'button') => doing(() => fireEvent.press(screen.getByRole(role, {name})));
+const press = (name, role = 'button') =>
+  doing(() => fireEvent.press(screen.getByRole(role, {name})));
 
 test('the review clears today’s leftovers and plans tomorrow, and Today shows the plan', async () => {
   const planner = await openPlanner({at: '2027-01-06T07:00+01:00'});
   const mail = await planner.addTask({title: 'Mail'});
   await planner.addTask({title: 'Taxes'});
-  await planner.addTask(appointment('Workshop', '16:00', 180, {date: '2027-01-07'}));
+  await planner.addTask(
+    appointment('Workshop', '16:00', 180, {date: '2027-01-07'}),
+  );
   planner.resumeAt('2027-01-06T21:00+01:00');
   await showOnPhone(planner, {Review: ReviewScreen});
   expect(screen.getByText(/Leaves no time for Maghrib/)).toBeOnTheScreen();
 
   await press('Done: Mail', 'checkbox');
-  expect((await planner.read(read => read.find('task', mail))).doneAt).toBe(Date.parse('2027-01-06T12:58+01:00'));
+  expect((await planner.read(read => read.find('task', mail))).doneAt).toBe(
+    Date.parse('2027-01-06T12:58+01:00'),
+  );
   await press('Move to tomorrow: Taxes');
   expect(screen.queryByText('Still open')).toBeNull();
 
-  await doing(() => fireEvent.changeText(plan(), '- Buy bread\nDentist at 9:30'));
+  await doing(() =>
+    fireEvent.changeText(plan(), '- Buy bread\nDentist at 9:30'),
+  );
   await press('Make a task: Buy bread');
   await press('Make a task: Dentist at 9:30');
-  expect(screen.getByRole('button', {name: 'Planned: Buy bread'})).toBeDisabled();
+  expect(
+    screen.getByRole('button', {name: 'Planned: Buy bread'}),
+  ).toBeDisabled();
   expect(screen.getByText(/09:30\s+Dentist/)).toBeOnTheScreen();
-  expect(itemsOf(await planner.layoutOf('2027-01-07')).map(item => item.title)).toEqual(['Buy bread', 'Dentist', 'Taxes', 'Workshop']);
+  expect(
+    itemsOf(await planner.layoutOf('2027-01-07')).map(item => item.title),
+  ).toEqual(['Buy bread', 'Dentist', 'Taxes', 'Workshop']);
 
   screen.unmount();
   planner.resumeAt('2027-01-07T07:00+01:00');
@@ -44,7 +55,8 @@ test('the review clears today’s leftovers and plans tomorrow, and Today shows 
 
 test('a text that arrives from another device shows, and typing never overwrites it', async () => {
   const planner = await openPlanner();
-  const arrives = text => planner.dispatch(saveReviewText('2027-01-06', 'plan', text));
+  const arrives = text =>
+    planner.dispatch(saveReviewText('2027-01-06', 'plan', text));
   await showOnPhone(planner, {Review: ReviewScreen});
   await doing(() => fireEvent.changeText(plan(), 'Run'));
   await doing(() => arrives('Run\nRead'));

@@ -37,7 +37,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
   const [scrolled, setScrolled] = useState(false);
   const {live, input, layout, entries, newest, isToday, isEmpty, behind, slot} =
     useDayPlan(date, context, view);
-  const {list, showBlock, noteOffset} = useDayScrolling(
+  const {list, showBlock} = useDayScrolling(
     date,
     live.current ? entries : undefined,
     newest,
@@ -57,10 +57,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
             rowHeight={ROW_HEIGHT}
             headerHeight={HEADER_HEIGHT}
             inset={0}
-            onScroll={offset => {
-              noteOffset(offset);
-              setScrolled(offset > SLIM_FROM);
-            }}
+            onScroll={offset => setScrolled(offset > SLIM_FROM)}
             header={
               <DayHeader
                 date={date}

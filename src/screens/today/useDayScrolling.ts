@@ -27,7 +27,6 @@ export function useDayScrolling(
   newest: Task | undefined,
 ) {
   const list = useRef<ListHandle>(null);
-  const offset = useRef(0);
   const shownBlock = useRef('');
   const {height} = useWindowDimensions();
   const {now} = useServices();
@@ -47,10 +46,11 @@ export function useDayScrolling(
     const group = entries?.find(entry => entry.type === 'now')?.group;
     const running = PRAYERS.find(prayer => prayer === group);
     if (entries && shownBlock.current !== `${date}/${running}`) {
+      const isFirst = shownBlock.current === '';
       shownBlock.current = `${date}/${running}`;
       if (running && !restored && topOf(headKey(running)) > height * FOLD) {
         showBlock(running, false);
-      } else if (offset.current > 0) {
+      } else if (!isFirst) {
         list.current?.scrollToTop();
       }
     }
@@ -79,19 +79,10 @@ export function useDayScrolling(
 
   const showAdded = useEffectEvent(() => {
     if (newest && now() - newest.createdAt < JUST_ADDED_MS) {
-      const top = topOf(newest.id) - offset.current;
-      if (top < SLIM_BAR_HEIGHT || top > height * FOLD) {
-        list.current?.scrollToKey(newest.id, {
-          animated: false,
-          viewPosition: 0.5,
-        });
-      }
+      list.current?.reveal(newest.id);
     }
   });
   useEffect(() => showAdded(), [newest?.id]);
 
-  const noteOffset = (y: number) => {
-    offset.current = y;
-  };
-  return {list, showBlock, noteOffset};
+  return {list, showBlock};
 }

@@ -1,6 +1,12 @@
 import {nextPrayer} from '../../domain/prayer/prayerDay';
 import {itemsOf} from '../../domain/schedule/layOutDay';
-import {AUCKLAND, ISTANBUL, LOS_ANGELES, MUNICH, mosqueDay} from '../../domain/testing/builders';
+import {
+  AUCKLAND,
+  ISTANBUL,
+  LOS_ANGELES,
+  MUNICH,
+  mosqueDay,
+} from '../../domain/testing/builders';
 import {create} from '../../model/change';
 import {markAsUsual, markPrayer} from './prayerLog';
 import {
@@ -155,35 +161,71 @@ describe('Monday stays as it was lived', () => {
   const adhans = day => Object.values(day.windows).map(window => window.adhan);
 
   test.each([
-    ['east, before Fajr at home', MUNICH, ISTANBUL, '2027-01-12T07:30+03:00', 'dhuhr'],
+    [
+      'east, before Fajr at home',
+      MUNICH,
+      ISTANBUL,
+      '2027-01-12T07:30+03:00',
+      'dhuhr',
+    ],
     ['east, at midday', MUNICH, ISTANBUL, '2027-01-12T12:00+03:00', 'dhuhr'],
-    ['west, before Fajr there', ISTANBUL, MUNICH, '2027-01-12T05:30+01:00', 'fajr'],
-    ['far west, into its night', MUNICH, LOS_ANGELES, '2027-01-12T07:00+01:00', 'fajr'],
+    [
+      'west, before Fajr there',
+      ISTANBUL,
+      MUNICH,
+      '2027-01-12T05:30+01:00',
+      'fajr',
+    ],
+    [
+      'far west, into its night',
+      MUNICH,
+      LOS_ANGELES,
+      '2027-01-12T07:00+01:00',
+      'fajr',
+    ],
   ])('after flying %s', async (_way, home, place, at, prayer) => {
-    const planner = await openPlanner({place: home, at: '2027-01-10T09:00+01:00'});
+    const planner = await openPlanner({
+      place: home,
+      at: '2027-01-10T09:00+01:00',
+    });
     const monday = look(planner).almanac(MONDAY);
     planner.resumeAt(at);
     await planner.dispatch(updateSettings({place}));
     await planner.dispatch(loadTimes());
     const {almanac, next} = look(planner);
     expect(adhans(almanac(MONDAY))).toEqual(adhans(monday));
-    expect(almanac(MONDAY)).toMatchObject({placeName: home.cityLabel, timeZone: home.timeZone});
+    expect(almanac(MONDAY)).toMatchObject({
+      placeName: home.cityLabel,
+      timeZone: home.timeZone,
+    });
     expect(next).toMatchObject({date: '2027-01-12', prayer});
     expect(almanac(next.date).placeName).toBe(place.cityLabel);
   });
 
   test('unless its prayers come again beyond the date line', async () => {
-    const planner = await openPlanner({place: AUCKLAND, at: '2027-01-10T09:00+13:00'});
+    const planner = await openPlanner({
+      place: AUCKLAND,
+      at: '2027-01-10T09:00+13:00',
+    });
     planner.resumeAt('2027-01-11T11:00-08:00');
     await planner.dispatch(updateSettings({place: LOS_ANGELES}));
     await planner.dispatch(loadTimes());
     const {next, time} = look(planner);
-    expect([next.date, next.prayer, time(next.adhan)]).toEqual([MONDAY, 'dhuhr', '12:02']);
+    expect([next.date, next.prayer, time(next.adhan)]).toEqual([
+      MONDAY,
+      'dhuhr',
+      '12:02',
+    ]);
   });
 });
 
 test('a change made while the clock ran years ahead does not outlast the next', async () => {
-  const cairo = {lat: 30.06, lng: 31.25, cityLabel: 'Cairo', timeZone: 'Africa/Cairo'};
+  const cairo = {
+    lat: 30.06,
+    lng: 31.25,
+    cityLabel: 'Cairo',
+    timeZone: 'Africa/Cairo',
+  };
   const planner = await openPlanner();
   planner.resumeAt('2030-01-01T12:00Z');
   await planner.dispatch(updateSettings({asrMadhab: 'hanafi'}));
@@ -192,12 +234,18 @@ test('a change made while the clock ran years ahead does not outlast the next', 
   await planner.dispatch(loadTimes());
   const {almanac, next, time} = look(planner);
   expect([next.prayer, time(next.adhan)]).toEqual(['dhuhr', '12:02']);
-  expect(['2027-01-06', '2027-01-07', '2029-06-01'].map(date => almanac(date).placeName)).toEqual(['Berlin', 'Cairo', 'Cairo']);
+  expect(
+    ['2027-01-06', '2027-01-07', '2029-06-01'].map(
+      date => almanac(date).placeName,
+    ),
+  ).toEqual(['Berlin', 'Cairo', 'Cairo']);
 });
 
 test('Makkah’s later Isha holds on Ramadan’s evenings, for those who choose it', async () => {
   const planner = await openPlanner();
-  await planner.dispatch(updateSettings({method: 'Makkah', lateRamadanIsha: true}));
+  await planner.dispatch(
+    updateSettings({method: 'Makkah', lateRamadanIsha: true}),
+  );
   const gaps = () =>
     ['2027-02-06', '2027-02-07', '2027-03-07', '2027-03-08'].map(date => {
       const {maghrib, isha} = look(planner).almanac(date).windows;
@@ -210,7 +258,11 @@ test('Makkah’s later Isha holds on Ramadan’s evenings, for those who choose 
 
 test('one tap marks a prayer as it has lately been prayed', async () => {
   const planner = await openPlanner();
-  for (const [date, status] of [['2027-01-03', 'jamaa'], ['2027-01-04', 'late'], ['2027-01-05', 'late']]) {
+  for (const [date, status] of [
+    ['2027-01-03', 'jamaa'],
+    ['2027-01-04', 'late'],
+    ['2027-01-05', 'late'],
+  ]) {
     await planner.dispatch(markPrayer(date, 'fajr', status));
   }
   await planner.dispatch(markAsUsual('2027-01-06', 'fajr', 'Fajr'));

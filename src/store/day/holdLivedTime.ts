@@ -97,16 +97,20 @@ async function holdDays(
 }
 
 /**
- * What keeps a change of place or settings from disturbing what has happened.
- * A journey can bring back yesterday, or arrive in the middle of tomorrow.
+ * What keeps a change of the prayer times from disturbing what has happened.
+ * It covers yesterday too, which a journey west can bring back.
  */
-export async function holdAcrossSettings(read: Reader, before: AppState, after: AppState) {
-  const [today, until] = [selectToday(before), selectNow(before)];
-  const skippedTo = selectPlanContext(before) ? dateRange(addDays(today, 1), selectToday(after)) : [];
-  return [
-    ...(await holdDays(read, before, [addDays(today, -1), today])),
-    ...skippedTo.map(date => create('livedDay', {id: date, date, until})),
-  ];
+export function holdToday(read: Reader, state: AppState) {
+  const today = selectToday(state);
+  return holdDays(read, state, [addDays(today, -1), today]);
+}
+
+/** A journey east can arrive in the middle of tomorrow, whose morning is over. */
+export function daysSkipped(before: AppState, after: AppState): Change[] {
+  const until = selectNow(after);
+  return dateRange(addDays(selectToday(before), 1), selectToday(after)).map(
+    date => create('livedDay', {id: date, date, until}),
+  );
 }
 
 /**

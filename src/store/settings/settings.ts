@@ -9,7 +9,7 @@ import type {Reader} from '../../services/db/engine/reader';
 import {readSettings, storeSettings} from '../../services/storedSettings';
 import {reportError} from '../../services/errorLog';
 import {readClock} from '../clock/clock';
-import {holdAcrossSettings} from '../day/holdLivedTime';
+import {daysSkipped, holdToday} from '../day/holdLivedTime';
 import type {AppThunk} from '../index';
 import {settingsChanged} from './slice';
 import {saveFailed} from '../write';
@@ -70,7 +70,12 @@ export const updateSettings =
       await services.repository.run(async ({read, commit}) => {
         const period = await newPeriod(read, settings, services);
         const held =
-          period.length > 0 && before.onboarded ? await holdAcrossSettings(read, stateBefore, getState()) : [];
+          period.length > 0 && before.onboarded
+            ? [
+                ...(await holdToday(read, stateBefore)),
+                ...daysSkipped(stateBefore, getState()),
+              ]
+            : [];
         await commit([...held, ...period]);
       });
       return true;
