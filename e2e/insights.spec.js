@@ -9,6 +9,7 @@ const {
   resumeAt,
   button,
   openTab,
+  reach,
   addTask,
 } = require('./support/app');
 const {startDemo} = require('./support/demo');
@@ -47,10 +48,11 @@ test('a first day’s work is counted, listed and exported', async ({page}) => {
   await openTab(page, 'Insights');
   await expect(page.getByText(/^A good start/)).toBeVisible();
   await expect(page.getByRole('button', {name: /^Asr: 1 task/})).toBeVisible();
-  await expect(button(page, 'Dhuhr: 0 of 1 · 0%')).toBeVisible();
   await expect(button(page, 'Earlier period')).toBeDisabled();
-  await radio(page, 'Time tracked').click();
-  await expect(button(page, '14:00 – 15:00: 30 min')).toBeVisible();
+  await radio(page, 'Plan').click();
+  await expect(button(page, 'Dhuhr: 1 of 1 slipped')).toBeVisible();
+  await radio(page, 'Time').click();
+  await expect(button(page, '13:00 – 14:00: 30 min')).toBeVisible();
 
   const download = page.waitForEvent('download');
   await button(page, 'Export as CSV').click();
@@ -66,16 +68,16 @@ test('a first day’s work is counted, listed and exported', async ({page}) => {
   ]);
   expect(data[0]).toMatchObject({Task: `'${title}`, Weekday: 'Wednesday'});
 
-  await page.getByRole('button', {name: /^Dhuhr: 22 min, \d/}).click();
+  await button(page, 'Dhuhr: 22 min').click();
   await button(page, `${title}, Today · 13:30 – 14:30, 22 min`).click();
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue(title);
+  await page.getByRole('button', {name: /^Done time: /}).click();
+  await page.getByRole('textbox', {name: 'Done time'}).fill('13:40');
+  await button(page, 'Done').click();
   await button(page, 'Back').click();
   await button(page, 'Close').click();
-
-  await openTab(page, 'Today');
-  await page.getByRole('checkbox', {name: `Done: ${title}`}).click();
-  await openTab(page, 'Insights');
-  await expect(button(page, 'Tasks done: 0 tasks')).toBeVisible();
+  await radio(page, 'Tasks').click();
+  await expect(button(page, 'Dhuhr: 1 task')).toBeVisible();
 });
 
 test.describe('on the demo’s data', () => {
@@ -98,7 +100,7 @@ test.describe('on the demo’s data', () => {
       for (const name of [
         'By prayer',
         'By weekday',
-        'By hour',
+        'By project',
         'Prayer × weekday',
       ]) {
         expect(await sumOf(page, name)).toBe(total);
@@ -128,45 +130,118 @@ test.describe('on the demo’s data', () => {
     expect(await expectChartsAgree(page)).toBeLessThan(paged);
   });
 
-  test('a cell lists as many tasks as it shows, and an hour steps on', async ({
-    page,
-  }) => {
+  const status = page => page.getByRole('dialog').getByRole('status');
+
+  async function openFinding(page, name) {
+    await radio(page, '12 weeks').click();
+    await page.getByText('15 Oct – 6 Jan').waitFor();
+    await page.getByRole('button', {name: /more findings/}).click();
+    const finding = chart(page, 'Findings').getByRole('button', {name});
+    const text = await finding.textContent();
+    await finding.click();
+    return text;
+  }
+
+  test('a cell and an hour list as many tasks as they show', async ({page}) => {
     await open(page);
-    const cell = page.getByRole('button', {name: /^Fajr, Tuesday:/});
+    const cell = page.getByRole('button', {name: /^Dhuhr, Tuesday:/});
     const count = tasksIn(await cell.getAttribute('aria-label'));
     await cell.click();
-    await expect(
-      page.getByRole('dialog').getByRole('button', {name: / · Fajr$/}),
-    ).toHaveCount(count);
+    await expect(status(page)).toHaveText(new RegExp(`^${count} of `));
     await button(page, 'Close').click();
 
-    const next = tasksIn(
-      await page
-        .getByRole('button', {name: /^10:00 – 11:00/})
-        .getAttribute('aria-label'),
-    );
-    await page.getByRole('button', {name: /^09:00 – 10:00/}).click();
-    await button(page, 'Later hour').click();
-    await expect(page.getByRole('status')).toHaveText(`${next} tasks`);
+    const hours = chart(page, 'By hour');
+    await hours.scrollIntoViewIfNeeded();
+    await page.waitForTimeout(500);
+    const plot = await hours.locator('svg').boundingBox();
+    await page.mouse.click(plot.x + plot.width - 2, plot.y + 20);
+    await expect(
+      hours.getByRole('button', {name: /^23:00 – 00:00/}),
+    ).toBeVisible();
+    for (let step = 0; step < 3; step++) {
+      await button(hours, 'Earlier hour').click();
+    }
+    const hour = hours.getByRole('button', {name: /^20:00 – 21:00/});
+    const inHour = tasksIn(await hour.getAttribute('aria-label'));
+    await hour.click();
+    await expect(status(page)).toHaveText(new RegExp(`^${inHour} of `));
   });
 
-  test('a finding leads to the editor, which knows a usual duration', async ({
+  test('a late prayer leads to the coming appointments across it', async ({
     page,
   }) => {
     await open(page);
-    await radio(page, '12 weeks').click();
-    await page.getByRole('button', {name: /Plan a task after Fajr$/}).click();
-    await expect(page.getByRole('radio', {name: /^Fajr/})).toBeChecked();
+    const [late, blocked] = (await openFinding(page, /^Asr was late/)).match(
+      /\d+/g,
+    );
+    await expect(status(page)).toHaveText(
+      new RegExp(` ${late} times, ${blocked} with`),
+    );
+    await page
+      .getByRole('button', {
+        name: /^Client workshop, Tomorrow .* Pray Asr 15:00$/,
+      })
+      .click();
+    await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue(
+      'Client workshop',
+    );
+  });
+
+  test('a slipping window’s coming tasks move, and come back on undo', async ({
+    page,
+  }) => {
+    await open(page);
+    const [share] = (await openFinding(page, /often slip/)).match(/\d+ of \d+/);
+    await expect(status(page)).toHaveText(`${share} slipped`);
+    await page
+      .getByRole('dialog')
+      .getByRole('checkbox', {name: 'Isha', exact: true})
+      .click();
+    const move = page.getByRole('button', {name: /^Move \d+ tasks? to Isha$/});
+    const label = await move.getAttribute('aria-label');
+    await move.click();
+    await button(page, 'Undo').click();
+    await page.getByRole('button', {name: /often slip/}).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('checkbox', {name: 'Isha', exact: true})
+      .click();
+    await expect(button(page, label)).toBeVisible();
+  });
+
+  test('a series that runs long gets its time, and is then no finding', async ({
+    page,
+  }) => {
+    await open(page);
+    await openFinding(page, /Team meeting” usually takes/);
+    await expect(
+      page.getByText(/From Tue 12 Jan on, .* in place of 45 min/),
+    ).toBeVisible();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', {name: /from now on$/})
+      .click();
+    await expect(page.getByText(/usually takes/)).toHaveCount(0);
+    await button(page, 'Undo').click();
+    await expect(page.getByText(/usually takes/)).toBeVisible();
+  });
+
+  test('the editor knows where plans slip, and a usual duration', async ({
+    page,
+  }) => {
+    await open(page);
+    await openFinding(page, /^You finish most/);
+    await button(page, 'Plan a task after Dhuhr').click();
+    await expect(page.getByRole('radio', {name: /^Dhuhr/})).toBeChecked();
+    await page.getByRole('radio', {name: /^Asr/}).click();
+    await expect(
+      page.getByText(/^Plans after Asr often slip: \d+ of \d+ lately/),
+    ).toBeVisible();
     await page.getByRole('textbox', {name: 'Title'}).fill('team meeting');
     await expect(page.getByText(/^Usually takes you/)).toBeVisible();
     const use = page.getByRole('button', {name: /^Use: /});
-    const [duration] = (await use.getAttribute('aria-label')).match(
-      /\d+(?= min$)/,
-    );
     await use.click();
-    await expect(page.getByRole('textbox', {name: /^Duration/})).toHaveValue(
-      duration,
-    );
+    await expect(use).toBeHidden();
   });
 
   test('it passes an accessibility check at 320 points, in German and dark', async ({
@@ -175,21 +250,29 @@ test.describe('on the demo’s data', () => {
     await page.setViewportSize({width: 320, height: 3600});
     await page.emulateMedia({colorScheme: 'dark'});
     await open(page, '/insights?locale=de');
-    await page.getByRole('heading', {name: 'Deine Gebete'}).waitFor();
-    const {violations} = await new AxeBuilder({page}).analyze();
-    expect(violations.map(({id, nodes}) => [id, nodes[0].html])).toEqual([]);
-    const cutOff = await page.evaluate(() =>
-      [...document.querySelectorAll('main [dir=auto]')]
-        .filter(
-          text =>
-            text.checkVisibility() &&
-            ((text.scrollWidth > text.clientWidth + 1 &&
-              text.clientWidth > 0) ||
-              text.getBoundingClientRect().right > 320),
-        )
-        .map(text => text.textContent),
-    );
-    expect(cutOff).toEqual([]);
+    for (const [view, last] of [
+      ['Aufgaben', 'Woche für Woche'],
+      ['Zeit', 'Wochenziel'],
+      ['Plan', 'Erfasst und geplant'],
+      ['Gebete', 'Gebet × Wochentag'],
+    ]) {
+      await radio(page, view).click();
+      await chart(page, last).waitFor();
+      const {violations} = await new AxeBuilder({page}).analyze();
+      expect(violations.map(({id, nodes}) => [id, nodes[0].html])).toEqual([]);
+      const cutOff = await page.evaluate(() =>
+        [...document.querySelectorAll('main [dir=auto]')]
+          .filter(
+            text =>
+              text.checkVisibility() &&
+              ((text.scrollWidth > text.clientWidth + 1 &&
+                text.clientWidth > 0) ||
+                text.getBoundingClientRect().right > 320),
+          )
+          .map(text => text.textContent),
+      );
+      expect(cutOff).toEqual([]);
+    }
   });
 
   test('the demo leaves a planner on the same address alone', async ({
@@ -205,7 +288,9 @@ test.describe('on the demo’s data', () => {
       await route.fulfill({response: await route.fetch({url})});
     });
     await page.reload();
-    await expect(page.getByText('Read two pages of Quran')).toBeVisible();
+    await expect(
+      await reach(page, page.getByText('Read two pages of Quran')),
+    ).toBeVisible();
     await expect(page.getByText('My own task')).toBeHidden();
 
     await context.unrouteAll({behavior: 'ignoreErrors'});

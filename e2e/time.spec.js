@@ -35,6 +35,7 @@ test('acceptance 10: 2 h of a 10 h goal show as 20%, across a kill', async ({
   await stopTimer(page);
   await openMore(page, 'Time tracking');
   await page.getByRole('textbox', {name: 'Weekly goal in hours'}).fill('10');
+  await page.keyboard.press('Enter');
   await expect(
     page.getByRole('progressbar', {name: /weekly goal/}),
   ).toHaveAttribute('aria-valuenow', '20');
@@ -71,7 +72,7 @@ test('an entry is added, corrected and deleted', async ({page}) => {
   await button(page, 'Budget, 11:30 – 12:00, 30 min').click();
   await setTime(page, 'End time', '11:00');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText(/must be after the start/);
+  await expect(page.getByRole('alert')).toHaveText(/has not passed yet/);
   await button(page, 'Close').click();
   await button(page, 'Cancel').click();
   await setTime(page, 'Start time', '09:45');
@@ -83,11 +84,33 @@ test('an entry is added, corrected and deleted', async ({page}) => {
   await expect(page.getByText('No time tracked this week')).toBeVisible();
 });
 
-test('a timer left on for over 12 hours asks for its real end', async ({
+test('time added before Monday’s Fajr is shown where it went', async ({
   page,
 }) => {
   await withTask(page);
-  await resumeAt(page, at('10:00'));
+  await resumeAt(page, '2027-01-11T08:00:00+01:00');
+  await openMore(page, 'Time tracking');
+  await button(page, 'Add time').click();
+  await button(page, 'Choose a task').click();
+  await page.getByRole('button', {name: /^Budget/}).click();
+  await setTime(page, 'Start time', '05:00');
+  await setTime(page, 'End time', '06:00');
+  await expect(
+    page.getByText(/^This counts as Sunday night, 05:00/),
+  ).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(
+    page.getByText(/^Saved under Sunday night, 05:00/),
+  ).toBeVisible();
+  await expect(page.getByText('4 Jan – 10 Jan')).toBeVisible();
+  await expect(
+    button(page, 'Budget, Sunday night, 05:00 – 06:00, 1 h'),
+  ).toBeVisible();
+});
+
+test('a timer that ran through sleep asks for its real end', async ({page}) => {
+  await withTask(page);
+  await resumeAt(page, at('21:00'));
   await startTimer(page, 'Budget');
   await resumeAt(page, '2027-01-07T08:00:00+01:00');
   await expect(
@@ -95,10 +118,10 @@ test('a timer left on for over 12 hours asks for its real end', async ({
   ).toBeVisible();
   await button(page, 'Close').click();
   await page.getByRole('button', {name: 'When did you stop “Budget”?'}).click();
-  await setTime(page, 'End time', '11:30');
+  await setTime(page, 'End time', '21:45');
   await button(page, 'Save').click();
   await openMore(page, 'Time tracking');
-  await expect(button(page, 'Budget, 10:00 – 11:30, 1 h 30 min')).toBeVisible();
+  await expect(button(page, 'Budget, 21:00 – 21:45, 45 min')).toBeVisible();
 
   await page.getByRole('button', {name: /^First day of the week/}).click();
   await page.getByRole('radio', {name: 'Thursday'}).click();

@@ -1,7 +1,7 @@
-const {expect, button} = require('./app');
+const {expect, button, reach} = require('./app');
 
 async function startTimer(page, title) {
-  await button(page, `Options for ${title}`).click();
+  await (await reach(page, button(page, `Options for ${title}`))).click();
   await button(page, 'Start timer').click();
   await expect(button(page, `Timer running: ${title}`)).toBeVisible();
 }
@@ -13,7 +13,7 @@ async function stopTimer(page) {
 
 async function tick(page, title) {
   const box = page.getByRole('checkbox', {name: `Done: ${title}`});
-  await box.click();
+  await (await reach(page, box)).click();
   await button(page, 'Undo').waitFor();
 }
 

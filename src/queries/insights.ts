@@ -1,21 +1,35 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {
-  buildLedger,
+  buildActivity,
   narrowTo,
+  within,
   type ProjectFilter,
-} from '../domain/insights/ledger';
+} from '../domain/insights/activity';
+import {COMING_DAYS, layOutComingDays} from '../domain/insights/comingDays';
+import {plansByPrayer} from '../domain/insights/figures';
+import {slippingWindow} from '../domain/insights/findings/slips';
 import {
   RANGE_WEEKS,
   covers,
   periodAt,
   reachOf,
+  type Period,
 } from '../domain/insights/period';
 import {buildReport} from '../domain/insights/report';
+import {DAY, addDays} from '../domain/time/dates';
+import type {Instant, IsoDate} from '../model/basics';
+import type {Reader} from '../services/db/engine/reader';
+import {
+  loadFacts,
+  loadNextOccurrence,
+} from '../services/db/queries/insightQueries';
+import type {Viewer} from '../services/db/queries/timeQueries';
+import {selectNow, selectPlanContext, selectToday} from '../store/selectors';
+import {selectViewer} from '../store/tracking/viewer';
 import {useLiveQuery} from './cache/useLiveQuery';
+import {useDayRows} from './day';
 import {useAppSelector, useServices} from './useStore';
-import {loadFacts} from '../services/db/queries/insightQueries';
-import {selectNow, selectToday, selectUserId} from '../store/selectors';
 
 const KINDS = [
   'task',
@@ -26,34 +40,44 @@ const KINDS = [
   'placePeriod',
   'mosqueDay',
   'project',
+  'calendarEvent',
 ] as const;
 
 const WIDEST = Math.max(...RANGE_WEEKS);
 /** Long enough for the first report to be drawn whole. */
 const WIDEN_AFTER_MS = 400;
 
+async function loadActivity(
+  read: Reader,
+  reach: Period,
+  viewer: Viewer,
+  now: Instant,
+) {
+  const activity = buildActivity(await loadFacts(read, reach, viewer), now);
+  // Behind a function, so that the cache does not compare it piece by piece.
+  const activityOf = (project: ProjectFilter) =>
+    activity && narrowTo(activity, project);
+  return {reach, now, activityOf};
+}
+
 /**
  * Opens on the least data, then loads the widest range, so that switching
- * range and paging within it read nothing. While another period loads, the
- * last one's report stays.
+ * range and paging within it read nothing.
  */
-export function useReport(weeks: number, page: number, project: ProjectFilter) {
+function useActivity(period: Period) {
   const {now} = useServices();
   const focused = useIsFocused();
   const minute = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
-  const userId = useAppSelector(selectUserId);
-  const weekStart = useAppSelector(state => state.settings.weekStart);
+  const viewer = useAppSelector(selectViewer);
   const [widened, setWidened] = useState(false);
 
-  const period = periodAt(today, weeks, page);
   const widest = reachOf(periodAt(today, WIDEST, 0));
   const reach =
     widened && covers(widest, reachOf(period)) ? widest : reachOf(period);
-  const live = useLiveQuery(['insights', reach, userId], KINDS, async read => ({
-    reach,
-    ledger: buildLedger(await loadFacts(read, reach, userId), now()),
-  }));
+  const live = useLiveQuery(['insights', reach, viewer], KINDS, read =>
+    loadActivity(read, reach, viewer, now()),
+  );
   const {data, retry} = live;
 
   const loaded = data !== undefined;
@@ -65,26 +89,88 @@ export function useReport(weeks: number, page: number, project: ProjectFilter) {
   }, [loaded]);
 
   // A running timer and an ending window change the figures with no write.
-  const reload = useEffectEvent(
-    () => data?.ledger && data.ledger.now < minute && retry(),
-  );
+  const reload = useEffectEvent(() => data && data.now < minute && retry());
   useEffect(() => {
     if (focused) {
       reload();
     }
   }, [focused, minute]);
+  return live;
+}
 
-  const onScreen = useRef(period);
-  if (!data || covers(data.reach, reachOf(period))) {
-    onScreen.current = period;
+/** While another period loads, the last one's report stays. */
+export function useReport(weeks: number, page: number, project: ProjectFilter) {
+  const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(state => state.settings.weekStart);
+  const wanted = periodAt(today, weeks, page);
+  const live = useActivity(wanted);
+  const {data} = live;
+
+  const [last, setLast] = useState(wanted);
+  const isRead = !data || covers(data.reach, reachOf(wanted));
+  const {from, to} = isRead ? wanted : last;
+  if (from !== last.from || to !== last.to) {
+    setLast({from, to});
   }
-  const {from, to} = onScreen.current;
-  const whole = data?.ledger;
-  const shown = useMemo(() => {
-    const ledger = whole && narrowTo(whole, project);
-    return (
-      ledger && {ledger, report: buildReport(ledger, {from, to}, weekStart)}
-    );
-  }, [whole, project, from, to, weekStart]);
-  return {live, shown};
+  const activity = data?.activityOf(project);
+  const report = activity && buildReport(activity, {from, to}, weekStart);
+  return {live, activity, report};
+}
+
+/** The days that findings can change, laid out. Undefined while they load. */
+export function useComingDays() {
+  const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const context = useAppSelector(selectPlanContext);
+  const rows = useDayRows(today, addDays(today, COMING_DAYS - 1)).data;
+  return rows && context
+    ? layOutComingDays(rows, context, today, now)
+    : undefined;
+}
+
+/** A series' first open occurrence after today. */
+export function useNextOccurrence(seriesId: string | undefined) {
+  const today = useAppSelector(selectToday);
+  const {hijriShift} = useAppSelector(selectViewer);
+  return useLiveQuery(
+    ['nextOccurrence', seriesId, today, hijriShift],
+    ['task'],
+    async read =>
+      seriesId ? loadNextOccurrence(read, seriesId, today, hijriShift) : null,
+  ).data;
+}
+
+/** With this many, four weeks tell enough, and twelve would be slow to read. */
+const PLENTY_PLANNED = 200;
+
+async function loadRecentSlip(
+  read: Reader,
+  today: IsoDate,
+  viewer: Viewer,
+  now: Instant,
+) {
+  for (const weeks of RANGE_WEEKS) {
+    const period = periodAt(today, weeks, 0);
+    const activity = buildActivity(await loadFacts(read, period, viewer), now);
+    const [slip] = activity
+      ? slippingWindow(plansByPrayer(within(activity, period)))
+      : [];
+    if (slip || (activity?.commitments.length ?? 0) >= PLENTY_PLANNED) {
+      return slip ?? null;
+    }
+  }
+  return null;
+}
+
+/** Where plans slip. Ticks do not renew it, so that the editor reads it once a day. */
+export function useRecentSlip() {
+  const {now} = useServices();
+  const today = useAppSelector(selectToday);
+  const viewer = useAppSelector(selectViewer);
+  return useLiveQuery(
+    ['recentSlip', today, viewer],
+    ['placePeriod'],
+    read => loadRecentSlip(read, today, viewer, now()),
+    {keptMs: DAY},
+  ).data;
 }

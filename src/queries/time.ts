@@ -13,6 +13,7 @@ import {
 import {selectNow} from '../store/selectors';
 import {loadDoneEvidence} from '../store/tracking/doneTime';
 import {startTimer, stopTimer} from '../store/tracking/entries';
+import {selectViewer} from '../store/tracking/viewer';
 import {useLiveQuery} from './cache/useLiveQuery';
 import {useAppDispatch, useAppSelector, useAppStore} from './useStore';
 
@@ -49,18 +50,16 @@ export const useEntries = (span: Span) =>
     loadEntries(read, span),
   );
 
-export const useTasksToTime = (
-  date: IsoDate,
-  text: string,
-  userId: string | null,
-) =>
-  useLiveQuery(['tasksToTime', date, text, userId], ['task'], read =>
-    loadTasksToTime(read, date, text, userId),
+export function useTasksToTime(date: IsoDate, text: string) {
+  const viewer = useAppSelector(selectViewer);
+  return useLiveQuery(['tasksToTime', date, text, viewer], ['task'], read =>
+    loadTasksToTime(read, date, text, viewer),
   );
+}
 
 /** How long tasks of this title took, where they were timed. */
 export const useUsualDuration = (title: string) =>
-  useLiveQuery(['usualDuration', title], ['timeEntry'], async read =>
+  useLiveQuery(['usualDuration', title], ['timeEntry', 'task'], async read =>
     usualDuration(await loadTrackedMinutes(read, title)),
   ).data;
 

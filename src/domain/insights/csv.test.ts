@@ -1,20 +1,20 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import {periodAsCsv} from './csv';
+import {activityAsCsv} from './csv';
 import {periodAt} from './period';
-import {fact, ledgerOf} from './testing/planner';
+import {fact, activityOf} from './testing/planner';
 
 const period = periodAt('2027-01-06', 1, 0);
 const start = Date.parse('2027-01-06T13:30+01:00');
 const end = Date.parse('2027-01-06T14:30+01:00');
 
 function csvFor(title, locale, project = 'Büro') {
-  const ledger = ledgerOf(period, end, {
+  const activity = activityOf(period, end, {
     tasks: [fact('a', {title, completedAt: end})],
     entries: [{id: 'e', taskId: 'a', start, end}],
   });
   const words = {locale, column: String, weekday: String, prayer: String};
-  return periodAsCsv(ledger, period, {...words, project: () => project});
+  return activityAsCsv(activity, {...words, project: () => project});
 }
 
 test('an entry has a row for each window and hour that it touches', () => {

@@ -1,9 +1,7 @@
 import Papa from 'papaparse';
 import type {Locale, Prayer} from '../../model/basics';
 import {clockAt, dateAt} from '../time/zones';
-import {METRICS, type Ledger} from './ledger';
-import type {Period} from './period';
-import {piecesIn} from './report';
+import type {Activity} from './activity';
 
 const CSV_COLUMNS = [
   'day',
@@ -32,18 +30,18 @@ const FORMULA_START = /^(\s*[=+\-@]|[\t\r])/;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /**
- * A row for each tick, and for each part of a time entry in one window and
+ * A row for each finished task, and for each part of a time entry in one window and
  * hour, so that a pivot table on any column gives the matching chart.
  */
-export function periodAsCsv(ledger: Ledger, period: Period, words: CsvWords) {
-  const data = METRICS.flatMap(metric => piecesIn(ledger, metric, period))
+export function activityAsCsv({done, minutes}: Activity, words: CsvWords) {
+  const data = [...done, ...minutes]
     .sort((a, b) => a.start - b.start)
-    .map(({slot, task, entry, start, amount}) => [
-      slot.date,
-      words.weekday(slot.weekday),
-      words.prayer(slot.prayer),
-      slot.hour,
-      `${dateAt(start, slot.timeZone)} ${clockAt(start, slot.timeZone)}`,
+    .map(({segment, task, entry, start, amount}) => [
+      segment.date,
+      words.weekday(segment.weekday),
+      words.prayer(segment.prayer),
+      segment.hour,
+      `${dateAt(start, segment.day.timeZone)} ${clockAt(start, segment.day.timeZone)}`,
       task.title,
       words.project(task.projectId),
       entry ? 0 : amount,

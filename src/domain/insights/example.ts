@@ -1,10 +1,10 @@
 import type {IsoDate} from '../../model/basics';
 import {generateSample} from '../sample/generateSample';
-import {isRule} from '../series/recurrence';
+import {isRule, tasksBetween} from '../series/recurrence';
 import {HOUR, utcMidnight} from '../time/dates';
+import {buildActivity} from './activity';
 import type {Facts} from './facts';
-import {buildLedger} from './ledger';
-import {periodAt, reachOf} from './period';
+import {periodAt, periodBefore, reachOf} from './period';
 import {buildReport} from './report';
 
 /** A report on made-up weeks that end on today's evening, for the free preview. */
@@ -16,23 +16,34 @@ export function exampleReport(
   const now = utcMidnight(today) + 20 * HOUR;
   const period = periodAt(today, weeks, 0);
   const {rows, settings} = generateSample({now, weeks: 2 * weeks});
+  const tasks = rows.task.map(task => ({...task, deleted: false}));
   const facts: Facts = {
     reach: reachOf(period),
-    tasks: rows.task
-      .filter(task => !isRule(task))
-      .map(task => ({...task, tickedByOther: false, assignedToOther: false})),
+    tasks: tasksBetween(
+      {task: tasks, checklistItem: []},
+      periodBefore(period).from,
+      today,
+    ).map(({task}) => ({
+      ...task,
+      deleted: false,
+      tickedByOther: false,
+      assignedToOther: false,
+    })),
     entries: rows.timeEntry,
-    marks: rows.prayerLog,
+    events: rows.calendarEvent,
+    prayerLogs: rows.prayerLog,
+    rules: tasks.filter(isRule),
     placePeriod: rows.placePeriod.map(row => ({...row, deleted: false})),
-    firstActivity: rows.placePeriod[0]?.since ?? null,
+    firstWork: null,
+    firstPrayerLog: periodBefore(period).from,
     pastPlan: [],
     pause: [],
     mosqueDay: [],
   };
-  const ledger = buildLedger(facts, now);
+  const activity = buildActivity(facts, now);
   return (
-    ledger && {
-      report: buildReport(ledger, period, weekStart),
+    activity && {
+      report: buildReport(activity, period, weekStart),
       goalMin: settings.weeklyGoalMin,
     }
   );

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {PRAYERS} from '../../model/basics';
 import {calculateDay} from '../prayer/calculate';
-import {linesBehind} from './drillDown';
+import {workBehind} from './lists';
 import {periodAt} from './period';
 import {buildReport} from './report';
 import {sumOf} from './tally';
-import {BERLIN, basisAt, fact, ledgerOf} from './testing/planner';
+import {BERLIN, activityOf, basisAt, fact} from './testing/planner';
 
 const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
@@ -44,11 +44,25 @@ function naiveReader(basis) {
       .find(each => timesOn(each).fajr <= instant);
     const prayer = PRAYERS.findLast(each => timesOn(date)[each] <= instant);
     const weekday = new Date(date).getUTCDay();
-    return {date, prayer, weekday, hour: Number(clock.slice(0, 2))};
+    return {
+      date,
+      prayer,
+      weekday,
+      calendarDate,
+      clock,
+      hour: Number(clock.slice(0, 2)),
+    };
   };
 }
 
-function expectSame(ledger, report, metric, moments) {
+/** The whole minutes from one instant's until another's. */
+const minutesFrom = (start, end) =>
+  Array.from(
+    {length: Math.floor(end / MINUTE) - Math.floor(start / MINUTE)},
+    (_, index) => (Math.floor(start / MINUTE) + index) * MINUTE,
+  );
+
+function expectSame(report, metric, moments) {
   const {period} = report;
   const inside = moments.filter(
     ({date}) => date >= period.from && date <= period.to,
@@ -57,7 +71,11 @@ function expectSame(ledger, report, metric, moments) {
     const naive = inside.filter(moment =>
       Object.entries(cut).every(([key, value]) => moment[key] === value),
     );
-    const lines = linesBehind(ledger, metric, {period, ...cut});
+    const lines = workBehind(report.activity, metric, {
+      hour: cut.hour,
+      prayers: cut.prayer && [cut.prayer],
+      weekdays: cut.weekday === undefined ? undefined : [cut.weekday],
+    });
     expect([figure, sumOf(lines.map(line => line.amount))]).toEqual([
       naive.length,
       naive.length,
@@ -78,49 +96,130 @@ function expectSame(ledger, report, metric, moments) {
 test('every bar, cell and list equals a minute-by-minute count', () => {
   const offset = fc.integer({min: -86_400, max: 86_400}).map(s => s * 1000);
   const length = fc.integer({min: 0, max: 36_000}).map(s => s * 1000);
+  const stint = fc.record({
+    from: offset,
+    length,
+    /** Which of three tasks it is tracked on. */
+    task: fc.nat(2),
+  });
+  const finish = fc.record({
+    tick: offset,
+    corrected: fc.option(offset, {freq: 2}),
+    appointment: fc.option(offset, {freq: 2}),
+  });
   const scenario = fc.record({
     home: fc.constantFrom(...SETTINGS),
     trip: fc.option(fc.tuple(fc.constantFrom(...SETTINGS), offset), {freq: 2}),
-    stints: fc.array(fc.tuple(offset, length), {minLength: 2, maxLength: 5}),
+    stints: fc.array(stint, {minLength: 2, maxLength: 5}),
+    finishes: fc.array(finish, {minLength: 4, maxLength: 4}),
     daysLater: fc.constantFrom(-1, 0, 10, 27, 28),
   });
   fc.assert(
-    fc.property(scenario, ({home: [basis, date], trip, stints, daysLater}) => {
-      const origin = Date.parse(date);
-      const placePeriod = [{since: 0, basis}];
-      if (trip) {
-        placePeriod.push({since: origin + trip[1], basis: trip[0][0]});
-      }
-      const readers = placePeriod.map(each => naiveReader(each.basis));
-      const read = instant => {
-        const minute = instant - (instant % MINUTE);
-        const era = placePeriod.findLastIndex(each => each.since <= minute);
-        return readers[era](minute);
-      };
-      const entries = stints.map(([from, ms], index) => ({
-        id: `entry ${index}`,
-        taskId: `task ${index}`,
-        start: origin + from,
-        end: origin + from + ms,
-      }));
-      const tasks = entries.map(({taskId, end}) =>
-        fact(taskId, {completedAt: end}),
-      );
-      const minutes = entries.flatMap(({start, end}) =>
-        Array.from(
-          {length: Math.floor(end / MINUTE) - Math.floor(start / MINUTE)},
-          (_, minute) => read(start + minute * MINUTE),
-        ),
-      );
+    fc.property(
+      scenario,
+      ({home: [basis, date], trip, stints, finishes, daysLater}) => {
+        const origin = Date.parse(date);
+        const placePeriod = [{since: 0, basis}];
+        if (trip) {
+          placePeriod.push({since: origin + trip[1], basis: trip[0][0]});
+        }
+        const readers = placePeriod.map(each => naiveReader(each.basis));
+        const read = instant => {
+          const minute = instant - (instant % MINUTE);
+          const era = placePeriod.findLastIndex(each => each.since <= minute);
+          return readers[era](minute);
+        };
+        const entries = stints.map((each, index) => ({
+          id: `entry ${index}`,
+          taskId: `task ${each.task}`,
+          start: origin + each.from,
+          end: origin + each.from + each.length,
+        }));
+        const tracked = new Set(
+          entries.flatMap(({start, end}) => minutesFrom(start, end)),
+        );
 
-      const period = periodAt(shift(date, daysLater), 4, 0);
-      const facts = {tasks, entries, placePeriod};
-      const ledger = ledgerOf(period, origin + 60 * DAY, facts);
-      const report = buildReport(ledger, period, 1);
-      expectSame(ledger, report, 'minutes', minutes);
-      const ticks = tasks.map(task => read(task.completedAt));
-      expectSame(ledger, report, 'done', ticks);
-    }),
+        const tasks = [];
+        const doneTimes = finishes.map(
+          ({tick, corrected, appointment}, index) => {
+            const completedAt = origin + tick;
+            const doneAt = corrected === null ? null : origin + corrected;
+            // Across a journey, one clock time can name two instants.
+            const start =
+              !trip &&
+              appointment !== null &&
+              minutesFrom(
+                origin + appointment,
+                origin + appointment + MINUTE,
+              )[0];
+            const timing = start && {
+              anchorMode: 'fixed',
+              date: read(start).calendarDate,
+              fixedTime: read(start).clock,
+            };
+            const task = fact(`task ${index}`, {
+              completedAt,
+              doneAt,
+              ...timing,
+            });
+            tasks.push(task);
+
+            const ends = entries
+              .filter(
+                ({taskId, end}) =>
+                  taskId === task.id &&
+                  read(end).date === read(completedAt).date,
+              )
+              .map(entry => entry.end);
+            // A clock time that comes twice means the first.
+            const first =
+              start &&
+              [60, 30, 0]
+                .map(back => start - back * MINUTE)
+                .find(each => read(each).clock === task.fixedTime);
+            const ownEnd = first ? first + task.durationMin * MINUTE : Infinity;
+            return (
+              doneAt ??
+              (ends.length > 0
+                ? Math.max(...ends)
+                : Math.min(ownEnd, completedAt))
+            );
+          },
+        );
+
+        const period = periodAt(shift(date, daysLater), 4, 0);
+        const activity = activityOf(period, origin + 60 * DAY, {
+          tasks,
+          entries,
+          placePeriod,
+        });
+        const report = buildReport(activity, period, 1);
+        expectSame(report, 'minutes', [...tracked].map(read));
+        expectSame(report, 'done', doneTimes.map(read));
+      },
+    ),
     {numRuns: 60},
   );
 });
+
+test.each(SETTINGS)(
+  'the hours awake equal a minute-by-minute count, %#',
+  (basis, date) => {
+    const read = naiveReader(basis);
+    const period = {from: shift(date, -1), to: date};
+    const origin = Date.parse(date);
+    const naive = Object.fromEntries(PRAYERS.map(prayer => [prayer, 0]));
+    for (const moment of minutesFrom(origin - 2 * DAY, origin + 2 * DAY).map(
+      read,
+    )) {
+      const awake = moment.clock >= '06:30' && moment.clock < '23:00';
+      if (awake && moment.date >= period.from && moment.date <= period.to) {
+        naive[moment.prayer] += 1;
+      }
+    }
+    const activity = activityOf(period, origin + 60 * DAY, {
+      placePeriod: [{since: 0, basis}],
+    });
+    expect(buildReport(activity, period, 1).awakeMinutes).toEqual(naive);
+  },
+);

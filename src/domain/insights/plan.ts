@@ -1,56 +1,51 @@
-import {PRAYERS, type Instant} from '../../model/basics';
-import type {Era} from '../prayer/history';
-import {instantOf} from '../time/zones';
-import type {PlannedTiming, TaskFact} from './facts';
-import {slotAt, type Slot, type Timeline} from './timeline';
+import type {Instant} from '../../model/basics';
+import type {Timing} from '../../model/task';
+import type {Facts, TaskFact} from './facts';
+import type {LivedTimes} from './livedTimes';
+import {
+  compareWindows,
+  segmentAt,
+  type DayWindow,
+  type Segments,
+} from './segments';
+import type {Completion} from './work';
 
-type Outcome = 'inWindow' | 'earlier' | 'laterThatDay' | 'laterDay' | 'open';
-
-type Window = Pick<Slot, 'date' | 'prayer'>;
+/** `inBatch` was ticked later that day along with others, so its time is unknown. */
+type Outcome =
+  'inWindow' | 'earlier' | 'inBatch' | 'laterThatDay' | 'laterDay' | 'open';
 
 /** One task as it was planned for one window, and what became of it. */
-export interface Commitment extends Window {
+export interface Commitment extends DayWindow {
   task: TaskFact;
   minutes: number;
+  isAppointment: boolean;
   outcome: Outcome;
 }
 
-/** Negative if `a` comes first. */
-export function compareWindows(a: Window, b: Window): number {
-  if (a.date !== b.date) {
-    return a.date < b.date ? -1 : 1;
+/** The windows in which a task was to begin and to end. */
+function plannedWindows(timing: Timing, times: LivedTimes) {
+  const span = times.pinnedSpan(timing);
+  if (!span) {
+    const window = {date: timing.date, prayer: timing.anchorPrayer};
+    return {first: window, last: window};
   }
-  return PRAYERS.indexOf(a.prayer) - PRAYERS.indexOf(b.prayer);
+  const first = segmentAt(times.segments, span.start);
+  return first && {first, last: segmentAt(times.segments, span.end) ?? first};
 }
 
-interface PlanSetting {
-  timeline: Timeline;
-  eras: readonly Era[];
-  now: Instant;
-}
-
-function plannedWindow(timing: PlannedTiming, setting: PlanSetting) {
-  const {date, anchorMode, anchorPrayer, fixedTime} = timing;
-  if (anchorMode !== 'fixed' || fixedTime === null) {
-    return {date, prayer: anchorPrayer};
+function relationTo(
+  {first, last}: Record<'first' | 'last', DayWindow>,
+  instant: Instant,
+  segments: Segments,
+) {
+  const segment = segmentAt(segments, instant);
+  if (!segment) {
+    return instant < (segments[0]?.start ?? 0) ? 'earlier' : 'laterDay';
   }
-  // On the day of a journey, the morning's appointments keep the old zone.
-  const startIn = (era: Era) => instantOf(date, fixedTime, era.timeZone);
-  const era = setting.eras.find(each => startIn(each) < each.to);
-  return era && slotAt(setting.timeline, startIn(era));
-}
-
-/** Where an instant falls, seen from a window that is on the timeline. */
-function relationTo(window: Window, instant: Instant, timeline: Timeline) {
-  const slot = slotAt(timeline, instant);
-  if (!slot) {
-    return instant < (timeline[0]?.start ?? 0) ? 'earlier' : 'laterDay';
+  if (compareWindows(segment, last) <= 0) {
+    return compareWindows(segment, first) < 0 ? 'earlier' : 'inWindow';
   }
-  const order = compareWindows(slot, window);
-  if (order <= 0) {
-    return order === 0 ? 'inWindow' : 'earlier';
-  }
-  return slot.date === window.date ? 'laterThatDay' : 'laterDay';
+  return segment.date === last.date ? 'laterThatDay' : 'laterDay';
 }
 
 /**
@@ -58,32 +53,43 @@ function relationTo(window: Window, instant: Instant, timeline: Timeline) {
  * ended is left out, as nothing has become of it yet.
  */
 export function commitmentsOf(
-  tasks: ReadonlyMap<string, TaskFact>,
-  pastPlans: readonly (PlannedTiming & {taskId: string})[],
-  setting: PlanSetting,
+  facts: Facts,
+  completions: ReadonlyMap<TaskFact, Completion>,
+  times: LivedTimes,
+  now: Instant,
 ): Commitment[] {
   const commitments: Commitment[] = [];
-  const add = (task: TaskFact, timing: PlannedTiming) => {
-    const window = plannedWindow(timing, setting);
-    if (!window) {
+
+  function add(task: TaskFact, timing: Timing) {
+    const windows = plannedWindows(timing, times);
+    if (!windows) {
       return;
     }
-    const {completedAt} = task;
-    const at = relationTo(window, completedAt ?? setting.now, setting.timeline);
-    if (completedAt !== null || at === 'laterThatDay' || at === 'laterDay') {
+    const done = completions.get(task);
+    const when = relationTo(windows, done?.at ?? now, times.segments);
+    if (done || when === 'laterThatDay' || when === 'laterDay') {
+      const unknown =
+        done?.inBatch && when === 'laterThatDay' && timing === task;
       commitments.push({
         task,
-        date: window.date,
-        prayer: window.prayer,
+        date: windows.first.date,
+        prayer: windows.first.prayer,
         minutes: timing.durationMin,
-        outcome: completedAt === null ? 'open' : at,
+        isAppointment: timing.anchorMode === 'fixed',
+        outcome: unknown ? 'inBatch' : done ? when : 'open',
       });
     }
-  };
+  }
 
+  const mine = new Map<string, TaskFact>();
+  for (const task of facts.tasks) {
+    if (!task.deleted && !task.tickedByOther && !task.assignedToOther) {
+      mine.set(task.id, task);
+    }
+  }
   const replannedSameDay = new Set<TaskFact>();
-  for (const plan of pastPlans) {
-    const task = tasks.get(plan.taskId);
+  for (const plan of facts.pastPlan) {
+    const task = mine.get(plan.taskId);
     if (task) {
       add(task, plan);
       if (plan.date === task.date) {
@@ -91,8 +97,8 @@ export function commitmentsOf(
       }
     }
   }
-  for (const task of tasks.values()) {
-    if (!replannedSameDay.has(task)) {
+  for (const task of mine.values()) {
+    if (!task.later && !replannedSameDay.has(task)) {
       add(task, task);
     }
   }
@@ -107,6 +113,7 @@ export function tallyPlan(commitments: readonly Commitment[]): PlanTally {
     minutes: 0,
     inWindow: 0,
     earlier: 0,
+    inBatch: 0,
     laterThatDay: 0,
     laterDay: 0,
     open: 0,
@@ -125,6 +132,10 @@ export function percentOf(part: number, whole: number): number {
   }
   return Math.min(99, Math.max(1, Math.round((100 * part) / whole)));
 }
+
+/** Those that were not done by the next prayer, as far as is known. */
+export const slippedOf = ({laterThatDay, laterDay, open}: PlanTally) =>
+  laterThatDay + laterDay + open;
 
 export const doneByDayEnd = ({planned, laterDay, open}: PlanTally) =>
   planned - laterDay - open;

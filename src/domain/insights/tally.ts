@@ -1,5 +1,5 @@
 import {perPrayer, type PerPrayer} from '../../model/basics';
-import type {Piece} from './ledger';
+import type {Piece} from './work';
 
 /** One metric of one period, cut four ways. Weekdays count from Sunday. */
 export interface Tally {
@@ -17,7 +17,7 @@ function addAt(values: number[], index: number, amount: number) {
 }
 
 export function tallyOf(
-  pieces: readonly Pick<Piece, 'slot' | 'amount'>[],
+  pieces: readonly Pick<Piece, 'segment' | 'amount'>[],
 ): Tally {
   const tally: Tally = {
     total: 0,
@@ -26,14 +26,29 @@ export function tallyOf(
     byHour: zeros(24),
     byPrayerAndWeekday: perPrayer(() => zeros(7)),
   };
-  for (const {slot, amount} of pieces) {
+  for (const {segment, amount} of pieces) {
     tally.total += amount;
-    tally.byPrayer[slot.prayer] += amount;
-    addAt(tally.byWeekday, slot.weekday, amount);
-    addAt(tally.byHour, slot.hour, amount);
-    addAt(tally.byPrayerAndWeekday[slot.prayer], slot.weekday, amount);
+    tally.byPrayer[segment.prayer] += amount;
+    addAt(tally.byWeekday, segment.weekday, amount);
+    addAt(tally.byHour, segment.hour, amount);
+    addAt(tally.byPrayerAndWeekday[segment.prayer], segment.weekday, amount);
   }
   return tally;
+}
+
+/** Stands for a project's id where a task has none. */
+export const NO_PROJECT = 'none';
+
+/** The amounts by project, the largest first. */
+export function byProject(pieces: readonly Piece[]) {
+  const sums = new Map<string, number>();
+  for (const {task, amount} of pieces) {
+    const id = task.projectId ?? NO_PROJECT;
+    sums.set(id, (sums.get(id) ?? 0) + amount);
+  }
+  return [...sums]
+    .map(([project, amount]) => ({project, amount}))
+    .sort((a, b) => b.amount - a.amount);
 }
 
 export const sumOf = (values: readonly number[]) =>

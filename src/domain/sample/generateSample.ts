@@ -59,6 +59,8 @@ const WORKLOAD = [4, 10, 10, 13, 9, 7, 5];
 const GROWTH = 0.5;
 const OLDER_TASKS_A_DAY = 12;
 const DAYS_PLANNED_AHEAD = 7;
+const TASKS_PLANNED_AHEAD = 28;
+const TASKS_FOR_LATER = 4;
 
 /** Spreads the tasks over the dates by each weekday's workload. */
 function tasksOver(scene: Scene, dates: string[], count: number, tag: string) {
@@ -142,11 +144,18 @@ export function generateSample(options: SampleOptions): Sample {
     addDays(today, 1),
     addDays(today, DAYS_PLANNED_AHEAD),
   );
-  const current = [...tasks, ...tasksOver(scene, ahead, 18, 'next')];
+  const someday = tasksOver(scene, ahead, TASKS_FOR_LATER, 'later').map(
+    task => ({...task, later: true}),
+  );
+  const current = [
+    ...tasks,
+    ...someday,
+    ...tasksOver(scene, ahead, TASKS_PLANNED_AHEAD, 'next'),
+  ];
   const checklists = current.flatMap(task =>
     task.seriesId ? [] : checklistFor(scene, task),
   );
-  const worship = sampleWorship(scene);
+  const worship = sampleWorship(scene, rules);
   const older = olderTasks(scene, options.olderTasks ?? 0);
   const task = [...older, ...rules, ...current];
   const since = task.reduce((min, each) => Math.min(min, each.createdAt), now);

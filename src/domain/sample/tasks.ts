@@ -4,19 +4,18 @@ import {EDITED_FIELDS, blankDraft, newTask} from '../tasks/draft';
 import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
 import type {ChecklistItem, Task} from '../../model/task';
 import {windowAfter} from '../prayer/prayerDay';
+import {pinnedStart} from '../schedule/anchors';
 import {occurrenceOf, occursOn} from '../series/recurrence';
 import {DAY, HOUR, MINUTE, weekdayOf} from '../time/dates';
-import {instantOf} from '../time/zones';
 import type {Scene} from './scene';
 import {AREAS, CHECKLISTS, NOTES, say, type AreaName} from './vocabulary';
 
 const AREA_NAMES = Object.keys(AREAS) as AreaName[];
 /** The sample's user is a morning person whose afternoon plans often slip. */
-const PLANNED = [50, 20, 17, 7, 6];
-const KEPT_IN_WINDOW = [0.96, 0.88, 0.4, 0.85, 1];
+const PLANNED = [50, 25, 19, 3, 3];
+const KEPT_IN_WINDOW = [0.96, 0.92, 0.3, 0.85, 1];
 /** The share of one-off tasks that are done a day late. */
 const PUT_OFF = 0.08;
-const RISING_TIME = '06:30';
 
 export const projectIdOf = (area: AreaName) => `sample-${area}`;
 
@@ -60,18 +59,26 @@ export function randomTask(scene: Scene, id: string, date: IsoDate): Task {
   });
 }
 
-function momentOfTick({dice, almanac}: Scene, task: Task): Instant {
-  const {windows, timeZone} = almanac(task.date);
-  if (task.fixedTime) {
-    const start = instantOf(task.date, task.fixedTime, timeZone);
-    return start + (task.durationMin + dice.between(0, 10)) * MINUTE;
+/** How many minutes a task really takes. A meeting runs over, however long it is. */
+export const minutesSpent = ({dice}: Scene, {anchorMode, durationMin}: Task) =>
+  anchorMode === 'fixed'
+    ? durationMin + dice.between(5, 25)
+    : durationMin * dice.between(0.7, 1.4);
+
+function momentOfTick(scene: Scene, task: Task): Instant {
+  const {dice, almanac} = scene;
+  const day = almanac(task.date);
+  const {windows, sleep} = day;
+  const start = pinnedStart(day, task);
+  if (start !== null && task.anchorMode === 'fixed') {
+    return start + minutesSpent(scene, task) * MINUTE;
   }
   const planned = windows[task.anchorPrayer];
   const kept = KEPT_IN_WINDOW[PRAYERS.indexOf(task.anchorPrayer)] ?? 1;
   const {adhan, end, prayer} = dice.chance(kept)
     ? planned
     : windowAfter(almanac, planned);
-  const awake = Math.max(adhan, instantOf(task.date, RISING_TIME, timeZone));
+  const awake = Math.max(adhan, sleep[0].end);
   const last = prayer === 'isha' ? Math.min(end, adhan + 4 * HOUR) : end;
   const share = (dice.between(0.1, 1) + dice.between(0, 0.95)) / 2;
   const putOff = !task.seriesId && dice.chance(PUT_OFF);
@@ -100,7 +107,7 @@ export function checklistFor(scene: Scene, task: Task): ChecklistItem[] {
   }));
 }
 
-/** A daily and a weekly series, both as old as the sample. */
+/** A daily habit and two standing meetings, all as old as the sample. */
 export function sampleRules(scene: Scene): Task[] {
   const {dates, today, locale} = scene;
   const rule = (outline: Outline) =>
@@ -129,6 +136,17 @@ export function sampleRules(scene: Scene): Task[] {
       anchorMode: 'fixed',
       fixedTime: '10:00',
       durationMin: 45,
+      projectId: projectIdOf('work'),
+    }),
+    rule({
+      id: 'sample-client',
+      title: say(['Client workshop', 'Kundenworkshop'], locale),
+      date: dates.find(date => weekdayOf(date) === 1) ?? today,
+      repeat: weeklyOn(1, 4),
+      anchorPrayer: 'dhuhr',
+      anchorMode: 'fixed',
+      fixedTime: '13:00',
+      durationMin: 120,
       projectId: projectIdOf('work'),
     }),
   ];

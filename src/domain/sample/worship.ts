@@ -1,4 +1,5 @@
 import {PRAYERS, type Prayer} from '../../model/basics';
+import type {Task} from '../../model/task';
 import {
   PRACTICE_DEFAULTS,
   BADGE_THRESHOLDS,
@@ -9,7 +10,12 @@ import {
   type PracticeLog,
   type PrayerLog,
 } from '../../model/worship';
+import type {PrayerDay} from '../prayer/prayerDay';
+import {pinnedStart} from '../schedule/anchors';
 import {prayerLogId} from '../schedule/planDays';
+import {usualSlot} from '../schedule/prayerSlots';
+import {overlapOf, spanFrom} from '../schedule/spans';
+import {occursOn} from '../series/recurrence';
 import {MINUTE} from '../time/dates';
 import type {Scene} from './scene';
 import {GRATITUDE, INTENTIONS, say, type Phrase} from './vocabulary';
@@ -18,10 +24,13 @@ import {GRATITUDE, INTENTIONS, say, type Phrase} from './vocabulary';
 const MARK_ODDS: Record<Prayer, number[]> = {
   fajr: [58, 18, 14, 3, 7],
   dhuhr: [60, 22, 8, 1, 9],
-  asr: [58, 10, 20, 2, 10],
+  asr: [68, 12, 8, 1, 10],
   maghrib: [50, 40, 4, 0, 6],
   isha: [46, 42, 5, 1, 6],
 };
+
+/** The same for a prayer that falls in a meeting. */
+const ODDS_IN_MEETING = [25, 0, 65, 2, 8];
 
 const PRACTICES: [Phrase, Prayer, offsetMin: number, keptShare: number][] = [
   [['Morning adhkar', 'Morgen-Adhkar'], 'fajr', 20, 0.97],
@@ -29,10 +38,32 @@ const PRACTICES: [Phrase, Prayer, offsetMin: number, keptShare: number][] = [
   [['Witr', 'Witr'], 'isha', 60, 0.92],
 ];
 
-function samplePrayerLogs({dice, almanac, dates, now}: Scene): PrayerLog[] {
+function isInMeeting(day: PrayerDay, prayer: Prayer, rules: readonly Task[]) {
+  return rules.some(rule => {
+    const start =
+      rule.anchorMode === 'fixed' &&
+      occursOn(rule, day.date) &&
+      pinnedStart(day, rule);
+    return (
+      start &&
+      overlapOf(
+        spanFrom(start, rule.durationMin),
+        usualSlot(day, day.windows[prayer]),
+      ) > 0
+    );
+  });
+}
+
+function samplePrayerLogs(
+  {dice, almanac, dates, now}: Scene,
+  rules: readonly Task[],
+): PrayerLog[] {
   return dates.flatMap(date =>
     PRAYERS.flatMap(prayer => {
-      const status = PRAYER_MARKS[dice.weighted(MARK_ODDS[prayer])] ?? 'unset';
+      const odds = isInMeeting(almanac(date), prayer, rules)
+        ? ODDS_IN_MEETING
+        : MARK_ODDS[prayer];
+      const status = PRAYER_MARKS[dice.weighted(odds)] ?? 'unset';
       const prayed = almanac(date).windows[prayer].adhan + 30 * MINUTE <= now;
       return prayed && status !== 'unset'
         ? [{id: prayerLogId(date, prayer), date, prayer, status}]
@@ -91,10 +122,10 @@ function sampleReviews({dice, dates, today, locale}: Scene): DayReview[] {
     }));
 }
 
-export function sampleWorship(scene: Scene) {
+export function sampleWorship(scene: Scene, rules: readonly Task[]) {
   return {
     ...samplePractices(scene),
-    prayerLog: samplePrayerLogs(scene),
+    prayerLog: samplePrayerLogs(scene, rules),
     dayReview: sampleReviews(scene),
   };
 }

@@ -12,12 +12,6 @@ export const insights = {
       done: 'Erledigte Aufgaben',
       minutes: 'Erfasste Zeit',
     },
-    view: {
-      done: 'Erledigt',
-      minutes: 'Erfasst',
-      plan: 'Geplant',
-      timed: 'Aufgaben mit erfasster Zeit',
-    },
     tasks_one: '{{count}} Aufgabe',
     tasks_other: '{{count}} Aufgaben',
     briefMinutes: '{{minutes}} m',
@@ -25,9 +19,6 @@ export const insights = {
     percent: '{{value}} %',
     bar: '{{name}}: {{value}}',
     barAndBefore: '{{name}}: {{value}}, {{before}} im Zeitraum davor',
-    legendBefore: 'Zeitraum davor',
-    shortHistory:
-      'Deine Einträge beginnen am {{date}}, der Zeitraum davor ist also nur zum Teil gefüllt.',
     headline: {
       done_one: 'erledigt',
       done_other: 'erledigt',
@@ -37,118 +28,199 @@ export const insights = {
       same: 'wie zuvor',
       spokenPlan: 'Plan bis zum Tagesende erledigt',
     },
+    view: {done: 'Aufgaben', minutes: 'Zeit', plan: 'Plan', prayers: 'Gebete'},
+    and: '{{first}} und {{last}}',
+    through: '{{first}} bis {{last}}',
+    after: 'Nach {{prayer}}',
+    partOf: '{{part}} von {{whole}}',
+    before: '{{value}} im Zeitraum davor',
+    planAfter: 'Aufgabe nach {{prayer}} planen',
+    planOn: 'Aufgabe für {{weekday}} planen',
     byPrayer: 'Nach Gebet',
-    tapHint: {
-      done: 'Tippe auf einen Balken für seine Aufgaben',
-      minutes: 'Tippe auf einen Balken für seine Einträge',
-    },
-    rate: {
-      done: 'Aufgaben je Stunde des Zeitfensters',
-      minutes: 'Minuten je Stunde des Zeitfensters',
-    },
+    total: 'Gesamt',
+    perHour: 'Je wache Stunde',
     spokenRate: {
-      done: '{{rate}} Aufgaben je Stunde des Zeitfensters',
-      minutes: '{{rate}} Minuten je Stunde des Zeitfensters',
+      done: '{{rate}} Aufgaben je wache Stunde',
+      minutes: '{{rate}} je wache Stunde',
+    },
+    note: {
+      most: 'Am meisten nach {{prayers}}.',
+      leads: 'Pro Stunde liegt {{prayer}} vorn.',
+      keepsUp: 'Pro Stunde hält {{prayer}} mit.',
     },
     byWeekday: 'Nach Wochentag',
-    weekdayLeads: '{{weekday}} liegt vorn',
-    dayFromFajr: 'Ein Tag reicht von Fajr bis Fajr',
     byHour: 'Nach Stunde',
-    peakHour: 'Spitze: {{hour}}, {{value}}',
-    legendBands: 'Die Streifen zeigen die üblichen Gebetsfenster',
-    spokenBands: 'Übliche Gebetsfenster: {{bands}}',
+    earlierHour: 'Frühere Stunde',
+    laterHour: 'Spätere Stunde',
     heatMap: 'Gebet × Wochentag',
-    heatNote: {
-      done: 'Erledigte Aufgaben; kräftiger heißt mehr',
-      minutes: 'Erfasste Stunden; kräftiger heißt mehr',
-    },
-    trend: {
+    byProject: 'Nach Projekt',
+    moreProjects: 'Weitere Projekte zeigen',
+    weekly: {
       title: 'Woche für Woche',
       goalTitle: 'Wochenziel',
-      done: 'Erledigte Aufgaben je Woche.',
-      minutes: 'Erfasste Zeit je Woche.',
-      goal: 'Dein Ziel von {{goal}} hast du in {{reached}} von {{weeks}} Wochen erreicht.',
-      running: 'Die letzte läuft noch.',
-      unaligned:
-        'Es sind Kalenderwochen, ihre Summe weicht also vom Zeitraum ab.',
-      soFar: 'bisher',
-      reached: 'Ziel erreicht',
+      goal_one:
+        'Dein Ziel von {{goal}} hast du in {{reached}} von {{count}} Woche erreicht.',
+      goal_other:
+        'Dein Ziel von {{goal}} hast du in {{reached}} von {{count}} Wochen erreicht.',
+      running: 'Diese Woche bisher',
     },
     outcome: {
       inWindow: 'Im Zeitfenster',
       earlier: 'Früher erledigt',
+      inBatch: 'Gesammelt abgehakt',
       laterThatDay: 'Später am Tag',
       laterDay: 'An einem späteren Tag',
       open: 'Noch offen',
     },
-    kept: {
-      title: 'Im Zeitfenster erledigt',
-      note: 'Von den Aufgaben, die du nach dem Gebet geplant hast',
-      share: '{{count}} von {{total}} · {{percent}} %',
+    plan: {
+      title: 'Pläne nach Gebet',
+      after: 'Nach {{prayer}} geplant',
+      kept: 'Bis zum nächsten Gebet erledigt',
+      slipped: 'Liegen geblieben',
+      share: '{{slipped}} von {{planned}} liegen geblieben',
+      byDayEnd: '{{done}} von {{planned}} bis zum Tagesende erledigt',
       none: 'Nichts geplant',
-      otherTime: 'Zu anderer Zeit',
+    },
+    tense: {coming: 'Nächste 7 Tage', past: 'Bisher'},
+    move: {
+      to: 'Verschieben auf',
+      none: 'In den nächsten 7 Tagen steht nach {{prayer}} keine Aufgabe an.',
+      stays: 'Bleibt',
+      noRoom: 'Kein Platz',
+      begun: 'Heute zu spät',
+      confirm_one: '{{count}} Aufgabe auf {{prayer}} verschieben',
+      confirm_other: '{{count}} Aufgaben auf {{prayer}} verschieben',
+      done_one: '{{count}} Aufgabe auf {{prayer}} verschoben',
+      done_other: '{{count}} Aufgaben auf {{prayer}} verschoben',
+    },
+    slipHint:
+      'Nach {{prayer}} bleibt oft etwas liegen: zuletzt {{part}} von {{total}}.',
+    batch: {
+      text: 'Sie zählen zu der Zeit, zu der du sie abgehakt hast. Hast du sie wie geplant erledigt, können sie zu ihrem geplanten Ende zählen.',
+      confirm_one: '{{count}} Aufgabe wie geplant zählen',
+      confirm_other: '{{count}} Aufgaben wie geplant zählen',
+      done_one: '{{count}} Aufgabe zählt jetzt zur geplanten Zeit',
+      done_other: '{{count}} Aufgaben zählen jetzt zur geplanten Zeit',
+    },
+    timed: {
+      card: 'Dauer',
+      title: 'Aufgaben mit erfasster Zeit',
+      share: '{{over}} von {{total}} dauerten länger',
+      planned: '{{duration}} geplant',
+      lengthen: 'Künftig {{duration}} einplanen',
+      preview:
+        'Meist brauchst du {{duration}} dafür. Ab {{date}} würde die Serie so viel statt {{planned}} bekommen.',
+      done: 'Für die Serie sind jetzt {{duration}} eingeplant',
     },
     time: {
       title: 'Erfasst und geplant',
-      note: 'Erfasste Zeit je Fenster, verglichen mit dem Plan',
+      tracked: 'Erfasst',
+      planned: 'Geplant',
       share: '{{tracked}}, geplant {{planned}}',
     },
-    marks: {
+    prayers: {
       title: 'Deine Gebete',
-      note: 'So, wie du sie eingetragen hast. Nicht eingetragen heißt nicht verpasst.',
-      excused: 'Entschuldigt',
-      notYet: 'Kommt noch',
+      note: 'Nicht eingetragen heißt nicht verpasst.',
+      none: 'Keine Tage',
+    },
+    clash: {
+      title: 'Verspätet oder verpasst, und Termine',
+      blocked: 'Mit Termin zur Gebetszeit',
+      clear: 'Andere Tage',
+      share:
+        'Verspätet oder verpasst an {{blockedLate}} von {{blocked}} Tagen mit Termin zur Gebetszeit und an {{clearLate}} von {{clear}} anderen.',
+      sheet: '{{prayer}} und Termine',
+      summary_one:
+        'Einmal verspätet oder verpasst, {{blocked}}-mal mit Termin zur Gebetszeit',
+      summary_other:
+        '{{count}}-mal verspätet oder verpasst, {{blocked}}-mal mit Termin zur Gebetszeit',
+      coming: 'Termine zur Gebetszeit in den nächsten 7 Tagen',
+      prayAt: '{{prayer}} um {{time}}',
+      noTime: 'Keine Zeit für {{prayer}}',
     },
     finding: {
       title: 'Erkenntnisse',
-      prayer:
-        'Nach *{{prayer}}* erledigst du am meisten: {{count}} von {{total}} Aufgaben.',
-      planAfter: 'Aufgabe nach {{prayer}} planen',
-      weekday:
-        '*{{weekday}}* ist dein vollster Tag: {{count}} von {{total}} Aufgaben.',
-      planOn: 'Aufgabe für {{weekday}} planen',
-      slip: 'Pläne nach *{{prayer}}* verschieben sich oft: {{count}} von {{total}} ({{percent}} %) waren bis zum nächsten Gebet erledigt, sonst {{othersPercent}} %.',
-      seePlan: 'Pläne nach {{prayer}} ansehen',
-      overrun:
-        'Deine {{total}} Aufgaben mit erfasster Zeit dauerten *{{tracked}}*; geplant waren {{planned}}',
+      more_one: '{{count}} weitere Erkenntnis',
+      more_other: '{{count}} weitere Erkenntnisse',
+      fewer: 'Weniger zeigen',
+      clash: {
+        late: '{{prayer}} war {{total}}-mal verspätet, {{point}}.',
+        missed: '{{prayer}} wurde {{total}}-mal verpasst, {{point}}.',
+        both: '{{prayer}} war {{total}}-mal verspätet oder wurde verpasst, {{point}}.',
+      },
+      clashPoint: 'davon {{part}}-mal mit einem Termin zur Gebetszeit',
+      seeDays: 'Diese Tage ansehen',
+      comingClashes_one: '{{count}} solcher Termin steht an',
+      comingClashes_other: '{{count}} solche Termine stehen an',
+      tasks: '{{part}} von {{total}} Aufgaben',
+      batch: 'Du hast {{point}} erst später am Tag gesammelt abgehakt.',
+      recount: 'Zur geplanten Zeit zählen',
+      slip: 'Nach {{point}} bleibt oft etwas liegen: {{part}} von {{total}} Aufgaben waren bis zum nächsten Gebet nicht erledigt.',
+      moveComing: 'Die nächsten verschieben',
+      longSeries:
+        '„{{title}}“ dauert meist {{point}}, du planst aber {{planned}} ein.',
+      prayers: {
+        plain:
+          'Am meisten erledigst du nach {{point}}: {{part}} von {{total}} Aufgaben.',
+        leads:
+          'Am meisten erledigst du nach {{point}} ({{part}} von {{total}} Aufgaben); pro Stunde liegt {{fastest}} vorn.',
+        keepsUp:
+          'Am meisten erledigst du nach {{point}} ({{part}} von {{total}} Aufgaben); pro Stunde hält {{fastest}} mit.',
+      },
+      weekdays_one:
+        '{{point}} ist dein vollster Tag: {{part}} von {{total}} Aufgaben.',
+      weekdays_other:
+        'Deine vollsten Tage sind {{point}}: {{part}} von {{total}} Aufgaben.',
+      seeTasks: 'Diese Aufgaben ansehen',
+      timedTasks: '{{part}} von {{total}} Aufgaben',
+      overrun: '{{point}} mit erfasster Zeit dauerten länger als geplant.',
       seeTimed: 'Sehen, was mehr Zeit braucht',
-      firstDay:
-        'Ein guter Anfang. Die Diagramme füllen sich nach und nach, und Erkenntnisse folgen ab {{tasks}} erledigten Aufgaben an {{days}} Tagen.',
       tooFew:
-        'Zu wenige Aufgaben, um ein Muster vom Zufall zu trennen. Erkenntnisse brauchen {{tasks}} erledigte Aufgaben an {{days}} Tagen des Zeitraums.',
-      even: 'In diesem Zeitraum fällt nichts auf: Die Unterschiede unten können Zufall sein.',
+        'Ein guter Anfang. Erkenntnisse folgen, sobald du in einem Zeitraum {{tasks}} Aufgaben an {{days}} Tagen erledigt hast.',
     },
-    drill: {
-      after: 'Nach {{prayer}}',
-      earlierHour: 'Frühere Stunde',
-      laterHour: 'Spätere Stunde',
-      planTotal:
-        '{{tasks}} · {{duration}} · {{onDay}} bis zum Tagesende erledigt, {{inWindow}} im Zeitfenster',
-      planned: '{{duration}} geplant',
-      more: 'Mehr anzeigen (noch {{left}})',
-      empty: {
-        done: 'Hier wurde keine Aufgabe erledigt.',
-        minutes: 'Hier wurde keine Zeit erfasst.',
-        plan: 'Hier war nichts geplant.',
-        timed: 'Keine erledigte Aufgabe hat erfasste Zeit.',
+    counting: {
+      title: 'So wird gezählt',
+      days: {
+        title: 'Tage und Zeitfenster',
+        text: 'Ein Tag reicht von Fajr bis zum nächsten Fajr, ein Zeitfenster von einem Adhan zum nächsten. Jeder Tag behält den Ort und die Zeiten, die damals galten.',
+      },
+      tasks: {
+        title: 'Aufgaben',
+        text: 'Eine Aufgabe zählt dann, wenn du sie erledigt hast: am Ende ihres letzten Zeiteintrags am Tag des Abhakens, ein Termin an seinem Ende, jede andere beim Abhaken. Öffne eine erledigte Aufgabe, um die Zeit zu korrigieren.',
+      },
+      time: {
+        title: 'Zeit',
+        text: 'Jede erfasste Minute zählt einmal, in ihrem Zeitfenster und ihrer Stunde. Sie bleibt auch, wenn du die Aufgabe löschst. Wochen sind ganze Kalenderwochen.',
+      },
+      rates: {
+        title: 'Je wache Stunde',
+        text: 'Die Aufgaben oder Minuten eines Zeitfensters, geteilt durch seine Stunden außerhalb deines Schlafs. Hast du bis in die Nacht gearbeitet oder früher angefangen, zählt das als wach.',
+      },
+      plan: {
+        title: 'Der Plan',
+        text: 'Für jeden Tag gilt der Plan, mit dem er begann. Liegen geblieben ist, was bis zum nächsten Gebet nicht erledigt war. Was du später am Tag gesammelt abgehakt hast, gehört nicht dazu, denn seine Zeit ist unbekannt. „Des Plans“ ist der Anteil, der bis zum Tagesende erledigt war, Termine eingeschlossen.',
+      },
+      prayers: {
+        title: 'Gebete',
+        text: 'Es zählt, was du eingetragen hast; entschuldigte Tage bleiben außen vor. Ein Termin liegt zur Gebetszeit, wenn er die übliche Zeit des Gebets berührt und du währenddessen nicht beten kannst.',
+      },
+      findings: {
+        title: 'Erkenntnisse',
+        text: 'Eine Erkenntnis erscheint nur, wenn ein Muster zu deutlich ist, um Zufall zu sein. Sie sagt, was zusammenfällt, und nicht, was die Ursache ist.',
       },
     },
     nothing: {
-      done: 'In diesem Zeitraum wurde keine Aufgabe erledigt. Jede, die du abhakst, erscheint hier.',
+      done: 'Hier wurde in diesem Zeitraum keine Aufgabe erledigt. Jede, die du abhakst, erscheint.',
       minutes:
-        'In diesem Zeitraum wurde keine Zeit erfasst. Starte den Timer an einer Aufgabe oder trage Zeit nach.',
+        'Hier wurde in diesem Zeitraum keine Zeit erfasst. Starte den Timer an einer Aufgabe oder trage Zeit nach.',
+      plan: 'Hier war in diesem Zeitraum nichts geplant. Aufgaben erscheinen, sobald sie erledigt sind oder ihr Zeitfenster vorbei ist.',
+      prayers:
+        'In diesem Zeitraum ist kein Gebet eingetragen. Das geht unter „Heute“ oder im Tagesrückblick.',
     },
     empty: {
       title: 'Deine Einblicke beginnen mit einem Haken',
-      text: 'Erledige eine Aufgabe oder erfasse Zeit, und du siehst, wann am Tag du etwas schaffst.',
+      text: 'Erledige eine Aufgabe, trage ein Gebet ein oder erfasse Zeit, und du siehst, wie deine Tage verlaufen.',
       action: 'Aufgabe planen',
-    },
-    blank: {
-      title: 'Nichts in diesem Zeitraum',
-      text: 'Keine Aufgabe wurde erledigt und keine Zeit erfasst. Die Pfeile führen zu anderen Wochen.',
-      filtered:
-        'In diesen Wochen wurde in diesem Projekt nichts erledigt oder erfasst.',
-      showAll: 'Alle Projekte zeigen',
     },
     noPlace: {
       title: 'Einblicke brauchen Gebetszeiten',

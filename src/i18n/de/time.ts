@@ -8,7 +8,7 @@ export const time = {
     whenStopped: 'Wann hast du mit „{{title}}“ aufgehört?',
     forgotten: {
       title: 'Wann hast du aufgehört?',
-      text: 'Dieser Timer läuft seit über {{hours}} Stunden. Er zählt, sobald du sein wirkliches Ende angibst.',
+      text: 'Dieser Timer lief, während du schliefst, oder über 12 Stunden. Er zählt, sobald du sein wirkliches Ende angibst.',
     },
     earlierWeek: 'Frühere Woche',
     laterWeek: 'Spätere Woche',
@@ -23,6 +23,11 @@ export const time = {
       title: 'In dieser Woche keine Zeit erfasst',
       text: 'Starte den Timer in den Optionen einer Aufgabe oder in ihrem Editor, oder trage Zeit nach.',
     },
+    deletedTask: 'Gelöschte Aufgabe',
+    untilNow: 'Bis jetzt',
+    night: '{{weekday}}nacht, {{time}}',
+    countsAs: 'Das zählt als {{night}}, denn ein Tag reicht bis Fajr.',
+    savedUnder: 'Unter {{night}} gespeichert, denn ein Tag reicht bis Fajr',
     add: 'Zeit nachtragen',
     correct: 'Zeiteintrag',
     task: 'Aufgabe',
@@ -46,8 +51,7 @@ export const time = {
     },
     refusal: {
       noTask: 'Wähle die Aufgabe, zu der diese Zeit gehört.',
-      reversed:
-        'Das Ende muss nach dem Beginn liegen. Setze es bei Arbeit über Mitternacht auf den nächsten Tag.',
+      reversed: 'Das Ende muss nach dem Beginn liegen.',
       future: 'Diese Zeit ist noch nicht vergangen. Wähle eine frühere.',
       tooLong: 'Ein Eintrag kann höchstens {{hours}} Stunden lang sein.',
       overlap:

@@ -12,12 +12,6 @@ export const insights = {
       done: 'Tasks done',
       minutes: 'Time tracked',
     },
-    view: {
-      done: 'Done',
-      minutes: 'Tracked',
-      plan: 'Planned',
-      timed: 'Timed tasks',
-    },
     tasks_one: '{{count}} task',
     tasks_other: '{{count}} tasks',
     briefMinutes: '{{minutes}} m',
@@ -25,9 +19,6 @@ export const insights = {
     percent: '{{value}}%',
     bar: '{{name}}: {{value}}',
     barAndBefore: '{{name}}: {{value}}, {{before}} in the period before',
-    legendBefore: 'The period before',
-    shortHistory:
-      'Your records begin on {{date}}, so the period before is only partly filled.',
     headline: {
       done_one: 'task done',
       done_other: 'tasks done',
@@ -37,117 +28,198 @@ export const insights = {
       same: 'as before',
       spokenPlan: 'Plan done by the end of its day',
     },
+    view: {done: 'Tasks', minutes: 'Time', plan: 'Plan', prayers: 'Prayers'},
+    and: '{{first}} and {{last}}',
+    through: '{{first}} to {{last}}',
+    after: 'After {{prayer}}',
+    partOf: '{{part}} of {{whole}}',
+    before: '{{value}} in the period before',
+    planAfter: 'Plan a task after {{prayer}}',
+    planOn: 'Plan a task for {{weekday}}',
     byPrayer: 'By prayer',
-    tapHint: {
-      done: 'Tap a bar to see its tasks',
-      minutes: 'Tap a bar to see its time entries',
-    },
-    rate: {
-      done: 'Tasks per hour of window',
-      minutes: 'Minutes per hour of window',
-    },
+    total: 'Total',
+    perHour: 'Per hour awake',
     spokenRate: {
-      done: '{{rate}} tasks per hour of window',
-      minutes: '{{rate}} minutes per hour of window',
+      done: '{{rate}} tasks per hour awake',
+      minutes: '{{rate}} per hour awake',
+    },
+    note: {
+      most: 'Most after {{prayers}}.',
+      leads: 'Hour for hour, {{prayer}} leads.',
+      keepsUp: 'Hour for hour, {{prayer}} keeps up.',
     },
     byWeekday: 'By weekday',
-    weekdayLeads: '{{weekday}} has the most',
-    dayFromFajr: 'A day runs from Fajr to Fajr',
     byHour: 'By hour',
-    peakHour: 'Peak: {{hour}}, {{value}}',
-    legendBands: 'Bands show the usual prayer windows',
-    spokenBands: 'Usual prayer windows: {{bands}}',
+    earlierHour: 'Earlier hour',
+    laterHour: 'Later hour',
     heatMap: 'Prayer × weekday',
-    heatNote: {
-      done: 'Tasks done; a stronger colour is more',
-      minutes: 'Hours tracked; a stronger colour is more',
-    },
-    trend: {
+    byProject: 'By project',
+    moreProjects: 'Show more projects',
+    weekly: {
       title: 'Week by week',
       goalTitle: 'Weekly goal',
-      done: 'Tasks done each week.',
-      minutes: 'Time tracked each week.',
-      goal: 'Your goal of {{goal}} was reached in {{reached}} of {{weeks}} weeks.',
-      running: 'The last is still running.',
-      unaligned:
-        'These are calendar weeks, so their sum differs from the period’s.',
-      soFar: 'so far',
-      reached: 'Goal reached',
+      goal_one:
+        'You reached your goal of {{goal}} in {{reached}} of {{count}} week.',
+      goal_other:
+        'You reached your goal of {{goal}} in {{reached}} of {{count}} weeks.',
+      running: 'This week so far',
     },
     outcome: {
       inWindow: 'In its window',
       earlier: 'Done earlier',
+      inBatch: 'Ticked in a batch',
       laterThatDay: 'Later that day',
       laterDay: 'On a later day',
       open: 'Still open',
     },
-    kept: {
-      title: 'Done in their window',
-      note: 'Of the tasks that you planned after each prayer',
-      share: '{{count}} of {{total}} · {{percent}}%',
+    plan: {
+      title: 'Plans by prayer',
+      after: 'Planned after {{prayer}}',
+      kept: 'Done by the next prayer',
+      slipped: 'Slipped',
+      share: '{{slipped}} of {{planned}} slipped',
+      byDayEnd: '{{done}} of {{planned}} done by the end of their day',
       none: 'Nothing planned',
-      otherTime: 'At another time',
+    },
+    tense: {coming: 'Next 7 days', past: 'So far'},
+    move: {
+      to: 'Move them to',
+      none: 'No task after {{prayer}} is coming up in the next 7 days.',
+      stays: 'Stays',
+      noRoom: 'No room',
+      begun: 'Too late today',
+      confirm_one: 'Move {{count}} task to {{prayer}}',
+      confirm_other: 'Move {{count}} tasks to {{prayer}}',
+      done_one: '{{count}} task moved to {{prayer}}',
+      done_other: '{{count}} tasks moved to {{prayer}}',
+    },
+    slipHint:
+      'Plans after {{prayer}} often slip: {{part}} of {{total}} lately.',
+    batch: {
+      text: 'They count at the time of their tick. If you did them as planned, they can count at their planned end.',
+      confirm_one: 'Count {{count}} task as planned',
+      confirm_other: 'Count {{count}} tasks as planned',
+      done_one: '{{count}} task now counts at its planned time',
+      done_other: '{{count}} tasks now count at their planned time',
+    },
+    timed: {
+      card: 'Durations',
+      title: 'Timed tasks',
+      share: '{{over}} of {{total}} ran long',
+      planned: '{{duration}} planned',
+      lengthen: 'Plan {{duration}} from now on',
+      preview:
+        'It usually takes {{duration}}. From {{date}} on, the series would get that in place of {{planned}}.',
+      done: 'The series now gets {{duration}}',
     },
     time: {
       title: 'Tracked and planned',
-      note: 'Time tracked in each window, against its plan',
+      tracked: 'Tracked',
+      planned: 'Planned',
       share: '{{tracked}}, planned {{planned}}',
     },
-    marks: {
+    prayers: {
       title: 'Your prayers',
-      note: 'As you marked them. Not marked does not mean missed.',
-      excused: 'Excused',
-      notYet: 'Still to come',
+      note: 'Not marked does not mean missed.',
+      none: 'No days to show',
+    },
+    clash: {
+      title: 'Late or missed, and appointments',
+      blocked: 'With an appointment across it',
+      clear: 'Other days',
+      share:
+        'Late or missed on {{blockedLate}} of {{blocked}} days with an appointment across it, and on {{clearLate}} of {{clear}} others.',
+      sheet: '{{prayer}} and appointments',
+      summary_one:
+        'Late or missed once, {{blocked}} with an appointment across it',
+      summary_other:
+        'Late or missed {{count}} times, {{blocked}} with an appointment across it',
+      coming: 'Across a prayer in the next 7 days',
+      prayAt: 'Pray {{prayer}} {{time}}',
+      noTime: 'No time for {{prayer}}',
     },
     finding: {
       title: 'Findings',
-      prayer:
-        'You finish most after *{{prayer}}*: {{count}} of {{total}} tasks.',
-      planAfter: 'Plan a task after {{prayer}}',
-      weekday:
-        '*{{weekday}}* is your fullest day: {{count}} of {{total}} tasks.',
-      planOn: 'Plan a task for {{weekday}}',
-      slip: 'Plans after *{{prayer}}* often slip: {{count}} of {{total}} ({{percent}}%) were done by the next prayer, against {{othersPercent}}% elsewhere.',
-      seePlan: 'Review what you plan after {{prayer}}',
-      overrun:
-        'Your {{total}} timed tasks took *{{tracked}}*; you had planned {{planned}}.',
+      more_one: '{{count}} more finding',
+      more_other: '{{count}} more findings',
+      fewer: 'Show fewer',
+      clash: {
+        late: '{{prayer}} was late {{total}} times, {{point}}.',
+        missed: '{{prayer}} was missed {{total}} times, {{point}}.',
+        both: '{{prayer}} was late or missed {{total}} times, {{point}}.',
+      },
+      clashPoint: '{{part}} of them with an appointment across it',
+      seeDays: 'See those days',
+      comingClashes_one: '{{count}} such appointment is coming up',
+      comingClashes_other: '{{count}} such appointments are coming up',
+      tasks: '{{part}} of {{total}} tasks',
+      batch: 'You ticked {{point}} later in the day, several at once.',
+      recount: 'Count them when they were planned',
+      slip: 'Plans after {{point}} often slip: {{part}} of {{total}} were not done by the next prayer.',
+      moveComing: 'Move the coming ones',
+      longSeries:
+        '“{{title}}” usually takes {{point}}, and you plan {{planned}}.',
+      prayers: {
+        plain: 'You finish most after {{point}}: {{part}} of {{total}} tasks.',
+        leads:
+          'You finish most after {{point}} ({{part}} of {{total}} tasks); hour for hour, {{fastest}} leads.',
+        keepsUp:
+          'You finish most after {{point}} ({{part}} of {{total}} tasks); hour for hour, {{fastest}} keeps up.',
+      },
+      weekdays_one:
+        '{{point}} is your fullest day: {{part}} of {{total}} tasks.',
+      weekdays_other:
+        'Your fullest days are {{point}}: {{part}} of {{total}} tasks.',
+      seeTasks: 'See those tasks',
+      timedTasks: '{{part}} of {{total}} timed tasks',
+      overrun: '{{point}} took longer than planned.',
       seeTimed: 'See which need more time',
-      firstDay:
-        'A good start. The charts fill as you go, and findings follow once you have finished {{tasks}} tasks over {{days}} days.',
       tooFew:
-        'Too few tasks to tell a pattern from chance. Findings need {{tasks}} finished tasks over {{days}} days of the period.',
-      even: 'Nothing stands out in this period: the differences below could be chance.',
+        'A good start. Findings follow once you have finished {{tasks}} tasks on {{days}} days of a period.',
     },
-    drill: {
-      after: 'After {{prayer}}',
-      earlierHour: 'Earlier hour',
-      laterHour: 'Later hour',
-      planTotal:
-        '{{tasks}} · {{duration}} · {{onDay}} done by the end of their day, {{inWindow}} in the window',
-      planned: '{{duration}} planned',
-      more: 'Show more ({{left}} left)',
-      empty: {
-        done: 'No task was finished here.',
-        minutes: 'No time was tracked here.',
-        plan: 'Nothing was planned here.',
-        timed: 'No finished task was timed.',
+    counting: {
+      title: 'How this is counted',
+      days: {
+        title: 'Days and windows',
+        text: 'A day runs from Fajr to the next Fajr, and a window from one adhan to the next. Each day keeps the place and times that it had.',
+      },
+      tasks: {
+        title: 'Tasks',
+        text: 'A task counts when it was done: at the end of its last time entry on the day of its tick, an appointment at its own end, and any other at the tick. Open a finished task to correct that time.',
+      },
+      time: {
+        title: 'Time',
+        text: 'Each tracked minute counts once, in its window and hour. It stays when its task is deleted. Weeks are whole calendar weeks.',
+      },
+      rates: {
+        title: 'Per hour awake',
+        text: 'A window’s tasks or minutes, divided by its hours outside your sleep. If you worked into the night or rose early, that counts as awake.',
+      },
+      plan: {
+        title: 'The plan',
+        text: 'Each day’s plan is the one that it began with. A task slipped if it was not done by the next prayer. One that you ticked later that day along with others did not, as its time is unknown. “Of the plan” is the share done by the end of its day, appointments included.',
+      },
+      prayers: {
+        title: 'Prayers',
+        text: 'These are your own marks, and excused days are left out. An appointment or a busy calendar event lies across a prayer if it covers its usual time, unless you can pray during it.',
+      },
+      findings: {
+        title: 'Findings',
+        text: 'A finding appears only when a pattern is too clear to be chance. It says what goes together, which need not be the cause.',
       },
     },
     nothing: {
-      done: 'No task was finished in this period. Each one that you tick off shows up here.',
+      done: 'No task was finished here in this period. Each one that you tick off shows up.',
       minutes:
-        'No time was tracked in this period. Start the timer on a task, or add time afterwards.',
+        'No time was tracked here in this period. Start the timer on a task, or add time afterwards.',
+      plan: 'Nothing was planned here in this period. Tasks show up once they are done or their window has ended.',
+      prayers:
+        'No prayer was marked in this period. Mark them on Today or in the evening review.',
     },
     empty: {
       title: 'Your insights begin with one tick',
-      text: 'Finish a task or track some time, and you will see when in your day things get done.',
+      text: 'Finish a task, mark a prayer or track some time, and you will see how your days go.',
       action: 'Plan a task',
-    },
-    blank: {
-      title: 'Nothing in this period',
-      text: 'No task was finished and no time was tracked. The arrows lead to other weeks.',
-      filtered: 'No task of this project was finished or timed in these weeks.',
-      showAll: 'Show all projects',
     },
     noPlace: {
       title: 'Insights need prayer times',

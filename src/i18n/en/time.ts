@@ -8,7 +8,7 @@ export const time = {
     whenStopped: 'When did you stop “{{title}}”?',
     forgotten: {
       title: 'When did you stop?',
-      text: 'This timer has been on for over {{hours}} hours. It counts once you give its real end.',
+      text: 'This timer ran through your sleep, or for over 12 hours. It counts once you give its real end.',
     },
     earlierWeek: 'Earlier week',
     laterWeek: 'Later week',
@@ -23,6 +23,11 @@ export const time = {
       title: 'No time tracked this week',
       text: 'Start the timer from a task’s options on Today or from its editor, or add time afterwards.',
     },
+    deletedTask: 'Deleted task',
+    untilNow: 'Until now',
+    night: '{{weekday}} night, {{time}}',
+    countsAs: 'This counts as {{night}}, as a day runs until Fajr.',
+    savedUnder: 'Saved under {{night}}, as a day runs until Fajr',
     add: 'Add time',
     correct: 'Time entry',
     task: 'Task',
@@ -45,8 +50,7 @@ export const time = {
     },
     refusal: {
       noTask: 'Choose the task that this time belongs to.',
-      reversed:
-        'The end must be after the start. For work past midnight, set the end to the next day.',
+      reversed: 'The end must be after the start.',
       future: 'This time has not passed yet. Choose an earlier one.',
       tooLong: 'An entry can be at most {{hours}} hours long.',
       overlap:

@@ -1,11 +1,10 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {exampleReport} from '../../domain/insights/example';
 import {useAppSelector} from '../../queries/useStore';
 import {selectToday} from '../../store/selectors';
-import {IsExample} from './ChartCard';
-import {ReportCards} from './ReportCards';
+import {IsExample} from './example';
+import {ReportViews} from './ReportViews';
 
 interface ExampleInsightsProps {
   weeks: number;
@@ -17,21 +16,11 @@ export function ExampleInsights({weeks, onUnlock}: ExampleInsightsProps) {
   const {t} = useTranslation();
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(state => state.settings.weekStart);
-  const example = useMemo(
-    () => exampleReport(today, weeks, weekStart),
-    [today, weeks, weekStart],
-  );
+  const example = exampleReport(today, weeks, weekStart);
   return (
     <IsExample.Provider value={true}>
       <Banner text={t('insights.example.text')} />
-      {example && (
-        <ReportCards
-          {...example}
-          firstDay={false}
-          onDrill={onUnlock}
-          onPlan={onUnlock}
-        />
-      )}
+      {example && <ReportViews {...example} onOpen={onUnlock} />}
     </IsExample.Provider>
   );
 }

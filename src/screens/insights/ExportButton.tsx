@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
-import {periodAsCsv} from '../../domain/insights/csv';
-import type {Ledger} from '../../domain/insights/ledger';
-import type {Period} from '../../domain/insights/period';
+import {activityAsCsv} from '../../domain/insights/csv';
+import type {Report} from '../../domain/insights/report';
 import {useProjects} from '../../queries/projects';
 import {
   useAppDispatch,
@@ -10,14 +9,14 @@ import {
   useFormat,
 } from '../../queries/useStore';
 import {saveTextFile} from '../../services/device/files';
+import {reportError} from '../../services/errorLog';
 import {showToast} from '../../store/toast/slice';
 
 interface ExportButtonProps {
-  ledger: Ledger;
-  period: Period;
+  report: Report;
 }
 
-export function ExportButton({ledger, period}: ExportButtonProps) {
+export function ExportButton({report: {activity, period}}: ExportButtonProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
@@ -28,7 +27,7 @@ export function ExportButton({ledger, period}: ExportButtonProps) {
     const weekdays = Array.from({length: 7}, (_, weekday) =>
       format.weekday(weekday),
     );
-    const text = periodAsCsv(ledger, period, {
+    const text = activityAsCsv(activity, {
       locale,
       column: name => t(`insights.csv.${name}`),
       weekday: weekday => weekdays[weekday] ?? '',
@@ -36,14 +35,15 @@ export function ExportButton({ledger, period}: ExportButtonProps) {
       project: id => byId.get(id)?.name ?? '',
     });
     const name = `insights_${period.from}_${period.to}.csv`;
-    saveTextFile({name, mimeType: 'text/csv', text}).catch(() =>
-      dispatch(showToast({text: t('insights.exportFailed'), isError: true})),
-    );
+    saveTextFile({name, mimeType: 'text/csv', text}).catch(error => {
+      reportError('insights export', error);
+      dispatch(showToast({text: t('insights.exportFailed'), isError: true}));
+    });
   }
 
   return (
     <Button
-      look="outlined"
+      look="plain"
       icon="tray-arrow-down"
       label={t('insights.export')}
       onPress={save}

@@ -3,10 +3,10 @@ import {View, useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
-import {METRICS} from '../../domain/insights/ledger';
+import {METRICS} from '../../domain/insights/work';
 import {useCompact} from '../../hooks/useCompact';
 import {radius, space, themedStyles} from '../../theme';
-import type {CardProps} from './chartProps';
+import type {CardProps} from './detail';
 import {useFigures} from './useFigures';
 
 interface TileProps {
@@ -40,10 +40,7 @@ function Tile({figure, label, spoken, before, onPress}: TileProps) {
         !stacked && styles.third,
         compact && styles.compact,
       ]}>
-      <AppText
-        variant={compact ? 'heading' : 'title'}
-        tone="heading"
-        numberOfLines={1}>
+      <AppText variant="heading" tone="heading" numberOfLines={1}>
         {figure}
       </AppText>
       <AppText variant="caption" tone="heading">
@@ -67,7 +64,7 @@ function Tile({figure, label, spoken, before, onPress}: TileProps) {
   );
 }
 
-export function Headlines({report, onDrill}: CardProps) {
+export function Headlines({report, onOpen}: CardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const figures = useFigures();
@@ -79,7 +76,7 @@ export function Headlines({report, onDrill}: CardProps) {
   const compared = share !== null && shareBefore !== null;
   const spokenShare = {
     name: t('insights.headline.spokenPlan'),
-    value: share === null ? t('insights.kept.none') : percent(share),
+    value: share === null ? t('insights.plan.none') : percent(share),
     before: percent(shareBefore),
   };
 
@@ -111,7 +108,7 @@ export function Headlines({report, onDrill}: CardProps) {
                     direction: Math.sign(total - before),
                   }
             }
-            onPress={() => onDrill({view: metric})}
+            onPress={() => onOpen({kind: 'work', metric})}
           />
         );
       })}
@@ -130,7 +127,7 @@ export function Headlines({report, onDrill}: CardProps) {
               }
             : null
         }
-        onPress={() => onDrill({view: 'plan'})}
+        onPress={() => onOpen({kind: 'plan'})}
       />
     </View>
   );
@@ -142,7 +139,8 @@ const useStyles = themedStyles(color => ({
   third: {flex: 1},
   tile: {
     justifyContent: 'flex-start',
-    padding: space.ms,
+    paddingVertical: space.sm,
+    paddingLeft: space.ms,
     paddingRight: space.xs,
     borderRadius: radius.lg,
     backgroundColor: color.pale,

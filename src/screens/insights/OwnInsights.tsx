@@ -1,24 +1,22 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
+import type {ProjectFilter} from '../../domain/insights/activity';
 import {nextOccasion, type Occasion} from '../../domain/insights/nextOccasion';
-import {NO_PROJECT, type ProjectFilter} from '../../domain/insights/ledger';
-import {periodBefore} from '../../domain/insights/period';
-import {isBlank} from '../../domain/insights/report';
+import {NO_PROJECT} from '../../domain/insights/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useReport} from '../../queries/insights';
 import {useProjects} from '../../queries/projects';
-import {useAppSelector, useAppStore, useFormat} from '../../queries/useStore';
-import {selectAlmanac, selectNow, selectToday} from '../../store/selectors';
-import type {DrillRequest} from './chartProps';
-import {DrillSheet} from './DrillSheet';
+import {useAppSelector, useAppStore} from '../../queries/useStore';
+import {selectAlmanac, selectNow} from '../../store/selectors';
+import type {Detail} from './detail';
 import {ExportButton} from './ExportButton';
 import {PeriodBar} from './PeriodBar';
-import {ReportCards} from './ReportCards';
-import {useReport} from '../../queries/insights';
+import {ReportViews} from './ReportViews';
+import {DetailSheet} from './sheets/DetailSheet';
 
 interface OwnInsightsProps {
   weeks: number;
@@ -28,32 +26,29 @@ interface OwnInsightsProps {
 
 export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
   const {t} = useTranslation();
-  const format = useFormat();
   const store = useAppStore();
   const navigation = useAppNavigation();
   const focused = useIsFocused();
-  const today = useAppSelector(selectToday);
   const goalMin = useAppSelector(state => state.settings.weeklyGoalMin);
   const {byId} = useProjects();
   const [filter, setFilter] = useState<ProjectFilter>(null);
-  const [drill, setDrill] = useState<DrillRequest | null>(null);
+  const [detail, setDetail] = useState<Detail | null>(null);
   const project = filter === NO_PROJECT || byId.has(filter) ? filter : null;
-  const {live, shown} = useReport(weeks, page, project);
-  const plan = useCallback(
-    (when: Occasion) => {
-      const state = store.getState();
-      const almanac = selectAlmanac(state);
-      const occasion = almanac && nextOccasion(almanac, selectNow(state), when);
-      const projectId = project && project !== NO_PROJECT ? project : undefined;
-      navigation.navigate('TaskEditor', {...occasion, projectId});
-    },
-    [store, navigation, project],
-  );
+  const {live, activity, report} = useReport(weeks, page, project);
 
-  if (shown === undefined || live.failed) {
+  function plan(when: Occasion) {
+    const state = store.getState();
+    const almanac = selectAlmanac(state);
+    const occasion = almanac && nextOccasion(almanac, selectNow(state), when);
+    const projectId = project && project !== NO_PROJECT ? project : undefined;
+    setDetail(null);
+    navigation.navigate('TaskEditor', {...occasion, projectId});
+  }
+
+  if (activity === undefined || live.failed) {
     return <Pending live={live} />;
   }
-  if (shown === null) {
+  if (!activity || !report) {
     return (
       <EmptyState
         icon="map-marker-outline"
@@ -66,9 +61,8 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
       </EmptyState>
     );
   }
-  const {ledger, report} = shown;
   const {period} = report;
-  const {firstDate} = ledger;
+  const {firstDate} = activity;
   if (firstDate === null) {
     return (
       <EmptyState
@@ -93,46 +87,18 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
         project={project}
         onFilter={setFilter}
       />
-      {isBlank(report) ? (
-        <EmptyState
-          icon="calendar-blank-outline"
-          title={t('insights.blank.title')}
-          text={t(
-            project === null
-              ? 'insights.blank.text'
-              : 'insights.blank.filtered',
-          )}>
-          {project !== null && (
-            <Button
-              label={t('insights.blank.showAll')}
-              onPress={() => setFilter(null)}
-            />
-          )}
-        </EmptyState>
-      ) : (
-        <>
-          <ReportCards
-            report={report}
-            goalMin={goalMin}
-            firstDay={firstDate === today}
-            onDrill={setDrill}
-            onPlan={plan}
-          />
-          {report.previous && firstDate > periodBefore(period).from && (
-            <AppText variant="small" tone="muted">
-              {t('insights.shortHistory', {
-                date: format.date(firstDate, 'long'),
-              })}
-            </AppText>
-          )}
-          <ExportButton ledger={ledger} period={period} />
-        </>
+      <ReportViews report={report} goalMin={goalMin} onOpen={setDetail} />
+      {report.done.total + report.minutes.total > 0 && (
+        <ExportButton report={report} />
       )}
-      {drill && focused && (
-        <DrillSheet
-          ledger={ledger}
-          drill={{period, ...drill}}
-          onChange={setDrill}
+      {detail && focused && (
+        <DetailSheet
+          detail={detail}
+          report={report}
+          activity={activity}
+          project={project}
+          onPlan={plan}
+          onClose={() => setDetail(null)}
         />
       )}
     </>

@@ -1,16 +1,26 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HOUR, MINUTE} from '../../domain/time/dates';
-import {dateAt} from '../../domain/time/zones';
+import {clockAt, dateAt} from '../../domain/time/zones';
 import {
-  FORGOTTEN_AFTER_HOURS,
   MAX_ENTRY_HOURS,
   countedSpan,
   isForgotten,
 } from '../../domain/tracking/entries';
+import {withEndTime, withStart} from '../../domain/tracking/correctTimes';
+import {dayOf} from '../../domain/tracking/week';
+import {selectAlmanac, selectNow, selectZoneAt} from '../../store/selectors';
+import {showToast} from '../../store/toast/slice';
+import {Chip} from '../../components/forms/Chip';
+import {useNightName} from './useMomentName';
 import type {TitledEntry} from '../../queries/time';
-import {useAppDispatch, useFormat, useServices} from '../../queries/useStore';
-import type {Instant} from '../../model/basics';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+  useServices,
+} from '../../queries/useStore';
+import type {Instant, IsoDate} from '../../model/basics';
 import {
   removeEntry,
   saveEntry,
@@ -27,15 +37,21 @@ import {Sheet} from '../../components/sheets/Sheet';
 interface EntrySheetProps {
   /** A new one has an empty `taskId` until its task is chosen. */
   entry: TitledEntry;
+  /** Told of the day that the entry counts for. */
+  onSaved?(date: IsoDate): void;
   onClose(): void;
 }
 
 /** Adds, corrects or deletes a time entry, or asks for a forgotten timer's end. */
-export function EntrySheet({entry, onClose}: EntrySheetProps) {
+export function EntrySheet({entry, onSaved, onClose}: EntrySheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
   const {now} = useServices();
+  const nightName = useNightName();
+  const almanac = useAppSelector(selectAlmanac);
+  const minute = useAppSelector(selectNow);
+  const zoneAt = useAppSelector(selectZoneAt);
   const isNew = entry.taskId === '';
   const [forgotten] = useState(() => isForgotten(entry, now()));
   const [opened] = useState(
@@ -45,26 +61,27 @@ export function EntrySheet({entry, onClose}: EntrySheetProps) {
   const [refusal, setRefusal] = useState<EntryRefusal | null>(null);
   const [asking, setAsking] = useState<'discard' | 'delete' | null>(null);
   const {id, taskId, start, end} = draft;
-  const counted = countedSpan(draft, now());
+  const counted = countedSpan(draft, minute);
+  const zone = zoneAt(start);
+  const day = dayOf(start, almanac, zone);
+  const night = nightName(start, zone, day);
 
   function change(fields: Partial<TitledEntry>) {
     setRefusal(null);
     setDraft({...draft, ...fields});
   }
 
-  /** Another day takes the end along. */
   function changeStart(next: Instant, part: 'date' | 'time') {
-    change({
-      start: next,
-      end: part === 'date' && end !== null ? end + next - start : end,
-    });
+    change(withStart(draft, next, part, {now: now(), timeZone: zone}));
   }
 
   async function save() {
-    const result = await dispatch(
-      saveEntry({id, taskId, start, end, keptTitle: null, forgottenAt: null}),
-    );
+    const result = await dispatch(saveEntry({id, taskId, start, end}));
     if (result === true) {
+      if (night) {
+        dispatch(showToast({text: t('time.savedUnder', {night})}));
+      }
+      onSaved?.(day);
       onClose();
     } else if (result) {
       setRefusal(result);
@@ -90,29 +107,42 @@ export function EntrySheet({entry, onClose}: EntrySheetProps) {
     <Sheet
       title={title}
       onClose={() => (draft === opened ? onClose() : setAsking('discard'))}>
-      {forgotten && (
-        <Banner
-          kind="warning"
-          text={t('time.forgotten.text', {hours: FORGOTTEN_AFTER_HOURS})}
-        />
-      )}
+      {forgotten && <Banner kind="warning" text={t('time.forgotten.text')} />}
       <EntryTaskField
-        date={dateAt(start, format.timeZone)}
-        title={draft.title}
+        date={day}
+        title={draft.title || (taskId && t('time.deletedTask'))}
         error={refusal?.kind === 'noTask' ? refusalText(refusal) : null}
         onChange={task => change({taskId: task.id, title: task.title})}
       />
       <MomentField
         label={t('time.from')}
         value={start}
+        hint={night ? t('time.countsAs', {night}) : undefined}
         onChange={changeStart}
       />
       {end !== null && (
         <MomentField
+          timeOnly
           label={t('time.to')}
           value={end}
-          onChange={next => change({end: next})}
-        />
+          hint={
+            dateAt(end, zone) > dateAt(start, zone)
+              ? format.date(dateAt(end, zone))
+              : undefined
+          }
+          onChange={next =>
+            change(
+              withEndTime(draft, clockAt(next, zoneAt(next)), zoneAt(next)),
+            )
+          }>
+          {forgotten && minute - start < MAX_ENTRY_HOURS * HOUR && (
+            <Chip
+              look="action"
+              label={t('time.untilNow')}
+              onPress={() => change({end: now()})}
+            />
+          )}
+        </MomentField>
       )}
       {refusal && refusal.kind !== 'noTask' ? (
         <Banner kind="error" text={refusalText(refusal)} />

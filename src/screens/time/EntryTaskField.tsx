@@ -2,10 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDayName} from '../../hooks/useDayName';
 import {useTasksToTime} from '../../queries/time';
-import {useAppSelector} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
-import {selectUserId} from '../../store/selectors';
 import {AppText} from '../../components/basics/AppText';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Labelled} from '../../components/forms/Labelled';
@@ -30,9 +28,8 @@ function TaskChooser({
 }: Pick<EntryTaskFieldProps, 'date' | 'onChange'> & {onClose(): void}) {
   const {t} = useTranslation();
   const dayName = useDayName();
-  const userId = useAppSelector(selectUserId);
   const [text, setText] = useState('');
-  const live = useTasksToTime(date, text, userId);
+  const live = useTasksToTime(date, text);
   return (
     <Sheet title={t('time.chooseTask')} onClose={onClose}>
       <TextField

@@ -25,14 +25,15 @@ export function GoalFields() {
     <View>
       <Stepper
         label={t('time.goal')}
-        value={Math.round(weeklyGoalMin / 60)}
+        decimal
+        value={Math.round((100 * weeklyGoalMin) / 60) / 100}
         min={0}
         max={MAX_WEEKLY_GOAL_MIN / 60}
         display={hours =>
-          hours > 0 ? t('unit.hours', {hours}) : t('time.goalOff')
+          hours > 0 ? format.duration(hours * 60) : t('time.goalOff')
         }
         onChange={hours =>
-          dispatch(updateSettings({weeklyGoalMin: hours * 60}))
+          dispatch(updateSettings({weeklyGoalMin: Math.round(hours * 60)}))
         }
       />
       <ListRow

@@ -12,11 +12,15 @@ interface MomentFieldProps {
   label: string;
   value: Instant;
   error?: string | null;
+  hint?: string;
+  /** The date is worked out from the time, so it is not offered. */
+  timeOnly?: boolean;
   onChange(value: Instant, part: 'date' | 'time'): void;
   /** Further chips. */
   children?: ReactNode;
 }
 
+const PARTS = ['date', 'time'] as const;
 const GLYPHS = {date: 'calendar', time: 'clock-outline'} as const;
 
 /** A calendar date and a time, on the clocks of where the user then was. */
@@ -24,6 +28,8 @@ export function MomentField({
   label,
   value,
   error,
+  hint,
+  timeOnly,
   onChange,
   children,
 }: MomentFieldProps) {
@@ -43,9 +49,9 @@ export function MomentField({
   }
 
   return (
-    <Labelled label={label} error={error}>
+    <Labelled label={label} error={error} hint={hint}>
       <ChipRow>
-        {(['date', 'time'] as const).map(part => (
+        {PARTS.slice(timeOnly ? 1 : 0).map(part => (
           <Chip
             key={part}
             icon={GLYPHS[part]}

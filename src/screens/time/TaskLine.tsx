@@ -1,47 +1,78 @@
 import {View} from 'react-native';
 import {radius, space, themedStyles} from '../../theme';
 import {AppText} from '../../components/basics/AppText';
+import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 
 interface TaskLineProps {
   title: string;
-  detail: string;
+  detail?: string;
   /** Stands at the end of the line. */
   figure?: string;
   /** The project's. */
   color?: string;
-  onPress(): void;
+  /** Makes the line a checkbox. */
+  checked?: boolean;
+  /** Without it, the line is only read. */
+  onPress?(): void;
 }
 
-/** One line in a list of ticks or time entries. */
+/** One line in a list of tasks, time entries or days. */
 export function TaskLine({
   title,
   detail,
   figure,
   color,
+  checked,
   onPress,
 }: TaskLineProps) {
   const styles = useStyles();
-  return (
-    <Touch
-      aria-label={[title, detail, figure].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.line}>
-      <View style={[styles.stripe, color ? {backgroundColor: color} : null]} />
+  const spoken = [title, detail, figure].filter(Boolean).join(', ');
+  const content = (
+    <>
+      {checked === undefined ? (
+        <View
+          style={[styles.stripe, color ? {backgroundColor: color} : null]}
+        />
+      ) : (
+        <Icon
+          name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          tone={onPress ? 'primary' : 'outline'}
+        />
+      )}
       <View style={styles.words}>
         <AppText variant="label" tone="heading" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" tone="muted">
-          {detail}
-        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="muted">
+            {detail}
+          </AppText>
+        ) : null}
       </View>
       {figure ? (
-        <AppText variant="smallStrong" tone="heading" style={styles.figure}>
+        <AppText
+          variant="smallStrong"
+          tone={checked ? 'primary' : 'heading'}
+          style={styles.figure}>
           {figure}
         </AppText>
       ) : null}
+    </>
+  );
+  return onPress ? (
+    <Touch
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      aria-label={spoken}
+      onPress={onPress}
+      style={styles.line}>
+      {content}
     </Touch>
+  ) : (
+    <View accessible style={styles.line}>
+      {content}
+    </View>
   );
 }
 

@@ -78,7 +78,7 @@ function ForgottenBar({entry}: {entry: TitledEntry}) {
           tone="warning"
           numberOfLines={2}
           style={styles.title}>
-          {t('time.whenStopped', {title: entry.title})}
+          {t('time.whenStopped', {title: entry.title || t('time.deletedTask')})}
         </AppText>
       </Touch>
       {asking && focused && (

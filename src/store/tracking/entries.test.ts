@@ -1,4 +1,5 @@
 import {startOfWeek} from '../../domain/time/dates';
+import {withEndTime} from '../../domain/tracking/correctTimes';
 import {minutesWithin} from '../../domain/tracking/entries';
 import {percentOfGoal, spanOfDays} from '../../domain/tracking/week';
 import {DAILY} from '../../model/repeat';
@@ -73,20 +74,66 @@ test('only finishing its own task stops the timer', async () => {
   expect(await spansOf(planner)).toEqual([[a, at('10:00'), at('10:45')]]);
 });
 
-test('a deleted task takes its time out of the week', async () => {
+test('a deleted task’s timer stops, and its time stays', async () => {
   const planner = await twoTasks();
   await planner.dispatch(startTimer(planner.a));
   planner.resumeAt(at('10:45'));
   await planner.dispatch(removeTask(planner.a, 'one'));
   expect(await planner.read(loadUnended)).toEqual([]);
+  expect(await minutesThisWeek(planner)).toBe(45);
+
+  const [entry] = await entriesOf(planner);
+  expect(await planner.dispatch(saveEntry({...entry, end: at('10:30')}))).toBe(
+    true,
+  );
+  const day = {start: at('00:00'), end: at('23:00')};
+  expect(await planner.read(read => loadEntries(read, day))).toMatchObject([
+    {title: 'Report', end: at('10:30')},
+  ]);
+});
+
+const undo = ({dispatch, store}) =>
+  dispatch(write(store.getState().toast.current.undo));
+
+test('undoing a tick lets its timer run on', async () => {
+  const planner = await twoTasks();
+  await planner.dispatch(startTimer(planner.a));
+  planner.resumeAt(at('10:45'));
+  await planner.dispatch(tickTask(planner.a));
+  await undo(planner);
+  expect(await spansOf(planner)).toEqual([[planner.a, at('10:00'), null]]);
+});
+
+test('that undo lapses once another timer runs', async () => {
+  const {dispatch, store, a, b} = await twoTasks();
+  await dispatch(startTimer(a));
+  await dispatch(tickTask(a));
+  await dispatch(startTimer(b));
+  expect(store.getState().toast.current).toBeNull();
+});
+
+test('a timer that ran through sleep asks for its end', async () => {
+  const planner = await twoTasks();
+  const {dispatch, a} = planner;
+  planner.resumeAt(at('21:00'));
+  await dispatch(startTimer(a));
+  planner.resumeAt(at('01:30', '2027-01-07'));
+  expect(await minutesThisWeek(planner)).toBe(270);
+  planner.resumeAt(at('08:00', '2027-01-07'));
   expect(await minutesThisWeek(planner)).toBe(0);
+  await dispatch(tickTask(a));
+
+  const [entry] = await entriesOf(planner);
+  const corrected = withEndTime(entry, '21:45', 'Europe/Berlin');
+  expect(await dispatch(saveEntry({...entry, ...corrected}))).toBe(true);
+  expect(await minutesThisWeek(planner)).toBe(45);
 });
 
 test('timing an occurrence gives it a row', async () => {
   const planner = await twoTasks();
   await planner.addTask({title: 'Daily pages', repeat: DAILY});
   const offered = await planner.read(read =>
-    loadTasksToTime(read, '2027-01-07', 'PAGES', null),
+    loadTasksToTime(read, '2027-01-07', 'PAGES', {userId: null, hijriShift: 0}),
   );
   expect(offered.slice(0, 3).map(task => task.date)).toEqual([
     '2027-01-07',

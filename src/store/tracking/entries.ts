@@ -1,11 +1,14 @@
 import {differences} from '../../domain/fields';
+import {dayAt} from '../../domain/prayer/prayerDay';
 import {changeTask} from '../../domain/tasks/taskChanges';
 import {
   entryProblem,
+  forgottenAfter,
   isForgotten,
   type EntryProblem,
 } from '../../domain/tracking/entries';
 import {i18n} from '../../i18n';
+import type {Instant} from '../../model/basics';
 import {create, patch, remove, type Change} from '../../model/change';
 import type {TimeEntry} from '../../model/timeEntry';
 import {findTask} from '../../services/db/queries/dayQueries';
@@ -15,7 +18,8 @@ import {
   loadUnended,
   type TitledEntry,
 } from '../../services/db/queries/timeQueries';
-import type {AppThunk} from '../index';
+import type {AppState, AppThunk} from '../index';
+import {selectAlmanac} from '../selectors';
 import {hideToast, showToast} from '../toast/slice';
 import {write} from '../write';
 import {stopTimerOn} from './stopTimer';
@@ -29,10 +33,15 @@ async function storeTask(
   return view && changeTask(view, {});
 }
 
+function sleepsAround(state: AppState, instant: Instant) {
+  const almanac = selectAlmanac(state);
+  return almanac ? dayAt(almanac, instant).sleep : [];
+}
+
 /** Starts the timer on a task, and stops it on any other. */
 export const startTimer =
   (taskId: string): AppThunk<Promise<boolean>> =>
-  (dispatch, _getState, {now, newId}) =>
+  (dispatch, getState, {now, newId}) =>
     dispatch(
       write(async read => {
         const start = now();
@@ -54,7 +63,7 @@ export const startTimer =
             start,
             end: null,
             keptTitle: null,
-            forgottenAt: null,
+            forgottenAt: forgottenAfter(start, sleepsAround(getState(), start)),
           }),
         ];
       }),
@@ -67,32 +76,46 @@ export const stopTimer =
 
 export type EntryRefusal = EntryProblem<TitledEntry> | {kind: 'noTask'};
 
+/** What the user can say of an entry. */
+export type EntryFields = Pick<TimeEntry, 'id' | 'taskId' | 'start' | 'end'>;
+
 /** Adds or corrects an entry. True once it is stored, or else why it is not. */
 export const saveEntry =
-  (entry: TimeEntry): AppThunk<Promise<boolean | EntryRefusal>> =>
-  async (dispatch, _getState, {now}) => {
+  ({
+    id,
+    taskId,
+    start,
+    end,
+  }: EntryFields): AppThunk<Promise<boolean | EntryRefusal>> =>
+  async (dispatch, getState, {now}) => {
     let refusal = null as EntryRefusal | null;
     const saved = await dispatch(
       write(async read => {
-        const task = await storeTask(read, entry.taskId);
-        const near = await loadEntries(read, {
-          start: entry.start,
-          end: entry.end ?? now(),
-        });
-        const others = near.filter(each => each.id !== entry.id);
+        const stored = await read.find('timeEntry', id);
+        const sameTask = stored?.taskId === taskId;
+        // An entry whose task is gone can still be corrected.
+        const task = sameTask ? [] : await storeTask(read, taskId);
+        const entry = {
+          id,
+          taskId,
+          start,
+          end,
+          keptTitle: sameTask ? stored.keptTitle : null,
+          forgottenAt:
+            end === null
+              ? forgottenAfter(start, sleepsAround(getState(), start))
+              : null,
+        };
+        const near = await loadEntries(read, {start, end: end ?? now()});
+        const others = near.filter(each => each.id !== id);
         refusal = task ? entryProblem(entry, others, now()) : {kind: 'noTask'};
         if (!task || refusal) {
           return [];
         }
-        const stored = await read.find('timeEntry', entry.id);
         return [
           ...task,
           stored
-            ? patch(
-                'timeEntry',
-                entry.id,
-                differences<TimeEntry>(stored, entry),
-              )
+            ? patch('timeEntry', id, differences<TimeEntry>(stored, entry))
             : create('timeEntry', entry),
         ];
       }),
@@ -102,7 +125,7 @@ export const saveEntry =
 
 /** Undo is offered for an ended entry only, as another timer may run by then. */
 export const removeEntry =
-  ({id, end}: TimeEntry): AppThunk<Promise<void>> =>
+  ({id, end}: EntryFields): AppThunk<Promise<void>> =>
   async dispatch => {
     if (await dispatch(write([remove('timeEntry', id)]))) {
       const undo =

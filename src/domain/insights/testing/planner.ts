@@ -1,51 +1,57 @@
-import type {TimesBasis} from '../../../model/settings';
-import type {Facts, TaskFact} from '../facts';
-import {buildLedger, type Ledger} from '../ledger';
-import {reachOf, type Period} from '../period';
+import {defaultSettings} from '../../../model/settings';
+import {basisOf} from '../../prayer/history';
+import {buildActivity} from '../activity';
+import {reachOf} from '../period';
 
-export function basisAt(lat: number, lng: number, timeZone: string) {
-  return {
+export const basisAt = (lat, lng, timeZone, settings = {}) =>
+  basisOf({
+    ...defaultSettings('en'),
+    ...settings,
     place: {lat, lng, timeZone, cityLabel: timeZone},
-    method: 'MWL',
-    asrMadhab: 'standard',
-    nightRule: 'whenNeeded',
-    adjustments: {fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0},
-    mosqueId: null,
-  } satisfies TimesBasis;
-}
+  });
 
 export const BERLIN = basisAt(52.52, 13.405, 'Europe/Berlin');
 
-export function fact(id: string, fields: Partial<TaskFact> = {}): TaskFact {
+export function fact(id, fields = {}) {
   return {
     id,
     title: id,
     projectId: null,
+    seriesId: null,
     date: '2027-01-06',
     anchorPrayer: 'fajr',
     anchorMode: 'window',
+    anchorPoint: 'adhan',
+    offsetMin: 0,
     fixedTime: null,
     durationMin: 30,
     completedAt: null,
+    doneAt: null,
+    later: false,
+    canPrayDuring: false,
+    deleted: false,
     tickedByOther: false,
     assignedToOther: false,
     ...fields,
   };
 }
 
-/** A ledger for the period, in Berlin and in use since long before. */
-export function ledgerOf(period: Period, now: number, facts: Partial<Facts>) {
+/** The activity around a period, in Berlin and in use since long before. */
+export function activityOf(period, now, facts) {
   const all = {
     reach: reachOf(period),
     tasks: [],
     entries: [],
-    marks: [],
+    events: [],
+    prayerLogs: [],
+    rules: [],
     pastPlan: [],
     pause: [],
     mosqueDay: [],
     placePeriod: [{id: 'home', since: 0, basis: BERLIN, deleted: false}],
-    firstActivity: Date.UTC(2020, 0, 1),
+    firstWork: Date.UTC(2020, 0, 1),
+    firstPrayerLog: null,
     ...facts,
   };
-  return buildLedger(all, now) as Ledger;
+  return buildActivity(all, now);
 }

@@ -1,4 +1,4 @@
-import {buildLedger} from '../../../domain/insights/ledger';
+import {buildActivity} from '../../../domain/insights/activity';
 import {periodAt, reachOf} from '../../../domain/insights/period';
 import {buildReport} from '../../../domain/insights/report';
 import {usualDuration} from '../../../domain/insights/usualDuration';
@@ -6,7 +6,7 @@ import {
   generateSample,
   sampleChanges,
 } from '../../../domain/sample/generateSample';
-import {MINUTE} from '../../../domain/time/dates';
+import {DAY, MINUTE, dateRange} from '../../../domain/time/dates';
 import {create, patch, remove} from '../../../model/change';
 import {DAILY} from '../../../model/repeat';
 import {openNodeDatabase} from '../drivers/nodeDatabase';
@@ -25,6 +25,7 @@ const task = (id, fields = {}) =>
     id,
     date: '2027-01-06',
     anchorPrayer: 'fajr',
+    anchorMode: 'window',
     projectId: null,
     status: 'done',
     completedAt: morning,
@@ -36,6 +37,8 @@ const entry = (taskId, minutes) =>
     taskId,
     start: morning - minutes * MINUTE,
     end: morning,
+    keptTitle: null,
+    forgottenAt: null,
   });
 const OPEN = {status: 'open', completedAt: null};
 
@@ -43,11 +46,11 @@ async function planner(changes, db = openNodeDatabase()) {
   const repository = await openRepository(db, () => now);
   const commit = (...more) => repository.run(tx => tx.commit(more));
   await commit(create('placePeriod', sample.rows.placePeriod[0]), ...changes);
-  const report = async (userId = null) => {
+  const report = async (userId = null, days = period) => {
     const facts = await repository.read(read =>
-      loadFacts(read, reachOf(period), userId),
+      loadFacts(read, reachOf(days), {userId, hijriShift: 0}),
     );
-    return buildReport(buildLedger(facts, now), period, 1);
+    return buildReport(buildActivity(facts, now), days, 1);
   };
   const figures = async userId => {
     const {done, minutes, plans} = await report(userId);
@@ -56,20 +59,69 @@ async function planner(changes, db = openNodeDatabase()) {
   return {repository, commit, report, figures};
 }
 
-test('the sample shows its habits as findings', async () => {
-  const report = await (await planner(sampleChanges(sample))).report();
-  expect(report.findings[0]).toMatchObject({kind: 'prayer', prayer: 'fajr'});
-  expect(report.findings.map(each => each.kind)).toContain('slip');
-  expect(report.previous.done.total).toBeGreaterThan(100);
+test('the sample’s habits show as findings', async () => {
+  const {report} = await planner(sampleChanges(sample));
+  const twelveWeeks = await report(null, periodAt('2027-01-06', 12, 0));
+  expect(twelveWeeks.findings).toMatchObject([
+    {kind: 'clash', prayer: 'asr'},
+    {kind: 'slip', prayer: 'asr'},
+    {kind: 'longSeries', title: 'Team meeting'},
+    {kind: 'prayers', prayers: ['fajr'], pace: {prayer: 'dhuhr', leads: true}},
+    {kind: 'weekdays', weekdays: expect.arrayContaining([1, 2, 3, 4])},
+  ]);
+  expect((await report()).previous.done.total).toBeGreaterThan(100);
 });
 
-test('a restored task loses its tick, and a deleted one everything', async () => {
+test('19 days of marked prayers and no tasks are shown', async () => {
+  const logs = dateRange('2026-12-19', '2027-01-06').map(date =>
+    create('prayerLog', {
+      id: `${date}/asr`,
+      date,
+      prayer: 'asr',
+      status: 'onTime',
+    }),
+  );
+  const {activity, prayers} = await (await planner(logs)).report();
+  expect(activity.firstDate).toBe('2026-12-19');
+  expect([prayers.asr.all.onTime, prayers.fajr.all.unset]).toEqual([19, 19]);
+});
+
+test('a restored task loses its tick, and a deleted one all but its time', async () => {
   const {commit, figures} = await planner([task('a'), entry('a', 20)]);
   expect(await figures()).toEqual([1, 20, 1]);
   await commit(patch('task', 'a', OPEN));
   expect(await figures()).toEqual([0, 20, 1]);
   await commit(remove('task', 'a'));
-  expect(await figures()).toEqual([0, 0, 0]);
+  expect(await figures()).toEqual([0, 20, 0]);
+});
+
+test('time on a task that is out of reach counts under its kept title', async () => {
+  const {report} = await planner([
+    entry('gone', 20),
+    patch('timeEntry', 'gone time', {keptTitle: 'Minutes'}),
+  ]);
+  expect((await report()).activity.minutes).toMatchObject([
+    {task: {id: null, title: 'Minutes'}, amount: 20},
+  ]);
+});
+
+test('a task counts in one period only, whatever lies outside it', async () => {
+  const later = morning + 200 * DAY;
+  const {figures} = await planner([
+    task('corrected', {
+      date: '2020-01-01',
+      completedAt: later,
+      doneAt: morning,
+    }),
+    task('timed later', {
+      anchorMode: 'fixed',
+      fixedTime: '08:00',
+      completedAt: later,
+    }),
+    entry('timed later', 20),
+    patch('timeEntry', 'timed later time', {start: later - MINUTE, end: later}),
+  ]);
+  expect(await figures()).toEqual([1, 0, 0]);
 });
 
 test('an old task counts when it is ticked or timed in the period', async () => {
@@ -107,7 +159,6 @@ test('only my ticks and my plan count in a shared project', async () => {
     task('for them', {projectId, assigneeId: 'other', ...OPEN}),
   ]);
   expect(await figures('me')).toEqual([2, 0, 2]);
-  expect((await figures(null))[0]).toBe(1);
 });
 
 test('no query scans a table that grows with the years', async () => {
@@ -116,6 +167,8 @@ test('no query scans a table that grows with the years', async () => {
   const {repository, report} = await planner([], {
     ...db,
     query: async (sql, params) => {
+      // SQLite 3.9, on Android 7, finds no plan for some forced indexes.
+      expect(sql).not.toMatch(/INDEXED BY/);
       plans.push(...(await db.query(`EXPLAIN QUERY PLAN ${sql}`, params)));
       return db.query(sql, params);
     },
@@ -124,8 +177,11 @@ test('no query scans a table that grows with the years', async () => {
   await repository.read(read => loadTrackedMinutes(read, 'Report'));
   const scans = plans
     .map(step => step.detail)
-    .filter(detail => /^SCAN (task|timeEntry|past|prayer|mosque)/.test(detail))
-    .filter(detail => !detail.endsWith('taskRules'));
+    .filter(detail =>
+      /^SCAN (task|timeEntry|past|prayer|mosque|calendar)/.test(detail),
+    )
+    // The first use reads one row from the start of an index.
+    .filter(detail => !detail.endsWith('INDEX prayerLogByDate'));
   expect(scans).toEqual([]);
 });
 
@@ -159,7 +215,7 @@ describe.each(DRIVERS)('packed reads on %s', (_name, open) => {
       await open(),
     );
     const facts = await repository.read(read =>
-      loadFacts(read, reachOf(period), null),
+      loadFacts(read, reachOf(period), {userId: null, hijriShift: 0}),
     );
     expect(facts.tasks.map(each => [each.title, each.completedAt])).toEqual(
       ['أذكار 🌙', 'a b', 'cut', 'last'].map(title => [title, morning]),

@@ -3,15 +3,21 @@ import type {Facts, TaskFact} from '../../../domain/insights/facts';
 import {spanAround, type Period} from '../../../domain/insights/period';
 import {DURATION_SAMPLES} from '../../../domain/insights/usualDuration';
 import {isMine} from '../../../domain/schedule/planDays';
-import {tasksBetween} from '../../../domain/series/recurrence';
+import {
+  datesFrom,
+  occurrenceId,
+  tasksBetween,
+} from '../../../domain/series/recurrence';
 import {MINUTE, addDays} from '../../../domain/time/dates';
-import type {IsoDate, Prayer} from '../../../model/basics';
-import type {AnchorMode} from '../../../model/task';
+import type {Instant, IsoDate, Prayer} from '../../../model/basics';
+import type {AnchorMode, AnchorPoint} from '../../../model/task';
 import type {TimeEntry} from '../../../model/timeEntry';
 import type {PrayerMark} from '../../../model/worship';
 import {asText, queryPacked} from '../engine/packedQuery';
 import type {Reader} from '../engine/reader';
-import {ENTRIES_IN_SPAN, spanParams} from './timeQueries';
+import {findTask, loadRules} from './dayQueries';
+import {loadEvents} from './eventQueries';
+import {ENTRIES_IN_SPAN, spanParams, type Viewer} from './timeQueries';
 
 const DATED = 'WHERE date BETWEEN ? AND ? AND deleted = 0';
 
@@ -19,81 +25,96 @@ const DATED = 'WHERE date BETWEEN ? AND ? AND deleted = 0';
 const TICKED_BY_OTHER = `ifnull(completedBy <> ? AND projectId IN
   (SELECT id FROM project WHERE shared = 1), 0)`;
 
+const LIVE_PROJECT =
+  '(SELECT id FROM project WHERE id = task.projectId AND deleted = 0)';
+
 const instantOrNull = (cell: string) => (cell ? Number(cell) : null);
 
-function loadStoredTasks(
-  read: Reader,
-  {from, to}: Period,
-  userId: string | null,
-) {
+/** The `seq` of the tasks that were planned, done or timed in some days. */
+function tasksIn({from, to}: Period) {
   const span = spanAround({from, to});
+  return {
+    sql: `SELECT seq FROM task WHERE date BETWEEN ? AND ?
+      UNION ALL SELECT seq FROM task WHERE completedAt BETWEEN ? AND ?
+      UNION ALL SELECT seq FROM task WHERE doneAt BETWEEN ? AND ?
+      UNION ALL SELECT seq FROM task WHERE id IN (
+        SELECT taskId FROM pastPlan WHERE date BETWEEN ? AND ?
+        UNION ALL SELECT taskId FROM timeEntry WHERE seq IN (${ENTRIES_IN_SPAN}))`,
+    params: [
+      ...[from, to],
+      ...[span.start, span.end],
+      ...[span.start, span.end],
+      ...[from, to],
+      ...spanParams(span),
+    ],
+  };
+}
+
+function loadStoredTasks(read: Reader, days: Period, {userId}: Viewer) {
+  const {sql, params} = tasksIn(days);
   const me = userId ?? '';
   return queryPacked<TaskFact>(read, {
     columns: [
-      ...['id', 'title', 'projectId'].map(asText),
-      'date',
-      'anchorPrayer',
-      'anchorMode',
-      'fixedTime',
-      'durationMin',
-      'completedAt',
+      ...['id', 'title', LIVE_PROJECT, 'seriesId'].map(asText),
+      ...['date', 'anchorPrayer', 'anchorMode', 'anchorPoint', 'offsetMin'],
+      ...['fixedTime', 'durationMin', 'completedAt', 'doneAt'],
+      ...['later', 'canPrayDuring', 'deleted'],
       TICKED_BY_OTHER,
       "assigneeId <> nullif(?, '')",
     ],
-    from: `task WHERE deleted = 0 AND repeat IS NULL AND seq IN (
-      SELECT seq FROM task WHERE date BETWEEN ? AND ?
-      UNION ALL SELECT seq FROM task WHERE completedAt BETWEEN ? AND ?
-      UNION ALL SELECT seq FROM task WHERE id IN (
-        SELECT taskId FROM pastPlan WHERE date BETWEEN ? AND ?
-        UNION ALL SELECT taskId FROM ${ENTRIES_IN_SPAN}))`,
-    params: [
-      me,
-      me,
-      from,
-      to,
-      span.start,
-      span.end,
-      from,
-      to,
-      ...spanParams(span),
-    ],
+    from: `task WHERE repeat IS NULL AND seq IN (${sql})`,
+    params: [me, me, ...params],
     build: next => ({
       id: next(),
       title: next(),
       projectId: next() || null,
+      seriesId: next() || null,
       date: next(),
       anchorPrayer: next() as Prayer,
       anchorMode: next() as AnchorMode,
+      anchorPoint: next() as AnchorPoint,
+      offsetMin: Number(next()),
       fixedTime: next() || null,
       durationMin: Number(next()),
       completedAt: instantOrNull(next()),
+      doneAt: instantOrNull(next()),
+      later: next() === '1',
+      canPrayDuring: next() === '1',
+      deleted: next() === '1',
       tickedByOther: next() === '1',
       assignedToOther: next() === '1',
     }),
   });
 }
 
-function loadTracked(read: Reader, reach: Period) {
+/** A task's entries on other days are read too, as they tell how long it took. */
+function loadTracked(read: Reader, days: Period) {
+  const tasks = tasksIn(days);
   return queryPacked<TimeEntry>(read, {
-    columns: [asText('id'), asText('taskId'), 'start', '"end"'],
-    from: ENTRIES_IN_SPAN,
-    params: spanParams(spanAround(reach)),
+    columns: [
+      ...['id', 'taskId', 'keptTitle'].map(asText),
+      ...['start', '"end"', 'forgottenAt'],
+    ],
+    from: `timeEntry WHERE deleted = 0 AND seq IN (${ENTRIES_IN_SPAN}
+      UNION ALL SELECT seq FROM timeEntry WHERE taskId IN
+        (SELECT id FROM task WHERE seq IN (${tasks.sql})))`,
+    params: [...spanParams(spanAround(days)), ...tasks.params],
     build: next => ({
       id: next(),
       taskId: next(),
+      keptTitle: next() || null,
       start: Number(next()),
       end: instantOrNull(next()),
-      keptTitle: null,
-      forgottenAt: null,
+      forgottenAt: instantOrNull(next()),
     }),
   });
 }
 
-function loadMarks(read: Reader, dates: IsoDate[]) {
-  return queryPacked<Facts['marks'][number]>(read, {
+function loadPrayerLogs(read: Reader, {from, to}: Period) {
+  return queryPacked<Facts['prayerLogs'][number]>(read, {
     columns: ['date', 'prayer', 'status'],
     from: `prayerLog ${DATED}`,
-    params: dates,
+    params: [from, to],
     build: next => ({
       date: next(),
       prayer: next() as Prayer,
@@ -102,82 +123,114 @@ function loadMarks(read: Reader, dates: IsoDate[]) {
   });
 }
 
-/** The occurrences that were planned and never touched, so have no row. */
-async function loadBareOccurrences(
-  read: Reader,
-  {from, to}: Period,
-  userId: string | null,
-): Promise<TaskFact[]> {
+/** The rules, and their occurrences that were never touched, so have no row. */
+async function loadSeries(read: Reader, {from, to}: Period, viewer: Viewer) {
+  const isRule = 'repeat IS NOT NULL AND deleted = 0';
   const [rules, stored] = await Promise.all([
     read.select(
       'task',
-      `INDEXED BY taskRules WHERE repeat IS NOT NULL AND deleted = 0
-        AND (untilDate IS NULL OR untilDate >= ?)`,
+      `WHERE seq IN (SELECT seq FROM task WHERE ${isRule} AND untilDate IS NULL
+        UNION ALL SELECT seq FROM task WHERE ${isRule} AND untilDate >= ?)`,
       [from],
     ),
-    read.query('SELECT id FROM task WHERE occurrenceDate BETWEEN ? AND ?', [
-      from,
-      to,
-    ]),
+    queryPacked(read, {
+      columns: [asText('id')],
+      from: 'task WHERE occurrenceDate BETWEEN ? AND ?',
+      params: [from, to],
+      build: next => next(),
+    }),
   ]);
-  const taken = new Set(stored.map(row => row.id));
-  return tasksBetween({task: rules, checklistItem: []}, from, to)
+  const taken = new Set(stored);
+  const rows = {task: rules, checklistItem: []};
+  const bare = tasksBetween(rows, from, to, viewer.hijriShift)
     .filter(({task}) => !taken.has(task.id))
-    .map(({task}) => ({
+    .map(({task}): TaskFact => ({
       ...task,
+      deleted: false,
       tickedByOther: false,
-      assignedToOther: !isMine(task, userId),
+      assignedToOther: !isMine(task, viewer.userId),
     }));
+  return {rules, bare};
 }
 
-async function loadFirstActivity(read: Reader, userId: string | null) {
+async function loadFirstUse(read: Reader, {userId}: Viewer) {
+  const earliest = (column: string) => `(SELECT ${column} FROM task
+    WHERE ${column} IS NOT NULL AND deleted = 0 AND NOT ${TICKED_BY_OTHER}
+    ORDER BY ${column} LIMIT 1)`;
   const [row] = await read.query(
-    `SELECT min(at) AS at FROM (
-      SELECT (SELECT completedAt FROM task WHERE completedAt IS NOT NULL
-        AND deleted = 0 AND NOT ${TICKED_BY_OTHER}
-        ORDER BY completedAt LIMIT 1) AS at
+    `SELECT min(at) AS firstWork, (SELECT date FROM prayerLog WHERE deleted = 0
+      AND status <> 'unset' ORDER BY date LIMIT 1) AS firstPrayerLog FROM (
+      SELECT ${earliest('completedAt')} AS at
+      UNION ALL SELECT ${earliest('doneAt')}
       UNION ALL SELECT (SELECT start FROM timeEntry WHERE "end" IS NOT NULL
         AND deleted = 0 ORDER BY "end" LIMIT 1)
       UNION ALL SELECT min(start) FROM timeEntry WHERE "end" IS NULL
         AND deleted = 0)`,
-    [userId ?? ''],
+    [userId ?? '', userId ?? ''],
   );
-  return (row?.at ?? null) as number | null;
+  return row as {firstWork: Instant | null; firstPrayerLog: IsoDate | null};
 }
 
 /** Every read goes through an index, so older years cost nothing. */
 export async function loadFacts(
   read: Reader,
   reach: Period,
-  userId: string | null,
+  viewer: Viewer,
 ): Promise<Facts> {
   // The margin covers night-time appointments and the last day's next Fajr.
-  const wide = {from: addDays(reach.from, -3), to: addDays(reach.to, 4)};
-  const dates: IsoDate[] = [wide.from, wide.to];
-  const [stored, bare, entries, marks, firstActivity, ...rows] =
-    await Promise.all([
-      loadStoredTasks(read, wide, userId),
-      loadBareOccurrences(read, wide, userId),
-      loadTracked(read, reach),
-      loadMarks(read, dates),
-      loadFirstActivity(read, userId),
-      read.select('pastPlan', DATED, dates),
-      read.select('mosqueDay', DATED, dates),
-      read.all('placePeriod'),
-      read.all('pause'),
-    ]);
+  const days = {from: addDays(reach.from, -3), to: addDays(reach.to, 4)};
+  const [
+    stored,
+    {rules, bare},
+    entries,
+    events,
+    prayerLogs,
+    firstUse,
+    ...rows
+  ] = await Promise.all([
+    loadStoredTasks(read, days, viewer),
+    loadSeries(read, days, viewer),
+    loadTracked(read, days),
+    loadEvents(read, spanAround(reach)),
+    loadPrayerLogs(read, days),
+    loadFirstUse(read, viewer),
+    read.select('pastPlan', DATED, [days.from, days.to]),
+    read.select('mosqueDay', DATED, [days.from, days.to]),
+    read.all('placePeriod'),
+    read.all('pause'),
+  ]);
   const [pastPlan, mosqueDay, placePeriod, pause] = rows;
   return {
+    ...firstUse,
     reach,
     tasks: [...stored, ...bare],
     entries,
-    marks,
-    firstActivity,
+    events,
+    prayerLogs,
+    rules,
     pastPlan,
     mosqueDay,
     placePeriod,
     pause,
   };
+}
+
+/** A series' first open occurrence after a date. */
+export async function loadNextOccurrence(
+  read: Reader,
+  seriesId: string,
+  after: IsoDate,
+  hijriShift: number,
+) {
+  for (const rule of await loadRules(read, seriesId)) {
+    for (const date of datesFrom(rule, addDays(after, 1), hijriShift)) {
+      const view = await findTask(read, occurrenceId(seriesId, date));
+      if (view?.task.status === 'open') {
+        return {id: view.task.id, date: view.task.date};
+      }
+    }
+  }
+  return null;
 }
 
 /** The tracked minutes of the latest finished, timed tasks with this title. */
@@ -187,7 +240,7 @@ export async function loadTrackedMinutes(read: Reader, title: string) {
     WHERE taskId = task.id AND timeEntry.deleted = 0`;
   // Titles of symbols alone all fold to nothing, so they must match exactly.
   const rows = await read.query(
-    `SELECT (${tracked}) AS spent FROM task INDEXED BY taskByTitle
+    `SELECT (${tracked}) AS spent FROM task
       WHERE titleKey = ? AND deleted = 0 AND (titleKey <> '' OR title = ?)
         AND status = 'done' AND spent IS NOT NULL
       ORDER BY createdAt DESC, seq DESC LIMIT ${DURATION_SAMPLES}`,

@@ -10,42 +10,46 @@ import type {Task} from '../../../model/task';
 import type {Reader} from '../engine/reader';
 
 /**
- * The live entries that touch a span, as a table. Its parameters come from
+ * The `seq` of the entries that touch a span. Its parameters come from
  * `spanParams`. Each half uses the index on `end`.
  */
-export const ENTRIES_IN_SPAN = `(
-  SELECT seq, id, taskId, start, "end", forgottenAt FROM timeEntry
-    WHERE "end" > ? AND start < ? AND deleted = 0
-  UNION ALL SELECT seq, id, taskId, start, "end", forgottenAt FROM timeEntry
-    WHERE "end" IS NULL AND start < ? AND deleted = 0)`;
+export const ENTRIES_IN_SPAN = `
+  SELECT seq FROM timeEntry WHERE "end" > ? AND start < ?
+  UNION ALL SELECT seq FROM timeEntry WHERE "end" IS NULL AND start < ?`;
 
 export const spanParams = ({start, end}: Span) => [start, end, end];
 
-export type TitledEntry = TimeEntry & Pick<Task, 'title' | 'projectId'>;
+/** The title is empty where nothing is left of the task. */
+export type TitledEntry = Omit<TimeEntry, 'keptTitle'> &
+  Pick<Task, 'title' | 'projectId'>;
 
-const TITLED =
-  'entry.id AS id, taskId, start, "end", forgottenAt, title, projectId';
-
-/** The entries that touch a span, newest first. A deleted task has none. */
-export async function loadEntries(read: Reader, span: Span) {
+/** Newest first. Tracked time outlives its task. */
+async function loadTitled(
+  read: Reader,
+  condition: string,
+  params: number[] = [],
+) {
   const rows = await read.query(
-    `SELECT ${TITLED} FROM ${ENTRIES_IN_SPAN} AS entry
-      CROSS JOIN task ON task.id = entry.taskId
-      WHERE task.deleted = 0 ORDER BY entry.start DESC`,
-    spanParams(span),
+    `SELECT entry.id AS id, taskId, start, "end", forgottenAt, projectId,
+      CASE task.deleted WHEN 0 THEN title
+        ELSE coalesce(keptTitle, title, '') END AS title
+      FROM timeEntry AS entry LEFT JOIN task ON task.id = entry.taskId
+      WHERE ${condition} AND entry.deleted = 0 ORDER BY start DESC`,
+    params,
   );
   return rows as TitledEntry[];
 }
 
-/** The entries without an end, newest first: the timer, and forgotten ones. */
-export async function loadUnended(read: Reader) {
-  const rows = await read.query(
-    `SELECT ${TITLED} FROM timeEntry AS entry
-      CROSS JOIN task ON task.id = entry.taskId
-      WHERE "end" IS NULL AND entry.deleted = 0 AND task.deleted = 0
-      ORDER BY start DESC`,
-  );
-  return rows as TitledEntry[];
+export const loadEntries = (read: Reader, span: Span) =>
+  loadTitled(read, `entry.seq IN (${ENTRIES_IN_SPAN})`, spanParams(span));
+
+/** The running timer, and the forgotten ones. */
+export const loadUnended = (read: Reader) => loadTitled(read, '"end" IS NULL');
+
+/** Whose tasks are meant, and when their Ramadan is. */
+export interface Viewer {
+  userId: string | null;
+  hijriShift: number;
 }
 
 const OFFERED_TASKS = 20;
@@ -56,7 +60,7 @@ export async function loadTasksToTime(
   read: Reader,
   date: IsoDate,
   text: string,
-  userId: string | null,
+  {userId, hijriShift}: Viewer,
 ): Promise<Task[]> {
   const [from, to] = [
     addDays(date, -OFFERED_DAYS),
@@ -67,7 +71,7 @@ export async function loadTasksToTime(
   // Of two equally near days, the earlier comes first.
   const distance = (each: Task) =>
     Math.abs(daysBetween(date, each.date) + 0.25);
-  return tasksBetween({task, checklistItem: []}, from, to)
+  return tasksBetween({task, checklistItem: []}, from, to, hijriShift)
     .map(view => view.task)
     .filter(
       each => isMine(each, userId) && foldText(each.title).includes(wanted),

@@ -1,0 +1,87 @@
+import {PEOPLE, perHourAwake, simulate} from '../testing/simulatedUser';
+
+/** Set SIMULATED_USERS for a closer look; the rates are then printed. */
+const USERS = Number(process.env.SIMULATED_USERS ?? 20);
+const seeds = count => Array.from({length: count}, (_, index) => index + 1);
+
+function shareOf(name, outcomes) {
+  const share = outcomes.filter(Boolean).length / outcomes.length;
+  if (process.env.SIMULATED_USERS) {
+    process.stdout.write(`${name}: ${(100 * share).toFixed(1)}%\n`);
+  }
+  return share;
+}
+
+const PLANTED = {
+  'one leading window': [
+    {windows: () => [1, 1, 4, 1, 1]},
+    {kind: 'prayers', prayers: ['asr']},
+  ],
+  'two leading windows': [
+    {windows: () => [10, 9, 2, 1, 1]},
+    {kind: 'prayers', prayers: ['fajr', 'dhuhr']},
+  ],
+  'a short, busy window': [
+    {windows: perHourAwake([1, 1, 1, 3, 1])},
+    {kind: 'prayers', pace: {prayer: 'maghrib', leads: true}},
+  ],
+  'weekdays against weekends': [
+    {weekdays: [0.3, 1.3, 1.3, 1.3, 1.3, 1.3, 0.3]},
+    {kind: 'weekdays', weekdays: [1, 2, 3, 4, 5]},
+  ],
+  'one full weekday': [
+    {weekdays: [1, 1, 1, 2.5, 1, 1, 1]},
+    {kind: 'weekdays', weekdays: [3]},
+  ],
+  'a slipping window': [
+    {slips: [0.15, 0.15, 0.7, 0.15, 0.15]},
+    {kind: 'slip', prayer: 'asr'},
+  ],
+  'tasks that run long': [{pace: 1.5}, {kind: 'overrun'}],
+  'a series that runs long': [
+    {seriesPace: 1.7},
+    {kind: 'longSeries', seriesId: 'weekly'},
+  ],
+  'a prayer that meetings make late': [
+    {lateInMeeting: 0.7},
+    {kind: 'clash', prayer: 'asr'},
+  ],
+};
+
+const has = ({findings}, wanted) =>
+  findings.some(finding =>
+    Object.entries(wanted).every(
+      ([key, value]) => JSON.stringify(finding[key]) === JSON.stringify(value),
+    ),
+  );
+
+describe.each(Object.entries(PEOPLE))('for %s', (who, person) => {
+  test.each(Object.entries(PLANTED))(
+    '%s is found nine times in ten',
+    (what, [pattern, wanted]) => {
+      const found = seeds(USERS).map(seed => {
+        const user = simulate(person, seed, pattern);
+        // Ticks at night hide the windows until the user has them recounted.
+        return has(
+          person.ticksAtNight && pattern.windows
+            ? user.recounted()
+            : user.report,
+          wanted,
+        );
+      });
+      expect(shareOf(`${who}, ${what}`, found)).toBeGreaterThanOrEqual(0.9);
+    },
+  );
+
+  test('with no pattern, fewer than one in twenty get any false finding', () => {
+    const wrong = seeds(3 * USERS).map(seed => {
+      const {findings} = simulate(person, seed).report;
+      // The habit of ticking at night is real, and is named for those who have it.
+      expect(findings.some(each => each.kind === 'batch')).toBe(
+        Boolean(person.ticksAtNight),
+      );
+      return findings.some(each => each.kind !== 'batch');
+    });
+    expect(shareOf(`${who}, a false finding`, wrong)).toBeLessThan(0.05);
+  });
+});

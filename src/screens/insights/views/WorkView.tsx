@@ -1,0 +1,55 @@
+import {useDeferredValue} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/basics/Banner';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import type {ChartProps} from '../detail';
+import {HeatMap} from './HeatMap';
+import {HourChart} from './HourChart';
+import {PrayerChart} from './PrayerChart';
+import {ProjectChart} from './ProjectChart';
+import {WeekChart} from './WeekChart';
+import {WeekdayChart} from './WeekdayChart';
+
+interface WorkViewProps extends ChartProps {
+  goalMin: number;
+}
+
+/** The Tasks view and the Time view, which differ only in what they count. */
+export function WorkView({report, metric, goalMin, onOpen}: WorkViewProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  // The cards that begin below the screen's edge are drawn after those in sight.
+  const later = useDeferredValue<typeof report | null>(report, null);
+
+  if (report[metric].total === 0) {
+    const openTime = {
+      label: t('more.Time'),
+      onPress: () => navigation.navigate('Time'),
+    };
+    return (
+      <Banner
+        text={t(`insights.nothing.${metric}`)}
+        action={metric === 'minutes' ? openTime : undefined}
+      />
+    );
+  }
+  return (
+    <>
+      <PrayerChart report={report} metric={metric} onOpen={onOpen} />
+      <WeekdayChart report={report} metric={metric} onOpen={onOpen} />
+      {later && (
+        <>
+          <HourChart report={later} metric={metric} onOpen={onOpen} />
+          <HeatMap report={later} metric={metric} onOpen={onOpen} />
+          <ProjectChart report={later} metric={metric} onOpen={onOpen} />
+          <WeekChart
+            report={later}
+            metric={metric}
+            goalMin={goalMin}
+            onOpen={onOpen}
+          />
+        </>
+      )}
+    </>
+  );
+}
