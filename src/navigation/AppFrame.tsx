@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StatusBar, View, useColorScheme} from 'react-native';
 import {SheetHost} from '../components/sheets/SheetHost';
+import {TranslationProvider} from '../i18n/useTranslation';
 import type {Settings} from '../model/settings';
 import {
   COLUMN,
@@ -31,9 +32,11 @@ export function AppFrame({theme = 'system', children}: AppFrameProps) {
   return (
     <PaletteContext value={dark ? darkPalette : lightPalette}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <SheetHost>
-        <Column>{children}</Column>
-      </SheetHost>
+      <TranslationProvider>
+        <SheetHost>
+          <Column>{children}</Column>
+        </SheetHost>
+      </TranslationProvider>
     </PaletteContext>
   );
 }

@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
-import {Platform, StyleSheet} from 'react-native';
-import {lightPalette, type Palette} from './palette';
+import {StyleSheet} from 'react-native';
+import {lightPalette, type Palette, type Tone} from './palette';
 
 export * from './palette';
 export * from './tokens';
@@ -12,15 +12,6 @@ export const usePalette = () => useContext(PaletteContext);
 export const softShadow = (color: Palette) => ({
   boxShadow: `0 1px 5px ${color.shadow}`,
 });
-
-/** Lets a browser skip the layout of a row that is out of sight. */
-export const lazyRow = (usualHeight: number): object =>
-  Platform.OS === 'web'
-    ? {
-        contentVisibility: 'auto',
-        containIntrinsicHeight: `auto ${usualHeight}px`,
-      }
-    : {};
 
 /** Makes a hook that gives a style sheet, built once for each theme. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
@@ -34,3 +25,11 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
     return sheet;
   };
 }
+
+/** Each tone as a text colour. */
+export const useToneStyles = themedStyles(
+  palette =>
+    Object.fromEntries(
+      Object.entries(palette).map(([tone, color]) => [tone, {color}]),
+    ) as Record<Tone, {color: string}>,
+);

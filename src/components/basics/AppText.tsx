@@ -1,5 +1,10 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {typeScale, usePalette, type Tone, type TypeVariant} from '../../theme';
+import {
+  typeScale,
+  useToneStyles,
+  type Tone,
+  type TypeVariant,
+} from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TypeVariant;
@@ -12,8 +17,8 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps) {
-  const color = usePalette()[tone];
-  return <Text {...rest} style={[styles[variant], {color}, style]} />;
+  const tones = useToneStyles();
+  return <Text {...rest} style={[styles[variant], tones[tone], style]} />;
 }
 
 const styles = StyleSheet.create(typeScale);

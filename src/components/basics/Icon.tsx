@@ -1,11 +1,9 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import {StyleSheet, Text} from 'react-native';
 import type {Prayer} from '../../model/basics';
-import {usePalette, type Tone} from '../../theme';
+import {useToneStyles, type Tone} from '../../theme';
 
-export type Glyph = MaterialDesignIconsIconName;
+export type Glyph = keyof typeof glyphs;
 
 interface IconProps {
   name: Glyph;
@@ -23,15 +21,35 @@ export const PRAYER_GLYPHS: Record<Prayer, Glyph> = {
   isha: 'weather-night',
 };
 
-/** Decorative: the control around it carries the label. */
+const sizes = new Map<number, object>();
+
+function sizeStyle(fontSize: number) {
+  const style =
+    sizes.get(fontSize) ??
+    StyleSheet.create({
+      icon: {
+        fontSize,
+        fontFamily: 'MaterialDesignIcons',
+        fontWeight: 'normal',
+        userSelect: 'none',
+      },
+    }).icon;
+  sizes.set(fontSize, style);
+  return style;
+}
+
+/**
+ * Decorative: the control around it carries the label. It is one `Text`, where
+ * the icon library's own component is three, as every row has several.
+ */
 export function Icon({name, size = 22, tone = 'heading', color}: IconProps) {
-  const palette = usePalette();
+  const tones = useToneStyles();
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={color ?? palette[tone]}
-    />
+      allowFontScaling={false}
+      style={[sizeStyle(size), color ? {color} : tones[tone]]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }
