@@ -29,14 +29,18 @@ async function close(phone) {
   await phone.kill();
 }
 
+async function signUp({services}, name) {
+  const session = await services.api.signUp({
+    body: {name, email: `${name}@example.org`, password: PASSWORD},
+  });
+  await services.cloud.enter(session);
+  return session.userId;
+}
+
 async function signedInPhone(os, name) {
   const {phone, app} = await setUpPhone(os);
   phone.network.server = server.address;
-  const session = await app.services.api.signUp({
-    body: {name, email: `${name}@example.org`, password: PASSWORD},
-  });
-  await app.services.cloud.enter(session);
-  return {phone, app, userId: session.userId};
+  return {phone, app, userId: await signUp(app, name)};
 }
 
 const lastReminder = ({notifications}) =>
@@ -131,6 +135,32 @@ describe.each(['android', 'ios'])('a background run on %s', os => {
     expect(phone.snapshot.days[0].prayers[1].time).toBe('12:40');
   });
 
+  test('reminds at the slot that a new meeting in the work calendar leaves', async () => {
+    const {phone, app} = await setUpPhone(os);
+    const address = 'https://calendar.example/work.ics';
+    const publishMeeting = (start, end) =>
+      phone.network.downloads.set(
+        address,
+        `BEGIN:VCALENDAR VERSION:2.0 BEGIN:VEVENT UID:1 SUMMARY:Prüfung
+          DTSTART;TZID=Europe/Berlin:20270114T${start}00
+          DTEND;TZID=Europe/Berlin:20270114T${end}00
+          END:VEVENT END:VCALENDAR`.replace(/\s+/g, '\r\n'),
+      );
+    publishMeeting('1000', '1100');
+    await app.dispatch(
+      require('../workCalendar/calendar').subscribeToCalendar(address),
+    );
+    await close(phone);
+
+    publishMeeting('1200', '1330');
+    jest.setSystemTime(Date.parse(`${DATE}T11:30+01:00`));
+    await phone.refresh.run();
+    expect(phone.notifications.timeOf(`${DATE}/dhuhr/movedSlot`)).toBe(
+      Date.parse(`${DATE}T13:30+01:00`),
+    );
+    expect(phone.snapshot.days[0].prayers[1].note).toBe('Pray Dhuhr 13:30');
+  });
+
   test('with a server that hangs, has renewed by the time it must end', async () => {
     const {phone} = await signedInPhone(os, `hanging-${os}`);
     await close(phone);
@@ -174,4 +204,46 @@ test('acceptance 12: a watch’s tick reaches a closed app', async () => {
   expect(await app.read(read => read.all('prayerLog'))).toMatchObject([
     {prayer: 'dhuhr', status: 'onTime'},
   ]);
+});
+
+test('another account’s planner gets none of the first one’s reminders, buttons or ticks', async () => {
+  const {phone, app} = await signedInPhone('android', 'first');
+  const {notifications} = phone;
+  const diary = {title: 'Therapy', date: DATE, anchorPrayer: 'isha', reminderMin: 0};
+  await app.addTask('therapy', diary);
+  await eventually(() => {
+    expect(notifications.waiting.has('task/therapy')).toBe(true);
+    expect(phone.snapshot.days[0].tasks).toHaveLength(1);
+  });
+  await notifications.deliver(`${DATE}/dhuhr`);
+  const reminder = notifications.shown.get(`${DATE}/dhuhr`);
+  const tick = {
+    id: crypto.randomUUID(),
+    kind: 'prayer',
+    target: 'fajr',
+    date: DATE,
+    at: Date.now(),
+    planner: phone.snapshot.planner,
+  };
+
+  await signUp(app, 'second');
+  await app.change({place: BERLIN, onboarded: true});
+  await eventually(() => {
+    expect(notifications.shown.size).toBe(0);
+    expect(JSON.stringify([...notifications.waiting, phone.snapshot])).not.toMatch(/Therapy/);
+  });
+  await phone.kill();
+
+  phone.watch.ticks = [JSON.stringify(tick)];
+  notifications.shown.set(reminder.id, reminder);
+  await notifications.press(reminder.id, 'Prayed');
+  const second = await phone.open();
+  expect(await second.read(read => read.all('prayerLog'))).toEqual([]);
+
+  await second.services.cloud.signOut();
+  await second.services.cloud.reopen(second.store.getState().account.aside[0]);
+  await eventually(() => {
+    expect(phone.snapshot.confirmed).toEqual([tick.id]);
+    expect(notifications.waiting.has('task/therapy')).toBe(true);
+  });
 });

@@ -1,11 +1,12 @@
 import {request} from 'node:http';
 
 /**
- * React Native's networking module, after RCTNetworking.mm. Every host name
- * leads to the test's own server, and to nowhere without one.
+ * React Native's networking module, after RCTNetworking.mm. It answers the
+ * addresses in `downloads` itself, with bytes. Every other one leads to the
+ * test's own server, and to nowhere without one.
  */
 export function createNetwork(phone) {
-  const network = {server: null, hangs: false, paths: []};
+  const network = {server: null, hangs: false, paths: [], downloads: new Map()};
   const running = new Map();
   let count = 0;
 
@@ -16,7 +17,7 @@ export function createNetwork(phone) {
     const id = ++count;
     const tell = (event, ...args) =>
       running.has(id) && phone.emit(event, [id, ...args]);
-    const end = error => {
+    const end = (error?) => {
       tell('didCompleteNetworkResponse', error?.message ?? '', false);
       running.delete(id);
     };
@@ -25,6 +26,14 @@ export function createNetwork(phone) {
     running.set(id, null);
     began(id);
     if (network.hangs) {
+      return;
+    }
+    if (network.downloads.has(url)) {
+      setImmediate(() => {
+        tell('didReceiveNetworkResponse', 200, {}, url);
+        tell('didReceiveNetworkData', Buffer.from(network.downloads.get(url)).toString('base64'));
+        end();
+      });
       return;
     }
     if (!network.server) {
