@@ -26,7 +26,8 @@ const [bundle] = buildSync({
 
 const phone = createContext({setTimeout, clearTimeout, atob, btoa});
 runInContext(
-  `var global = globalThis, window = globalThis, HermesInternal = {};
+  `var global = globalThis, window = global, self = global, HermesInternal = {};
+  var process = {env: {}}, navigator = {product: 'ReactNative'};
   // React Native's Blob takes no bytes, and nothing reads one without native code.
   var Blob = class {};
   delete Array.prototype.toSorted;
