@@ -73,4 +73,4 @@ export function PrayerAlerts() {
 }
 
 /** In line with the titles of the rows that have an icon. */
-const styles = StyleSheet.create({indented: {paddingLeft: 36}});
+const styles = StyleSheet.create({indented: {paddingLeft: 34}});

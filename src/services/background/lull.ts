@@ -6,11 +6,11 @@ import {AppState} from 'react-native';
  */
 export function lull(milliseconds: number): Promise<void> {
   return new Promise(resolve => {
-    if (AppState.currentState !== 'active') {
+    if (AppState.currentState === 'background') {
       return resolve();
     }
     const timer = setTimeout(end, milliseconds);
-    const leaving = AppState.addEventListener('change', end);
+    const leaving = AppState.addEventListener('change', state => state === 'background' && end());
     function end() {
       clearTimeout(timer);
       leaving.remove();
