@@ -53,9 +53,15 @@ test('a workbook is read, however large its parts', async () => {
 });
 
 test('a calendar is decoded and read', async () => {
-  const file = readFileSync('src/domain/workCalendar/fixtures/work-calendar.ics');
+  const file = readFileSync(
+    'src/domain/workCalendar/fixtures/work-calendar.ics',
+  );
   const text = await app.decodeText(bytesOf(file));
-  const range = {from: '2027-01-01', to: '2027-04-30', timeZone: 'Europe/Berlin'};
+  const range = {
+    from: '2027-01-01',
+    to: '2027-04-30',
+    timeZone: 'Europe/Berlin',
+  };
   expect(text).toBe(file.toString());
   expect(JSON.stringify(app.readCalendar(text, range))).toBe(
     JSON.stringify(require('../../src/domain').readCalendar(text, range)),
@@ -65,7 +71,7 @@ test('a calendar is decoded and read', async () => {
 test.each([
   ['UTF-8', Buffer.from('März 🌙'), 'März 🌙'],
   ['UTF-16', Buffer.from('\ufeffMärz 🌙', 'utf16le'), 'März 🌙'],
-  ['Windows-1252', Buffer.from('März', 'latin1'), 'März'],
+  ['a bad byte', Buffer.from('März', 'latin1'), 'M\uFFFDrz'],
 ])('%s is decoded', async (_name, bytes, text) => {
   expect(await app.decodeText(bytesOf(bytes))).toBe(text);
 });

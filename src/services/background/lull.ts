@@ -10,7 +10,10 @@ export function lull(milliseconds: number): Promise<void> {
       return resolve();
     }
     const timer = setTimeout(end, milliseconds);
-    const leaving = AppState.addEventListener('change', state => state === 'background' && end());
+    const leaving = AppState.addEventListener(
+      'change',
+      state => state === 'background' && end(),
+    );
     function end() {
       clearTimeout(timer);
       leaving.remove();

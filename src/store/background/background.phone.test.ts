@@ -209,7 +209,12 @@ test('acceptance 12: a watch’s tick reaches a closed app', async () => {
 test('another account’s planner gets none of the first one’s reminders, buttons or ticks', async () => {
   const {phone, app} = await signedInPhone('android', 'first');
   const {notifications} = phone;
-  const diary = {title: 'Therapy', date: DATE, anchorPrayer: 'isha', reminderMin: 0};
+  const diary = {
+    title: 'Therapy',
+    date: DATE,
+    anchorPrayer: 'isha',
+    reminderMin: 0,
+  };
   await app.addTask('therapy', diary);
   await eventually(() => {
     expect(notifications.waiting.has('task/therapy')).toBe(true);
@@ -230,7 +235,9 @@ test('another account’s planner gets none of the first one’s reminders, butt
   await app.change({place: BERLIN, onboarded: true});
   await eventually(() => {
     expect(notifications.shown.size).toBe(0);
-    expect(JSON.stringify([...notifications.waiting, phone.snapshot])).not.toMatch(/Therapy/);
+    expect(
+      JSON.stringify([...notifications.waiting, phone.snapshot]),
+    ).not.toMatch(/Therapy/);
   });
   await phone.kill();
 

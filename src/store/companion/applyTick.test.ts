@@ -109,7 +109,14 @@ test('ticking an occurrence finishes only that one', async () => {
 test('a running timer stops at the time of the tick', async () => {
   const planner = await pairedPlanner();
   const taskId = await planner.addTask({title: 'Report'});
-  const entry = {id: 'entry', taskId, start: planner.services.now(), end: null, forgottenAt: null, keptTitle: null};
+  const entry = {
+    id: 'entry',
+    taskId,
+    start: planner.services.now(),
+    end: null,
+    forgottenAt: null,
+    keptTitle: null,
+  };
   await planner.dispatch(write([create('timeEntry', entry)]));
   planner.resumeAt('2027-01-15T18:00:00+01:00');
   await planner.link.send(tickOf('task', taskId));

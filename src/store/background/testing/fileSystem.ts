@@ -31,10 +31,15 @@ export function createFileSystem(phone) {
     appendFile: async (path, base64) =>
       disk.set(path, Buffer.concat([bytesAt(path), decode(base64)])),
     readFile: async path => bytesAt(path).toString('base64'),
-    read: async (path, length, from) =>
-      bytesAt(path)
-        .subarray(from, from + length)
-        .toString('base64'),
+    async read(path, length, from) {
+      const piece = bytesAt(path).subarray(from, from + length);
+      if (piece.length === 0 && phone.os === 'android') {
+        throw new Error(
+          'RNFSManager.java cannot encode the -1 bytes at the end',
+        );
+      }
+      return piece.toString('base64');
+    },
     stat: async path => ({size: bytesAt(path).length, type: 0}),
     unlink: async path => bytesAt(path) && disk.delete(path),
   };

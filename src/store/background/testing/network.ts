@@ -31,7 +31,10 @@ export function createNetwork(phone) {
     if (network.downloads.has(url)) {
       setImmediate(() => {
         tell('didReceiveNetworkResponse', 200, {}, url);
-        tell('didReceiveNetworkData', Buffer.from(network.downloads.get(url)).toString('base64'));
+        tell(
+          'didReceiveNetworkData',
+          Buffer.from(network.downloads.get(url)).toString('base64'),
+        );
         end();
       });
       return;
