@@ -80,7 +80,7 @@ test('acceptance 6: mosque times show, and calculated ones where none are cached
   await follow(page, name);
   await button(page, 'Start planning').click();
 
-  const dhuhr = block(page, 'Dhuhr');
+  const dhuhr = block(page, 'Dhuhr').first();
   await expect(dhuhr).toContainText('Dhuhr 12:15');
   await expect(dhuhr).toContainText('Jamaa 12:45 · Iqama 12:50');
   await expect(page.getByText('Mosque', {exact: true})).toHaveCount(5);
@@ -105,16 +105,17 @@ test('a republished time shows on the next online opening', async ({
   await page.getByRole('button', {name: /^Location: /}).click();
   await context.setOffline(true);
   await button(page, 'Find your mosque').click();
+  await field(page, 'Mosque name or city').fill(name);
   await expect(page.getByRole('alert')).toContainText('You’re offline');
   await context.setOffline(false);
   await button(page, 'Close').click();
   await follow(page, name);
   await button(page, 'Back').click();
-  await expect(block(page, 'Asr')).toContainText('Iqama 14:15');
+  await expect(block(page, 'Asr').first()).toContainText('Iqama 14:15');
 
   await publish(dayOf('2027-01-06', '14:40'));
   await resumeAt(page, NOON);
-  await expect(block(page, 'Asr')).toContainText('Iqama 14:40');
+  await expect(block(page, 'Asr').first()).toContainText('Iqama 14:40');
 });
 
 async function signInToPublish(page, email) {
@@ -190,7 +191,7 @@ test('an admin adds a mosque, fills a month, corrects it and publishes', async (
 
   await button(page, 'Check and publish').click();
   await expect(
-    page.getByText('21:10 is far from the calculated'),
+    page.getByRole('button', {name: '21:10 is far from the calculated'}),
   ).toBeVisible();
   await context.setOffline(true);
   await button(page, 'Publish as typed').click();
@@ -226,7 +227,7 @@ test('an admin undoes a paste, and hands the mosque to another', async ({
   await field(page, 'Or paste the cells').fill(
     '06/01/2027\t6:11\t8:15\t12:14\t1:53\t4:09\t6:08',
   );
-  await button(page, 'Put 1 day in the table').click();
+  await button(page, 'Columns are right: Put 1 day in the table').click();
   await expect(dayRow(page, 6)).toContainText('13:53');
   await button(page, 'Undo').click();
   await expect(dayRow(page, 6)).toContainText('13:55');
@@ -242,4 +243,25 @@ test('an admin undoes a paste, and hands the mosque to another', async ({
   await expect(page.getByText('You manage no mosque yet')).toBeVisible();
   const theirs = await request.get('/my/mosques', {headers: other.headers});
   expect(await theirs.json()).toHaveLength(1);
+});
+
+test('an admin withdraws a wrong day, and then removes the mosque', async ({page, request}) => {
+  const {id, email} = await newMosque(request);
+  const days = () => request.get(`/mosques/${id}/days?month=2027-01`);
+  await signInToPublish(page, email);
+  await button(page, 'Timetable').click();
+  await dayRow(page, 7).click();
+  await button(page, 'Clear this day').click();
+  await button(page, 'Check and publish').click();
+  await expect(page.getByText('1 cleared day is withdrawn.')).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(page.getByText('All of this is published.')).toBeVisible();
+  expect(await (await days()).json()).toHaveLength(2);
+
+  await button(page, 'Back').click();
+  await button(page, 'Details and admins').click();
+  await button(page, 'Remove this mosque').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText('You manage no mosque yet')).toBeVisible();
+  expect((await days()).status()).toBe(404);
 });

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import {
   CalendarRefusal,
   MAX_CALENDAR_BYTES,
@@ -24,6 +23,7 @@ export async function downloadCalendar(
   address: string,
   {timeoutMs = TIMEOUT_MS, maxBytes = MAX_CALENDAR_BYTES} = {},
 ): Promise<string> {
+  const {default: axios} = await import('axios');
   const controller = new AbortController();
   let failure: CalendarFailure = 'unreachable';
   const stop = (reason: CalendarFailure) => {

@@ -49,7 +49,7 @@ export const eraseEvents = (ids: readonly string[]) =>
 export function putEvents(events: readonly CalendarEvent[]): Statement[] {
   const rows = events.map(event => {
     const row: Row<'calendarEvent'> = {...event, deleted: false};
-    return {row, stamps: {'*': 0}, unsent: []};
+    return {row, stamps: {'*': 0}};
   });
   return [
     ...eraseEvents(events.map(event => event.id)),
