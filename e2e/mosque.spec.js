@@ -245,7 +245,10 @@ test('an admin undoes a paste, and hands the mosque to another', async ({
   expect(await theirs.json()).toHaveLength(1);
 });
 
-test('an admin withdraws a wrong day, and then removes the mosque', async ({page, request}) => {
+test('an admin withdraws a wrong day, and then removes the mosque', async ({
+  page,
+  request,
+}) => {
   const {id, email} = await newMosque(request);
   const days = () => request.get(`/mosques/${id}/days?month=2027-01`);
   await signInToPublish(page, email);

@@ -1,14 +1,28 @@
-const {test, expect, NOON, onboard, button, block, openMore, openTab, resumeAt} = require('./support/app');
+const {
+  test,
+  expect,
+  NOON,
+  onboard,
+  button,
+  block,
+  openMore,
+  openTab,
+  resumeAt,
+} = require('./support/app');
 
 require('tsx/cjs');
 const {calendarOf} = require('../src/domain/workCalendar/testing/calendars');
-const {startFeedServer} = require('../src/services/workCalendar/testing/feedServer');
+const {
+  startFeedServer,
+} = require('../src/services/workCalendar/testing/feedServer');
 
 const MORNING = '2027-01-06T11:00:00+01:00';
 const row = (page, name) => page.getByRole('button', {name});
 const planning = title =>
   calendarOf(
-    [`UID:a | SUMMARY:${title} | DTSTART:20270106T120000 | DURATION:PT75M | RRULE:FREQ=DAILY`],
+    [
+      `UID:a | SUMMARY:${title} | DTSTART:20270106T120000 | DURATION:PT75M | RRULE:FREQ=DAILY`,
+    ],
     ['X-WR-CALNAME:Office'],
   );
 
@@ -26,7 +40,10 @@ async function backToToday(page) {
 test.describe('offline and signed out', () => {
   test.use({serviceWorkers: 'allow'});
 
-  test('own iqama times show, and an imported meeting moves Dhuhr', async ({page, context}) => {
+  test('own iqama times show, and an imported meeting moves Dhuhr', async ({
+    page,
+    context,
+  }) => {
     await onboard(page, {at: MORNING});
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
@@ -42,31 +59,41 @@ test.describe('offline and signed out', () => {
     const choosing = page.waitForEvent('filechooser');
     await button(page, 'Import an .ics file').click();
     const buffer = Buffer.from(planning('Sprint planning'));
-    await (await choosing).setFiles({name: 'work.ics', mimeType: 'text/calendar', buffer});
+    await (
+      await choosing
+    ).setFiles({name: 'work.ics', mimeType: 'text/calendar', buffer});
     await expect(page.getByText(/\d+ events read/)).toBeVisible();
     await backToToday(page);
 
     const slot = block(page, 'Dhuhr').filter({hasText: 'Pray Dhuhr'});
     await expect(slot).toContainText('13:15');
-    await expect(page.getByRole('checkbox', {name: /Sprint planning/})).toHaveCount(0);
+    await expect(
+      page.getByRole('checkbox', {name: /Sprint planning/}),
+    ).toHaveCount(0);
     await row(page, /^12:00 Sprint planning/).click();
     await button(page, 'I can pray during this Every time').click();
     await expect(slot).toHaveCount(0);
   });
 });
 
-test('a subscription refreshes on opening, and says when it cannot', async ({page}) => {
+test('a subscription refreshes on opening, and says when it cannot', async ({
+  page,
+}) => {
   const feed = await startFeedServer();
   // The app takes only https, so the browser's request is passed on to loopback.
   const address = feed.address.replace('http:', 'https:');
   let isBlocked = true;
   await page.route(address, async route =>
-    isBlocked ? route.abort() : route.fulfill({response: await route.fetch({url: feed.address})}),
+    isBlocked
+      ? route.abort()
+      : route.fulfill({response: await route.fetch({url: feed.address})}),
   );
   feed.serve(planning('Sprint planning'));
   await onboard(page, {at: MORNING});
   await openCalendar(page);
-  await page.getByRole('textbox', {name: 'Or the calendar’s link'}).fill(address.replace('https:', 'webcal:'));
+  await page
+    .getByRole('textbox', {name: 'Or the calendar’s link'})
+    .fill(address.replace('https:', 'webcal:'));
   await button(page, 'Subscribe').click();
   await expect(page.getByRole('alert')).toContainText('Download the .ics file');
   isBlocked = false;
@@ -79,7 +106,9 @@ test('a subscription refreshes on opening, and says when it cannot', async ({pag
   await expect(row(page, /^12:00 Retrospective/)).toBeVisible();
   feed.serve('<html><form>Sign in</form></html>');
   await resumeAt(page, NOON);
-  await expect(page.getByText(/Its events are from 6 Jan 2027, 11:0/)).toBeVisible();
+  await expect(
+    page.getByText(/Its events are from 6 Jan 2027, 11:0/),
+  ).toBeVisible();
   await expect(row(page, /^12:00 Retrospective/)).toBeVisible();
   await feed.close();
 });

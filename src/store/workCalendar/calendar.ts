@@ -3,7 +3,11 @@ import {
   type EventProblem,
 } from '../../domain/workCalendar/problems';
 import {patch, remove} from '../../model/change';
-import type {CalendarFailure, WorkCalendar} from '../../model/workCalendar';
+import {
+  MAX_EVENT_TITLE,
+  type CalendarFailure,
+  type WorkCalendar,
+} from '../../model/workCalendar';
 import {
   ERASE_ALL_EVENTS,
   loadEventsAfter,
@@ -46,7 +50,10 @@ const replaceCalendar =
     }
     const name = reading.name || (subscribed ? '' : source.fileName);
     await dispatch(
-      storeCalendar({...reading, name: name.slice(0, 200)}, {id, subscribed}),
+      storeCalendar(
+        {...reading, name: name.slice(0, MAX_EVENT_TITLE)},
+        {id, subscribed},
+      ),
     );
     if (before?.subscribed) {
       await secrets.removeItem(addressKey(before.id));

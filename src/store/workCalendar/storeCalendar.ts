@@ -62,8 +62,7 @@ function* statementsFor(put: CalendarEvent[], erase: string[]) {
   return statements;
 }
 
-/** Puts a reading in place of the stored calendar, in one batch. */
-export const storeCalendar =
+const replaceStored =
   (
     {name, events, problems}: CalendarReading,
     {id, subscribed}: Pick<WorkCalendar, 'id' | 'subscribed'>,
@@ -111,4 +110,20 @@ export const storeCalendar =
         );
       }
     });
+  };
+
+/** Each is worked out from the stored events, so it must wait for the last. */
+const storing = new WeakMap<Repository, Promise<unknown>>();
+
+/** Puts a reading in place of the stored calendar, in one batch. */
+export const storeCalendar =
+  (...args: Parameters<typeof replaceStored>): AppThunk<Promise<void>> =>
+  (dispatch, _getState, {repository}) => {
+    const run = () => dispatch(replaceStored(...args));
+    const stored = (storing.get(repository) ?? Promise.resolve()).then(
+      run,
+      run,
+    );
+    storing.set(repository, stored);
+    return stored;
   };

@@ -86,6 +86,15 @@ describe('a file', () => {
     expect(await app.read(read => read.all('workCalendar'))).toHaveLength(1);
   });
 
+  test('two imports at once leave the events of one', async () => {
+    const app = await open();
+    await Promise.all([
+      app.import([meeting('A', '0108T0900')]),
+      app.import([meeting('B', '0108T0900')]),
+    ]);
+    expect(await app.titles()).toEqual(['B']);
+  });
+
   test('lived days keep events that the calendar has dropped, but a changed series does not double', async () => {
     const app = await open();
     const daily = time =>

@@ -74,8 +74,18 @@ export function ImportSheet({
     count,
   });
 
+  const footer = reading && count > 0 && (
+    <Button
+      label={reading.proposal ? t('timetable.confirmColumns', {take}) : take}
+      onPress={() => {
+        onClose();
+        onImport(reading.draft, plainKind);
+      }}
+    />
+  );
+
   return (
-    <Sheet title={t('timetable.import')} onClose={onClose}>
+    <Sheet title={t('timetable.import')} footer={footer} onClose={onClose}>
       <SheetSource
         source={source}
         onChange={next => {
@@ -122,17 +132,6 @@ export function ImportSheet({
       {last && count === 0 ? (
         <Banner kind="warning" text={t('ownTimes.allPast', {date: last})} />
       ) : null}
-      {reading && count > 0 && (
-        <Button
-          label={
-            reading.proposal ? t('timetable.confirmColumns', {take}) : take
-          }
-          onPress={() => {
-            onClose();
-            onImport(reading.draft, plainKind);
-          }}
-        />
-      )}
     </Sheet>
   );
 }

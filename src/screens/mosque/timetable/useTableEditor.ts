@@ -22,13 +22,13 @@ export function useTableEditor(opened: OpenTable) {
 
   function keep(next: OpenTable, months?: string[]) {
     setOpen(next);
-    dispatch(keepTable(next, months));
+    return dispatch(keepTable(next, months));
   }
 
   /** A step that "Undo" takes back whole. */
   function step(next: OpenTable) {
     setEarlier([...earlier, changesIn(open)]);
-    keep(next);
+    return keep(next);
   }
 
   return {
