@@ -10,6 +10,8 @@ function onPhone(OS, {success = true, bytes = Buffer.alloc(0)} = {}) {
     appendFile: store,
     stat: async () => ({size: bytes.length}),
     readFile: async (_path, encoding) => bytes.toString(encoding),
+    read: async (_path, length, start, encoding) =>
+      bytes.subarray(start, start + length).toString(encoding),
     unlink: async path => removed.push(path),
   }));
   jest.doMock('react-native-share', () => ({open: async () => ({success})}));
@@ -53,3 +55,23 @@ test('a file of unknown size is measured before it is read', async () => {
   const {pickFile} = onPhone('android', {bytes: Buffer.alloc(101)});
   expect(await pickFile(100)).toBe('tooLarge');
 });
+
+test.each(['utf8', 'utf16le'])(
+  'a large file in %s is read in pieces that split no character',
+  async encoding => {
+    const text = `x${'🌙ä'.repeat(400_000)}`;
+    const {withPickedFile, removed} = onPhone('android', {
+      bytes: Buffer.from(`\uFEFF${text}`, encoding),
+    });
+    const {textInPieces} = require('./textFile');
+    const pieces = [];
+    await withPickedFile(1e7, file =>
+      textInPieces(file)(async piece => pieces.push(piece)),
+    );
+    expect([pieces.length, pieces.join('') === text, removed.length]).toEqual([
+      3,
+      true,
+      1,
+    ]);
+  },
+);
