@@ -1,36 +1,35 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {useAppSelector} from './src/queries/useStore';
 import {AppFrame} from './src/navigation/AppFrame';
-import {RootStack} from './src/navigation/RootStack';
 import {
   LaunchScreen,
   type LaunchState,
 } from './src/screens/recovery/LaunchScreen';
-import {RenderGuard} from './src/screens/recovery/RenderGuard';
-import type {AppStore} from './src/store';
 import {launch} from './src/store/launch';
 
-function Planner() {
+/** The screens' code runs while the database opens. */
+async function openPlanner(onWait: () => void) {
+  const [store, {Planner}] = await Promise.all([
+    launch(onWait),
+    import('./src/navigation/Planner'),
+  ]);
   return (
-    <AppFrame theme={useAppSelector(state => state.settings.theme)}>
-      <RenderGuard>
-        <RootStack />
-      </RenderGuard>
-    </AppFrame>
+    <Provider store={store}>
+      <Planner />
+    </Provider>
   );
 }
 
 export function App() {
-  const [store, setStore] = useState<AppStore>();
+  const [planner, setPlanner] = useState<ReactElement>();
   const [state, setState] = useState<LaunchState>({step: 'opening'});
 
   function open() {
-    launch(() => setState({step: 'otherTab'})).then(setStore, error =>
+    openPlanner(() => setState({step: 'otherTab'})).then(setPlanner, error =>
       setState({step: 'failed', error}),
     );
   }
@@ -38,11 +37,7 @@ export function App() {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {store ? (
-        <Provider store={store}>
-          <Planner />
-        </Provider>
-      ) : (
+      {planner ?? (
         <AppFrame>
           <LaunchScreen state={state} onRetry={open} />
         </AppFrame>

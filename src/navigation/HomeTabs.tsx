@@ -2,12 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {ToastBar} from '../components/layout/ToastBar';
 import type {TabParams} from '../hooks/useAppNavigation';
 import {useAppSelector} from '../queries/useStore';
 import {TodayScreen} from '../screens/today/TodayScreen';
 import {onFirstUse} from './onFirstUse';
+import {EDITOR} from './stackRoutes';
 import {TabBar} from './TabBar';
 
 const IbadatScreen = onFirstUse(
@@ -39,7 +40,21 @@ const withToast = ({children}: {children: ReactNode}) => (
   </>
 );
 
+/** Today is drawn by then, so the screens that come next can load their code. */
+const PRELOAD_AFTER_MS = 1000;
+
 export function HomeTabs() {
+  const premium = useAppSelector(state => state.premium.active);
+  useEffect(() => {
+    const timer = setTimeout(async () => {
+      await EDITOR.preload();
+      if (premium) {
+        await InsightsScreen.preload();
+      }
+    }, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [premium]);
+
   if (!useAppSelector(state => state.settings.onboarded)) {
     return <WelcomeScreen />;
   }

@@ -16,12 +16,9 @@ import {serveScreenRequests} from '../services/screenRequests';
 import {darkPalette, usePalette} from '../theme';
 import {HomeTabs} from './HomeTabs';
 import {linking} from './linking';
-import {EDITOR, STACK_ROUTES} from './stackRoutes';
+import {STACK_ROUTES} from './stackRoutes';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-/** Today is drawn by then, and the editor is what is most often opened next. */
-const PRELOAD_AFTER_MS = 1000;
 
 export function RootStack() {
   const {t} = useTranslation();
@@ -40,11 +37,6 @@ export function RootStack() {
     }
     setReady(true);
   }
-
-  useEffect(() => {
-    const timer = setTimeout(EDITOR.preload, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(() => {
     if (ready) {

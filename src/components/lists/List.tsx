@@ -49,6 +49,8 @@ interface ListProps<T> {
   startAt?: string;
   /** As tall as its rows, up to the room that there is. For sheets. */
   fit?: boolean;
+  /** Reuses rows for other items, which is quicker. They must keep no state. */
+  recycle?: boolean;
   onEndReached?(): void;
   onScroll?(offset: number): void;
   ref?: Ref<ListHandle>;
@@ -77,6 +79,7 @@ export function List<T>({
   keepDrawn,
   startAt,
   fit,
+  recycle = false,
   onEndReached,
   onScroll,
   ref,
@@ -108,7 +111,7 @@ export function List<T>({
       extraData={renderItem}
       itemsAreEqual={shallowEqual}
       getItemType={typeOf}
-      recycleItems={false}
+      recycleItems={recycle}
       showImmediately
       estimatedHeaderSize={headerHeight}
       estimatedItemSize={rowHeight + gap}
