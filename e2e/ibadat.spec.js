@@ -7,6 +7,7 @@ const {
   block,
   openTab,
   openMore,
+  reach,
   reload,
 } = require('./support/app');
 
@@ -48,7 +49,7 @@ test('acceptance 4: making up yesterday turns a 5-day streak into 6 days', async
   await expect(day(witr, '11 January 2027: Made up')).toBeChecked();
 
   await openTab(page, 'Today');
-  await expect(block(page, 'Isha')).toContainText('6-day streak');
+  await expect(await reach(page, block(page, 'Isha').getByText('6-day streak'))).toBeVisible();
   await day(block(page, 'Isha'), 'Done: Witr').click();
   await expect(page.getByRole('status')).toHaveText(
     'Badge earned: 7 days of Witr',
@@ -82,7 +83,7 @@ test('witr ticked on Tuesday at 00:20 is logged for Monday', async ({page}) => {
   await resumeAt(page, '2027-01-12T00:20+01:00');
   await expect(page.getByText('It is past midnight')).toBeVisible();
   await day(block(page, 'Isha'), 'Done: Witr').click();
-  await expect(block(page, 'Isha')).toContainText('1-day streak');
+  await expect(block(page, 'Isha').getByText('1-day streak')).toBeVisible();
   await resumeAt(page, '2027-01-12T07:00+01:00');
   await openTab(page, 'Ibadat');
   await expect(day(page, /Monday,? 11 January 2027: Done/)).toBeChecked();
@@ -104,6 +105,55 @@ test('a pause excuses its days and keeps the streak', async ({page}) => {
   await tickOn(page, 11);
   await expect(card(page, 'Witr')).toContainText('2 days');
   await expect(day(page, 'Missed')).toHaveCount(0);
+});
+
+test('a pause on the wrong day is corrected, and then deleted', async ({page}) => {
+  await onboard(page);
+  await addWitr(page);
+  await resumeAt(page, evening(10));
+  await page.getByRole('button', {name: /^Take a pause/}).click();
+  await day(page, 'Thu 7 Jan').click();
+  await button(page, 'Start pause').click();
+  await expect(day(page, 'Excused')).toHaveCount(3);
+
+  async function openPause() {
+    await page.getByRole('button', {name: /^Your pauses/}).click();
+    await page.getByRole('button', {name: /^Since/}).click();
+  }
+  async function pickFirstDay(date) {
+    await page.getByRole('button', {name: /^First day/}).click();
+    await page.locator('input[type=date]').fill(date);
+    await button(page, 'Done').click();
+  }
+  await openPause();
+  await pickFirstDay('2027-01-20');
+  await expect(page.getByText('Choose today or an earlier day.')).toBeVisible();
+  await pickFirstDay('2027-01-09');
+  await button(page, 'Save').click();
+  await expect(day(page, 'Excused')).toHaveCount(1);
+  await openPause();
+  await button(page, 'Delete pause').click();
+  await expect(day(page, 'Excused')).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(day(page, 'Excused')).toHaveCount(1);
+});
+
+test('a practice keeps to its weekdays, before a moment', async ({page}) => {
+  await onboard(page);
+  await openTab(page, 'Ibadat');
+  await button(page, 'Add a practice').click();
+  await button(page, 'Sunnah fast').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Dua');
+  await page.getByRole('radio', {name: /^Fajr/}).click();
+  await page.getByRole('radio', {name: 'Before'}).click();
+  await page.getByRole('radio', {name: 'Sunrise'}).click();
+  await page.getByRole('textbox', {name: 'Minutes before sunrise'}).fill('20');
+  await day(page, 'Saturday').click();
+  await button(page, 'Save').click();
+  const dua = card(page, 'Dua');
+  await expect(dua).toContainText('Mon, Thu, Sat · 20 min before sunrise');
+  await expect(day(dua, 'Done today')).toBeHidden();
+  await expect(dua.getByRole('checkbox')).toHaveCount(3);
 });
 
 test('a practice is checked, saved once, edited, stopped and deleted', async ({
@@ -140,7 +190,7 @@ test('a practice is checked, saved once, edited, stopped and deleted', async ({
   await button(page, 'Save').click();
   await expect(page.getByText('Current streak · Stopped')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(block(page, 'Asr')).not.toContainText('Salawat');
+  await expect(block(page, 'Asr').getByText('Salawat')).toBeHidden();
 
   await openTab(page, 'Ibadat');
   await page.getByRole('button', {name: /^Salawat/}).click();

@@ -142,7 +142,7 @@ test('acceptance 5: a finished task is found, restored and open in Today', async
   await back(page);
   await openTab(page, 'Today');
   await expect(
-    tick(block(page, 'Carried over'), 'Überweisung'),
+    tick(block(page, 'Restored'), 'Überweisung'),
   ).not.toBeChecked();
 });
 
@@ -188,6 +188,62 @@ test('filters are saved and applied, and a fourth opens the paywall', async ({
   await saved.nth(1).click();
   await expect(row(page, 'Water plants')).toBeHidden();
   await expect(row(page, 'Pay rent')).toBeVisible();
+});
+
+test('a read-only project answers every edit with the paywall', async ({page}) => {
+  await onboard(page);
+  await buyPremium(page);
+  for (const name of ['One', 'Two', 'Three', 'Four', 'Five']) {
+    await addProject(page, name);
+  }
+  await openTab(page, 'Today');
+  await addTask(page, 'Report #Five');
+  await openMore(page, 'Settings');
+  await page.getByRole('button', {name: /^Premium is on/}).click();
+  await button(page, 'End Premium').click();
+  await back(page);
+  await back(page);
+
+  await openTab(page, 'Projects');
+  await expect(page.getByText('Archive 3 to make room')).toBeVisible();
+  await row(page, 'Five').click();
+  await expect(page.getByText('Archive 2 older ones')).toBeVisible();
+  await row(page, 'Report').click();
+  await field(page, 'Title').fill('Renamed');
+  await button(page, 'Save').click();
+  await expect(paywall(page)).toBeVisible();
+  await back(page);
+  await expect(field(page, 'Title')).toHaveValue('Renamed');
+
+  await page.goto('/');
+  await page.getByRole('button', {name: 'Add a task', exact: true}).click();
+  await field(page, 'Title').fill('Slides #Four ');
+  await button(page, 'Save').click();
+  await expect(paywall(page)).toBeVisible();
+});
+
+test('search finds the inside of a word, a task for later and a review', async ({page}) => {
+  await onboard(page);
+  await addTask(page, 'Grammatikprüfung someday');
+  await addTask(page, 'Prüfung anmelden');
+  await page.goto('/review?date=2027-01-02');
+  await field(page, 'What are you grateful for?').fill('Die Fahrprüfung');
+  await reload(page);
+  await page.goto('/review');
+  await button(page, 'Search reviews').click();
+  await field(page, 'Words in a review').fill('prüf');
+  await row(page.getByRole('dialog'), 'Sat 2 Jan').click();
+  await expect(field(page, 'What are you grateful for?')).toHaveValue('Die Fahrprüfung');
+
+  await page.goto('/search');
+  await field(page, 'Search tasks').fill('pruefung');
+  const results = [/^Prüfung anmelden/, /^Grammatikprüfung Later, no date/, /Fahrprüfung/];
+  let above = 0;
+  for (const name of results) {
+    const top = async () => (await page.getByRole('button', {name}).boundingBox()).y;
+    await expect.poll(top).toBeGreaterThan(above);
+    above = await top();
+  }
 });
 
 test('the calendar asks a free user for Premium', async ({page}) => {
