@@ -49,7 +49,9 @@ test('acceptance 4: making up yesterday turns a 5-day streak into 6 days', async
   await expect(day(witr, '11 January 2027: Made up')).toBeChecked();
 
   await openTab(page, 'Today');
-  await expect(await reach(page, block(page, 'Isha').getByText('6-day streak'))).toBeVisible();
+  await expect(
+    await reach(page, block(page, 'Isha').getByText('6-day streak')),
+  ).toBeVisible();
   await day(block(page, 'Isha'), 'Done: Witr').click();
   await expect(page.getByRole('status')).toHaveText(
     'Badge earned: 7 days of Witr',
@@ -107,7 +109,9 @@ test('a pause excuses its days and keeps the streak', async ({page}) => {
   await expect(day(page, 'Missed')).toHaveCount(0);
 });
 
-test('a pause on the wrong day is corrected, and then deleted', async ({page}) => {
+test('a pause on the wrong day is corrected, and then deleted', async ({
+  page,
+}) => {
   await onboard(page);
   await addWitr(page);
   await resumeAt(page, evening(10));
@@ -134,6 +138,7 @@ test('a pause on the wrong day is corrected, and then deleted', async ({page}) =
   await openPause();
   await button(page, 'Delete pause').click();
   await expect(day(page, 'Excused')).toHaveCount(0);
+  await expect(page.getByText('Pause deleted')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(day(page, 'Excused')).toHaveCount(1);
 });

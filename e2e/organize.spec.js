@@ -141,9 +141,7 @@ test('acceptance 5: a finished task is found, restored and open in Today', async
 
   await back(page);
   await openTab(page, 'Today');
-  await expect(
-    tick(block(page, 'Restored'), 'Überweisung'),
-  ).not.toBeChecked();
+  await expect(tick(block(page, 'Restored'), 'Überweisung')).not.toBeChecked();
 });
 
 test('a series found by search opens on its next occurrence', async ({
@@ -190,7 +188,9 @@ test('filters are saved and applied, and a fourth opens the paywall', async ({
   await expect(row(page, 'Pay rent')).toBeVisible();
 });
 
-test('a read-only project answers every edit with the paywall', async ({page}) => {
+test('a read-only project answers every edit with the paywall', async ({
+  page,
+}) => {
   await onboard(page);
   await buyPremium(page);
   for (const name of ['One', 'Two', 'Three', 'Four', 'Five']) {
@@ -214,15 +214,20 @@ test('a read-only project answers every edit with the paywall', async ({page}) =
   await expect(paywall(page)).toBeVisible();
   await back(page);
   await expect(field(page, 'Title')).toHaveValue('Renamed');
+  await field(page, 'Title').fill('Report');
+  await back(page);
+  await back(page);
 
-  await page.goto('/');
-  await page.getByRole('button', {name: 'Add a task', exact: true}).click();
+  await openTab(page, 'Today');
+  await button(page, 'Add a task').click();
   await field(page, 'Title').fill('Slides #Four ');
   await button(page, 'Save').click();
   await expect(paywall(page)).toBeVisible();
 });
 
-test('search finds the inside of a word, a task for later and a review', async ({page}) => {
+test('search finds the inside of a word, a task for later and a review', async ({
+  page,
+}) => {
   await onboard(page);
   await addTask(page, 'Grammatikprüfung someday');
   await addTask(page, 'Prüfung anmelden');
@@ -233,14 +238,21 @@ test('search finds the inside of a word, a task for later and a review', async (
   await button(page, 'Search reviews').click();
   await field(page, 'Words in a review').fill('prüf');
   await row(page.getByRole('dialog'), 'Sat 2 Jan').click();
-  await expect(field(page, 'What are you grateful for?')).toHaveValue('Die Fahrprüfung');
+  await expect(field(page, 'What are you grateful for?')).toHaveValue(
+    'Die Fahrprüfung',
+  );
 
   await page.goto('/search');
   await field(page, 'Search tasks').fill('pruefung');
-  const results = [/^Prüfung anmelden/, /^Grammatikprüfung Later, no date/, /Fahrprüfung/];
+  const results = [
+    /^Prüfung anmelden/,
+    /^Grammatikprüfung Later, no date/,
+    /Fahrprüfung/,
+  ];
   let above = 0;
   for (const name of results) {
-    const top = async () => (await page.getByRole('button', {name}).boundingBox()).y;
+    const top = async () =>
+      (await page.getByRole('button', {name}).boundingBox()).y;
     await expect.poll(top).toBeGreaterThan(above);
     above = await top();
   }

@@ -52,7 +52,7 @@ export function findPhrases(
   const plain = markPrayers(unmarked);
   const rules = FAMILIES.flatMap(family =>
     family.cue.test(plain) ? family.rules : [],
-  );
+  ).filter(rule => rule.cue?.test(plain) ?? true);
   const typedIndex = (index: number) => origin[index] ?? text.length;
   const readProject = projectReader(context.projects);
   const phrases: Phrase[] = [];

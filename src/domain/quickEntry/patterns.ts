@@ -26,6 +26,8 @@ export function rule(source: string, read: Rule['read']): Rule {
   return {pattern: lazyPattern(`(?:${source})${WORD_END}`, 'y'), read};
 }
 
+export const cued = (cue: RegExp, only: Rule): Rule => ({...only, cue});
+
 export const textRule = (source: string) => rule(source, () => AS_TEXT);
 
 export const refusalRule = (

@@ -104,6 +104,8 @@ export interface Scene {
 export const AS_TEXT = 'text';
 
 export interface Rule {
+  /** Spares a text without it from compiling the pattern. */
+  cue?: RegExp;
   pattern(): RegExp;
   /** Null leaves the words to other rules. */
   read(

@@ -1,7 +1,15 @@
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import {TASK_LIMITS} from '../../../model/task';
 import {FRIDAY} from '../../time/dates';
-import {beginsWith, endsIn, oneOf, re, refusalRule, rule} from '../patterns';
+import {
+  cued,
+  beginsWith,
+  endsIn,
+  oneOf,
+  re,
+  refusalRule,
+  rule,
+} from '../patterns';
 import {
   AS_TEXT,
   refusal,
@@ -139,39 +147,60 @@ export const ANCHORS: Family = {
       ([just, words], scene) =>
         namesAPerson(scene) ? AS_TEXT : before(words, Boolean(just)),
     ),
-    rule(`${MOMENT} ${AFTER_BEHIND}`, ([words]) => after(words)),
-    rule(`${MOMENT} ${BEFORE_BEHIND}`, ([words], {typed}) =>
-      // Without the Turkish ending, "once" is English.
-      /(?<![dt][ae]n) once$/i.test(typed) ? null : before(words, false),
+    cued(
+      /ba+d|sonra/,
+      rule(`${MOMENT} ${AFTER_BEHIND}`, ([words]) => after(words)),
     ),
-    rule(
-      `(?:${LOOSELY} )?(?:between|btw|b/w|zwischen) ${MOMENT} (?:and|und|&) ${MOMENT}`,
-      between,
+    cued(
+      /le\b|once/,
+      rule(`${MOMENT} ${BEFORE_BEHIND}`, ([words], {typed}) =>
+        // Without the Turkish ending, "once" is English.
+        /(?<![dt][ae]n) once$/i.test(typed) ? null : before(words, false),
+      ),
     ),
-    rule(
-      `(?:from|von|vom|ab|after|nach) ${MOMENT},? (?:(?:and|but|und|aber) )?(?:to |${BEFORE}|${UNTIL})${MOMENT}`,
-      between,
+    cued(
+      /betw|btw|b\/w|zwi/,
+      rule(
+        `(?:${LOOSELY} )?(?:between|btw|b/w|zwischen) ${MOMENT} (?:and|und|&) ${MOMENT}`,
+        between,
+      ),
     ),
-    rule(`(?:in|im) ${MOMENT}[ -]?(?:window|block|fenster)`, ([words]) =>
-      inWindow(momentOf(words).prayer, words),
+    cued(
+      /[A-Z][^A-Z]+[A-Z]/,
+      rule(
+        `(?:from|von|vom|ab|after|nach) ${MOMENT},? (?:(?:and|but|und|aber) )?(?:to |${BEFORE}|${UNTIL})${MOMENT}`,
+        between,
+      ),
     ),
-    rule(
-      `(?:(${AFTER})|(${JUST} )?${BEFORE})(?:every|each|jede[mn]) ${MOMENT}`,
-      ([isAfter, just, words]) => {
-        const reading = isAfter ? after(words) : before(words, Boolean(just));
-        const implies = reading.weekday === undefined ? 'daily' : 'weekly';
-        return reading.refused ? reading : {...reading, implies};
-      },
+    cued(
+      /window|block|fenster/,
+      rule(`(?:in|im) ${MOMENT}[ -]?(?:window|block|fenster)`, ([words]) =>
+        inWindow(momentOf(words).prayer, words),
+      ),
+    ),
+    cued(
+      /every|each|jede/,
+      rule(
+        `(?:(${AFTER})|(${JUST} )?${BEFORE})(?:every|each|jede[mn]) ${MOMENT}`,
+        ([isAfter, just, words]) => {
+          const reading = isAfter ? after(words) : before(words, Boolean(just));
+          const implies = reading.weekday === undefined ? 'daily' : 'weekly';
+          return reading.refused ? reading : {...reading, implies};
+        },
+      ),
     ),
     rule(
       `${ROUGHLY}(${LENGTH}) (?:(${AFTER})|${BEFORE})${MOMENT}`,
       ([length, isAfter, words]) =>
         pinned(isAfter ? 'offset' : 'before', words, toMinutes(length)),
     ),
-    rule(
-      re`(?:${AFTER}|at |@)?${MOMENT}(?: ?(\+|plus)|-| -(?! )| minus) ?(${LENGTH}|\d{1,4})`,
-      ([words, plus, length]) =>
-        pinned(plus ? 'offset' : 'before', words, toMinutes(length)),
+    cued(
+      /\+|plus|-|minus/,
+      rule(
+        re`(?:${AFTER}|at |@)?${MOMENT}(?: ?(\+|plus)|-| -(?! )| minus) ?(${LENGTH}|\d{1,4})`,
+        ([words, plus, length]) =>
+          pinned(plus ? 'offset' : 'before', words, toMinutes(length)),
+      ),
     ),
     rule(`(?:at |around |@ ?|bei |ab )${MOMENT}`, ([words], scene) =>
       /look(?:ing)? $/.test(scene.before) ||
@@ -188,27 +217,48 @@ export const ANCHORS: Family = {
         ? pinned('offset', words, 0)
         : null,
     ),
-    rule(`(?:in|im|during|(${LENGTH}) into) (L+)`, ([length, words]) =>
-      pinned('offset', words, length ? toMinutes(length) : 0),
+    cued(
+      /L/,
+      rule(`(?:in|im|during|(${LENGTH}) into) (L+)`, ([length, words]) =>
+        pinned('offset', words, length ? toMinutes(length) : 0),
+      ),
     ),
-    rule(`(?:once|when) ${MOMENT} is (?:done|over|finished)`, ([words]) =>
-      after(words),
+    cued(
+      /once|when/,
+      rule(`(?:once|when) ${MOMENT} is (?:done|over|finished)`, ([words]) =>
+        after(words),
+      ),
     ),
-    rule('(?:every|each|jede[ns]?) J+', () => ({
-      kind: 'recurrence',
-      fields: {},
-      implies: 'weekly',
-      onDays: [FRIDAY],
-    })),
-    refusalRule(
-      'time',
-      `(?:${AFTER}|${BEFORE})${MARKED}(?:(?:,| and| or| und| oder| &) (?:${AFTER}|${BEFORE})?${MARKED}){1,4}`,
+    cued(
+      /J/,
+      rule('(?:every|each|jede[ns]?) J+', () => ({
+        kind: 'recurrence',
+        fields: {},
+        implies: 'weekly',
+        onDays: [FRIDAY],
+      })),
+    ),
+    cued(
+      /[A-Z][^A-Z]+[A-Z]/,
+      refusalRule(
+        'time',
+        `(?:${AFTER}|${BEFORE})${MARKED}(?:(?:,| and| or| und| oder| &) (?:${AFTER}|${BEFORE})?${MARKED}){1,4}`,
+      ),
     ),
     // Which prayer's is not said.
-    refusalRule(
-      'time',
-      `${LENGTH} (?:${AFTER}|${BEFORE})(?:(?:the|der|dem) )?(?:${CALL}|prayer|salah|gebet)`,
+    cued(
+      /(?:after|before|nach|vor) [^A-Z]/,
+      refusalRule(
+        'time',
+        `${LENGTH} (?:${AFTER}|${BEFORE})(?:(?:the|der|dem) )?(?:${CALL}|prayer|salah|gebet)`,
+      ),
     ),
-    refusalRule('time', `(?:before|vor) (?:and|or|und|oder) ${AFTER}${MARKED}`),
+    cued(
+      /before|vor/,
+      refusalRule(
+        'time',
+        `(?:before|vor) (?:and|or|und|oder) ${AFTER}${MARKED}`,
+      ),
+    ),
   ],
 };

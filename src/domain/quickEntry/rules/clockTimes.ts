@@ -1,4 +1,5 @@
 import {
+  cued,
   beginsWith,
   endsIn,
   mentions,
@@ -127,42 +128,58 @@ export const CLOCK_TIMES: Family = {
   cue: /\d|@|\b(?:at|um|gegen) |clock|uhr/,
   rules: [
     rule(`(${AT})?${CLOCK}${NO_LENGTH}(?: sharp)?`, readTime),
-    rule(
-      re`(?:um |gegen |ab |at |(?=\d+ uhr))(\d{1,2})(?: uhr | ?h|:(?=\d\d ?h))([0-5]\d)?(?: ?h)?${NO_LENGTH}`,
-      ([hour, minutes], scene) => readDigits(hour, minutes, 'edgeOrDay', scene),
+    cued(
+      /\d ?h|uhr/,
+      rule(
+        re`(?:um |gegen |ab |at |(?=\d+ uhr))(\d{1,2})(?: uhr | ?h|:(?=\d\d ?h))([0-5]\d)?(?: ?h)?${NO_LENGTH}`,
+        ([hour, minutes], scene) =>
+          readDigits(hour, minutes, 'edgeOrDay', scene),
+      ),
     ),
     // "Montag 9h" and "14h30" are hours of the day; few tasks last that long.
-    rule(
-      re`([7-9]|1\d|2[0-3])(?: ?h|h([0-5]\d)|:([0-5]\d) ?h)`,
-      ([hour, minutes, afterColon], scene) =>
-        scene.context.locale === 'de'
-          ? readDigits(
-              hour,
-              minutes ?? afterColon,
-              Number(hour) > 10 ? 'edgeOrDay' : 'day',
-              scene,
-            )
+    cued(
+      /\d ?h/,
+      rule(
+        re`([7-9]|1\d|2[0-3])(?: ?h|h([0-5]\d)|:([0-5]\d) ?h)`,
+        ([hour, minutes, afterColon], scene) =>
+          scene.context.locale === 'de'
+            ? readDigits(
+                hour,
+                minutes ?? afterColon,
+                Number(hour) > 10 ? 'edgeOrDay' : 'day',
+                scene,
+              )
+            : null,
+      ),
+    ),
+    cued(
+      /\d{3}/,
+      rule(
+        re`(at |@ ?|um )?([01]?\d|2[0-3])([0-5][05])(?: ?(hrs|hours|h|uhr|[ap]m))?`,
+        ([at, hour = '', minutes, mark], scene) => {
+          if (mark === 'am' || mark === 'pm') {
+            return readTime([at, hour, minutes, mark], scene);
+          }
+          return at || hour.length === 2
+            ? readDigits(hour, minutes, at ? 'edge' : 'edgeAfterDay', scene)
+            : null;
+        },
+      ),
+    ),
+    cued(
+      /by|before|after|til|bis|testens|vor|nach/,
+      rule(`${DEADLINE} ${CLOCK}${NO_LENGTH}`, ([, , mark], scene) =>
+        mark || (scene.typed.includes(':') && !isNearScripture(scene))
+          ? refusal('time')
           : null,
+      ),
     ),
-    rule(
-      re`(at |@ ?|um )?([01]?\d|2[0-3])([0-5][05])(?: ?(hrs|hours|h|uhr|[ap]m))?`,
-      ([at, hour = '', minutes, mark], scene) => {
-        if (mark === 'am' || mark === 'pm') {
-          return readTime([at, hour, minutes, mark], scene);
-        }
-        return at || hour.length === 2
-          ? readDigits(hour, minutes, at ? 'edge' : 'edgeAfterDay', scene)
-          : null;
-      },
-    ),
-    rule(`${DEADLINE} ${CLOCK}${NO_LENGTH}`, ([, , mark], scene) =>
-      mark || (scene.typed.includes(':') && !isNearScripture(scene))
-        ? refusal('time')
-        : null,
-    ),
-    refusalRule(
-      'time',
-      `${AT}?${CLOCK} ${oneOf('utc gmt [ecmp][sd]t cet cest bst mez mesz')}`,
+    cued(
+      / (?:utc|gmt|[a-z]{1,3}[tz])\b/,
+      refusalRule(
+        'time',
+        `${AT}?${CLOCK} ${oneOf('utc gmt [ecmp][sd]t cet cest bst mez mesz')}`,
+      ),
     ),
   ],
 };

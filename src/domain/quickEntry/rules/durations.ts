@@ -1,6 +1,7 @@
 import {TASK_LIMITS} from '../../../model/task';
 import {addDays, clockToMinutes, minutesToClock} from '../../time/dates';
 import {
+  cued,
   endsIn,
   mentions,
   oneOf,
@@ -46,17 +47,21 @@ const isAboutMetres = mentions(re`swim run sprint dash buy order cable rope
 export const DURATIONS: Family = {
   cue: LENGTH_CUE,
   rules: [
-    rule(
-      `${FOR} ${ROUGHLY}(${LENGTH})(?: lang| long)?`,
-      ([length = ''], {after}) =>
-        // "For 2 hour workshop" describes a thing, not the task.
-        lasting(
-          length,
-          /^(?!an? |one |1 |half).* (?:hour|minute)$|^an? half/.test(length) &&
-            after !== ''
-            ? 'edge'
-            : undefined,
-        ),
+    cued(
+      /for|fue?r|last|take|duration|dauer/,
+      rule(
+        `${FOR} ${ROUGHLY}(${LENGTH})(?: lang| long)?`,
+        ([length = ''], {after}) =>
+          // "For 2 hour workshop" describes a thing, not the task.
+          lasting(
+            length,
+            /^(?!an? |one |1 |half).* (?:hour|minute)$|^an? half/.test(
+              length,
+            ) && after !== ''
+              ? 'edge'
+              : undefined,
+          ),
+      ),
     ),
     rule(`${ROUGHLY}(${LENGTH})( lang| of)?`, ([length = '', tail], scene) => {
       const minutes = toMinutes(length);
@@ -75,26 +80,39 @@ export const DURATIONS: Family = {
         tail || scene.before === '' || scene.context.locale === 'de';
       return lasting(length, isSure ? undefined : 'edgeOrAfterPhrase');
     }),
-    rule(`in ${ROUGHLY}(${LENGTH})`, ([length], {context}) => {
-      const needs = context.locale === 'de' ? undefined : 'edge';
-      if (!context.clock) {
-        return refusal('time', {needs});
-      }
-      const minutes = clockToMinutes(context.clock) + toMinutes(length);
-      const date = addDays(
-        calendarDate(context),
-        Math.floor(minutes / (24 * 60)),
-      );
-      return {
-        kind: 'time',
-        fields: {anchorMode: 'fixed', fixedTime: minutesToClock(minutes), date},
-        needs,
-      };
-    }),
-    refusalRule(
-      'duration',
-      re`${FOR} \d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`,
+    cued(
+      /\bin /,
+      rule(`in ${ROUGHLY}(${LENGTH})`, ([length], {context}) => {
+        const needs = context.locale === 'de' ? undefined : 'edge';
+        if (!context.clock) {
+          return refusal('time', {needs});
+        }
+        const minutes = clockToMinutes(context.clock) + toMinutes(length);
+        const date = addDays(
+          calendarDate(context),
+          Math.floor(minutes / (24 * 60)),
+        );
+        return {
+          kind: 'time',
+          fields: {
+            anchorMode: 'fixed',
+            fixedTime: minutesToClock(minutes),
+            date,
+          },
+          needs,
+        };
+      }),
     ),
-    textRule(re`\d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`),
+    cued(
+      /\d ?(?:-|to|bis|or|oder)/,
+      refusalRule(
+        'duration',
+        re`${FOR} \d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`,
+      ),
+    ),
+    cued(
+      /\d ?(?:-|to|bis|or|oder)/,
+      textRule(re`\d{1,3} ?(?:-|to|bis|or|oder) ?${LENGTH}`),
+    ),
   ],
 };

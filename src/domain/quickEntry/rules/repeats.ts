@@ -1,5 +1,13 @@
 import {MAX_INTERVAL} from '../../../model/repeat';
-import {endsIn, oneOf, re, refusalRule, rule, vocabulary} from '../patterns';
+import {
+  cued,
+  endsIn,
+  oneOf,
+  re,
+  refusalRule,
+  rule,
+  vocabulary,
+} from '../patterns';
 import {AS_TEXT, refusal, type Family, type Reading} from '../phrase';
 import type {Recurrence} from '../types';
 import {COUNT, TIME_UNIT, toNumber} from './amounts';
@@ -88,29 +96,43 @@ export const REPEATS: Family = {
           : repeating(toPeriod(times, unit));
       },
     ),
-    rule(`${ONCE}${PER}(${PERIOD})`, ([unit]) => repeating(toPeriod(1, unit))),
-    rule(`(?:on )?alternate (${PERIOD})`, ([unit]) =>
-      repeating(toPeriod(2, unit)),
+    cued(
+      /once|mal|1 ?x/,
+      rule(`${ONCE}${PER}(${PERIOD})`, ([unit]) =>
+        repeating(toPeriod(1, unit)),
+      ),
     ),
-    rule(`(?:${ONCE} )?(${GERMAN_RATES.any})`, ([word]) =>
-      repeating(GERMAN_RATES.find(word) as Rate),
+    cued(
+      /alternate/,
+      rule(`(?:on )?alternate (${PERIOD})`, ([unit]) =>
+        repeating(toPeriod(2, unit)),
+      ),
     ),
-    rule(
-      `(${REPEAT}(?:once )?|on a )(${ENGLISH_RATES.any})( basis)?`,
-      ([lead, word, basis], scene) => {
-        // "Guardian Weekly" is a name, and in German "Daily" is a meeting.
-        const isName =
-          /^[A-Z][a-z]+$/.test(scene.typed) &&
-          (scene.context.locale === 'de' ||
-            (word === 'weekly' && scene.before !== '' && scene.after === ''));
-        return !basis &&
-          (isAnAdjective(scene.before) || isName || lead === 'on a ')
-          ? AS_TEXT
-          : repeating(ENGLISH_RATES.find(word) as Rate, {
-              needs: lead ? undefined : 'edge',
-              dayPart: word === 'nightly' ? 'night' : undefined,
-            });
-      },
+    cued(
+      /lich|gl|tl|rl|g\.|gig|weise/,
+      rule(`(?:${ONCE} )?(${GERMAN_RATES.any})`, ([word]) =>
+        repeating(GERMAN_RATES.find(word) as Rate),
+      ),
+    ),
+    cued(
+      /ly\b|everyday/,
+      rule(
+        `(${REPEAT}(?:once )?|on a )(${ENGLISH_RATES.any})( basis)?`,
+        ([lead, word, basis], scene) => {
+          // "Guardian Weekly" is a name, and in German "Daily" is a meeting.
+          const isName =
+            /^[A-Z][a-z]+$/.test(scene.typed) &&
+            (scene.context.locale === 'de' ||
+              (word === 'weekly' && scene.before !== '' && scene.after === ''));
+          return !basis &&
+            (isAnAdjective(scene.before) || isName || lead === 'on a ')
+            ? AS_TEXT
+            : repeating(ENGLISH_RATES.find(word) as Rate, {
+                needs: lead ? undefined : 'edge',
+                dayPart: word === 'nightly' ? 'night' : undefined,
+              });
+        },
+      ),
     ),
     rule(`${EVERY} (${NTH} )?(${DAY_PART})`, ([nth, part]) => {
       const dayPart = toDayPart(part);
@@ -118,31 +140,49 @@ export const REPEATS: Family = {
         ? repeating(['daily', NTHS.find(nth.trim()) ?? 1], {dayPart})
         : {kind: 'recurrence', fields: {}, implies: 'daily', dayPart};
     }),
-    refusalRule(
-      'repeat',
-      `${EVERY} ${DAY_PART} (?:and|und|&) (?:${EVERY} )?${DAY_PART}`,
+    cued(
+      / (?:and|und|&) /,
+      refusalRule(
+        'repeat',
+        `${EVERY} ${DAY_PART} (?:and|und|&) (?:${EVERY} )?${DAY_PART}`,
+      ),
     ),
-    refusalRule('repeat', `${SEVERAL_TIMES}(?:${PER}${PERIOD}| ${RATE})`),
-    refusalRule(
-      'repeat',
-      `(?:almost|not|fast|nicht) (?:${GERMAN_RATES.any}|jeden tag)|(?:almost|not) (?:daily|every day)`,
+    cued(
+      /twice|thrice|times|mal|x/,
+      refusalRule('repeat', `${SEVERAL_TIMES}(?:${PER}${PERIOD}| ${RATE})`),
     ),
-    refusalRule(
-      'repeat',
-      `(?:${EVERY}|alle) (?:(?:${COUNT}|half|halbe|other|few|paar) ?)?${TIME_UNIT}|(?:halb)?stue?ndlich`,
+    cued(
+      /almost|not|fast|nicht/,
+      refusalRule(
+        'repeat',
+        `(?:almost|not|fast|nicht) (?:${GERMAN_RATES.any}|jeden tag)|(?:almost|not) (?:daily|every day)`,
+      ),
     ),
-    refusalRule(
-      'repeat',
-      re`(?:${EVERY}|alle) (?:few|several|paar|\d+ ?(?:-|to|or|bis|oder) ?\d+) ${PERIOD}`,
+    cued(
+      /hour|hr|min|stun|std|ndlich|\d ?[hm]/,
+      refusalRule(
+        'repeat',
+        `(?:${EVERY}|alle) (?:(?:${COUNT}|half|halbe|other|few|paar) ?)?${TIME_UNIT}|(?:halb)?stue?ndlich`,
+      ),
+    ),
+    cued(
+      /few|several|paar|\d ?(?:-|to|or|bis|oder)/,
+      refusalRule(
+        'repeat',
+        re`(?:${EVERY}|alle) (?:few|several|paar|\d+ ?(?:-|to|or|bis|oder) ?\d+) ${PERIOD}`,
+      ),
     ),
     refusalRule(
       'repeat',
       `${EVERY} ${oneOf('ramad[h]?an eid summer winter spring autumn term semester sommer hijri_month islamic_month')}|hourly|(?:bi|semi)-?(?:monthly|annually)`,
       {needs: 'edge'},
     ),
-    refusalRule(
-      'repeat',
-      `(?:after|before|nach|vor) (?:${EVERY}|all|allen) ${oneOf('prayers? sala+[th] namaz meals? (?:pflicht)?gebet(?:en)? mahlzeit')}`,
+    cued(
+      /after|before|nach|vor/,
+      refusalRule(
+        'repeat',
+        `(?:after|before|nach|vor) (?:${EVERY}|all|allen) ${oneOf('prayers? sala+[th] namaz meals? (?:pflicht)?gebet(?:en)? mahlzeit')}`,
+      ),
     ),
   ],
 };
