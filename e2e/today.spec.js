@@ -39,7 +39,7 @@ test('acceptance 2: a task 30 minutes after a Maghrib at 18:10 shows at 18:40', 
   await expect(heading(page, 'Maghrib 18:10')).toBeVisible();
   await button(page, 'Add a task after Maghrib').click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Call home');
-  await page.getByRole('radio', {name: 'After prayer'}).click();
+  await page.getByRole('radio', {name: 'After', exact: true}).click();
   await page.getByRole('textbox', {name: 'Minutes after Maghrib'}).fill('30');
   await button(page, 'Save').click();
   await expect(
@@ -104,7 +104,7 @@ test('a place in another zone shows its own times, and names the zone', async ({
   page,
 }) => {
   await onboard(page, {city: 'Istanbul', at: '2027-01-15T09:00+01:00'});
-  await expect(heading(page, 'Dhuhr 13:14')).toBeVisible();
+  await expect(heading(page, 'Jumu’ah 13:14')).toBeVisible();
   await expect(page.getByText('Times in Istanbul time')).toBeVisible();
 });
 

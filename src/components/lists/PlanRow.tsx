@@ -32,13 +32,19 @@ export function PlanRow({
 }: PlanRowProps) {
   const {t} = useTranslation();
   const styles = useRowStyles();
-  const [done, showDone] = useOptimistic(stored);
+  // With its id, as a list may reuse this row for another task meanwhile.
+  const [tapped, showTapped] = useOptimistic<{
+    id: string;
+    done: boolean;
+  } | null>(null);
+  const done = tapped?.id === id ? tapped.done : stored;
   const {title} = words;
   const ground = appointment ? styles.appointment : styles.open;
 
+  const showOptions = onOptions && (() => onOptions(id));
   const toggle = () =>
     startTransition(async () => {
-      showDone(!done);
+      showTapped({id, done: !done});
       await onToggle(id, !done);
     });
 
@@ -48,16 +54,16 @@ export function PlanRow({
         {...words}
         done={done}
         onPress={() => onOpen(id)}
-        onLongPress={onOptions && (() => onOptions(id))}
+        onLongPress={showOptions}
       />
       {action}
-      {onOptions && (
+      {showOptions && (
         <IconButton
           icon="dots-vertical"
           size={20}
           tone="muted"
           label={t('task.options', {title})}
-          onPress={() => onOptions(id)}
+          onPress={showOptions}
         />
       )}
       <Touch

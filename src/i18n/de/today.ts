@@ -30,7 +30,7 @@ export const today = {
       'Mitternacht ist vorbei, aber bis Fajr zählt noch der {{day}}.',
     planComing: '{{day}} planen',
     free: '{{duration}} frei',
-    freeBeforeSleep: '{{duration}} frei bis zur Nachtruhe',
+    freeBeforeSleep: '{{duration}} frei vor dem Schlafen',
     full: 'voll verplant',
     asleep: 'in deiner Schlafenszeit',
     over: 'vorbei',
@@ -70,7 +70,7 @@ export const today = {
     showAll: 'Mehr anzeigen',
     firstTask:
       'Tippe neben einem Gebet auf +, um danach eine Aufgabe zu planen.',
-    doNow: 'Jetzt erledigen',
+    doNow: 'Jetzt anfangen',
     moveToTomorrow: 'Auf morgen verschieben',
     moveToNextDay: 'Auf den nächsten Tag verschieben',
     moveToLater: 'Auf später verschieben',
@@ -114,8 +114,8 @@ export const today = {
   },
   replan: {
     open: 'Neu planen',
-    title: 'Den Rest des Tages neu planen',
-    subtitle: 'Termine und Gebete bleiben, wo sie sind',
+    title: 'Rest des Tages neu planen',
+    subtitle: 'Termine und Gebete bleiben',
     stays: 'Bleibt',
     noRoom: 'kein Platz',
     spoken: '{{title}}: von {{from}} auf {{to}}',

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../components/forms/Chip';
-import {draftOfLine, planLines} from '../../domain/review/planLines';
+import {draftOfLine, type PlannedLine} from '../../domain/review/draftOfLine';
+import {planLines} from '../../domain/review/planLines';
 import {layoutInput, type PlanContext} from '../../domain/schedule/planDays';
 import {addDays} from '../../domain/time/dates';
 import type {IsoDate} from '../../model/basics';
@@ -32,10 +33,7 @@ export function PlanLines({date, plan, context}: PlanLinesProps) {
     .filter(({task}) => task.date > date)
     .map(({task}) => task.title);
 
-  async function add(
-    line: string,
-    read: NonNullable<ReturnType<typeof draftOfLine>>,
-  ) {
+  async function add(line: string, read: PlannedLine) {
     setAdded(lines => [...lines, line]);
     if (!(await dispatch(addPlannedTask(read)))) {
       setAdded(lines => lines.filter(each => each !== line));

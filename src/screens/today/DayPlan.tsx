@@ -57,6 +57,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
             rowHeight={ROW_HEIGHT}
             headerHeight={HEADER_HEIGHT}
             inset={0}
+            recycle
             onScroll={offset => setScrolled(offset > SLIM_FROM)}
             header={
               <DayHeader

@@ -20,10 +20,7 @@ export function prayerMarkChange(
 export const markPrayer = (date: IsoDate, prayer: Prayer, status: PrayerMark) =>
   write([prayerMarkChange(date, prayer, status)]);
 
-/**
- * Marks a prayer "on time" or "in congregation", whichever it has lately been
- * more often. The toast offers the other one.
- */
+/** Marks a prayer "on time" or "in congregation", as it has lately been more often. */
 export const markAsUsual =
   (date: IsoDate, prayer: Prayer, name: string): AppThunk<Promise<boolean>> =>
   dispatch =>
@@ -32,17 +29,10 @@ export const markAsUsual =
         const recent = await loadRecentMarks(read, prayer, date);
         const count = (status: PrayerMark) =>
           recent.filter(log => log.status === status).length;
-        const [usual, other] =
-          count('jamaa') > count('onTime')
-            ? (['jamaa', 'onTime'] as const)
-            : (['onTime', 'jamaa'] as const);
+        const usual = count('jamaa') > count('onTime') ? 'jamaa' : 'onTime';
         dispatch(
           showToast({
             text: `${name}: ${i18n.t(`mark.${usual}`)}`,
-            offer: {
-              label: i18n.t(`mark.${other}`),
-              changes: [prayerMarkChange(date, prayer, other)],
-            },
             undo: [prayerMarkChange(date, prayer, 'unset')],
           }),
         );

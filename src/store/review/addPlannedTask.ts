@@ -1,4 +1,4 @@
-import type {PlannedLine} from '../../domain/review/planLines';
+import type {PlannedLine} from '../../domain/review/draftOfLine';
 import {fitIntoDay} from '../../domain/schedule/replan';
 import {newTask} from '../../domain/tasks/draft';
 import {PRAYERS} from '../../model/basics';

@@ -29,22 +29,24 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
   const window = day.windows[prayer];
   const name = usePrayerName()(window);
   const facts = useBlockFacts(entry);
-  const side = [styles.side, {flexBasis: NAME_WIDTH * fontScale}];
 
-  const words = (
+  const title = (
+    <View style={styles.name}>
+      {!compact && (
+        <Icon name={PRAYER_GLYPHS[prayer]} size={17} tone="primary" />
+      )}
+      <AppText role="heading" aria-level={2} variant="strong" tone="heading">
+        {`${name} ${format.time(window.adhan, day.timeZone)}`}
+      </AppText>
+      <Tag
+        label={t(`source.${day.source}`)}
+        quiet={day.source !== 'mosque' && day.source !== 'own'}
+      />
+    </View>
+  );
+
+  const notes = (
     <>
-      <View style={styles.name}>
-        {!compact && (
-          <Icon name={PRAYER_GLYPHS[prayer]} size={17} tone="primary" />
-        )}
-        <AppText role="heading" aria-level={2} variant="strong" tone="heading">
-          {`${name} ${format.time(window.adhan, day.timeZone)}`}
-        </AppText>
-        <Tag
-          label={t(`source.${day.source}`)}
-          quiet={day.source !== 'mosque' && day.source !== 'own'}
-        />
-      </View>
       {facts ? (
         <AppText variant="caption" tone="muted">
           {facts}
@@ -68,24 +70,37 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
     </>
   );
 
+  // On a narrow screen the notes get a line of their own, under the controls.
+  const beside = [styles.beside, {flexBasis: NAME_WIDTH * fontScale}];
+  const words = {
+    style: compact ? styles.below : beside,
+    children: (
+      <>
+        {!compact && title}
+        {notes}
+      </>
+    ),
+  };
+  const tappableWords =
+    noTime || folded !== null ? (
+      <Touch
+        {...words}
+        aria-expanded={folded === null ? undefined : !folded}
+        onPress={() =>
+          changeView(
+            folded === null
+              ? {type: 'sheet', sheet: {name: 'findTime', prayer}}
+              : {type: 'unfolded', key: foldKey, open: folded},
+          )
+        }
+      />
+    ) : (
+      <View {...words} />
+    );
+
   return (
     <View style={styles.head}>
-      {noTime || folded !== null ? (
-        <Touch
-          aria-expanded={folded === null ? undefined : !folded}
-          onPress={() =>
-            changeView(
-              folded === null
-                ? {type: 'sheet', sheet: {name: 'findTime', prayer}}
-                : {type: 'unfolded', key: foldKey, open: folded},
-            )
-          }
-          style={side}>
-          {words}
-        </Touch>
-      ) : (
-        <View style={side}>{words}</View>
-      )}
+      {compact ? <View style={beside}>{title}</View> : tappableWords}
       <View style={styles.controls}>
         <MarkChip window={window} mark={mark} />
         <IconButton
@@ -98,6 +113,7 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
           }
         />
       </View>
+      {compact && tappableWords}
     </View>
   );
 }
@@ -109,7 +125,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginRight: -space.ms,
   },
-  side: {
+  below: {width: '100%', justifyContent: 'flex-start', paddingRight: space.ms},
+  beside: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: TOUCH,

@@ -10,6 +10,7 @@ import {PlanRow} from '../../../components/lists/PlanRow';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {Sheet} from '../../../components/sheets/Sheet';
 import type {TaskView} from '../../../domain/series/recurrence';
+import {useCompact} from '../../../hooks/useCompact';
 import {useDayName} from '../../../hooks/useDayName';
 import {useTaskRows} from '../../../hooks/useTaskRows';
 import type {Task} from '../../../model/task';
@@ -37,6 +38,7 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
   const dispatch = useAppDispatch();
   const changeView = useChangeView();
   const dayName = useDayName();
+  const compact = useCompact();
   const taskRow = useTaskRows();
   const backlog = useBacklog();
   const [optionsFor, setOptionsFor] = useState<Task | null>(null);
@@ -58,7 +60,8 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
           }}
           onOptions={row.done ? undefined : () => setOptionsFor(task)}
           action={
-            !row.done && (
+            !row.done &&
+            !compact && (
               <IconButton
                 icon="calendar-today"
                 tone="primary"
