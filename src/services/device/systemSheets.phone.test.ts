@@ -22,7 +22,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     const {show, read} = await fresh.open();
     const onboarding = show();
     await onboarding.press('button', /^Import/);
-    await onboarding.press('button', /^Replace/);
+    await onboarding.press('button', 'Restore');
     await eventually(async () =>
       expect(await read(each => each.all('task'))).toMatchObject([
         {title: TITLE},

@@ -46,6 +46,7 @@ export function createFileSystem(phone) {
 
   const RNShare = {
     getConstants: () => ({}),
+    isBase64File: async url => url.startsWith('data:'),
     async open({url, urls = [url]}) {
       const path = decodeURIComponent(urls[0].replace('file://', ''));
       if (files.sharing) {
