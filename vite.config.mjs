@@ -6,6 +6,7 @@ import {reactCompiler} from './scripts/react-compiler.mjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const checks = {moduleLevelDirective: false, bundlerTimings: false};
 
 export default defineConfig({
   root: here('web'),
@@ -15,7 +16,7 @@ export default defineConfig({
     alias: {'react-native': 'react-native-web'},
     extensions: [...EXTENSIONS.map(each => `.web${each}`), ...EXTENSIONS],
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: {checks}},
   build: {
     outDir: here('dist/web'),
     emptyOutDir: true,
@@ -24,7 +25,7 @@ export default defineConfig({
     // react-native-progress ships JSX in .js files.
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
-      checks: {moduleLevelDirective: false, pluginTimings: false},
+      checks,
     },
   },
   plugins: [

@@ -1,0 +1,107 @@
+const {
+  test,
+  expect,
+  onboard,
+  button,
+  addTask,
+  openMore,
+} = require('./support/app');
+
+const sheet = page => page.getByRole('dialog');
+const row = (page, title) =>
+  page.getByRole('checkbox', {name: `Done: ${title}`});
+
+/** Two taps on one spot, whatever is there by the second. */
+async function doubleTap(page, control, pause) {
+  await control.hover();
+  const {x, y, width, height} = await control.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.waitForTimeout(pause);
+  await page.mouse.click(x + width / 2, y + height / 2);
+}
+
+async function drag(page, from, to) {
+  await page.mouse.move(...from);
+  await page.mouse.down();
+  await page.mouse.move(...to, {steps: 6});
+  await page.mouse.up();
+}
+
+test('a double tap opens a sheet once, and its option hits nothing behind it', async ({
+  page,
+}) => {
+  await onboard(page);
+  for (const title of ['One', 'Two', 'Three', 'Four']) {
+    await addTask(page, `${title} for 10 min`, 'Dhuhr');
+  }
+  // The app's timers wait, so that the second tap is in time on a slow machine too.
+  const withTimeHeld = async action => {
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    await action();
+    await page.clock.resume();
+  };
+  const options = button(page, 'Options for One');
+  await options.hover();
+  await withTimeHeld(() => doubleTap(page, options, 100));
+  const tomorrow = sheet(page).getByRole('button', {name: /tomorrow/i});
+  await tomorrow.hover();
+  await withTimeHeld(() => doubleTap(page, tomorrow, 100));
+  await expect(row(page, 'One')).toHaveCount(0);
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(page.getByRole('textbox', {name: 'Title'})).toHaveCount(0);
+  for (const title of ['Two', 'Three', 'Four']) {
+    await expect(row(page, title)).not.toBeChecked();
+  }
+});
+
+test('a sheet keeps the keyboard’s focus, and gives it back on Escape', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addTask(page, 'Call home');
+  const options = button(page, 'Options for Call home');
+  await options.press('Enter');
+  await expect(sheet(page)).toBeFocused();
+  for (const key of ['Shift+Tab', ...Array(15).fill('Tab')]) {
+    await page.keyboard.press(key);
+    await expect(sheet(page).locator(':focus')).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(options).toBeFocused();
+});
+
+test('a swipe changes the day and taps no row, and a short one does neither', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addTask(page, 'Call home', 'Dhuhr');
+  const {y} = await row(page, 'Call home').boundingBox();
+  await drag(page, [220, y + 20], [180, y + 20]);
+  await row(page, 'Call home').hover();
+  await drag(page, [220, y + 20], [60, y + 20]);
+  await expect(row(page, 'Call home')).toHaveCount(0);
+  await expect(button(page, 'Back to today')).toBeVisible();
+  await button(page, 'Back to today').hover();
+  await drag(page, [80, y + 20], [260, y + 20]);
+  await expect(row(page, 'Call home')).not.toBeChecked();
+  await expect(page.getByRole('textbox', {name: 'Title'})).toHaveCount(0);
+});
+
+test('off the tabs, the toast takes its own room and covers nothing', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addTask(page, 'Call home');
+  await openMore(page, 'Search and archive');
+  const scroller = await row(page, 'Call home').evaluateHandle(element => {
+    while (getComputedStyle(element).overflowY !== 'auto') {
+      element = element.parentElement;
+    }
+    return element;
+  });
+  await row(page, 'Call home').click();
+  const toast = await button(page, 'Undo').boundingBox();
+  const list = await scroller.boundingBox();
+  expect(toast.y).toBeGreaterThanOrEqual(list.y + list.height);
+});
