@@ -115,6 +115,17 @@ describe('pasted text', () => {
 });
 
 describe('a field that is set by hand', () => {
+  test('holds beside a typed repeat or date', () => {
+    const untilDate = '2027-02-01';
+    expect([
+      draftOf(changed(typed('Read daily'), {untilDate})),
+      draftOf(changed(typed('Read on Saturday'), {repeat: weeklyOn(3)})),
+    ]).toMatchObject([
+      {repeat: DAILY, untilDate},
+      {repeat: weeklyOn(3), date: '2027-01-09'},
+    ]);
+  });
+
   test('takes a weekly repeat along to a new date, but not chosen weekdays', () => {
     const after = repeat => changed(typed('Bins'), {repeat}, {date: '2027-01-07'}).draft.repeat;
     expect([weeklyOn(3), weeklyOn(5), weeklyOn(1, 3)].map(after)).toEqual([weeklyOn(4), weeklyOn(5), weeklyOn(1, 3)]);

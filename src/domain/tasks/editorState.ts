@@ -94,12 +94,8 @@ export function changeFields(
   context: ReadingContext,
 ): EditorState {
   const {draft, parts} = readEditor(state, context);
-  const typed = fieldsSetBy(parts);
-  const contested = [
-    ...typed,
-    ...(draft.date === state.draft.date ? [] : ['date']),
-    ...(draft.later && typed.includes('later') ? ['date', 'repeat'] : []),
-  ];
+  const implied = draft.date === state.draft.date ? [] : ['date', 'repeat'];
+  const contested = [...fieldsSetBy(parts), ...implied];
   const base = contested.some(field => field in change)
     ? settleSyntax(state, context)
     : state;

@@ -76,9 +76,10 @@ export function followingDate(
 
 /** The fields that a part decides besides those that it names. */
 const ALSO_SET: Record<string, (keyof TaskDraft)[]> = {
-  recurrence: ['repeat', 'later'],
+  recurrence: ['repeat', 'untilDate', 'later'],
   anchorMode: ['anchorPoint', 'later'],
-  date: ['later'],
+  date: ['later', 'repeat'],
+  later: ['date', 'repeat'],
 };
 
 /** The fields of a draft that these parts decide. */
@@ -205,7 +206,7 @@ export function atPresent(
     return {...state, typedAt: now};
   }
   const old = {...state, typedAt};
-  const dated = fieldsSetBy(readEditor(old, context).parts).includes('date');
+  const dated = readEditor(old, context).parts.some(part => part.fields.date);
   const settled = dated ? settleSyntax(old, context) : old;
   const date =
     !dated && settled.draft.date === then.date

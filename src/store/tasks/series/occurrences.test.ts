@@ -3,10 +3,8 @@ import {carriedOver} from '../../../domain/schedule/planDays';
 import {BERLIN} from '../../../domain/testing/builders';
 import {MINUTE, addDays, dateRange} from '../../../domain/time/dates';
 import {clockAt} from '../../../domain/time/zones';
-import {create} from '../../../model/change';
 import {DAILY, weeklyOn} from '../../../model/repeat';
 import {loadCarried} from '../../../services/db/queries/backlogQueries';
-import {write} from '../../write';
 import {removeTask} from '../edit';
 import {moveTask} from '../move';
 import {MONDAY, day, withSeries} from './testing/withSeries';
@@ -146,17 +144,7 @@ test('a series that stops repeating leaves this one as a one-off task', async ()
 test('a one-off task that becomes a series keeps its state and tracked time', async () => {
   const app = await withSeries({repeat: null});
   const id = await app.idOn(MONDAY);
-  await app.dispatch(
-    write([
-      create('timeEntry', {
-        id: 'entry',
-        taskId: id,
-        start: 1,
-        end: 2,
-        keptTitle: null,
-      }),
-    ]),
-  );
+  await app.track(await app.first(MONDAY));
   await app.dispatch(tickTask(id));
   await app.editTask(id, {repeat: DAILY});
   const [monday, tuesday] = [await app.on(MONDAY), await app.on(day(1))];
