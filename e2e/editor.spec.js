@@ -1,5 +1,16 @@
 const {test, expect, onboard, button, block, reload} = require('./support/app');
-const {field, chip, radio, row, preview, startTask, addProject, withProject, countTaps, saveAndGo} = require('./support/editor');
+const {
+  field,
+  chip,
+  radio,
+  row,
+  preview,
+  startTask,
+  addProject,
+  withProject,
+  countTaps,
+  saveAndGo,
+} = require('./support/editor');
 
 test.beforeEach(({page}) => onboard(page));
 
@@ -17,7 +28,7 @@ test('any task takes two taps with the short syntax', async ({page}) => {
   expect(taps).toBe(2);
   await button(page, 'Next day').click();
   await expect(
-    row(block(page, 'Asr'), 'Call the bank.*Work.*High'),
+    row(block(page, 'Asr'), 'Call the bank.*High · Work'),
   ).toBeVisible();
 });
 
@@ -35,9 +46,7 @@ test('a task with a date, a project and a priority takes six taps without it', a
   });
   expect(taps).toBe(6);
   await button(page, 'Next day').click();
-  await expect(
-    row(block(page, 'Asr'), 'Report.*Work.*High'),
-  ).toBeVisible();
+  await expect(row(block(page, 'Asr'), 'Report.*High · Work')).toBeVisible();
 });
 
 test('a recognised part turns back into text, and a saved title stays text', async ({
@@ -172,7 +181,9 @@ test('a typed "tomorrow" keeps its day in a draft', async ({page}) => {
   await expect(chip(page, 'Today')).toBeChecked();
 });
 
-test('a date within the week shows on one chip, and Later takes the task off the day', async ({page}) => {
+test('a date within the week shows on one chip, and Later takes the task off the day', async ({
+  page,
+}) => {
   await startTask(page, 'Call on Saturday');
   await expect(block(page, 'Date').getByText('Sat 9 Jan')).toHaveCount(1);
   await chip(page, 'Later').click();
@@ -180,9 +191,13 @@ test('a date within the week shows on one chip, and Later takes the task off the
   await expect(button(page, /^1 later/i)).toBeVisible();
 });
 
-test('a repeat that cannot be taken is named, and asked about before a single task is saved', async ({page}) => {
+test('a repeat that cannot be taken is named, and asked about before a single task is saved', async ({
+  page,
+}) => {
   await startTask(page, 'Pills every 3 hours');
-  await expect(page.getByRole('status')).toContainText('cannot repeat like “every 3 hours”');
+  await expect(page.getByRole('status')).toContainText(
+    'cannot repeat like “every 3 hours”',
+  );
   await page.keyboard.press('Enter');
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
@@ -198,17 +213,27 @@ test('"#" offers the projects', async ({page}) => {
   await expect(chip(page, 'Work')).toBeChecked();
 });
 
-test('three pasted lines are offered as three tasks, and a flood of spaces as none', async ({page}) => {
+test('three pasted lines are offered as three tasks, and a flood of spaces as none', async ({
+  page,
+}) => {
   await startTask(page, '');
   await field(page, 'Title').fill(`${' '.repeat(200_000)}a`);
   await expect(field(page, 'Title')).toHaveValue(' a');
-  await field(page, 'Title').fill('- Call mum\n- Shop for 45 min\n- Gym at 15:30');
+  await field(page, 'Title').fill(
+    '- Call mum\n- Shop for 45 min\n- Gym at 15:30',
+  );
   await button(page, 'Make 3 tasks').click();
   await button(page, 'Save 3 tasks').click();
-  await expect(row(page, '(Call mum|Shop|Gym),')).toHaveText([/14:07/, /14:37/, /15:30/]);
+  await expect(row(page, '(Call mum|Shop|Gym),')).toHaveText([
+    /14:07/,
+    /14:37/,
+    /15:30/,
+  ]);
 });
 
-test('an appointment takes the usual reminder, which can be changed', async ({page}) => {
+test('an appointment takes the usual reminder, which can be changed', async ({
+  page,
+}) => {
   await startTask(page, 'Dentist at 15:00');
   await button(page, 'Reminder: 10 min before').click();
   await radio(page, '1 h before').click();

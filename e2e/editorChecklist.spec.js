@@ -1,5 +1,14 @@
 const {test, expect, onboard, button} = require('./support/app');
-const {field, chip, row, items, expectItems, startTask, drag, saveAndGo} = require('./support/editor');
+const {
+  field,
+  chip,
+  row,
+  items,
+  expectItems,
+  startTask,
+  drag,
+  saveAndGo,
+} = require('./support/editor');
 
 test.beforeEach(({page}) => onboard(page));
 
@@ -26,12 +35,14 @@ test('the checklist adds, pastes, edits, reorders and deletes with undo', async 
   await drag(page, {x: handle.x + 20, y: handle.y + 20}, {y: 95});
   await expectItems(page, ['Tea', 'Rice', 'Dates 1 kg', 'Milk']);
   await button(page, 'Save').click();
-  await expect(row(page, 'Shop.*1/4')).toBeVisible();
+  await row(page, 'Shop').click();
+  await expectItems(page, ['Tea', 'Rice', 'Dates 1 kg', 'Milk']);
+  await expect(page.getByText('Checklist · 1 of 4')).toBeVisible();
 });
 
-
-
-test('pasted ticks hold, in a new row and for a single line', async ({page}) => {
+test('pasted ticks hold, in a new row and for a single line', async ({
+  page,
+}) => {
   await startTask(page, 'Shop');
   await field(page, 'Add item').fill('First\nLast');
   await field(page, 'Item 1').press('End');
@@ -43,8 +54,11 @@ test('pasted ticks hold, in a new row and for a single line', async ({page}) => 
   await expect(chip(page, 'Done: A')).toBeChecked();
 });
 
-test('too many items say so in view, and the most that fit are all reachable', async ({page}) => {
-  const lines = count => Array.from({length: count}, (_, at) => `Thing ${at + 1}`).join('\n');
+test('too many items say so in view, and the most that fit are all reachable', async ({
+  page,
+}) => {
+  const lines = count =>
+    Array.from({length: count}, (_, at) => `Thing ${at + 1}`).join('\n');
   await startTask(page, 'Pack');
   await field(page, 'Add item').fill(lines(201));
   await field(page, 'Title').click();
@@ -54,7 +68,7 @@ test('too many items say so in view, and the most that fit are all reachable', a
 
   await field(page, 'Add item').fill(lines(200));
   await saveAndGo(page);
-  await row(page, 'Pack.*0/200').click();
+  await row(page, 'Pack').click();
   await expect(field(page, 'Item 2')).toBeInViewport({ratio: 1});
   expect(await items(page).count()).toBeLessThan(20);
   await field(page, 'Notes').click();

@@ -1,5 +1,21 @@
-const {test, expect, onboard, resumeAt, button, addTask} = require('./support/app');
-const {field, chip, radio, row, preview, startTask, drag, pick} = require('./support/editor');
+const {
+  test,
+  expect,
+  onboard,
+  resumeAt,
+  button,
+  addTask,
+} = require('./support/app');
+const {
+  field,
+  chip,
+  radio,
+  row,
+  preview,
+  startTask,
+  drag,
+  pick,
+} = require('./support/editor');
 
 test.beforeEach(({page}) => onboard(page));
 
@@ -14,7 +30,6 @@ test('an overrun is named, a remedy mends it, and saving stays allowed', async (
   await expect(preview(page)).toContainText('Fits before Asr');
 });
 
-
 test('a series says when it stops fitting', async ({page}) => {
   await startTask(page, 'Deep work after Asr for 140 min daily');
   await button(page, 'Other date').click();
@@ -24,7 +39,6 @@ test('a series says when it stops fitting', async ({page}) => {
     /Overruns Maghrib from \d+ October/,
   );
 });
-
 
 test('dragging on the timeline moves and resizes', async ({page}) => {
   await startTask(page, 'Walk');
@@ -45,9 +59,9 @@ test('dragging on the timeline moves and resizes', async ({page}) => {
   await expect(preview(page)).toContainText('14:37 – 15:27');
 });
 
-
-
-test('a task before a prayer names its neighbour, and counts from another moment', async ({page}) => {
+test('a task before a prayer names its neighbour, and counts from another moment', async ({
+  page,
+}) => {
   await addTask(page, 'Roadmap 15 min after Asr for 1h');
   await startTask(page, 'Cook', 'Maghrib');
   await radio(page, 'Before').click();
@@ -62,18 +76,28 @@ test('a task before a prayer names its neighbour, and counts from another moment
   await expect(preview(page)).toContainText(/07:4\d – 08:1\d/);
 });
 
-test('no time for a prayer is said first, now or later in the series', async ({page}) => {
+test('no time for a prayer is said first, now or later in the series', async ({
+  page,
+}) => {
   await startTask(page, 'Workshop at 16:00 for 165 min');
-  await expect(preview(page)).toContainText(/^16:00 – 18:45.?Leaves no time for Maghrib/u);
+  await expect(preview(page)).toContainText(
+    /^16:00 – 18:45.?Leaves no time for Maghrib/u,
+  );
   await expect(page.getByText('2 h 45 min', {exact: true})).toBeVisible();
   await chip(page, 'I can pray during this').click();
   await expect(preview(page)).toContainText('Nothing in the way');
   await chip(page, 'I can pray during this').click();
 
-  await field(page, 'Title').fill('Shift daily at 15:00 for 150 min from 1 October');
-  await expect(preview(page)).toContainText(/^15:00 – 17:30.?Leaves no time for Asr from 29 October/u);
+  await field(page, 'Title').fill(
+    'Shift daily at 15:00 for 150 min from 1 October',
+  );
+  await expect(preview(page)).toContainText(
+    /^15:00 – 17:30.?Leaves no time for Asr from 29 October/u,
+  );
   await button(page, 'End on 28 Oct').click();
-  await expect(button(page, 'Repeat: Every day, until 28 Oct 2027')).toBeVisible();
+  await expect(
+    button(page, 'Repeat: Every day, until 28 Oct 2027'),
+  ).toBeVisible();
   await expect(preview(page)).not.toContainText('no time');
 });
 
@@ -85,13 +109,17 @@ test('a time that has passed offers the next free one', async ({page}) => {
   await expect(preview(page)).toContainText('Fits before Asr');
 });
 
-test('a night time from Isha, and a step past midnight, go to the next date', async ({page}) => {
+test('a night time from Isha, and a step past midnight, go to the next date', async ({
+  page,
+}) => {
   await resumeAt(page, '2027-01-06T23:00:00+01:00');
   await startTask(page, 'Call', 'Isha');
   await radio(page, 'Fixed').click();
   await button(page, /^Time \d/).click();
   await pick(page, '00:30');
-  await expect(preview(page)).toContainText('The night from Wednesday to Thursday');
+  await expect(preview(page)).toContainText(
+    'The night from Wednesday to Thursday',
+  );
   await button(page, /^Time \d/).click();
   await pick(page, '23:55');
   await expect(chip(page, 'Today')).toBeChecked();

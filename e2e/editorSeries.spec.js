@@ -1,5 +1,16 @@
 const {test, expect, onboard, button, addTask} = require('./support/app');
-const {field, chip, radio, row, preview, startTask, countTaps, pick, saveAndGo, goDays} = require('./support/editor');
+const {
+  field,
+  chip,
+  radio,
+  row,
+  preview,
+  startTask,
+  countTaps,
+  pick,
+  saveAndGo,
+  goDays,
+} = require('./support/editor');
 
 test.beforeEach(({page}) => onboard(page));
 
@@ -27,7 +38,9 @@ const WEEK = [
       for (const day of ['Monday', 'Wednesday', 'Friday']) {
         await chip(page, day).click();
       }
-      await expect(page.getByText('Next: Today · Fri 8 Jan · Mon 11 Jan')).toBeVisible();
+      await expect(
+        page.getByText('Next: Today · Fri 8 Jan · Mon 11 Jan'),
+      ).toBeVisible();
       await button(page, 'Done').click();
     },
   },
@@ -46,7 +59,10 @@ const WEEK = [
 ];
 
 for (const {title, syntax, rule, firstIn, byHand} of WEEK) {
-  for (const [way, most] of [['typed', 2], ['by hand', 7]]) {
+  for (const [way, most] of [
+    ['typed', 2],
+    ['by hand', 7],
+  ]) {
     test(`"${title} ${syntax}" takes ${most} taps ${way}`, async ({page}) => {
       const taps = await countTaps(page, async () => {
         await startTask(page, way === 'typed' ? `${title} ${syntax}` : title);
@@ -63,13 +79,17 @@ for (const {title, syntax, rule, firstIn, byHand} of WEEK) {
   }
 }
 
-test('the sheet builds any rule, and refuses one with no date', async ({page}) => {
+test('the sheet builds any rule, and refuses one with no date', async ({
+  page,
+}) => {
   await startTask(page, 'Halaqa');
   await button(page, 'Repeat').click();
   await radio(page, 'Months').click();
   await chip(page, 'on the first Wednesday').click();
   await button(page, 'Increase: Every').click();
-  await expect(page.getByText('Next: Today · Wed 3 Mar · Wed 5 May')).toBeVisible();
+  await expect(
+    page.getByText('Next: Today · Wed 3 Mar · Wed 5 May'),
+  ).toBeVisible();
   await chip(page, 'Only in Ramadan').click();
   await button(page, 'End date').click();
   await pick(page, '2027-02-01');
@@ -100,8 +120,9 @@ test('a series asks how far an edit and a deletion reach', async ({page}) => {
   await expect(row(page, 'Recite')).toBeVisible();
 });
 
-
-test('"Once" asks about a day with its own note, and can be undone', async ({page}) => {
+test('"Once" asks about a day with its own note, and can be undone', async ({
+  page,
+}) => {
   await addTask(page, 'Read daily');
   await goDays(page, 3);
   await row(page, 'Read').click();
@@ -131,7 +152,9 @@ test('"Daily" on the last day of a series starts it again', async ({page}) => {
   await expect(row(page, 'Read')).toBeVisible();
 });
 
-test('a daily appointment that is moved to tomorrow is there once', async ({page}) => {
+test('a daily appointment that is moved to tomorrow is there once', async ({
+  page,
+}) => {
   await addTask(page, 'Run daily at 15:00');
   await row(page, 'Run').click();
   await chip(page, 'Tomorrow').click();

@@ -68,4 +68,20 @@ async function goDays(page, days) {
   }
 }
 
-module.exports = {field, chip, radio, row, preview, items, expectItems, startTask, addProject, withProject, countTaps, drag, pick, saveAndGo, goDays};
+module.exports = {
+  field,
+  chip,
+  radio,
+  row,
+  preview,
+  items,
+  expectItems,
+  startTask,
+  addProject,
+  withProject,
+  countTaps,
+  drag,
+  pick,
+  saveAndGo,
+  goDays,
+};

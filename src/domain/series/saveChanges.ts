@@ -2,7 +2,7 @@ import type {IsoDate} from '../../model/basics';
 import {create, type Change} from '../../model/change';
 import type {TaskDraft} from '../../model/editorState';
 import type {Repeat} from '../../model/repeat';
-import type {Task} from '../../model/task';
+import type {Task, Timing} from '../../model/task';
 import {updateChecklist, updateTask} from '../tasks/taskChanges';
 import {addDays} from '../time/dates';
 import {ON_ITS_OWN, endSeries, type OwnDays} from './endSeries';
@@ -26,6 +26,13 @@ export function saveOne({view, after, draft, today}: Edit): Change[] {
   ];
 }
 
+/** Whether two tasks would start at the same time on any day that they share. */
+export const startTogether = (a: Timing, b: Timing) =>
+  a.anchorMode === 'fixed'
+    ? b.anchorMode === 'fixed' && a.fixedTime === b.fixedTime
+    : a.anchorMode !== 'window' &&
+      PARTS.when.every(field => a[field] === b[field]);
+
 /**
  * Whether an occurrence that is moved to another day of its series replaces
  * that day's: an untouched one, which would start at the very same time.
@@ -35,10 +42,7 @@ export const takesPlaceOf = (moved: Task, {task, stored}: TaskView) =>
   task.id !== moved.id &&
   task.seriesId === moved.seriesId &&
   task.date === moved.date &&
-  task.anchorMode !== 'window' &&
-  (task.anchorMode === 'fixed'
-    ? moved.fixedTime === task.fixedTime
-    : PARTS.when.every(field => task[field] === moved[field]));
+  startTogether(task, moved);
 
 /** Such a change cannot be made to one occurrence alone. */
 export const changesSchedule = (draft: TaskDraft, opened: TaskDraft) =>

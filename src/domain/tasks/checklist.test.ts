@@ -1,11 +1,21 @@
 import fc from 'fast-check';
-import {dropIndex, endsItem, moveItem, readItems, rowAt, rowsInSight} from './checklist';
+import {
+  dropIndex,
+  endsItem,
+  moveItem,
+  readItems,
+  rowAt,
+  rowsInSight,
+} from './checklist';
 
 const newId = () => 'item';
-const read = text => readItems(text, 0, newId).map(item => [item.text, item.done]);
+const read = text =>
+  readItems(text, 0, newId).map(item => [item.text, item.done]);
 
 test('a pasted list loses its bullets and keeps its ticks', () => {
-  expect(read('- [x] Dates\r\n\r\n2. 3 eggs\n• Milk\n☐ Rice\n-5 °C freezer')).toEqual([
+  expect(
+    read('- [x] Dates\r\n\r\n2. 3 eggs\n• Milk\n☐ Rice\n-5 °C freezer'),
+  ).toEqual([
     ['Dates', true],
     ['3 eggs', false],
     ['Milk', false],
@@ -21,7 +31,11 @@ test('one pasted line is read like several, but a date keeps its number', () => 
     ['two', false],
     ['1. Mai', false],
   ]);
-  expect([endsItem('', '- [x] one'), endsItem('- ', '- o'), endsItem('', 'one')]).toEqual([true, false, false]);
+  expect([
+    endsItem('', '- [x] one'),
+    endsItem('- ', '- o'),
+    endsItem('', 'one'),
+  ]).toEqual([true, false, false]);
 });
 
 test('the rows in sight and the gaps between them are as tall as the list', () =>
@@ -31,13 +45,21 @@ test('the rows in sight and the gaps between them are as tall as the list', () =
       fc.nat(9000),
       fc.nat(199),
       (heights, from, kept) => {
-        const parts = rowsInSight(heights, {from, to: from + 880}, at => at === kept);
+        const parts = rowsInSight(
+          heights,
+          {from, to: from + 880},
+          at => at === kept,
+        );
         const drawn = parts.filter(part => !part.gap).map(part => part.index);
         const sum = list => list.reduce((a, b) => a + b, 0);
-        expect(sum(parts.map(({index, gap}) => gap ?? heights[index]))).toBe(sum(heights));
+        expect(sum(parts.map(({index, gap}) => gap ?? heights[index]))).toBe(
+          sum(heights),
+        );
         expect(drawn.length).toBeLessThanOrEqual(22);
         expect(drawn.includes(kept)).toBe(kept < heights.length);
-        expect(drawn.includes(rowAt(heights, from)) || from >= sum(heights)).toBe(true);
+        expect(
+          drawn.includes(rowAt(heights, from)) || from >= sum(heights),
+        ).toBe(true);
       },
     ),
   ));

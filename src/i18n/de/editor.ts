@@ -60,7 +60,7 @@ export const editor = {
         '„{{text}}“ geht nicht: Eine Aufgabe dauert 5 Minuten bis 10 Stunden.',
       date: '„{{text}}“ ist kein einzelner kommender Tag. Wähle das Datum unten.',
     },
-    refusedTitle: 'Ohne „{{text}}“ speichern?',
+    refusedTitle: '„{{text}}“ bleibt im Titel',
     saveOnce: 'Als einzelne Aufgabe speichern',
     saveAnyway: 'So speichern',
     makeTasks: '{{count}} Aufgaben daraus machen',

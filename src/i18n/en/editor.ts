@@ -64,7 +64,7 @@ export const editor = {
       duration: '“{{text}}” does not fit: a task takes 5 minutes to 10 hours.',
       date: '“{{text}}” is not one coming day. Choose the date below.',
     },
-    refusedTitle: 'Save without “{{text}}”?',
+    refusedTitle: '“{{text}}” stays in the title',
     saveOnce: 'Save as a single task',
     saveAnyway: 'Save as it stands',
     makeTasks: 'Make {{count}} tasks',

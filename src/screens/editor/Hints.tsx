@@ -1,23 +1,29 @@
-import {useDeferredValue} from 'react';
 import {useAppSelector} from '../../queries/useStore';
 import {selectAccess} from '../../store/selectors';
+import {SlipHint} from '../insights/SlipHint';
 import {useField, type FieldProps} from './form/useField';
 import {UsualDuration} from './UsualDuration';
 
-function PremiumHints({form}: FieldProps) {
-  const title = useDeferredValue(useField(form, ({draft}) => draft.title));
-  const durationMin = useField(form, ({draft}) => draft.durationMin);
-  return (
-    <UsualDuration
-      title={title}
-      durationMin={durationMin}
-      onUse={minutes => form.change({durationMin: minutes})}
-    />
-  );
+interface HintsProps extends FieldProps {
+  done: boolean;
 }
 
-/** What the user's own history says about this plan. */
-export function Hints({form}: FieldProps) {
+/** For Premium users: what their own history says about this plan. */
+export function Hints({form, done}: HintsProps) {
   const {premium} = useAppSelector(selectAccess);
-  return premium && <PremiumHints form={form} />;
+  const prayer = useField(form, ({draft}) =>
+    !draft.later &&
+    (draft.anchorMode === 'window' || draft.anchorMode === 'offset')
+      ? draft.anchorPrayer
+      : null,
+  );
+  return (
+    premium &&
+    !done && (
+      <>
+        <UsualDuration form={form} />
+        <SlipHint prayer={prayer} />
+      </>
+    )
+  );
 }

@@ -26,7 +26,7 @@ export function OtherFields({form, task, scroll}: OtherFieldsProps) {
   return (
     <>
       <Planning form={form} opened={task} />
-      <Hints form={form} />
+      <Hints form={form} done={task?.status === 'done'} />
       <View style={styles.chips}>
         <DateChips form={form} />
         <ProjectField form={form} />

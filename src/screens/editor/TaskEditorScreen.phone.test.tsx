@@ -1,6 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {ScrollView, Text} from 'react-native';
-import {countRenders, settle, showOnPhone} from '../../components/testing/showOnPhone';
+import {
+  countRenders,
+  settle,
+  showOnPhone,
+} from '../../components/testing/showOnPhone';
 import {DAILY} from '../../model/repeat';
 import {openDrafts} from '../../services/drafts';
 import {memoryStorage, openPlanner} from '../../store/testing/openPlanner';
@@ -26,7 +30,11 @@ const FIELDS = [
   'NotesField',
 ];
 const itemsOf = length =>
-  Array.from({length}, (_, at) => ({id: `item${at}`, text: `Thing ${at}`, done: false}));
+  Array.from({length}, (_, at) => ({
+    id: `item${at}`,
+    text: `Thing ${at}`,
+    done: false,
+  }));
 
 /** Opens a new task or, given its fields, a saved one. */
 async function openEditor(fields?) {
@@ -34,11 +42,16 @@ async function openEditor(fields?) {
   const planner = await openPlanner({extend: () => ({drafts})});
   const id = fields && (await planner.addTask({title: 'Pack', ...fields}));
   const taskId = fields?.repeat ? `${id}@2027-01-06` : id;
-  await showOnPhone(planner, {TaskEditor: TaskEditorScreen, Home: () => <Text>Home</Text>}, {taskId});
+  await showOnPhone(
+    planner,
+    {TaskEditor: TaskEditorScreen, Home: () => <Text>Home</Text>},
+    {taskId},
+  );
   await settle();
 }
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const type = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
 
 /** The fields that a key draws again, once the form has been changed before. */
 async function drawnBy(label, text) {
@@ -57,7 +70,9 @@ test('a key draws its own field again, and no other', async () => {
 
 test('a key in a new title draws only the fields whose values it changes', async () => {
   await openEditor();
-  expect(await drawnBy('Title', 'Daily after Asr call mum')).toEqual(['TitleInput']);
+  expect(await drawnBy('Title', 'Daily after Asr call mum')).toEqual([
+    'TitleInput',
+  ]);
   const drawn = await drawnBy('Title', 'Call after Asr');
   expect(drawn).toContain('PrayerField');
   expect(drawn).not.toContain('NotesField');

@@ -1,23 +1,24 @@
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Chip} from '../../components/forms/Chip';
 import {Icon} from '../../components/basics/Icon';
+import {TASK_LIMITS} from '../../model/task';
 import {useUsualDuration} from '../../queries/time';
-import {useAppSelector, useFormat} from '../../queries/useStore';
-import {selectAccess} from '../../store/selectors';
+import {useFormat} from '../../queries/useStore';
 import {space} from '../../theme';
+import {useField, type FieldProps} from './form/useField';
 
-interface UsualDurationProps {
-  title: string;
-  durationMin: number;
-  onUse(minutes: number): void;
-}
-
-function Hint({title, durationMin, onUse}: UsualDurationProps) {
+/** How long tasks with this title have taken. */
+export function UsualDuration({form}: FieldProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const usual = useUsualDuration(title);
+  const title = useField(form, ({draft}) =>
+    draft.title.slice(0, TASK_LIMITS.title),
+  );
+  const durationMin = useField(form, ({draft}) => draft.durationMin);
+  const usual = useUsualDuration(useDeferredValue(title));
   if (!usual) {
     return null;
   }
@@ -33,17 +34,11 @@ function Hint({title, durationMin, onUse}: UsualDurationProps) {
           look="action"
           label={t('time.useUsual')}
           spoken={`${t('time.useUsual')}: ${duration}`}
-          onPress={() => onUse(usual.minutes)}
+          onPress={() => form.change({durationMin: usual.minutes})}
         />
       )}
     </View>
   );
-}
-
-/** For Premium users: how long tasks with this title have taken. */
-export function UsualDuration(props: UsualDurationProps) {
-  const {premium} = useAppSelector(selectAccess);
-  return premium && props.title.trim() ? <Hint {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -114,7 +114,8 @@ test('several tasks are saved in their order, and undone as one', async () => {
     title,
     repeat: title === 'A' ? DAILY : null,
   }));
-  const titles = async () => itemsOf(await app.layoutOf()).map(item => item.title);
+  const titles = async () =>
+    itemsOf(await app.layoutOf()).map(item => item.title);
   await app.dispatch(addTasks(drafts));
   expect(await titles()).toEqual(['C', 'A', 'B']);
   await app.dispatch(write(app.store.getState().toast.current.undo));

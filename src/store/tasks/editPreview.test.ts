@@ -4,7 +4,11 @@ import {layoutInput} from '../../domain/schedule/planDays';
 import {repeatOn} from '../../domain/series/pattern';
 import {applyDraft, blankDraft} from '../../domain/tasks/draft';
 import {forecastOf} from '../../domain/tasks/forecast';
-import {neighboursOf, outlookOf, surroundingsOf} from '../../domain/tasks/preview';
+import {
+  neighboursOf,
+  outlookOf,
+  surroundingsOf,
+} from '../../domain/tasks/preview';
 import {remediesFor} from '../../domain/tasks/remedies';
 import {axisOf, sceneOf, stretchFor} from '../../domain/tasks/timeline';
 import {anyDate, anyTiming} from '../../domain/testing/builders';
@@ -35,7 +39,9 @@ async function preview(app, fields, id = null) {
     outlook,
     remedies: () => remediesFor(task, outlook, around),
     steps: () =>
-      forecastOf(task, draft, context.almanac, date => layoutInput(rows, date, context)),
+      forecastOf(task, draft, context.almanac, date =>
+        layoutInput(rows, date, context),
+      ),
   };
 }
 
@@ -49,7 +55,9 @@ function finish(steps) {
 
 const placing = layout => [
   ...itemsOf(layout)
-    .map(({title, start, end, overrunMin}) => [start, end, title, overrunMin].join())
+    .map(({title, start, end, overrunMin}) =>
+      [start, end, title, overrunMin].join(),
+    )
     .sort(),
   noRoomOf(layout).length,
 ];
@@ -113,7 +121,10 @@ test('every remedy puts the task where it says, with time for every prayer', asy
         expect(saved).toMatchObject({
           start: remedy.item.start,
           noTimeFor: [],
-          ...(!outlook.item?.noTimeFor.length && {overrunMin: 0, overlap: null}),
+          ...(!outlook.item?.noTimeFor.length && {
+            overrunMin: 0,
+            overlap: null,
+          }),
         });
         expect(saved.end).toBeGreaterThan(app.services.now() - 60_000);
       }
@@ -153,12 +164,20 @@ test('an appointment that leaves no time for a prayer offers three ways out', as
 
 test.each([
   [{anchorPrayer: 'fajr'}, ['2027-01-06 12:41', '2027-01-07 06:30']],
-  [{anchorMode: 'fixed', fixedTime: '09:00'}, ['2027-01-06 12:45', '2027-01-07 09:00']],
-])('a time that has passed (%j) offers the next free one', async (fields, starts) => {
-  const {outlook, remedies} = await preview(await openPlanner(), fields);
-  expect(outlook.past).toBe(true);
-  expect(remedies().map(({date, item}) => `${date} ${clock(item.start)}`)).toEqual(starts);
-});
+  [
+    {anchorMode: 'fixed', fixedTime: '09:00'},
+    ['2027-01-06 12:45', '2027-01-07 09:00'],
+  ],
+])(
+  'a time that has passed (%j) offers the next free one',
+  async (fields, starts) => {
+    const {outlook, remedies} = await preview(await openPlanner(), fields);
+    expect(outlook.past).toBe(true);
+    expect(
+      remedies().map(({date, item}) => `${date} ${clock(item.start)}`),
+    ).toEqual(starts);
+  },
+);
 
 test('a daily task that is moved to tomorrow does not overlap itself', async () => {
   const app = await openPlanner();
@@ -167,18 +186,25 @@ test('a daily task that is moved to tomorrow does not overlap itself', async () 
   const moved = {...fields, date: '2027-01-07'};
   expect((await preview(app, moved, id)).outlook.item.overlap).toBeNull();
   await app.editTask(id, moved, 'one', DAILY);
-  expect(itemsOf(await app.layoutOf('2027-01-07'))).toMatchObject([{id, overlap: null}]);
+  expect(itemsOf(await app.layoutOf('2027-01-07'))).toMatchObject([
+    {id, overlap: null},
+  ]);
 });
 
 test('the timeline has the neighbours, the prayer’s slot and sleep', async () => {
   const app = await openPlanner();
   await app.addTask({title: 'Dishes', anchorMode: 'fixed', fixedTime: '21:30'});
-  const {outlook} = await preview(app, {anchorMode: 'fixed', fixedTime: '22:15'});
+  const {outlook} = await preview(app, {
+    anchorMode: 'fixed',
+    fixedTime: '22:15',
+  });
   const {others, sleep} = sceneOf(outlook, stretchFor(outlook));
   expect([others[0].title, clock(sleep[0].start)]).toEqual(['Dishes', '23:00']);
   expect(neighboursOf(outlook)).toEqual({before: 'Dishes'});
   const early = (await preview(app, {anchorPrayer: 'asr'})).outlook;
-  expect(sceneOf(early, stretchFor(early)).slots.map(slot => clock(slot.start))).toEqual(['13:52']);
+  expect(
+    sceneOf(early, stretchFor(early)).slots.map(slot => clock(slot.start)),
+  ).toEqual(['13:52']);
 });
 
 test('under an overrun the axis goes on past the adhan, as far as the bar', async () => {
@@ -189,7 +215,13 @@ test('under an overrun the axis goes on past the adhan, as far as the bar', asyn
   });
   const stretch = stretchFor(outlook);
   expect(stretch.end).toBe(outlook.item.end);
-  expect(axisOf(outlook, stretch, 0.25).map(mark => [mark.prayer, clock(mark.at), mark.labelled])).toEqual([
+  expect(
+    axisOf(outlook, stretch, 0.25).map(mark => [
+      mark.prayer,
+      clock(mark.at),
+      mark.labelled,
+    ]),
+  ).toEqual([
     ['dhuhr', '12:13', true],
     ['asr', '13:52', true],
     [null, '14:58', true],
@@ -197,32 +229,55 @@ test('under an overrun the axis goes on past the adhan, as far as the bar', asyn
 });
 
 describe('the forecast', () => {
-  const WALK = {title: 'Walk', date: '2027-09-01', anchorPrayer: 'asr', durationMin: 130};
+  const WALK = {
+    title: 'Walk',
+    date: '2027-09-01',
+    anchorPrayer: 'asr',
+    durationMin: 130,
+  };
 
   test('names the first day on which a series overruns', async () => {
     const app = await openPlanner();
     const fields = {...WALK, repeat: DAILY};
     const {date} = finish((await preview(app, fields)).steps()).misfit;
     await app.addTask(fields);
-    const overrunOn = async day => itemsOf(await app.layoutOf(day))[0].overrunMin;
-    expect([date.slice(0, 7), await overrunOn(addDays(date, -1))]).toEqual(['2027-11', 0]);
+    const overrunOn = async day =>
+      itemsOf(await app.layoutOf(day))[0].overrunMin;
+    expect([date.slice(0, 7), await overrunOn(addDays(date, -1))]).toEqual([
+      '2027-11',
+      0,
+    ]);
     expect(await overrunOn(date)).toBeGreaterThan(0);
   });
 
   test('looks at a rule’s own dates only, and pauses after each', async () => {
     const repeat = repeatOn('month', WALK.date);
     const {steps} = await preview(await openPlanner(), {...WALK, repeat});
-    expect(finish(steps())).toMatchObject({misfit: {date: '2027-12-01'}, pauses: 12});
+    expect(finish(steps())).toMatchObject({
+      misfit: {date: '2027-12-01'},
+      pauses: 12,
+    });
   });
 
   test('names the first day with no time for a prayer, and a length that always leaves some', async () => {
     const app = await openPlanner();
-    const shift = {...WALK, anchorMode: 'fixed', fixedTime: '15:00', durationMin: 150, repeat: DAILY};
+    const shift = {
+      ...WALK,
+      anchorMode: 'fixed',
+      fixedTime: '15:00',
+      durationMin: 150,
+      repeat: DAILY,
+    };
     const {noTime} = finish((await preview(app, shift)).steps());
     const shorter = {...shift, durationMin: noTime.longestMin};
-    expect(finish((await preview(app, shorter)).steps()).noTime).toBeUndefined();
+    expect(
+      finish((await preview(app, shorter)).steps()).noTime,
+    ).toBeUndefined();
     await app.addTask(shift);
     const lost = async day => itemsOf(await app.layoutOf(day))[0].noTimeFor;
-    expect([await lost(addDays(noTime.date, -1)), await lost(noTime.date)]).toEqual([[], [noTime.prayer]]);
+    expect([
+      await lost(addDays(noTime.date, -1)),
+      await lost(noTime.date),
+    ]).toEqual([[], [noTime.prayer]]);
   });
 });

@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {movedRepeat} from '../../../domain/series/pattern';
 import {occursOn, parseOccurrenceId} from '../../../domain/series/recurrence';
-import {changesSchedule, endsSeries} from '../../../domain/series/saveChanges';
+import {
+  changesSchedule,
+  endsSeries,
+  startTogether,
+} from '../../../domain/series/saveChanges';
 import {changesOnlyTicks} from '../../../domain/tasks/editorState';
 import {describeRepeat} from '../../../i18n/describeRepeat';
 import type {TaskDraft} from '../../../model/editorState';
@@ -26,11 +30,7 @@ export function useSaveQuestions() {
       return undefined;
     }
     const replaces =
-      draft.anchorMode !== 'window' &&
-      occursOn({...opened, date: slot}, date) &&
-      draft.fixedTime === opened.fixedTime &&
-      draft.offsetMin === opened.offsetMin &&
-      draft.anchorPrayer === opened.anchorPrayer;
+      startTogether(opened, draft) && occursOn({...opened, date: slot}, date);
     return {
       one: replaces ? t('editor.takesPlace') : undefined,
       following: t('editor.fromDate', {
