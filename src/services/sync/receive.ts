@@ -51,11 +51,12 @@ export function adopt({batch}: Merging, update: CheckedUpdate) {
     stamps[field] = stampOf(local.stamps, field);
   }
   const dirty = dirtyAmong(local, [...won, ...kept]);
+  const resend = won.some(field => !(field in dirty) && !kept.includes(field));
   if (won.includes('projectId')) {
+    // The server has yet to hear of a move, even if the planner is not synced.
     dirty.projectId ??= 0;
   }
-  const isNews = (field: string) => !(field in dirty) && !kept.includes(field);
-  batch.set(kind, {row, stamps, dirty, resend: won.some(isNews)} as StoredRow);
+  batch.set(kind, {row, stamps, dirty, resend} as StoredRow);
 }
 
 /** Changes a row, and its checklist if it is a task. */
