@@ -1,97 +1,46 @@
-// Usage: npx tsx scripts/freeze-fixtures.ts <version>
-// Writes the backup and the databases that all later releases must open. Run
-// it once for each new format; the files of a released one never change.
-import {existsSync, writeFileSync} from 'node:fs';
-import {assembleBackup, writeBackup} from '../src/domain/backup/writeBackup';
-import {
-  generateSample,
-  sampleChanges,
-} from '../src/domain/sample/generateSample';
-import {perPrayer} from '../src/model/basics';
+// Usage: npx tsx scripts/freeze-fixtures.ts
+// Writes the backup and the databases of the present format, which all later
+// releases must open. Run it once before a new format is released; the files of
+// a released one never change.
+import {appendFileSync, existsSync} from 'node:fs';
+import fc from 'fast-check';
+import {writeBackup} from '../src/domain/backup/writeBackup';
+import {generateSample} from '../src/domain/sample/generateSample';
 import {create} from '../src/model/change';
-import {loadEverything} from '../src/services/db/queries/backupQueries';
+import {KINDS} from '../src/model/entities';
+import {FORMAT_VERSION} from '../src/model/kind';
 import {openNodeDatabase} from '../src/services/db/drivers/nodeDatabase';
 import {openRepository} from '../src/services/db/engine/repository';
+import {entriesIn} from '../src/services/db/queries/backupQueries';
+import {storeSample} from '../src/services/db/storeSample';
+import {anyData} from '../src/store/backup/testing/arbitraries';
 
 const now = Date.parse('2027-01-06T12:41:00+01:00');
-const date = '2027-01-05';
-const base = `src/store/backup/fixtures/v${process.argv[2]}`;
+const base = `src/store/backup/fixtures/v${FORMAT_VERSION}`;
 const sample = generateSample({now, weeks: 2, tasks: 12});
-const [project] = sample.rows.project;
-const [task] = sample.rows.task;
-const [practice] = sample.rows.practice;
-if (!project || !task || !practice || existsSync(`${base}.json`)) {
-  throw new Error(`The sample is empty, or ${base}.json exists`);
-}
-const projectId = project.id;
-const hours = ['06:10', '12:15', '13:55', '16:10', '18:10'];
+const [generated] = fc.sample(anyData, {seed: 1, numRuns: 1});
 
-/** The kinds that the sample lacks. */
-const rarer = [
-  create('member', {
-    id: `${projectId}/u`,
-    projectId,
-    userId: 'u',
-    name: 'Owner',
-    role: 'owner',
-    joinedAt: now,
-  }),
-  create('milestone', {
-    id: 'm',
-    projectId,
-    title: 'Prüfung',
-    dueDate: date,
-    done: false,
-  }),
-  create('pastPlan', {
-    id: `${task.id}#${date}`,
-    taskId: task.id,
-    date,
-    anchorPrayer: 'asr',
-    anchorMode: 'window',
-    offsetMin: 0,
-    fixedTime: null,
-    durationMin: 30,
-  }),
-  create('savedFilter', {
-    id: 'f',
-    name: 'Open',
-    projectIds: [projectId],
-    priorities: ['high'],
-    status: 'open',
-    createdAt: now,
-  }),
-  create('pause', {id: 'p', startDate: date, endDate: date}),
-  create('badge', {
-    id: `${practice.id}/7`,
-    practiceId: practice.id,
-    threshold: 7,
-    earnedAt: now,
-  }),
-  create('mosqueDay', {
-    id: `m/${date}`,
-    mosqueId: 'm',
-    date,
-    timeZone: 'Europe/Berlin',
-    times: {date, ...perPrayer((_, at) => ({adhan: String(hours[at])}))},
-    publishedAt: now,
-  }),
-];
+/** The kinds that the sample lacks get rows that are made from their schemas. */
+const rarer = KINDS.filter(kind => sample.rows[kind].length === 0).flatMap(kind =>
+  generated[kind].map(({stamps: _stamps, ...row}) => create(kind, row)),
+);
 
 async function freeze(fullText: 'fts4' | 'fts5') {
   const db = openNodeDatabase(`${base}.${fullText}.sqlite`, fullText);
   await db.batch([['PRAGMA page_size = 1024']]);
   const repository = await openRepository(db, () => now);
-  await repository.run(({commit}) =>
-    commit([...sampleChanges(sample), ...rarer]),
-  );
-  const backup = assembleBackup(
-    await repository.read(loadEverything),
-    sample.settings,
-    now,
-  );
-  writeFileSync(`${base}.json`, writeBackup(backup));
+  await storeSample(repository, sample);
+  await repository.run(({commit}) => commit(rarer));
+  if (!existsSync(`${base}.json`)) {
+    const head = {settings: sample.settings, exportedAt: now};
+    await repository.read(read =>
+      writeBackup(head, entriesIn(read), async text => appendFileSync(`${base}.json`, text)),
+    );
+  }
   await db.close();
 }
 
+if (existsSync(`${base}.json`)) {
+  throw new Error(`${base}.json exists`);
+}
 freeze('fts4').then(() => freeze('fts5'));

@@ -1,4 +1,4 @@
-import type {BackupProblem, EntryRef} from '../domain/backup/readBackup';
+import type {BackupProblem, EntryRef} from '../domain/backup/checkEntries';
 import {MAX_BACKUP_MB} from '../model/backup';
 import {i18n} from './index';
 

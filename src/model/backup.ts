@@ -11,7 +11,8 @@ import {FORMAT_VERSION} from './kind';
 import {settingsSchema} from './settings';
 
 export const BACKUP_APP = 'prayer-day-planner';
-export const MAX_BACKUP_MB = 250;
+export const MAX_BACKUP_MB = 500;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 
 const stamps = z.object({'*': instantSchema}).catchall(instantSchema);
 
@@ -19,12 +20,11 @@ export const ENTRY_SCHEMAS = perKind<z.ZodType>(kind =>
   z.object({...FIELD_SCHEMAS[kind], stamps}),
 );
 export type BackupEntry<K extends Kind = Kind> = Row<K> & {stamps: Stamps};
-export type BackupData = {[K in Kind]: BackupEntry<K>[]};
 
 /** A setting that a backup lacks takes its default. */
 export const backupSettingsSchema = settingsSchema.partial();
 
-/** All but the entries, which are checked one by one to stop at the first. */
+/** All but the entries, which are checked one by one as they are read. */
 export const backupOutlineSchema = z.object({
   app: z.literal(BACKUP_APP),
   schemaVersion: z.int().min(1).max(FORMAT_VERSION),
@@ -37,6 +37,4 @@ export const backupOutlineSchema = z.object({
   ),
 });
 
-export type Backup = Omit<z.infer<typeof backupOutlineSchema>, 'data'> & {
-  data: BackupData;
-};
+export type BackupOutline = z.infer<typeof backupOutlineSchema>;

@@ -6,6 +6,7 @@ import {checkForLoss} from './databaseLoss';
 import {openDatabase} from './db/drivers/openDatabase';
 import type {Database} from './db/engine/database';
 import {openRepository, type Repository} from './db/engine/repository';
+import {dropIncoming} from './db/incoming';
 import {holdUntil} from './device/leaving';
 import {systemServices} from './device/system';
 import {openDrafts} from './drafts';
@@ -25,6 +26,7 @@ async function openStores(
   const databaseLoss = await checkForLoss(db, system.storage);
   const core = {...system, repository: await openRepository(db, system.now)};
   await applyStagedValues(core);
+  await dropIncoming(core.repository);
   return {core, databaseLoss};
 }
 

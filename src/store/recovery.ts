@@ -4,7 +4,7 @@ import {
   NoStorageError,
 } from '../services/db/engine/openErrors';
 import {systemServices} from '../services/device/system';
-import {rescueBackup} from './backup/collectBackup';
+import {rescueBackup} from './backup/exportBackup';
 
 export const rescue = async () =>
   rescueBackup(await openDatabase(), systemServices());

@@ -6,13 +6,14 @@ export const backup = {
     export: 'Sicherung exportieren',
     exportFirst: 'Jetzige Daten erst exportieren',
     exported: '{{name}} wurde exportiert.',
+    handedOver: '{{name}} wurde zum Teilen übergeben. Prüfe, ob die Datei am gewählten Ort liegt.',
     exportFailed:
       'Die Sicherung ließ sich nicht erstellen. Deine Daten sind unberührt. Prüfe den freien Speicher des Geräts und versuche es erneut.',
     exportFlawed:
       'Die Sicherung wurde exportiert, lässt sich so aber nicht importieren. {{cause}}',
     import: 'Sicherung importieren',
     unreadable:
-      'Die Datei ließ sich nicht lesen. Speichere sie zuerst auf diesem Gerät.',
+      'Die Datei ließ sich nicht lesen. Speichere sie zuerst auf diesem Gerät und prüfe den freien Speicher.',
     refused: 'Diese Datei lässt sich nicht importieren',
     unchanged: 'Auf diesem Gerät hat sich nichts geändert.',
     confirmTitle: 'Sicherung importieren?',

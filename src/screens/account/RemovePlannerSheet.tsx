@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
 import {useUnsentCount} from '../../queries/unsent';
 import {useAppDispatch, useServices} from '../../queries/useStore';
-import {collectBackup} from '../../store/backup/collectBackup';
+import {exportBackup} from '../../store/backup/exportBackup';
 import {ExportBackupButton} from '../backup/ExportBackupButton';
 
 interface RemovePlannerSheetProps {
@@ -36,7 +36,7 @@ export function RemovePlannerSheet({onClose}: RemovePlannerSheetProps) {
       {count ? (
         <Banner kind="warning" text={t('account.erase.unsent', {count})} />
       ) : null}
-      <ExportBackupButton collect={() => dispatch(collectBackup())} />
+      <ExportBackupButton collect={() => dispatch(exportBackup())} />
       <Button
         look="danger"
         label={t('account.erase.confirm')}

@@ -3,7 +3,7 @@ import {AppText} from '../../components/basics/AppText';
 import {ExportBackupButton} from './ExportBackupButton';
 import {Section} from '../../components/layout/Section';
 import {useAppDispatch} from '../../queries/useStore';
-import {collectBackup} from '../../store/backup/collectBackup';
+import {exportBackup} from '../../store/backup/exportBackup';
 import {ImportBackupButton} from './ImportBackupButton';
 
 export function BackupSection() {
@@ -14,7 +14,7 @@ export function BackupSection() {
       <AppText variant="small" tone="muted">
         {t('backup.about')}
       </AppText>
-      <ExportBackupButton collect={() => dispatch(collectBackup())} />
+      <ExportBackupButton collect={() => dispatch(exportBackup())} />
       <ImportBackupButton look="outlined" />
     </Section>
   );

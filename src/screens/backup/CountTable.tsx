@@ -5,7 +5,7 @@ import {useFormat} from '../../queries/useStore';
 import type {Kind} from '../../model/entities';
 import {space, themedStyles} from '../../theme';
 
-export type Counts = Record<Kind, number>;
+type Counts = Record<Kind, number>;
 
 interface CountTableProps {
   inFile: Counts;

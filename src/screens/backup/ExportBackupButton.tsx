@@ -1,16 +1,16 @@
 import {useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {checkBackup} from '../../domain/backup/readBackup';
-import {backupFileName, writeBackup} from '../../domain/backup/writeBackup';
+import {Platform} from 'react-native';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
-import type {Backup} from '../../model/backup';
+import type {BackupProblem} from '../../domain/backup/checkEntries';
+import type {BackupExport} from '../../store/backup/exportBackup';
 import {saveTextFile} from '../../services/device/files';
 import {reportError} from '../../services/errorLog';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
 
 interface ExportBackupButtonProps {
-  collect(): Promise<Backup>;
+  collect(): Promise<BackupExport>;
   label?: string;
   disabled?: boolean;
 }
@@ -28,19 +28,25 @@ export function ExportBackupButton({
   const [outcome, setOutcome] = useState<Outcome>(null);
 
   async function save(): Promise<Outcome> {
-    const backup = await collect();
-    const name = backupFileName(backup);
-    const text = writeBackup(backup);
-    if (!(await saveTextFile({name, mimeType: 'application/json', text}))) {
+    const {name, write} = await collect();
+    const found: {problem?: BackupProblem} = {};
+    const saved = await saveTextFile({
+      name,
+      mimeType: 'application/json',
+      text: async append => {
+        found.problem = await write(append);
+      },
+    });
+    const {problem} = found;
+    if (!saved) {
       return null;
     }
-    // A damaged row is better found now than when the backup is needed.
-    const {problem} = checkBackup(backup);
     if (problem) {
       const cause = describeBackupProblem(problem);
       return {kind: 'warning', text: t('backup.exportFlawed', {cause})};
     }
-    return {text: t('backup.exported', {name})};
+    // Android cannot tell whether the user saved it or left the share sheet.
+    return {text: t(Platform.OS === 'android' ? 'backup.handedOver' : 'backup.exported', {name})};
   }
 
   async function start() {

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
-import {readBackup, type BackupReading} from '../../domain/backup/readBackup';
-import {useAppDispatch} from '../../queries/useStore';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
-import {MAX_BACKUP_MB} from '../../model/backup';
-import {pickTextFile} from '../../services/device/files';
+import {MAX_BACKUP_BYTES} from '../../model/backup';
+import {useAppDispatch} from '../../queries/useStore';
+import {withPickedFile} from '../../services/device/files';
+import {textInPieces} from '../../services/device/textFile';
 import {reportError} from '../../services/errorLog';
-import {countStoredRows} from '../../store/backup/collectBackup';
-import {ImportSheet, type ImportOffer} from './ImportSheet';
+import {discardImport, prepareImport, type ImportOffer} from '../../store/backup/importBackup';
+import {ImportSheet} from './ImportSheet';
 import {RefusalSheet} from './RefusalSheet';
 
 interface ImportBackupButtonProps {
@@ -18,48 +18,42 @@ interface ImportBackupButtonProps {
 
 type Result = ImportOffer | {refusal: string} | null;
 
-export function ImportBackupButton({
-  look,
-  onImported,
-}: ImportBackupButtonProps) {
+export function ImportBackupButton({look, onImported}: ImportBackupButtonProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const [result, setResult] = useState<Result>(null);
-  const close = () => setResult(null);
 
   async function choose(): Promise<Result> {
-    const file = await pickTextFile(MAX_BACKUP_MB * 1_000_000);
-    if (file === 'cancelled') {
+    const read = await withPickedFile(MAX_BACKUP_BYTES, file => dispatch(prepareImport(textInPieces(file))));
+    if (read === 'cancelled') {
       return null;
     }
-    const {backup, problem}: BackupReading =
-      file === 'tooLarge' ? {problem: {cause: file}} : readBackup(file.text);
-    return problem
-      ? {refusal: describeBackupProblem(problem)}
-      : {backup, onDevice: await dispatch(countStoredRows())};
+    if (read === 'tooLarge') {
+      return {refusal: describeBackupProblem({cause: read})};
+    }
+    return 'problem' in read ? {refusal: describeBackupProblem(read.problem)} : read;
+  }
+
+  function failed(error: unknown): Result {
+    reportError('read a backup', error);
+    return {refusal: t('backup.unreadable')};
   }
 
   async function start() {
     setBusy(true);
-    setResult(
-      await choose().catch(error => {
-        reportError('read a backup', error);
-        return {refusal: t('backup.unreadable')};
-      }),
-    );
+    setResult(await choose().catch(failed));
     setBusy(false);
+  }
+
+  function close() {
+    setResult(null);
+    dispatch(discardImport());
   }
 
   return (
     <>
-      <Button
-        look={look}
-        icon="tray-arrow-down"
-        label={t('backup.import')}
-        busy={busy}
-        onPress={start}
-      />
+      <Button look={look} icon="tray-arrow-down" label={t('backup.import')} busy={busy} onPress={start} />
       {result &&
         ('refusal' in result ? (
           <RefusalSheet cause={result.refusal} onClose={close} />

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
@@ -11,16 +11,10 @@ import {
   useAppSelector,
   useFormat,
 } from '../../queries/useStore';
-import type {Backup} from '../../model/backup';
-import {perKind, KINDS} from '../../model/entities';
-import {collectBackup} from '../../store/backup/collectBackup';
-import {importBackup} from '../../store/backup/importBackup';
-import {CountTable, type Counts} from './CountTable';
-
-export interface ImportOffer {
-  backup: Backup;
-  onDevice: Counts;
-}
+import {KINDS} from '../../model/entities';
+import {exportBackup} from '../../store/backup/exportBackup';
+import {importBackup, type ImportOffer} from '../../store/backup/importBackup';
+import {CountTable} from './CountTable';
 
 interface ImportSheetProps extends ImportOffer {
   onImported?(): void;
@@ -39,11 +33,6 @@ export function ImportSheet({
   const dispatch = useAppDispatch();
   const signedIn = useAppSelector(state => state.account.account !== null);
   const [busy, setBusy] = useState(false);
-  const inFile = useMemo(
-    () =>
-      perKind(kind => backup.data[kind].filter(each => !each.deleted).length),
-    [backup],
-  );
   const hasData = KINDS.some(kind => onDevice[kind] > 0);
   const madeAt = t('backup.madeAt', {
     date: format.date(dateAt(backup.exportedAt, format.timeZone), 'year'),
@@ -65,7 +54,7 @@ export function ImportSheet({
       title={t('backup.confirmTitle')}
       subtitle={madeAt}
       onClose={() => busy || onClose()}>
-      <CountTable inFile={inFile} onDevice={onDevice} />
+      <CountTable inFile={backup.counts} onDevice={onDevice} />
       {hasData && <Banner kind="warning" text={t('backup.replaces')} />}
       {signedIn && (
         <AppText variant="small" tone="muted">
@@ -76,7 +65,7 @@ export function ImportSheet({
         <ExportBackupButton
           label={t('backup.exportFirst')}
           disabled={busy}
-          collect={() => dispatch(collectBackup())}
+          collect={() => dispatch(exportBackup())}
         />
       )}
       <Button

@@ -5,7 +5,7 @@ import {ExportBackupButton} from '../backup/ExportBackupButton';
 import {useAppDispatch} from '../../queries/useStore';
 import {forgetAddress} from '../../services/device/address';
 import {reportError} from '../../services/errorLog';
-import {collectBackup} from '../../store/backup/collectBackup';
+import {exportBackup} from '../../store/backup/exportBackup';
 import {LossGuard} from './LossGuard';
 import {TroublePage} from './TroublePage';
 
@@ -36,7 +36,7 @@ function WaysOut({error, onRetry}: WaysOutProps) {
           onRetry();
         }}
       />
-      <ExportBackupButton collect={() => dispatch(collectBackup())} />
+      <ExportBackupButton collect={() => dispatch(exportBackup())} />
     </TroublePage>
   );
 }

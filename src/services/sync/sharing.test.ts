@@ -253,9 +253,8 @@ describe.each([false, true])('with planner sync %s', planner => {
       await syncAll(member, owner);
       const expected = await member.all('task');
 
-      owner.afterBatch = killed ? owner.kill : undefined;
+      owner.repository.onWrite(({origin}) => killed && origin === 'replaced' && owner.kill());
       await restore();
-      owner.afterBatch = undefined;
       if (killed) {
         await owner.restart();
       }

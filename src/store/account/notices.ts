@@ -28,6 +28,7 @@ export const announce =
     await notifier.show({
       id: `assignment-${id}`,
       topic: 'assignments',
+      planner,
       title,
       body: i18n.t('sharing.assignedNotice', {name, project}),
       opens: {screen: 'TaskEditor', taskId},

@@ -1,19 +1,16 @@
 import {copyFileSync, readFileSync} from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import {readBackup} from '../../domain/backup/readBackup';
-import {writeBackup} from '../../domain/backup/writeBackup';
 import {KINDS, REGISTRY} from '../../model/entities';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
 import {scratchFile} from '../../services/db/drivers/testing/scratchFile';
 import {NewerDatabaseError} from '../../services/db/engine/openErrors';
 import {openRepository} from '../../services/db/engine/repository';
-import {loadEverything} from '../../services/db/queries/backupQueries';
 import {NEW_TASK, openDrafts} from '../../services/drafts';
 import {readSettings, storeSettings} from '../../services/storedSettings';
 import {memoryStorage, openPlanner} from '../testing/openPlanner';
-import {rescueBackup} from './collectBackup';
-import {importBackup} from './importBackup';
+import {rescueBackup} from './exportBackup';
+import {importText, loadEverything, textOf} from './testing/backupText';
 import {version1Device} from './testing/version1Device';
 
 const V1 = `${__dirname}/fixtures/v1`;
@@ -37,7 +34,7 @@ function copyOf(fullText) {
 
 async function importedFrom(backupText) {
   const planner = await openPlanner();
-  await planner.dispatch(importBackup(readBackup(backupText).backup));
+  await importText(planner, backupText);
   return planner;
 }
 
@@ -55,13 +52,13 @@ test('a version 1 backup imports whole', async () => {
   expect(planner.store.getState().settings).toMatchObject(settings);
 });
 
-test("a version 1 backup's time on a deleted task gets the task's title", () => {
+test("a version 1 backup's time on a deleted task gets the task's title", async () => {
   const json = JSON.parse(text);
   const [{taskId}] = json.data.timeEntry;
   const task = json.data.task.find(({id}) => id === taskId);
   task.deleted = true;
-  const {backup} = readBackup(JSON.stringify(json));
-  expect(backup.data.timeEntry[0].keptTitle).toBe(task.title);
+  const {read} = await importedFrom(JSON.stringify(json));
+  expect((await read(loadEverything)).timeEntry[0].keptTitle).toBe(task.title);
 });
 
 test.each(DRIVERS)(
@@ -117,8 +114,9 @@ describe.each(['fts4', 'fts5'])('a version 1 database with %s', fullText => {
       now: Date.now,
     });
     expect(await db.query('PRAGMA user_version')).toEqual([{user_version: 1}]);
-    expect(backup.data).toMatchObject(data);
-    const planner = await importedFrom(writeBackup(backup));
+    const rescued = await textOf(backup);
+    expect(JSON.parse(rescued).data).toMatchObject(data);
+    const planner = await importedFrom(rescued);
     expect(planner.store.getState().settings.method).toBe('Karachi');
   });
 });

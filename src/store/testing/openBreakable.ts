@@ -1,7 +1,7 @@
 import {i18n} from '../../i18n';
 import {createLocalBilling} from '../../services/billing/localBilling';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
-import {finishImport} from '../backup/start';
+import {applyStagedValues} from '../../services/stagedValues';
 import {loadSettings} from '../settings/settings';
 import {hideToast} from '../toast/slice';
 import {openPlanner} from './openPlanner';
@@ -94,7 +94,7 @@ export async function openBreakable() {
       }),
     async restart() {
       const next = await openPlanner({db, storage, extend});
-      await finishImport(next.store);
+      await applyStagedValues(next.services);
       await next.dispatch(loadSettings());
       return next;
     },

@@ -1,14 +1,12 @@
 import {sampleEntry} from '../../../server/testing/samples';
-import {readBackup} from '../../domain/backup/readBackup';
-import {writeBackup} from '../../domain/backup/writeBackup';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {i18n} from '../../i18n';
 import {patch} from '../../model/change';
 import {DAILY, weeklyOn} from '../../model/repeat';
 import {findTask} from '../../services/db/queries/dayQueries';
-import {collectBackup} from '../backup/collectBackup';
-import {importBackup} from '../backup/importBackup';
+import {importBackup, prepareImport} from '../backup/importBackup';
+import {exportText, inPieces} from '../backup/testing/backupText';
 import {saveReviewText} from '../review/dayReview';
 import {deleteFilter, renameFilter, saveFilter} from '../search/filters';
 import {
@@ -16,7 +14,7 @@ import {
   deleteMilestone,
   editMilestone,
 } from '../projects/milestones';
-import {keepMonth} from '../mosque/timetable';
+import {keepTable} from '../mosque/timetable';
 import {addPractice, changePractice, deletePractice} from '../practices/edit';
 import {logPractice} from '../practices/log';
 import {endPause, startPause} from '../practices/pause';
@@ -117,7 +115,7 @@ async function renaming({read}, id, scope, repeat) {
 }
 
 async function importing({dispatch}) {
-  const {backup} = readBackup(writeBackup(await dispatch(collectBackup())));
+  const {backup} = await dispatch(prepareImport(inPieces(await exportText({dispatch}))));
   await dispatch(markPrayer(TODAY, 'fajr', 'late'));
   return importBackup({
     ...backup,
@@ -242,9 +240,9 @@ describe(`when ${FAULTS.refusedKeys}`, () => {
   test('a timetable’s unpublished changes are reported as not kept', async () => {
     const app = await openBreakable();
     const draft = {[TODAY]: {'asr.iqama': '14:15'}};
-    const action = keepMonth({
+    const action = keepTable({
       mosque: MOSQUE,
-      month: '2027-01',
+      months: ['2027-01'],
       published: {},
       draft,
     });
@@ -282,7 +280,7 @@ test('a database that fills up keeps every task that it accepted, also after a r
   const tasks = await read(reader => reader.all('task'));
   expect(tasks.length).toBeGreaterThan(5);
   expect(tasks.map(task => task.id).sort()).toEqual(saved.slice(0, -1).sort());
-  expect((await dispatch(collectBackup())).data.task).toHaveLength(
+  expect(JSON.parse(await exportText({dispatch})).data.task).toHaveLength(
     tasks.length,
   );
   expect(await app.db.query('SELECT * FROM pragma_integrity_check')).toEqual([

@@ -84,9 +84,9 @@ function describe(kind: Kind) {
 const TABLES = perKind(describe);
 
 /** `seq` is a rowid that survives VACUUM. `dirty` is null once all is sent. */
-export function createTable(kind: Kind) {
+export function createTable(kind: Kind, table: string = kind) {
   const bookkeeping = Object.entries(BOOKKEEPING).map(each => each.join(' '));
-  return `CREATE TABLE ${kind} (seq INTEGER PRIMARY KEY, ${bookkeeping},
+  return `CREATE TABLE ${table} (seq INTEGER PRIMARY KEY, ${bookkeeping},
     ${TABLES[kind].declared}, UNIQUE (id))`;
 }
 
@@ -147,11 +147,12 @@ function encode(kind: Kind, stored: StoredRow): SqlValue[] {
 export function insertRows(
   kind: Kind,
   rows: readonly StoredRow[],
+  table: string = kind,
 ): Statement[] {
   const {written} = TABLES[kind];
   const tuple = `(${placeholders(written.length)})`;
   return inChunks(rows, Math.floor(MAX_PARAMS / written.length)).map(chunk => [
-    `INSERT INTO ${kind} (${written}) VALUES ${chunk.map(() => tuple)}`,
+    `INSERT INTO ${table} (${written}) VALUES ${chunk.map(() => tuple)}`,
     chunk.flatMap(stored => encode(kind, stored)),
   ]);
 }

@@ -6,6 +6,7 @@ import {
   type Kind,
   type Rows,
 } from '../../../model/entities';
+import type {Fields} from '../../../model/kind';
 import {upgradeRow} from '../../../model/upgradeRow';
 import type {Database, SqlRow, Statement} from './database';
 import {titledEntries} from './keepTitles';
@@ -37,33 +38,36 @@ function withDirtyColumn({unsent, ...raw}: SqlRow): SqlRow {
   return {...raw, dirty: JSON.stringify(dirty)};
 }
 
-async function readTable(
+/** The tables that a version wrote, under names with this prefix. */
+interface Tables {
+  version: number;
+  prefix?: string;
+}
+
+/** Goes through a kind's rows, oldest first and in the present shape. */
+export async function eachPage<K extends Kind>(
   db: Source,
-  table: string,
-  kind: Kind,
-  version: number,
+  kind: K,
+  {version, prefix = ''}: Tables,
+  onPage: (rows: StoredRow<K>[]) => Promise<void>,
 ) {
   const fields = Object.keys(FIELD_SCHEMAS[kind]);
-  const rows: StoredRow[] = [];
-  for (let after = 0, full = true; full;) {
+  function decode(raw: SqlRow) {
+    const written = decodeStored(kind, version === 1 ? withDirtyColumn(raw) : raw);
+    const stored = upgradeRow(kind, written, version);
+    return {...stored, row: pick<Fields, string>(stored.row, fields)} as StoredRow<K>;
+  }
+  let more = (await tableNames(db)).includes(prefix + kind);
+  for (let after = 0; more; ) {
     const page = await db.query(
-      `SELECT rowid AS position, * FROM ${table} WHERE rowid > ?
+      `SELECT rowid AS position, * FROM ${prefix}${kind} WHERE rowid > ?
         ORDER BY rowid LIMIT ${PAGE}`,
       [after],
     );
     after = Number(page.at(-1)?.position);
-    full = page.length === PAGE;
-    for (const raw of page) {
-      const stored = upgradeRow(
-        kind,
-        decodeStored(kind, version === 1 ? withDirtyColumn(raw) : raw),
-        version,
-      );
-      const row = pick<Record<string, unknown>, string>(stored.row, fields);
-      rows.push({...stored, row} as StoredRow);
-    }
+    more = page.length === PAGE;
+    await onPage(page.map(decode));
   }
-  return rows;
 }
 
 /** Version 1 let tracked time lose its title along with its task. */
@@ -80,15 +84,13 @@ function withTitlesKept(stored: StoredRows): StoredRows {
   return {...stored, timeEntry};
 }
 
-/**
- * Every row, oldest first and in the present shape, from the tables that a
- * version wrote under names with this prefix.
- */
 export async function readTables(db: Source, version: number, prefix = '') {
-  const tables = await tableNames(db);
   const stored = perKind<StoredRow[]>(() => []);
-  for (const kind of KINDS.filter(each => tables.includes(prefix + each))) {
-    stored[kind] = await readTable(db, prefix + kind, kind, version);
+  // An empty database, as at the first launch, has none.
+  for (const kind of version > 0 ? KINDS : []) {
+    await eachPage(db, kind, {version, prefix}, async page => {
+      stored[kind].push(...page);
+    });
   }
   const rows = stored as StoredRows;
   return version === 1 ? withTitlesKept(rows) : rows;

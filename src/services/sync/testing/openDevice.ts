@@ -1,10 +1,7 @@
 import {PASSWORD, type TestServer} from '../../../../server/testing/testServer';
 import {PROJECT, sampleTask} from '../../../../server/testing/samples';
-import {readBackup} from '../../../domain/backup/readBackup';
-import {writeBackup} from '../../../domain/backup/writeBackup';
 import {create, patch, type Change} from '../../../model/change';
-import {collectBackup} from '../../../store/backup/collectBackup';
-import {importBackup} from '../../../store/backup/importBackup';
+import {exportText, importText} from '../../../store/backup/testing/backupText';
 import {createAppStore} from '../../../store/index';
 import {memoryStorage} from '../../../store/testing/openPlanner';
 import {openNodeDatabase} from '../../db/drivers/nodeDatabase';
@@ -118,8 +115,8 @@ export async function openDevice(
     ids: async kind => (await device.all(kind)).map(row => row.id).sort(),
     /** Exports a backup, and gives a function that imports it. */
     async backUp() {
-      const text = writeBackup(await device.store.dispatch(collectBackup()));
-      return () => device.store.dispatch(importBackup(readBackup(text).backup));
+      const text = await exportText(device.store);
+      return () => importText(device.store, text);
     },
   };
   await boot();
