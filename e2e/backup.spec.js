@@ -1,4 +1,12 @@
-const {test, expect, NOON, button, openMore, reload} = require('./support/app');
+const {
+  test,
+  expect,
+  NOON,
+  button,
+  openMore,
+  reach,
+  reload,
+} = require('./support/app');
 const {
   exportBackup,
   chooseBackup,
@@ -32,7 +40,7 @@ test('acceptance 11: a backup brings tasks, logs and reviews to a fresh install'
   await button(fresh, 'Restore').click();
   await expect(fresh.getByText('Backup restored')).toBeVisible();
   await button(fresh, 'Back').click();
-  await expect(sampleTask(fresh)).toBeVisible();
+  await expect(await reach(fresh, sampleTask(fresh))).toBeVisible();
   await reload(fresh);
   await openMore(fresh, 'Settings');
   expect(JSON.parse(await exportBackup(fresh)).data).toEqual(data);
@@ -45,7 +53,10 @@ test('a refused file names its cause and changes nothing', async ({page}) => {
   const text = await exportBackup(page);
   for (const [file, cause] of [
     [text.slice(0, -100), /cut off/],
-    [text.replace('"schemaVersion": 1', '"schemaVersion": 2'), /newer version/],
+    [
+      text.replace(/"schemaVersion": \d+/, '"schemaVersion": 99'),
+      /newer version/,
+    ],
     [
       text.replace('"projectId":null', '"projectId":"x"'),
       /project that is missing/,

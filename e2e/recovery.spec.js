@@ -1,5 +1,18 @@
-const {test, expect, NOON, onboard, button, block} = require('./support/app');
-const {openSample, sampleTask} = require('./support/backup');
+const {
+  test,
+  expect,
+  NOON,
+  onboard,
+  button,
+  addTask,
+  reach,
+} = require('./support/app');
+const {
+  openSample,
+  sampleTask,
+  chooseBackup,
+  SAMPLE,
+} = require('./support/backup');
 
 test('a second tab waits, and goes on when the first closes', async ({
   page,
@@ -10,7 +23,7 @@ test('a second tab waits, and goes on when the first closes', async ({
   await second.goto('/');
   await expect(second.getByText('Open in another tab')).toBeVisible();
   await page.close();
-  await expect(sampleTask(second)).toBeVisible();
+  await expect(await reach(second, sampleTask(second))).toBeVisible();
 });
 
 test.describe('on a German device', () => {
@@ -28,7 +41,7 @@ test.describe('on a German device', () => {
     ).toBeVisible();
     await context.unrouteAll();
     await button(page, 'Erneut versuchen').click();
-    await expect(block(page, 'Isha')).toBeVisible();
+    await expect(button(page, 'Aufgabe hinzufügen')).toBeVisible();
   });
 });
 
@@ -52,7 +65,85 @@ test('a failed render offers a backup and a way to Today', async ({page}) => {
     'prayer-day-planner-2027-01-06.json',
   );
   await button(page, 'Go to Today').click();
-  await expect(block(page, 'Isha')).toBeVisible();
+  await expect(button(page, 'Add a task')).toBeVisible();
+});
+
+/** Runs a job on the database's folder, from a page that does not hold it open. */
+async function inStorage(page, job) {
+  await page.goto('/health');
+  await expect(() => page.evaluate(job)).toPass();
+  await page.goto('/');
+}
+
+test('the app opens after a first start that was cut short', async ({page}) => {
+  await inStorage(page, async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('.planner', {create: true});
+    const files = await pool.getDirectoryHandle('.opaque', {create: true});
+    await files.getFileHandle('first', {create: true});
+  });
+  await onboard(page);
+  await addTask(page, 'Buy dates');
+  await expect(
+    page.getByRole('checkbox', {name: 'Done: Buy dates'}),
+  ).toBeVisible();
+});
+
+test('a database that the browser has cleared is named, and a backup brings it back', async ({
+  page,
+}) => {
+  await onboard(page);
+  await inStorage(page, async () =>
+    (await navigator.storage.getDirectory()).removeEntry('.planner', {
+      recursive: true,
+    }),
+  );
+  await expect(page.getByText('Your planner’s data is gone')).toBeVisible();
+  await page.reload();
+  await chooseBackup(page, SAMPLE);
+  await button(page, 'Replace my data').click();
+  await expect(await reach(page, sampleTask(page))).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Add a task')).toBeVisible();
+});
+
+test('leaving waits for a tick that is not stored yet', async ({page}) => {
+  await onboard(page);
+  await addTask(page, 'Buy dates');
+  const tick = page.getByRole('checkbox', {name: 'Done: Buy dates'});
+  const isHeld = () =>
+    page.evaluate(
+      () => !dispatchEvent(new Event('beforeunload', {cancelable: true})),
+    );
+  await expect.poll(isHeld).toBe(false);
+  const heldAtOnce = await tick.evaluate(box => {
+    box.click();
+    return !dispatchEvent(new Event('beforeunload', {cancelable: true}));
+  });
+  expect(heldAtOnce).toBe(true);
+  await expect.poll(isHeld).toBe(false);
+  await page.reload();
+  await expect(await reach(page, tick)).toBeChecked();
+});
+
+test('the app keeps to its content security policy', async ({page}) => {
+  await page.addInitScript(() => {
+    window.blocked = [];
+    addEventListener('securitypolicyviolation', event =>
+      window.blocked.push(event.blockedURI),
+    );
+  });
+  await openSample(page);
+  await page
+    .addScriptTag({content: 'window.injected = true'})
+    .catch(() => undefined);
+  // zod asks once whether it may compile its schemas, and does without.
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.blocked.filter(each => each !== 'eval')),
+    )
+    .toEqual(['inline']);
+  expect(await page.evaluate(() => window.injected)).toBeUndefined();
 });
 
 test.describe('once loaded', () => {
@@ -63,6 +154,6 @@ test.describe('once loaded', () => {
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
     await page.reload();
-    await expect(sampleTask(page)).toBeVisible();
+    await expect(await reach(page, sampleTask(page))).toBeVisible();
   });
 });

@@ -1,5 +1,12 @@
-const {test, field, row, openSignIn, signUp} = require('./support/account');
-const {expect, onboard, button, block, openTab} = require('./support/app');
+const {
+  test,
+  PASSWORD,
+  field,
+  row,
+  openSignIn,
+  signUp,
+} = require('./support/account');
+const {expect, onboard, button, openTab} = require('./support/app');
 const {buyPremium} = require('./support/premium');
 
 /** Ends on the new project's page. */
@@ -108,7 +115,7 @@ test('a used link has expired, and a removed member loses the project', async ({
   await expect(button(page, 'Remove Guest')).toBeHidden();
   await expect(guest.getByRole('heading', {name: 'Iftar'})).toBeHidden();
   await guest.goto('/');
-  await expect(block(guest, 'Isha')).toBeVisible();
+  await expect(button(guest, 'Add a task')).toBeVisible();
   await expect(guest.getByText('Buy dates')).toBeHidden();
 });
 
@@ -150,6 +157,41 @@ test('someone who has never opened the app can join', async ({
   ).toBeVisible();
   await button(guest, 'Back').click();
   await expect(field(guest, 'City')).toBeVisible();
+});
+
+test('the owner revokes a link', async ({page, newDevice}) => {
+  const link = await share(page);
+  await button(page, 'Open invites').click();
+  await button(page, 'Revoke').click();
+  await expect(page.getByText('No link is waiting')).toBeVisible();
+  const guest = await newDevice();
+  await openInvite(guest, link, 'Guest');
+  await expect(guest.getByText('Invite expired')).toBeVisible();
+});
+
+test('a member keeps the project of an owner whose account is gone', async ({
+  page,
+  newDevice,
+}) => {
+  const link = await share(page);
+  const guest = await newDevice();
+  await openInvite(guest, link, 'Guest');
+  await button(guest, 'Join').click();
+  await expect(button(guest, 'Leave project')).toBeVisible();
+  await page.goto('/settings');
+  await row(page, 'Delete account').click();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Delete for good').click();
+
+  await expect(
+    guest.getByText('All of it is still on this device'),
+  ).toBeVisible();
+  await button(guest, 'Keep as my own').click();
+  await button(guest, 'Keep').click();
+  await expect(button(guest, 'Share')).toBeVisible();
+  await expect(
+    guest.getByRole('checkbox', {name: 'Done: Buy dates'}),
+  ).toBeVisible();
 });
 
 test('sharing needs Premium', async ({page}) => {

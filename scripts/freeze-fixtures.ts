@@ -21,8 +21,8 @@ const sample = generateSample({now, weeks: 2, tasks: 12});
 const [generated] = fc.sample(anyData, {seed: 1, numRuns: 1});
 
 /** The kinds that the sample lacks get rows that are made from their schemas. */
-const rarer = KINDS.filter(kind => sample.rows[kind].length === 0).flatMap(kind =>
-  generated[kind].map(({stamps: _stamps, ...row}) => create(kind, row)),
+const rarer = KINDS.filter(kind => sample.rows[kind].length === 0).flatMap(
+  kind => generated[kind].map(({stamps: _stamps, ...row}) => create(kind, row)),
 );
 
 async function freeze(fullText: 'fts4' | 'fts5') {
@@ -34,7 +34,9 @@ async function freeze(fullText: 'fts4' | 'fts5') {
   if (!existsSync(`${base}.json`)) {
     const head = {settings: sample.settings, exportedAt: now};
     await repository.read(read =>
-      writeBackup(head, entriesIn(read), async text => appendFileSync(`${base}.json`, text)),
+      writeBackup(head, entriesIn(read), async text =>
+        appendFileSync(`${base}.json`, text),
+      ),
     );
   }
   await db.close();

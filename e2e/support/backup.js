@@ -1,5 +1,5 @@
 const {readFileSync} = require('node:fs');
-const {expect, onboard, button, block, openMore} = require('./app');
+const {expect, onboard, button, openMore} = require('./app');
 
 const SAMPLE = readFileSync(
   require.resolve('../../src/store/backup/fixtures/v1.json'),
@@ -31,9 +31,9 @@ async function openSample(page) {
   await button(page, 'Replace my data').click();
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.goto('/');
-  await expect(block(page, 'Isha')).toBeVisible();
+  await expect(button(page, 'Add a task')).toBeVisible();
 }
 
 const sampleTask = page => page.getByText(SAMPLE_TASK).first();
 
-module.exports = {exportBackup, chooseBackup, openSample, sampleTask};
+module.exports = {SAMPLE, exportBackup, chooseBackup, openSample, sampleTask};

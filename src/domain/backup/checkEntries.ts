@@ -52,7 +52,11 @@ function upgraded(kind: Kind, entry: unknown, version: number) {
 function refer(kind: Kind, number: number, entry: unknown): EntryRef {
   const {title, name, text, date} = Object(entry);
   const label = title || name || text || date;
-  return {kind, number, name: typeof label === 'string' ? label.slice(0, QUOTED_LENGTH) : undefined};
+  return {
+    kind,
+    number,
+    name: typeof label === 'string' ? label.slice(0, QUOTED_LENGTH) : undefined,
+  };
 }
 
 /** Checks a backup's entries one by one, in any order of kinds. It keeps only their ids. */
@@ -65,9 +69,15 @@ export function createEntryCheck(version: number) {
     /** Gives the entry in the present format. */
     check(kind: Kind, raw: unknown): BackupEntry {
       const named = () => refer(kind, ids[kind].size + 1, raw);
-      const {data, error} = ENTRY_SCHEMAS[kind].safeParse(upgraded(kind, raw, version));
+      const {data, error} = ENTRY_SCHEMAS[kind].safeParse(
+        upgraded(kind, raw, version),
+      );
       if (error) {
-        throw new BadBackup({cause: 'badEntry', entry: named(), field: firstBadField(error) || 'id'});
+        throw new BadBackup({
+          cause: 'badEntry',
+          entry: named(),
+          field: firstBadField(error) || 'id',
+        });
       }
       const entry = data as BackupEntry;
       if (ids[kind].has(entry.id)) {
@@ -75,7 +85,12 @@ export function createEntryCheck(version: number) {
       }
       const {parent} = REGISTRY[kind];
       const key = parentKeyOf(kind, entry);
-      if (parent && key && !awaited.has(key) && !ids[parent].has(key.slice(parent.length + 1))) {
+      if (
+        parent &&
+        key &&
+        !awaited.has(key) &&
+        !ids[parent].has(key.slice(parent.length + 1))
+      ) {
         awaited.set(key, {entry: named(), parent});
       }
       ids[kind].add(entry.id);

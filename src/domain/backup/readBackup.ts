@@ -1,4 +1,9 @@
-import {BACKUP_APP, backupOutlineSchema, type BackupEntry, type BackupOutline} from '../../model/backup';
+import {
+  BACKUP_APP,
+  backupOutlineSchema,
+  type BackupEntry,
+  type BackupOutline,
+} from '../../model/backup';
 import {KINDS, REGISTRY, perKind, type Kind} from '../../model/entities';
 import {FORMAT_VERSION} from '../../model/kind';
 import {upgradeSettings} from '../../model/upgradeRow';
@@ -6,7 +11,9 @@ import {BadBackup, createEntryCheck, firstBadField} from './checkEntries';
 import {createListSplitter} from './splitLists';
 
 /** Goes through a file's text from its start, a piece at a time. */
-export type ReadText = (onText: (text: string) => Promise<void>) => Promise<void>;
+export type ReadText = (
+  onText: (text: string) => Promise<void>,
+) => Promise<void>;
 
 /** What a checked backup holds, but for its entries. */
 export interface BackupSummary extends Omit<BackupOutline, 'data'> {
@@ -24,7 +31,9 @@ function whyNotJson(head: string): BadBackup {
   if (!head.split('\0').join('').includes(`"${BACKUP_APP}"`)) {
     return new BadBackup({cause: head.trim() ? 'notBackup' : 'empty'});
   }
-  return new BadBackup({cause: head.includes(BACKUP_APP) ? 'cutOff' : 'encoding'});
+  return new BadBackup({
+    cause: head.includes(BACKUP_APP) ? 'cutOff' : 'encoding',
+  });
 }
 
 function parseOr(json: string, refusal: () => BadBackup) {
@@ -45,12 +54,15 @@ function checkOutline(json: unknown): BackupOutline {
   }
   const {data: outline, error} = backupOutlineSchema.safeParse({
     ...Object(json),
-    settings: settings && version >= 1 ? upgradeSettings(settings, version) : settings,
+    settings:
+      settings && version >= 1 ? upgradeSettings(settings, version) : settings,
   });
   if (error) {
     throw new BadBackup({cause: 'badOutline', field: firstBadField(error)});
   }
-  const missing = KINDS.find(kind => !outline.data[kind] && (REGISTRY[kind].since ?? 1) <= version);
+  const missing = KINDS.find(
+    kind => !outline.data[kind] && (REGISTRY[kind].since ?? 1) <= version,
+  );
   if (missing) {
     throw new BadBackup({cause: 'badOutline', field: `data.${missing}`});
   }
@@ -71,7 +83,9 @@ async function readOutline(read: ReadText) {
     }
   });
   // Trimming takes a byte-order mark off too.
-  const outline = checkOutline(parseOr(splitter.outline().trimStart(), () => whyNotJson(head)));
+  const outline = checkOutline(
+    parseOr(splitter.outline().trimStart(), () => whyNotJson(head)),
+  );
   if (misread) {
     throw new BadBackup({cause: 'encoding'});
   }
@@ -86,7 +100,8 @@ export async function readBackup(
   read: ReadText,
   onEntries: (kind: Kind, entries: BackupEntry[]) => Promise<void>,
 ): Promise<BackupSummary> {
-  const {app, schemaVersion, exportedAt, settings, absent} = await readOutline(read);
+  const {app, schemaVersion, exportedAt, settings, absent} =
+    await readOutline(read);
   const {check, checkParents} = createEntryCheck(schemaVersion);
   const counts = perKind(() => 0);
   const splitter = createListSplitter();
@@ -96,7 +111,10 @@ export async function readBackup(
       if (!kind) {
         throw new BadBackup({cause: 'cutOff'});
       }
-      const page: unknown[] = parseOr(json, () => new BadBackup({cause: 'cutOff'}));
+      const page: unknown[] = parseOr(
+        json,
+        () => new BadBackup({cause: 'cutOff'}),
+      );
       const entries = page.map(raw => check(kind, raw));
       counts[kind] += entries.filter(entry => !entry.deleted).length;
       await onEntries(kind, entries);

@@ -9,6 +9,7 @@ export function slotHolders<Task extends Row<'task'>>(tasks: readonly Task[]) {
   const rules = tasks.filter(task => !task.deleted && isRule(task));
   const series = new Set(rules.map(rule => rule.seriesId ?? rule.id));
   return tasks.filter(
-    ({id, deleted}) => deleted && series.has(parseOccurrenceId(id)?.seriesId ?? ''),
+    ({id, deleted}) =>
+      deleted && series.has(parseOccurrenceId(id)?.seriesId ?? ''),
   );
 }

@@ -28,7 +28,9 @@ export function createListSplitter() {
   let isFirstPage = true;
 
   const keyBefore = (at: number) =>
-    (outline.slice(-KEY_LENGTH) + rest.slice(0, at)).slice(-KEY_LENGTH).match(LAST_KEY)?.[1];
+    (outline.slice(-KEY_LENGTH) + rest.slice(0, at))
+      .slice(-KEY_LENGTH)
+      .match(LAST_KEY)?.[1];
 
   function take(length: number) {
     const taken = rest.slice(0, length);
@@ -62,7 +64,12 @@ export function createListSplitter() {
         depth += mark === '{' || mark === '[' ? 1 : -1;
         if (list === undefined && mark === '{' && depth === LIST_DEPTH - 1) {
           inData = keyBefore(at) === 'data';
-        } else if (list === undefined && mark === '[' && depth === LIST_DEPTH && inData) {
+        } else if (
+          list === undefined &&
+          mark === '[' &&
+          depth === LIST_DEPTH &&
+          inData
+        ) {
           [list, isFirstPage] = [keyBefore(at) ?? '', true];
           outline += take(scanned);
         } else if (list !== undefined && depth === LIST_DEPTH) {
@@ -74,7 +81,9 @@ export function createListSplitter() {
           inData = false;
         }
       }
-      return list !== undefined && entriesEnd > 0 ? [...pages, takePage(list, entriesEnd)] : pages;
+      return list !== undefined && entriesEnd > 0
+        ? [...pages, takePage(list, entriesEnd)]
+        : pages;
     },
     /** How many characters it holds. */
     held: () => outline.length + rest.length,

@@ -1,14 +1,27 @@
-import {BACKUP_APP, MAX_BACKUP_BYTES, type BackupEntry, type BackupOutline} from '../../model/backup';
+import {
+  BACKUP_APP,
+  MAX_BACKUP_BYTES,
+  type BackupEntry,
+  type BackupOutline,
+} from '../../model/backup';
 import {KINDS, type Kind} from '../../model/entities';
 import {FORMAT_VERSION} from '../../model/kind';
 import {dateAt} from '../time/zones';
-import {createEntryCheck, parentKeyOf, type BackupProblem, type BadBackup} from './checkEntries';
+import {
+  createEntryCheck,
+  parentKeyOf,
+  type BackupProblem,
+  type BadBackup,
+} from './checkEntries';
 import {mayHoldSlots, slotHolders} from './slots';
 
 export type BackupHead = Pick<BackupOutline, 'exportedAt' | 'settings'>;
 
 /** Goes through a kind's stored rows, a page at a time. */
-type ReadEntries = (kind: Kind, onPage: (entries: BackupEntry[]) => Promise<void>) => Promise<void>;
+type ReadEntries = (
+  kind: Kind,
+  onPage: (entries: BackupEntry[]) => Promise<void>,
+) => Promise<void>;
 
 export function backupFileName({exportedAt, settings}: BackupHead): string {
   const date = dateAt(exportedAt, settings.place?.timeZone ?? 'UTC');
@@ -31,7 +44,8 @@ async function writeList(
   needed: Set<string>,
   write: (entries: BackupEntry[]) => Promise<void>,
 ) {
-  const isKept = (entry: BackupEntry) => !entry.deleted || needed.has(`${kind}/${entry.id}`);
+  const isKept = (entry: BackupEntry) =>
+    !entry.deleted || needed.has(`${kind}/${entry.id}`);
   const undecided: BackupEntry<'task'>[] = [];
   await read(kind, entries => {
     const tasks = kind === 'task' ? (entries as BackupEntry<'task'>[]) : [];
@@ -79,15 +93,24 @@ export async function writeBackup(
     return `\n${JSON.stringify(entry)}`;
   }
 
-  const head = {app: BACKUP_APP, schemaVersion: FORMAT_VERSION, exportedAt, settings};
-  const lines = Object.entries(head).map(([key, value]) => `"${key}": ${JSON.stringify(value)},\n`);
+  const head = {
+    app: BACKUP_APP,
+    schemaVersion: FORMAT_VERSION,
+    exportedAt,
+    settings,
+  };
+  const lines = Object.entries(head).map(
+    ([key, value]) => `"${key}": ${JSON.stringify(value)},\n`,
+  );
   await write(`{\n${lines.join('')}"data": {`);
   for (const [index, kind] of [...KINDS].reverse().entries()) {
     await write(`${index > 0 ? ',' : ''}\n"${kind}": [`);
     let comma = '';
     await writeList(kind, read, needed, async entries => {
       if (entries.length > 0) {
-        await write(comma + entries.map(entry => lineOf(kind, entry)).join(','));
+        await write(
+          comma + entries.map(entry => lineOf(kind, entry)).join(','),
+        );
         comma = ',';
       }
     });

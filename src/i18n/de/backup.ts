@@ -6,7 +6,8 @@ export const backup = {
     export: 'Sicherung exportieren',
     exportFirst: 'Jetzige Daten erst exportieren',
     exported: '{{name}} wurde exportiert.',
-    handedOver: '{{name}} wurde zum Teilen übergeben. Prüfe, ob die Datei am gewählten Ort liegt.',
+    handedOver:
+      '{{name}} wurde zum Teilen übergeben. Prüfe, ob die Datei am gewählten Ort liegt.',
     exportFailed:
       'Die Sicherung ließ sich nicht erstellen. Deine Daten sind unberührt. Prüfe den freien Speicher des Geräts und versuche es erneut.',
     exportFlawed:

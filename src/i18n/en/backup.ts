@@ -6,13 +6,15 @@ export const backup = {
     export: 'Export a backup',
     exportFirst: 'Export the current data first',
     exported: 'Exported {{name}}.',
-    handedOver: '{{name}} was handed to the share sheet. Check that it is where you saved it.',
+    handedOver:
+      '{{name}} was handed to the share sheet. Check that it is where you saved it.',
     exportFailed:
       'The backup could not be made. Your data is untouched. Check that the device has free storage, and try again.',
     exportFlawed:
       'The backup was exported, but it cannot be imported as it is. {{cause}}',
     import: 'Import a backup',
-    unreadable: 'The file could not be read. Save it to this device first, and check that there is free storage.',
+    unreadable:
+      'The file could not be read. Save it to this device first, and check that there is free storage.',
     refused: 'This file cannot be imported',
     unchanged: 'Nothing on this device has changed.',
     confirmTitle: 'Import this backup?',

@@ -46,7 +46,12 @@ export function ExportBackupButton({
       return {kind: 'warning', text: t('backup.exportFlawed', {cause})};
     }
     // Android cannot tell whether the user saved it or left the share sheet.
-    return {text: t(Platform.OS === 'android' ? 'backup.handedOver' : 'backup.exported', {name})};
+    return {
+      text: t(
+        Platform.OS === 'android' ? 'backup.handedOver' : 'backup.exported',
+        {name},
+      ),
+    };
   }
 
   async function start() {

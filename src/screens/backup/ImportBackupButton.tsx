@@ -7,7 +7,11 @@ import {useAppDispatch} from '../../queries/useStore';
 import {withPickedFile} from '../../services/device/files';
 import {textInPieces} from '../../services/device/textFile';
 import {reportError} from '../../services/errorLog';
-import {discardImport, prepareImport, type ImportOffer} from '../../store/backup/importBackup';
+import {
+  discardImport,
+  prepareImport,
+  type ImportOffer,
+} from '../../store/backup/importBackup';
 import {ImportSheet} from './ImportSheet';
 import {RefusalSheet} from './RefusalSheet';
 
@@ -18,21 +22,28 @@ interface ImportBackupButtonProps {
 
 type Result = ImportOffer | {refusal: string} | null;
 
-export function ImportBackupButton({look, onImported}: ImportBackupButtonProps) {
+export function ImportBackupButton({
+  look,
+  onImported,
+}: ImportBackupButtonProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const [result, setResult] = useState<Result>(null);
 
   async function choose(): Promise<Result> {
-    const read = await withPickedFile(MAX_BACKUP_BYTES, file => dispatch(prepareImport(textInPieces(file))));
+    const read = await withPickedFile(MAX_BACKUP_BYTES, file =>
+      dispatch(prepareImport(textInPieces(file))),
+    );
     if (read === 'cancelled') {
       return null;
     }
     if (read === 'tooLarge') {
       return {refusal: describeBackupProblem({cause: read})};
     }
-    return 'problem' in read ? {refusal: describeBackupProblem(read.problem)} : read;
+    return 'problem' in read
+      ? {refusal: describeBackupProblem(read.problem)}
+      : read;
   }
 
   function failed(error: unknown): Result {
@@ -53,7 +64,13 @@ export function ImportBackupButton({look, onImported}: ImportBackupButtonProps) 
 
   return (
     <>
-      <Button look={look} icon="tray-arrow-down" label={t('backup.import')} busy={busy} onPress={start} />
+      <Button
+        look={look}
+        icon="tray-arrow-down"
+        label={t('backup.import')}
+        busy={busy}
+        onPress={start}
+      />
       {result &&
         ('refusal' in result ? (
           <RefusalSheet cause={result.refusal} onClose={close} />

@@ -3,19 +3,32 @@ import {SENT_KINDS} from '../../model/api/sync';
 import type {BackupEntry} from '../../model/backup';
 import {FORMAT_VERSION} from '../../model/kind';
 import {KINDS, type Kind} from '../../model/entities';
-import {MAX_PARAMS, inChunks, placeholders, type Statement} from './engine/database';
+import {
+  MAX_PARAMS,
+  inChunks,
+  placeholders,
+  type Statement,
+} from './engine/database';
 import {titledEntries} from './engine/keepTitles';
 import type {Reader} from './engine/reader';
 import type {Repository} from './engine/repository';
 import {indexTasks} from './engine/searchIndex';
-import {createTable, decodeStored, insertRows, updateRow, type StoredRow} from './engine/tables';
+import {
+  createTable,
+  decodeStored,
+  insertRows,
+  updateRow,
+  type StoredRow,
+} from './engine/tables';
 import {EMPTY_TABLES, eachPage, tableNames} from './engine/wholeTables';
 
 /** A backup's rows wait in tables of their own, until the user confirms the import. */
 const PREFIX = 'incoming_';
 const TABLES = {version: FORMAT_VERSION, prefix: PREFIX};
 
-const DROP = KINDS.map((kind): Statement => [`DROP TABLE IF EXISTS ${PREFIX}${kind}`]);
+const DROP = KINDS.map((kind): Statement => [
+  `DROP TABLE IF EXISTS ${PREFIX}${kind}`,
+]);
 
 const store = (repository: Repository, statements: Statement[]) =>
   repository.run(({merge}) => merge([], statements));
@@ -30,9 +43,17 @@ export const beginIncoming = (repository: Repository) =>
   ]);
 
 /** Rows wait to be sent with their old stamps, which outrank no later edit. */
-export function addIncoming(repository: Repository, kind: Kind, entries: BackupEntry[]) {
+export function addIncoming(
+  repository: Repository,
+  kind: Kind,
+  entries: BackupEntry[],
+) {
   const isSent = SENT_KINDS.includes(kind);
-  const rows = entries.map(row => ({row, stamps: row.stamps, resend: isSent && !row.deleted}));
+  const rows = entries.map(row => ({
+    row,
+    stamps: row.stamps,
+    resend: isSent && !row.deleted,
+  }));
   return store(repository, insertRows(kind, rows, PREFIX + kind));
 }
 
@@ -43,7 +64,11 @@ export async function dropIncoming(repository: Repository) {
   }
 }
 
-async function childrenOf<K extends Kind>(read: Reader, kind: K, tasks: StoredRow<'task'>[]) {
+async function childrenOf<K extends Kind>(
+  read: Reader,
+  kind: K,
+  tasks: StoredRow<'task'>[],
+) {
   const pages = inChunks(tasks, MAX_PARAMS).map(chunk =>
     read.query(
       `SELECT * FROM ${PREFIX}${kind} WHERE taskId IN (${placeholders(chunk.length)}) ORDER BY seq`,
@@ -55,7 +80,9 @@ async function childrenOf<K extends Kind>(read: Reader, kind: K, tasks: StoredRo
 
 /** The only tombstones that are sent are those that hold a slot in a private series. */
 async function sendSlots(read: Reader, tasks: StoredRow<'task'>[]) {
-  const projects = await read.query(`SELECT id FROM ${PREFIX}project WHERE shared = 1`);
+  const projects = await read.query(
+    `SELECT id FROM ${PREFIX}project WHERE shared = 1`,
+  );
   const shared = new Set(projects.map(({id}) => id));
   const slots = new Set(slotHolders(tasks.map(({row}) => row)));
   return tasks
@@ -65,13 +92,20 @@ async function sendSlots(read: Reader, tasks: StoredRow<'task'>[]) {
 
 /** One batch that puts the waiting rows in place of all rows, and makes sync start afresh. */
 export async function takeIncoming(read: Reader): Promise<Statement[]> {
-  const rowsOf = <K extends Kind>(stored: StoredRow<K>[]) => stored.map(({row}) => row);
+  const rowsOf = <K extends Kind>(stored: StoredRow<K>[]) =>
+    stored.map(({row}) => row);
   const none = {task: [], checklistItem: [], dayReview: []};
   const documents: Statement[] = [];
   const rare: StoredRow<'task'>[] = [];
   await eachPage(read, 'task', TABLES, async tasks => {
     const items = await childrenOf(read, 'checklistItem', tasks);
-    documents.push(...indexTasks({...none, task: rowsOf(tasks), checklistItem: rowsOf(items)}));
+    documents.push(
+      ...indexTasks({
+        ...none,
+        task: rowsOf(tasks),
+        checklistItem: rowsOf(items),
+      }),
+    );
     rare.push(...tasks.filter(({row}) => mayHoldSlots(row)));
   });
   await eachPage(read, 'dayReview', TABLES, async reviews => {
@@ -79,11 +113,16 @@ export async function takeIncoming(read: Reader): Promise<Statement[]> {
   });
   // Version 1 let tracked time lose its title along with its task.
   const deleted = rare.filter(({row}) => row.deleted);
-  const titled = titledEntries(await childrenOf(read, 'timeEntry', deleted), deleted);
+  const titled = titledEntries(
+    await childrenOf(read, 'timeEntry', deleted),
+    deleted,
+  );
   return [
     ["DELETE FROM meta WHERE key LIKE 'sync.%'"],
     ...EMPTY_TABLES,
-    ...KINDS.map((kind): Statement => [`INSERT INTO ${kind} SELECT * FROM ${PREFIX}${kind}`]),
+    ...KINDS.map((kind): Statement => [
+      `INSERT INTO ${kind} SELECT * FROM ${PREFIX}${kind}`,
+    ]),
     ...(await sendSlots(read, rare)),
     ...titled.map(entry => updateRow('timeEntry', entry)),
     ...documents,

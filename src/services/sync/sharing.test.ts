@@ -253,7 +253,9 @@ describe.each([false, true])('with planner sync %s', planner => {
       await syncAll(member, owner);
       const expected = await member.all('task');
 
-      owner.repository.onWrite(({origin}) => killed && origin === 'replaced' && owner.kill());
+      owner.repository.onWrite(
+        ({origin}) => killed && origin === 'replaced' && owner.kill(),
+      );
       await restore();
       if (killed) {
         await owner.restart();

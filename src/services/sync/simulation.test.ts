@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import {serverText, syncAll} from './testing/openDevice';
-import {USERS, act, anyAction, createWorld, maySee, signIn, sortOf} from './testing/simulation';
+import {
+  USERS,
+  act,
+  anyAction,
+  createWorld,
+  maySee,
+  signIn,
+  sortOf,
+} from './testing/simulation';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 10);
 
@@ -41,8 +49,11 @@ async function check(world, memberSyncsPlanner) {
   expect(await view(tablet)).toEqual(await view(fresh.owner));
   // Without planner sync, private rows are on the one device alone.
   const own = (await member.all('task')).filter(task => !task.projectId);
-  const isSynced = task => memberSyncsPlanner || !own.some(each => each.id === task.id);
-  expect(await view(member, isSynced)).toEqual(await view(fresh.member, isSynced));
+  const isSynced = task =>
+    memberSyncsPlanner || !own.some(each => each.id === task.id);
+  expect(await view(member, isSynced)).toEqual(
+    await view(fresh.member, isSynced),
+  );
   const isKept = task => sortOf(task.id) === 'kept';
   expect(await view(member, isKept)).toEqual(await view(phone, isKept));
 
@@ -55,10 +66,15 @@ async function check(world, memberSyncsPlanner) {
   }
 
   for (const [user, device] of Object.entries(fresh)) {
-    world.leaks.push(...(await device.ids('task')).filter(id => !maySee(user, id)));
+    world.leaks.push(
+      ...(await device.ids('task')).filter(id => !maySee(user, id)),
+    );
   }
   expect(world.leaks).toEqual([]);
-  const stored = await serverText(world.server, `%${member.state.account.userId}`);
+  const stored = await serverText(
+    world.server,
+    `%${member.state.account.userId}`,
+  );
   expect(memberSyncsPlanner || stored === '').toBe(true);
   expect(world.devices.map(({state}) => state.sync.pending)).toEqual([0, 0, 0]);
 }

@@ -22,7 +22,13 @@ import {openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
 import {exportBackup, rescueBackup} from './exportBackup';
 import {importBackup, prepareImport} from './importBackup';
-import {exportText, importText, inPieces, loadEverything, textOf} from './testing/backupText';
+import {
+  exportText,
+  importText,
+  inPieces,
+  loadEverything,
+  textOf,
+} from './testing/backupText';
 import {anyData, anySettings} from './testing/arbitraries';
 
 const problemOf = (text, pieceLength) =>
@@ -70,17 +76,28 @@ describe.each(DRIVERS)('on %s', (_name, open) => {
           ]),
         );
         const text = await textOf({
-          write: append => from.read(read => writeBackup({settings, exportedAt: 1}, entriesIn(read), append)),
+          write: append =>
+            from.read(read =>
+              writeBackup({settings, exportedAt: 1}, entriesIn(read), append),
+            ),
         });
         expect(await importText(to, text, 97)).toBe(true);
         const restored = await to.read(loadEverything);
         // Time on a deleted task takes that task's title as it is imported.
         const untitled = ({timeEntry, ...rest}) => ({
           ...rest,
-          timeEntry: timeEntry.map(entry => ({...entry, keptTitle: null, stamps: entry.stamps['*']})),
+          timeEntry: timeEntry.map(entry => ({
+            ...entry,
+            keptTitle: null,
+            stamps: entry.stamps['*'],
+          })),
         });
         expect(untitled(restored)).toEqual(untitled(JSON.parse(text).data));
-        KINDS.forEach(kind => expect(live(untitled(restored)[kind])).toEqual(live(untitled(data)[kind])));
+        KINDS.forEach(kind =>
+          expect(live(untitled(restored)[kind])).toEqual(
+            live(untitled(data)[kind]),
+          ),
+        );
         expect(to.store.getState().settings).toEqual(settings);
       }),
       {numRuns: 25},
@@ -126,7 +143,9 @@ describe('every export imports', () => {
     planner.resumeAt('2027-01-06T12:00:00Z');
     const fresh = await openPlanner();
     await importText(fresh, await exportText(planner));
-    expect(await fresh.read(read => read.all('prayerLog'))).toMatchObject([{date: '1969-12-31'}]);
+    expect(await fresh.read(read => read.all('prayerLog'))).toMatchObject([
+      {date: '1969-12-31'},
+    ]);
   });
 
   test('because a write that an import would refuse is refused', async () => {
@@ -231,17 +250,28 @@ describe('reading a file', () => {
   };
 
   const sorted = (_key, value) =>
-    value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
+    value?.constructor === Object
+      ? Object.fromEntries(Object.entries(value).sort())
+      : value;
 
   test.each([
-    ['a byte-order mark and CRLF', () => `\ufeff${text.replace(/\n/g, '\r\n')}`],
+    [
+      'a byte-order mark and CRLF',
+      () => `\ufeff${text.replace(/\n/g, '\r\n')}`,
+    ],
     ['one line', () => JSON.stringify(JSON.parse(text))],
-    ['sorted keys, which put the version last,', () => JSON.stringify(JSON.parse(text), sorted, 2)],
+    [
+      'sorted keys, which put the version last,',
+      () => JSON.stringify(JSON.parse(text), sorted, 2),
+    ],
   ])('a file with %s imports the same', async (_name, file) => {
     const planner = await openPlanner();
     await importText(planner, file(), 7);
     const {data, settings} = JSON.parse(text);
-    expect(JSON.parse(await exportText(planner))).toMatchObject({data, settings});
+    expect(JSON.parse(await exportText(planner))).toMatchObject({
+      data,
+      settings,
+    });
   });
 
   test.each([
@@ -268,7 +298,9 @@ describe('reading a file', () => {
     const planner = await openPlanner();
     const tables = () => planner.db.query('SELECT name FROM sqlite_master');
     const before = await tables();
-    const {problem} = await planner.dispatch(prepareImport(inPieces(file(), 1_000_000)));
+    const {problem} = await planner.dispatch(
+      prepareImport(inPieces(file(), 1_000_000)),
+    );
     expect(await tables()).toEqual(before);
     await i18n.changeLanguage('de');
     const german = describeBackupProblem(problem);
@@ -286,28 +318,56 @@ describe('reading a file', () => {
 
 test('a file is checked and stored as it is read, never whole', async () => {
   const planner = await openPlanner();
-  const pauses = Array.from({length: 3000}, (_, at) => ({id: `p${at}`, startDate: '2027-01-01', endDate: null}));
+  const pauses = Array.from({length: 3000}, (_, at) => ({
+    id: `p${at}`,
+    startDate: '2027-01-01',
+    endDate: null,
+  }));
   await planner.dispatch(write(pauses.map(pause => create('pause', pause))));
   const pieces = [];
-  await (await planner.dispatch(exportBackup())).write(async piece => pieces.push(piece));
+  await (
+    await planner.dispatch(exportBackup())
+  ).write(async piece => pieces.push(piece));
   const text = pieces.join('');
-  expect(Math.max(...pieces.map(piece => piece.length))).toBeLessThan(text.length / 2);
+  expect(Math.max(...pieces.map(piece => piece.length))).toBeLessThan(
+    text.length / 2,
+  );
   const pages = [];
-  await readBackup(inPieces(text, 10_000), async (_kind, entries) => pages.push(entries.length));
+  await readBackup(inPieces(text, 10_000), async (_kind, entries) =>
+    pages.push(entries.length),
+  );
   expect(Math.max(...pages)).toBeLessThan(200);
 });
 
 test('an export past the limit of an import says so', async () => {
   jest.resetModules();
-  jest.doMock('../../model/backup', () => ({...jest.requireActual('../../model/backup'), MAX_BACKUP_BYTES: 1_000_000}));
+  jest.doMock('../../model/backup', () => ({
+    ...jest.requireActual('../../model/backup'),
+    MAX_BACKUP_BYTES: 1_000_000,
+  }));
   const limited = require('../../domain/backup/writeBackup');
   const plan = '🌙'.repeat(REVIEW_TEXT_LIMIT / 2);
-  const review = id => ({id, date: '2027-01-06', grateful: plan, plan, deleted: false, stamps: {'*': 1}});
+  const review = id => ({
+    id,
+    date: '2027-01-06',
+    grateful: plan,
+    plan,
+    deleted: false,
+    stamps: {'*': 1},
+  });
   const exportOf = count =>
     limited.writeBackup(
       {settings: {}, exportedAt: 1},
-      async (kind, onPage) => onPage(kind === 'dayReview' ? Array.from({length: count}, (_, at) => review(`${at}`)) : []),
+      async (kind, onPage) =>
+        onPage(
+          kind === 'dayReview'
+            ? Array.from({length: count}, (_, at) => review(`${at}`))
+            : [],
+        ),
       async () => undefined,
     );
-  expect([await exportOf(12), await exportOf(13)]).toEqual([undefined, {cause: 'tooLarge'}]);
+  expect([await exportOf(12), await exportOf(13)]).toEqual([
+    undefined,
+    {cause: 'tooLarge'},
+  ]);
 });

@@ -24,12 +24,15 @@ export const exportBackup =
     const head = {settings: getState().settings, exportedAt: now()};
     return {
       name: backupFileName(head),
-      write: append => repository.read(read => writeBackup(head, entriesIn(read), append)),
+      write: append =>
+        repository.read(read => writeBackup(head, entriesIn(read), append)),
     };
   };
 
 async function storedSettings(read: Reader, storage: KeyValueStore) {
-  const text = (await stagedValue(read, SETTINGS_KEY)) ?? (await storage.getItem(SETTINGS_KEY));
+  const text =
+    (await stagedValue(read, SETTINGS_KEY)) ??
+    (await storage.getItem(SETTINGS_KEY));
   return backupSettingsSchema.parse(decodeSettings(text));
 }
 
@@ -47,5 +50,8 @@ export async function rescueBackup(
     return {};
   });
   const head = {settings, exportedAt: now()};
-  return {name: backupFileName(head), write: append => writeBackup(head, entriesIn(read), append)};
+  return {
+    name: backupFileName(head),
+    write: append => writeBackup(head, entriesIn(read), append),
+  };
 }

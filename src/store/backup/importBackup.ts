@@ -1,8 +1,17 @@
 import {BadBackup, type BackupProblem} from '../../domain/backup/checkEntries';
-import {readBackup, type BackupSummary, type ReadText} from '../../domain/backup/readBackup';
+import {
+  readBackup,
+  type BackupSummary,
+  type ReadText,
+} from '../../domain/backup/readBackup';
 import {i18n} from '../../i18n';
 import type {Kind} from '../../model/entities';
-import {addIncoming, beginIncoming, dropIncoming, takeIncoming} from '../../services/db/incoming';
+import {
+  addIncoming,
+  beginIncoming,
+  dropIncoming,
+  takeIncoming,
+} from '../../services/db/incoming';
 import {countRows} from '../../services/db/queries/backupQueries';
 import {reportError} from '../../services/errorLog';
 import {applyStagedValues, stageValue} from '../../services/stagedValues';
@@ -21,7 +30,9 @@ export interface ImportOffer {
 export const discardImport =
   (): AppThunk<Promise<void>> =>
   (_dispatch, _getState, {repository}) =>
-    dropIncoming(repository).catch(error => reportError('discard an import', error));
+    dropIncoming(repository).catch(error =>
+      reportError('discard an import', error),
+    );
 
 /** Checks a whole file and holds its rows ready. The planner does not change. */
 export const prepareImport =
@@ -29,7 +40,9 @@ export const prepareImport =
   async (dispatch, _getState, {repository}) => {
     try {
       await beginIncoming(repository);
-      const backup = await readBackup(read, (kind, entries) => addIncoming(repository, kind, entries));
+      const backup = await readBackup(read, (kind, entries) =>
+        addIncoming(repository, kind, entries),
+      );
       return {backup, onDevice: await repository.read(countRows)};
     } catch (error) {
       await dispatch(discardImport());
@@ -49,7 +62,10 @@ export const importBackup =
   async (dispatch, _getState, services) => {
     try {
       await services.repository.run(async ({read, replace}) =>
-        replace([...(await takeIncoming(read)), stageValue(SETTINGS_KEY, encodeSettings(settings))]),
+        replace([
+          ...(await takeIncoming(read)),
+          stageValue(SETTINGS_KEY, encodeSettings(settings)),
+        ]),
       );
     } catch (error) {
       reportError('import', error);

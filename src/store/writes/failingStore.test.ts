@@ -115,7 +115,9 @@ async function renaming({read}, id, scope, repeat) {
 }
 
 async function importing({dispatch}) {
-  const {backup} = await dispatch(prepareImport(inPieces(await exportText({dispatch}))));
+  const {backup} = await dispatch(
+    prepareImport(inPieces(await exportText({dispatch}))),
+  );
   await dispatch(markPrayer(TODAY, 'fajr', 'late'));
   return importBackup({
     ...backup,

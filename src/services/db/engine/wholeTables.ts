@@ -53,12 +53,18 @@ export async function eachPage<K extends Kind>(
 ) {
   const fields = Object.keys(FIELD_SCHEMAS[kind]);
   function decode(raw: SqlRow) {
-    const written = decodeStored(kind, version === 1 ? withDirtyColumn(raw) : raw);
+    const written = decodeStored(
+      kind,
+      version === 1 ? withDirtyColumn(raw) : raw,
+    );
     const stored = upgradeRow(kind, written, version);
-    return {...stored, row: pick<Fields, string>(stored.row, fields)} as StoredRow<K>;
+    return {
+      ...stored,
+      row: pick<Fields, string>(stored.row, fields),
+    } as StoredRow<K>;
   }
   let more = (await tableNames(db)).includes(prefix + kind);
-  for (let after = 0; more; ) {
+  for (let after = 0; more;) {
     const page = await db.query(
       `SELECT rowid AS position, * FROM ${prefix}${kind} WHERE rowid > ?
         ORDER BY rowid LIMIT ${PAGE}`,

@@ -26,7 +26,8 @@ const PLACES = {
 export const sortOf = id => id.match(/^[a-z]+/)[0];
 
 export const maySee = (user, id) =>
-  sortOf(id) === user || (user !== 'guest' && ['kept', 'loose'].includes(sortOf(id)));
+  sortOf(id) === user ||
+  (user !== 'guest' && ['kept', 'loose'].includes(sortOf(id)));
 
 /** Two devices of the owner's, and a member of two of the three projects. */
 export async function createWorld(memberSyncsPlanner) {
@@ -57,12 +58,18 @@ export async function createWorld(memberSyncsPlanner) {
   await syncAll(...devices);
   devices.forEach((device, at) => {
     device.line.rewriteReply = json => {
-      const ids = json.match(/(?<="id":")(kept|loose|owner|member|guest)\d+/g) ?? [];
+      const ids =
+        json.match(/(?<="id":")(kept|loose|owner|member|guest)\d+/g) ?? [];
       world.leaks.push(...ids.filter(id => !maySee(world.users[at], id)));
       return json;
     };
   });
-  return Object.assign(world, {server, devices, open, restore: await server.backUp()});
+  return Object.assign(world, {
+    server,
+    devices,
+    open,
+    restore: await server.backUp(),
+  });
 }
 
 export async function signIn(world, at, user) {
@@ -81,7 +88,8 @@ function promise({world}, kind, id, fields) {
 
 async function add(turn) {
   const {device, user, step, pick, choose} = turn;
-  const sorts = user === 'guest' ? [user] : ['kept', 'loose', 'kept', 'loose', user];
+  const sorts =
+    user === 'guest' ? [user] : ['kept', 'loose', 'kept', 'loose', user];
   const sort = sorts[pick % sorts.length];
   const places = PLACES[sort].filter(id => id !== 'r' || user === 'owner');
   await device.addTask(sort + step, {projectId: choose(places)});
@@ -113,7 +121,8 @@ const ACTIONS = {
   add,
   edit,
   sync: turn => sync(turn),
-  contest: ({device, task, step}) => device.edit(task.id, {durationMin: 5 + (step % 500)}),
+  contest: ({device, task, step}) =>
+    device.edit(task.id, {durationMin: 5 + (step % 500)}),
   async move({device, user, task, choose}) {
     const sort = sortOf(task.id);
     // The app lets a member move no shared task, so only a loose one tries.
@@ -129,9 +138,11 @@ const ACTIONS = {
   },
   async tickItem({device, choose}) {
     const item = choose(await device.all('checklistItem'));
-    await (item && device.write(patch('checklistItem', item.id, {done: !item.done})));
+    await (item &&
+      device.write(patch('checklistItem', item.id, {done: !item.done})));
   },
-  delete: ({device, task}) => sortOf(task.id) === 'loose' && device.write(remove('task', task.id)),
+  delete: ({device, task}) =>
+    sortOf(task.id) === 'loose' && device.write(remove('task', task.id)),
   skew: ({device, choose}) => (device.skewMs = choose(SKEWS)),
   editInFlight: turn => sync(turn, () => edit(turn)),
   async kill(turn) {
@@ -157,7 +168,14 @@ const ACTIONS = {
 
 export const anyAction = fc.record({
   device: fc.nat(2),
-  type: fc.constantFrom(...Object.keys(ACTIONS), 'edit', 'move', 'sync', 'sync', 'sync'),
+  type: fc.constantFrom(
+    ...Object.keys(ACTIONS),
+    'edit',
+    'move',
+    'sync',
+    'sync',
+    'sync',
+  ),
   pick: fc.nat(1000),
   choice: fc.nat(1000),
 });
@@ -170,5 +188,14 @@ export async function act(world, {device: at, type, pick, choice}, step) {
   world.clock += pick % 3 ? choice : 0;
   const task = tasks[pick % tasks.length];
   const choose = list => list[choice % list.length];
-  await ACTIONS[task ? type : 'add']({world, device, at, user, task, step, pick, choose});
+  await ACTIONS[task ? type : 'add']({
+    world,
+    device,
+    at,
+    user,
+    task,
+    step,
+    pick,
+    choose,
+  });
 }

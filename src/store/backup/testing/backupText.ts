@@ -9,7 +9,8 @@ export async function textOf({write}) {
   return text;
 }
 
-export const exportText = async ({dispatch}) => textOf(await dispatch(exportBackup()));
+export const exportText = async ({dispatch}) =>
+  textOf(await dispatch(exportBackup()));
 
 /** Hands a text over in pieces that end anywhere, as a file's do. */
 export const inPieces =
@@ -21,7 +22,9 @@ export const inPieces =
   };
 
 export async function importText({dispatch}, text, pieceLength) {
-  const {backup, problem} = await dispatch(prepareImport(inPieces(text, pieceLength)));
+  const {backup, problem} = await dispatch(
+    prepareImport(inPieces(text, pieceLength)),
+  );
   if (problem) {
     throw new Error(JSON.stringify(problem));
   }
