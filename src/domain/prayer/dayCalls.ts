@@ -138,6 +138,11 @@ function withCongregations(
   return {...day, calls, jumuah};
 }
 
+const adhansOnly = (day: DayCalls): DayCalls => ({
+  ...day,
+  calls: perPrayer(prayer => ({...day.calls[prayer], jamaa: null, iqama: null})),
+});
+
 /** A fixed iqama can fall outside its prayer as the seasons move the adhan. */
 function withoutMisfits(day: DayCalls): DayCalls {
   const {fajr, dhuhr, asr, maghrib, isha} = day.calls;
@@ -182,7 +187,7 @@ export function callsUnder(
     const {timeZone} = own.place;
     const day = withAdhans(given, sheet.get(date), 'own');
     const times = applyRules(asTimetableDay(date, day, timeZone));
-    const ruled = withCongregations(day, {times, timeZone});
+    const ruled = withCongregations(adhansOnly(day), {times, timeZone});
     return withoutMisfits(withCongregations(ruled, sheet.get(date)));
   };
 }

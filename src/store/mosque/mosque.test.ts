@@ -143,9 +143,10 @@ describe('the cache', () => {
 
   test("the user's own iqama comes before the mosque's", async () => {
     const phone = await follower();
-    await phone.dispatch(saveOwnTimes({...NO_RULES, asr: '+25'}));
+    await phone.dispatch(saveOwnTimes({...NO_RULES, asr: '+25', fajr: 'none'}));
     const day = await phone.dayOn('2027-01-08');
     expect([day.source, asrDelay(day)]).toEqual(['mosque', 25]);
+    expect(day.windows.fajr.iqama).toBeNull();
     expect(day.windows.isha.iqama).not.toBeNull();
   });
 
