@@ -32,7 +32,7 @@ const withAsrIqama = minutes =>
 async function device(client = server.client(), options = {}) {
   const planner = await openPlanner({
     ...options,
-    extend: () => ({api: client.api}),
+    extend: () => ({api: client.api, lull: async () => undefined}),
   });
   async function dayOn(date) {
     await planner.read(async () => undefined);

@@ -1,7 +1,7 @@
 import {DAY, HOUR} from '../../time/dates';
 
 /** An event from its lines, parted by " | ". */
-export const eventOf = lines =>
+const eventOf = lines =>
   ['BEGIN:VEVENT', ...lines.split(' | '), 'END:VEVENT'].join('\r\n');
 
 export const calendarOf = (events, head = []) =>
