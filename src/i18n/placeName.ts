@@ -1,4 +1,4 @@
-import labels from '../assets/cityLabels.json';
+import labels from './cityLabels.json';
 import {LOCALES, type Locale} from '../model/basics';
 import type {Place} from '../model/settings';
 import {i18n} from './index';

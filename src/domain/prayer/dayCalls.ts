@@ -140,7 +140,11 @@ function withCongregations(
 
 const adhansOnly = (day: DayCalls): DayCalls => ({
   ...day,
-  calls: perPrayer(prayer => ({...day.calls[prayer], jamaa: null, iqama: null})),
+  calls: perPrayer(prayer => ({
+    ...day.calls[prayer],
+    jamaa: null,
+    iqama: null,
+  })),
 });
 
 /** A fixed iqama can fall outside its prayer as the seasons move the adhan. */

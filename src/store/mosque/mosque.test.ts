@@ -114,6 +114,9 @@ describe('the cache', () => {
     let notices = [];
     phone.services.notifier = {
       permission: async () => ({status: 'granted', exact: true}),
+      capacity: 50,
+      list: async () => ({waiting: [], shown: []}),
+      withdraw: async () => undefined,
       schedule: async given => (notices = given),
     };
     startReminders(phone.store);

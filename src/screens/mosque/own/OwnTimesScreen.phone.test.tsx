@@ -4,6 +4,9 @@ import {selectAlmanac} from '../../../store/selectors';
 import {openPlanner} from '../../../store/testing/openPlanner';
 import {OwnTimesScreen} from './OwnTimesScreen';
 
+jest.mock('../../../services/device/location', () => ({}));
+jest.mock('../../../services/device/files', () => ({}));
+
 async function press(name) {
   fireEvent.press(screen.getByRole('button', {name}));
   await settle();
