@@ -36,3 +36,11 @@ test.each([
 ])('"%s" counts once, on leaving the field', (text, props, value) => {
   expect(typeAndLeave(text, props)).toEqual([value]);
 });
+
+test('a typed number counts when its screen closes with the keyboard still open', () => {
+  const onChange = jest.fn();
+  render(<Stepper label="Value" value={1} onChange={onChange} {...MINUTES} />);
+  fireEvent.changeText(screen.getByLabelText('Value'), '20');
+  screen.unmount();
+  expect(onChange.mock.calls).toEqual([[20]]);
+});

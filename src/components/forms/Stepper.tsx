@@ -1,4 +1,10 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
 import {TOUCH, radius, sora, themedStyles} from '../../theme';
@@ -84,6 +90,10 @@ export function Stepper({
       setTyped(null);
     }
   }
+
+  // On a phone, a tap that closes the sheet or the screen does not blur the field.
+  const commitOnLeaving = useEffectEvent(commit);
+  useEffect(() => () => commitOnLeaving(), []);
 
   function stepTo(steps: number) {
     setTyped(null);

@@ -37,7 +37,7 @@ export const METHOD_ANGLES: Record<
   Karachi: {fajr: 18, isha: 18},
 };
 export const MAKKAH_ISHA_MIN = 90;
-export const MAKKAH_RAMADAN_ISHA_MIN = 120;
+const MAKKAH_RAMADAN_ISHA_MIN = 120;
 const HORIZON = -0.8333 * DEGREE;
 /** How far the sun must clear the horizon for a day or a night to count. */
 const CLEARANCE = 0.3 * DEGREE;

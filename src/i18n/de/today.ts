@@ -67,7 +67,6 @@ export const today = {
     findRoom: '{{title}} ins nächste freie Zeitfenster verschieben',
     checklist: 'Checkliste von {{title}}: {{done}} von {{total}} erledigt',
     lastNight: 'Dein Plan von gestern Abend',
-    showAll: 'Mehr anzeigen',
     firstTask:
       'Tippe neben einem Gebet auf +, um danach eine Aufgabe zu planen.',
     doNow: 'Jetzt anfangen',

@@ -65,7 +65,6 @@ export const today = {
     findRoom: 'Move {{title}} to the next window with room',
     checklist: 'Checklist of {{title}}: {{done}} of {{total}} done',
     lastNight: 'Last night’s plan',
-    showAll: 'Show more',
     firstTask: 'Tap + beside a prayer to plan a task after it.',
     doNow: 'Do now',
     moveToTomorrow: 'Move to tomorrow',

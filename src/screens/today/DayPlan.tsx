@@ -8,7 +8,7 @@ import {useDayName} from '../../hooks/useDayName';
 import type {IsoDate} from '../../model/basics';
 import {AddButton} from './AddButton';
 import {DayEnd} from './DayEnd';
-import {CLOSED_VIEW, DayViewContext, reduceDayView} from './dayView';
+import {NOTHING_OPEN, OpenPartsContext, reduceOpenParts} from './openParts';
 import type {Entry} from './entries';
 import {DayHeader} from './header/DayHeader';
 import {SlimBar} from './header/SlimBar';
@@ -33,7 +33,7 @@ const renderEntry = (entry: Entry) => <EntryRow entry={entry} />;
 
 export function DayPlan({date, context, onDate}: DayPlanProps) {
   const dayName = useDayName();
-  const [view, changeView] = useReducer(reduceDayView, CLOSED_VIEW);
+  const [view, openPart] = useReducer(reduceOpenParts, NOTHING_OPEN);
   const [scrolled, setScrolled] = useState(false);
   const {live, input, layout, entries, newest, isToday, isEmpty, behind, slot} =
     useDayPlan(date, context, view);
@@ -45,7 +45,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
   const day = context.almanac(date);
 
   return (
-    <DayViewContext value={changeView}>
+    <OpenPartsContext value={openPart}>
       <View style={styles.plan}>
         <Swipe onStep={direction => onDate(addDays(date, direction))}>
           <List
@@ -95,7 +95,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
       {view.sheet && input && layout && (
         <DaySheets sheet={view.sheet} input={input} layout={layout} />
       )}
-    </DayViewContext>
+    </OpenPartsContext>
   );
 }
 

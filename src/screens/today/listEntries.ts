@@ -19,10 +19,10 @@ import {
   type Prayer,
 } from '../../model/basics';
 import type {Project} from '../../model/project';
-import type {DayView} from './dayView';
+import type {OpenParts} from './openParts';
 import type {Entry, Group, TaskEntry} from './entries';
 
-export interface DayScene extends Pick<DayView, 'unfolded' | 'expanded'> {
+export interface DayScene extends Pick<OpenParts, 'unfolded' | 'expanded'> {
   layout: DayLayout;
   rows: DayRows;
   restored: readonly TaskView[];

@@ -16,7 +16,7 @@ import {useRestoredTasks, useRowsAround} from '../../queries/day';
 import {useProjects} from '../../queries/projects';
 import {useAppSelector} from '../../queries/useStore';
 import {selectNow, selectToday} from '../../store/selectors';
-import type {DayView} from './dayView';
+import type {OpenParts} from './openParts';
 import {listEntries} from './listEntries';
 
 function newestTask(layout: DayLayout): Task | undefined {
@@ -44,7 +44,7 @@ function unmarkedSlot({day, blocks}: DayLayout, rows: DayRows, now: Instant) {
 export function useDayPlan(
   date: IsoDate,
   context: PlanContext,
-  {unfolded, expanded}: DayView,
+  {unfolded, expanded}: OpenParts,
 ) {
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {useBacklogCounts} from '../../../queries/day';
-import {useChangeView, type DaySheet} from '../dayView';
+import {useOpenPart, type DaySheet} from '../openParts';
 
 interface PlanChipsProps {
   /** Whether a task is overdue or has no room. */
@@ -10,9 +10,9 @@ interface PlanChipsProps {
 
 export function PlanChips({behind}: PlanChipsProps) {
   const {t} = useTranslation();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const {carried = 0, later = 0} = useBacklogCounts().data ?? {};
-  const show = (sheet: DaySheet) => changeView({type: 'sheet', sheet});
+  const show = (sheet: DaySheet) => openPart({type: 'sheet', sheet});
   return (
     <ChipRow>
       {carried > 0 && (

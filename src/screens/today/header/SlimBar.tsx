@@ -4,7 +4,7 @@ import {AppText} from '../../../components/basics/AppText';
 import {Touch} from '../../../components/basics/Touch';
 import type {Almanac} from '../../../domain/prayer/prayerDay';
 import {TOUCH, space, themedStyles} from '../../../theme';
-import {useChangeView} from '../dayView';
+import {useOpenPart} from '../openParts';
 import {Countdown} from './Countdown';
 
 interface SlimBarProps {
@@ -21,7 +21,7 @@ export const SLIM_BAR_HEIGHT = TOUCH;
 export function SlimBar({almanac, dayName, behind, onPress}: SlimBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   return (
     <View style={styles.bar}>
       <Touch
@@ -37,7 +37,7 @@ export function SlimBar({almanac, dayName, behind, onPress}: SlimBarProps) {
       ) : null}
       {behind && (
         <Touch
-          onPress={() => changeView({type: 'sheet', sheet: {name: 'replan'}})}>
+          onPress={() => openPart({type: 'sheet', sheet: {name: 'replan'}})}>
           <AppText
             variant="smallStrong"
             tone="onHero"

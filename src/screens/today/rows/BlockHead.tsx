@@ -11,7 +11,7 @@ import {useCompact} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useFormat} from '../../../queries/useStore';
 import {TOUCH, space} from '../../../theme';
-import {useChangeView} from '../dayView';
+import {useOpenPart} from '../openParts';
 import type {HeadEntry} from '../entries';
 import {useBlockFacts} from './useBlockFacts';
 
@@ -24,7 +24,7 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
   const compact = useCompact();
   const {fontScale} = useWindowDimensions();
   const navigation = useAppNavigation();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const {day, prayer, mark, noTime, folded, foldKey} = entry;
   const window = day.windows[prayer];
   const name = usePrayerName()(window);
@@ -87,7 +87,7 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
         {...words}
         aria-expanded={folded === null ? undefined : !folded}
         onPress={() =>
-          changeView(
+          openPart(
             folded === null
               ? {type: 'sheet', sheet: {name: 'findTime', prayer}}
               : {type: 'unfolded', key: foldKey, open: folded},

@@ -5,14 +5,14 @@ import {useRowStyles} from '../../../components/lists/PlanRow';
 import {RowWords} from '../../../components/lists/RowWords';
 import {useFormat} from '../../../queries/useStore';
 import {TOUCH} from '../../../theme';
-import {useChangeView} from '../dayView';
+import {useOpenPart} from '../openParts';
 import type {EventEntry} from '../entries';
 
 export function EventRow({entry}: {entry: EventEntry}) {
   const {t} = useTranslation();
   const format = useFormat();
   const rowStyles = useRowStyles();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const {event, timeZone, beganBefore} = entry;
   const detail = [
     t('today.workCalendar'),
@@ -28,9 +28,7 @@ export function EventRow({entry}: {entry: EventEntry}) {
         detail={detail.filter(Boolean).join(' · ')}
         warning={entry.warning}
         grave={entry.grave}
-        onPress={() =>
-          changeView({type: 'sheet', sheet: {name: 'event', event}})
-        }
+        onPress={() => openPart({type: 'sheet', sheet: {name: 'event', event}})}
       />
       <View style={styles.icon}>
         <Icon name="calendar-blank-outline" tone="muted" />

@@ -7,7 +7,7 @@ import {useRecentHistory, useTimingWords} from '../../../queries/practices';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {logPractice} from '../../../store/practices/log';
 import {usePalette} from '../../../theme';
-import {useChangeView} from '../dayView';
+import {useOpenPart} from '../openParts';
 import type {PracticeEntry} from '../entries';
 
 export function PracticeRow({entry}: {entry: PracticeEntry}) {
@@ -16,7 +16,7 @@ export function PracticeRow({entry}: {entry: PracticeEntry}) {
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const timingWords = useTimingWords();
   const {practice, dueDate, state, foldKey} = entry;
   const history = useRecentHistory(practice.id).data;
@@ -30,7 +30,7 @@ export function PracticeRow({entry}: {entry: PracticeEntry}) {
 
   function toggle(id: string, kept: boolean) {
     if (foldKey) {
-      changeView({type: 'unfolded', key: foldKey, open: true});
+      openPart({type: 'unfolded', key: foldKey, open: true});
     }
     return dispatch(logPractice(id, dueDate, kept));
   }

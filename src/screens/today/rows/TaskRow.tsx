@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {moveToNextRoom, replanForToday} from '../../../store/tasks/replan';
 import {tickTask, untickTask} from '../../../store/tasks/status';
-import {useChangeView} from '../dayView';
+import {useOpenPart} from '../openParts';
 import type {TaskEntry} from '../entries';
 
 interface TaskRowProps {
@@ -21,12 +21,12 @@ function ChecklistToggle({
   entry: {id, title, steps, stepsDone, expanded},
 }: TaskRowProps) {
   const {t} = useTranslation();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   return (
     <Touch
       aria-label={t('today.checklist', {title, done: stepsDone, total: steps})}
       aria-expanded={expanded}
-      onPress={() => changeView({type: 'expanded', key: id, open: !expanded})}
+      onPress={() => openPart({type: 'expanded', key: id, open: !expanded})}
       style={styles.toggle}>
       <AppText
         variant="caption"
@@ -62,7 +62,7 @@ export function TaskRow({entry}: TaskRowProps) {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const {
     id,
     start,
@@ -88,7 +88,7 @@ export function TaskRow({entry}: TaskRowProps) {
 
   function toggle(_id: string, ticked: boolean) {
     if (foldKey) {
-      changeView({type: 'unfolded', key: foldKey, open: true});
+      openPart({type: 'unfolded', key: foldKey, open: true});
     }
     return dispatch(
       ticked ? tickTask(id, fromDate ? {} : {planned}) : untickTask(id),
@@ -116,7 +116,7 @@ export function TaskRow({entry}: TaskRowProps) {
         fromDate
           ? undefined
           : taskId =>
-              changeView({type: 'sheet', sheet: {name: 'options', taskId}})
+              openPart({type: 'sheet', sheet: {name: 'options', taskId}})
       }
       onToggle={toggle}
     />

@@ -19,7 +19,7 @@ import {useAppDispatch} from '../../../queries/useStore';
 import {moveToLater, moveToTomorrow} from '../../../store/tasks/move';
 import {replanForToday} from '../../../store/tasks/replan';
 import {space} from '../../../theme';
-import {useChangeView, type BacklogName} from '../dayView';
+import {useOpenPart, type BacklogName} from '../openParts';
 
 interface BacklogSheetProps {
   list: BacklogName;
@@ -36,7 +36,7 @@ const MOVES = {
 export function BacklogSheet({list, onClose}: BacklogSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const dayName = useDayName();
   const compact = useCompact();
   const taskRow = useTaskRows();
@@ -92,9 +92,7 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
     <>
       <Button
         label={t('backlog.fitAll')}
-        onPress={() =>
-          changeView({type: 'sheet', sheet: {name: 'replan', list}})
-        }
+        onPress={() => openPart({type: 'sheet', sheet: {name: 'replan', list}})}
       />
       <View style={styles.pair}>
         {forAll(t('backlog.allTomorrow'), moveToTomorrow)}

@@ -1,6 +1,6 @@
 import type {DayLayout, LayoutInput} from '../../../domain/schedule/dayLayout';
 import {EventSheet} from '../../workCalendar/EventSheet';
-import {useChangeView, type DaySheet} from '../dayView';
+import {useOpenPart, type DaySheet} from '../openParts';
 import {BacklogSheet} from './BacklogSheet';
 import {FindTimeSheet} from './FindTimeSheet';
 import {ReplanSheet} from './ReplanSheet';
@@ -13,8 +13,8 @@ interface DaySheetsProps {
 }
 
 export function DaySheets({sheet, input, layout}: DaySheetsProps) {
-  const changeView = useChangeView();
-  const onClose = () => changeView({type: 'sheet', sheet: null});
+  const openPart = useOpenPart();
+  const onClose = () => openPart({type: 'sheet', sheet: null});
   const day = {input, layout, onClose};
   switch (sheet.name) {
     case 'options':

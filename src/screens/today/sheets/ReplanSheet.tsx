@@ -17,7 +17,7 @@ import {
 import {selectNow} from '../../../store/selectors';
 import {moveToLater} from '../../../store/tasks/move';
 import {replan} from '../../../store/tasks/replan';
-import type {BacklogName} from '../dayView';
+import type {BacklogName} from '../openParts';
 import {ReplanRow, type ReplanRowProps} from './ReplanRow';
 
 interface ReplanSheetProps {

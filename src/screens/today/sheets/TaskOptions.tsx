@@ -15,7 +15,7 @@ import {selectNow, selectToday} from '../../../store/selectors';
 import {moveTask, moveToLater, skipOccurrence} from '../../../store/tasks/move';
 import {doNow} from '../../../store/tasks/replan';
 import {TimerOption} from '../../time/TimerOption';
-import {useChangeView} from '../dayView';
+import {useOpenPart} from '../openParts';
 
 interface TaskOptionsProps {
   taskId: string;
@@ -33,7 +33,7 @@ export function TaskOptions({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const changeView = useChangeView();
+  const openPart = useOpenPart();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const task = input.tasks.find(view => view.task.id === taskId)?.task;
@@ -88,7 +88,7 @@ export function TaskOptions({
               'mosque',
               t('today.findTimeFor', {prayer: t(`prayer.${blocked}`)}),
               () =>
-                changeView({
+                openPart({
                   type: 'sheet',
                   sheet: {name: 'findTime', prayer: blocked},
                 }),

@@ -13,7 +13,7 @@ export type DaySheet =
   | {name: 'replan'; list?: BacklogName};
 
 /** What the user has opened on Today. Rows unmount out of sight, so it is kept above them. */
-export interface DayView {
+export interface OpenParts {
   sheet: DaySheet | null;
   /** The past blocks that show their rows, by `<date>/<prayer>`. */
   unfolded: readonly string[];
@@ -21,13 +21,20 @@ export interface DayView {
   expanded: readonly string[];
 }
 
-type DayViewAction =
+type OpenPartsAction =
   | {type: 'sheet'; sheet: DaySheet | null}
   | {type: 'unfolded' | 'expanded'; key: string; open: boolean};
 
-export const CLOSED_VIEW: DayView = {sheet: null, unfolded: [], expanded: []};
+export const NOTHING_OPEN: OpenParts = {
+  sheet: null,
+  unfolded: [],
+  expanded: [],
+};
 
-export function reduceDayView(view: DayView, action: DayViewAction): DayView {
+export function reduceOpenParts(
+  view: OpenParts,
+  action: OpenPartsAction,
+): OpenParts {
   if (action.type === 'sheet') {
     return {...view, sheet: action.sheet};
   }
@@ -43,6 +50,8 @@ export function reduceDayView(view: DayView, action: DayViewAction): DayView {
   };
 }
 
-export const DayViewContext = createContext<Dispatch<DayViewAction>>(() => {});
+export const OpenPartsContext = createContext<Dispatch<OpenPartsAction>>(
+  () => {},
+);
 
-export const useChangeView = () => useContext(DayViewContext);
+export const useOpenPart = () => useContext(OpenPartsContext);
