@@ -27,6 +27,7 @@ const LINE = 13;
 const LETTER_WIDTH = 6.4;
 /** From this width on, a block has room for its time as well. */
 const ROOMY = 70;
+const NARROW = 40;
 const SMALL_TEXT = {allowFontScaling: false, variant: 'caption'} as const;
 
 const placeOf = ({start, lane, lanes}: Span & Lane) => [
@@ -61,8 +62,20 @@ export function ItemBlock({
   const color = isEvent ? palette.heading : inkOn(ground);
   const width = columnWidth / lanes;
   const height = heightOf(end - start) - 1;
-  const lines = Math.max(1, Math.floor((height - 2) / LINE));
-  const showsTime = width >= ROOMY && lines > 2;
+  // A narrow block reads downwards, like the spine of a book.
+  const turned = width < NARROW && height > width;
+  const [along, across] = turned ? [height, width] : [width, height];
+  const lines = Math.max(1, Math.floor((across - 2) / LINE));
+  const showsTime = along >= ROOMY && lines > 2;
+  const spine = {
+    position: 'absolute',
+    width: height - 4,
+    height: width - 2,
+    left: (width - height) / 2 + 1,
+    top: (height - width) / 2 + 1,
+    justifyContent: 'center',
+    transform: [{rotate: '90deg'}],
+  } as const;
   const [from, to] = [item.start, item.end].map(at =>
     format.time(at, timeZone),
   );
@@ -89,28 +102,33 @@ export function ItemBlock({
           {height, backgroundColor: ground},
           isEvent && [styles.outlined, {borderColor: palette.outline}],
         ]}>
-        <AppText
-          {...SMALL_TEXT}
-          android_hyphenationFrequency="normal"
-          numberOfLines={showsTime ? lines - 1 : lines}
-          style={[styles.text, styles.title, {color}]}>
-          {(done || grave) && (
-            <Icon
-              name={done ? 'check-bold' : 'alert-circle'}
-              size={10}
-              color={color}
-            />
-          )}
-          {withSoftHyphens(item.title, Math.floor((width - 6) / LETTER_WIDTH))}
-        </AppText>
-        {showsTime && (
+        <View style={turned && spine}>
           <AppText
             {...SMALL_TEXT}
-            numberOfLines={1}
-            style={[styles.text, {color}]}>
-            {from}
+            android_hyphenationFrequency="normal"
+            numberOfLines={showsTime ? lines - 1 : lines}
+            style={[styles.text, styles.title, {color}]}>
+            {(done || grave) && (
+              <Icon
+                name={done ? 'check-bold' : 'alert-circle'}
+                size={10}
+                color={color}
+              />
+            )}
+            {withSoftHyphens(
+              item.title,
+              Math.floor((along - 6) / LETTER_WIDTH),
+            )}
           </AppText>
-        )}
+          {showsTime && (
+            <AppText
+              {...SMALL_TEXT}
+              numberOfLines={1}
+              style={[styles.text, {color}]}>
+              {from}
+            </AppText>
+          )}
+        </View>
       </Touch>
     </View>
   );

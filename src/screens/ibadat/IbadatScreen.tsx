@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {IconButton} from '../../components/basics/IconButton';
@@ -13,6 +13,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePractices, useTimingWords} from '../../queries/practices';
 import type {Practice} from '../../model/worship';
 import {space} from '../../theme';
+import {WEEK_WIDTH} from './DayMark';
 import {PauseBanner, PauseRow} from './PauseControls';
 import {PauseList} from './PauseList';
 import {PracticeCard} from './PracticeCard';
@@ -48,6 +49,7 @@ const renderPractice = (item: PracticeItem) =>
 export function IbadatScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {width} = useWindowDimensions();
   const live = usePractices();
   const practices = live.data ?? [];
   const stopped = practices.filter(practice => !practice.active);
@@ -119,6 +121,7 @@ export function IbadatScreen() {
         renderItem={renderPractice}
         rowHeight={140}
         gap={space.md}
+        inset={Math.min(space.md, (width - WEEK_WIDTH) / 2)}
         header={header}
         footer={footer}
       />

@@ -26,7 +26,7 @@ import type {Practice} from '../../model/worship';
 import {logPractice} from '../../store/practices/log';
 import {selectToday} from '../../store/selectors';
 import {space} from '../../theme';
-import {DayMark, WEEK_WIDTH} from './DayMark';
+import {DayMark} from './DayMark';
 
 interface PracticeCardProps {
   practice: Practice;
@@ -120,9 +120,6 @@ export function PracticeCard({practice}: PracticeCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    width: '100%',
-    minWidth: WEEK_WIDTH,
-    alignSelf: 'center',
     gap: space.xs,
     paddingHorizontal: 0,
     paddingVertical: space.ms,

@@ -91,7 +91,7 @@ const readRange: Rule['read'] = (groups, scene) => {
 };
 
 export const CLOCK_RANGES: Family = {
-  cue: /\d.*\d|\b(?:from|von|between|zwischen) /,
+  cue: /\d.*\d|noon|midday|\b(?:from|von|between|zwischen) /,
   rules: [
     rule(
       re`(${AT}|von |between |zwischen )?(halb )?${CLOCK}( ?- ?| (?:to|until|till?|bis|and|und|or|oder|&) (?:at |um )?)(halb )?${CLOCK}(?! ?${TIME_UNIT}\b)`,

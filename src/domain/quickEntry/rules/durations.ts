@@ -40,7 +40,7 @@ const FOR = oneOf(`for fue?r lasting (?:it_)?(?:should_|will_)?takes? duration:?
 const hasOtherSense = endsIn(re`in within every each by to of than under over
   after before at the a an my first last next only per or and alle nach vor um
   auf von bis als unter ue?ber die der das ein eine[nm]? ersten letzten oder und
-  binnen`);
+  binnen for`);
 const isAboutMetres = mentions(re`swim run sprint dash buy order cable rope
   schwimmen laufen kaufen bestellen \w*kabel`);
 
@@ -50,7 +50,7 @@ export const DURATIONS: Family = {
     cued(
       /for|fue?r|last|take|duration|dauer/,
       rule(
-        `${FOR} ${ROUGHLY}(${LENGTH})(?: lang| long)?`,
+        `${FOR} ${ROUGHLY}(${LENGTH})(?! of )(?: lang| long)?`,
         ([length = ''], {after}) =>
           // "For 2 hour workshop" describes a thing, not the task.
           lasting(

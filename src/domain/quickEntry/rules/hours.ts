@@ -8,7 +8,7 @@ export const HALF_DAY = 12 * 60;
 
 export const AT = `(?:${oneOf(`at_around at_about at so_um so_gegen um_ca\\.? um gegen
   ab around from start(?:ing|s)_at`)} |@ ?)`;
-export const HOUR = re`(?:\d{1,2}|${NUMBER_WORD})`;
+export const HOUR = re`(?:\d{1,2}|${NUMBER_WORD}|noon|midday)`;
 /** In "um 9 am Bahnhof" and "9 am Montag", "am" is German. */
 export const MARK = re`(?:a\.m\.?|p\.m\.?|(?<!um [\d:.]{1,5} )am(?! (?:${WEEKDAY_DE}|\d{1,2}\.|(?!morning|night|eve|aft)${DAY_PART}))|pm|(?<=\d)[ap]|uhr|o'? ?clock|baje|-?ish|noon)`;
 /** Captures the hour, the minutes and the mark. */
@@ -59,7 +59,7 @@ export const isTwelveHour = (hour = '', mark?: string) =>
 
 /** Minutes from midnight, or undefined if no clock shows it. */
 export function minutesOf(hourText?: string, minutes = '0', mark = '') {
-  const hour = toNumber(hourText);
+  const hour = /noon|midday/.test(hourText ?? '') ? 12 : toNumber(hourText);
   if (isMeridiem(mark) && hour <= 12) {
     return (hour % 12) * 60 + +minutes + (mark[0] === 'p' ? HALF_DAY : 0);
   }

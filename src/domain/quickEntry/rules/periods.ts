@@ -12,6 +12,7 @@ const PERIODS = vocabulary<Period>([
   [['weekly', 2], 'fortnights?'],
   [['monthly', 1], 'months? mths? monate?n?'],
   [['monthly', 3], 'quarters? quartale?'],
+  [['monthly', 6], 'half[-_]?year halbe[ns]?_jahr halbjahr'],
   [['yearly', 1], 'years? yrs? jahre?n?'],
 ]);
 

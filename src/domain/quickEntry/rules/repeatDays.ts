@@ -121,7 +121,7 @@ export const REPEAT_DAYS: Family = {
     rule(`(?:(?:${EVERY}|on) )?(m/?w/?f|t/?th|m-f)`, ([initials = '']) =>
       weeklyOn(INITIALS[initials.replace(/\W/g, '')] ?? [], {needs: 'edge'}),
     ),
-    rule(`${EVERY} (?:other|second|zweites) ${WEEKEND_DAY}`, () => ({
+    rule(`${EVERY} (?:other|second|zweites?) ${WEEKEND_DAY}`, () => ({
       ...weeklyOn(WEEKEND),
       fields: {recurrence: 'weekly', interval: 2},
     })),
