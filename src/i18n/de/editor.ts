@@ -218,7 +218,7 @@ export const editor = {
     },
     remediesOn: {
       start: '{{day}} um {{time}}',
-      window: 'Nach {{prayer}}, {{day}}',
+      window: '{{day}} nach {{prayer}}',
     },
     forecast: {
       overruns: 'Reicht ab {{date}} in {{prayer}} hinein',

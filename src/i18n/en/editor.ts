@@ -214,7 +214,7 @@ export const editor = {
     },
     remediesOn: {
       start: '{{day}} at {{time}}',
-      window: 'Move to {{prayer}}, {{day}}',
+      window: '{{day}} after {{prayer}}',
     },
     forecast: {
       overruns: 'Overruns {{prayer}} from {{date}}',
