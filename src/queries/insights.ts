@@ -2,7 +2,6 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {
   buildActivity,
-  narrowTo,
   within,
   type ProjectFilter,
 } from '../domain/insights/activity';
@@ -12,11 +11,12 @@ import {slippingWindow} from '../domain/insights/findings/slips';
 import {
   RANGE_WEEKS,
   covers,
+  ownDaysOf,
   periodAt,
   reachOf,
   type Period,
 } from '../domain/insights/period';
-import {buildReport} from '../domain/insights/report';
+import {reportsOn} from '../domain/insights/reportsOn';
 import {DAY, addDays} from '../domain/time/dates';
 import type {Instant, IsoDate} from '../model/basics';
 import type {Reader} from '../services/db/engine/reader';
@@ -45,38 +45,41 @@ const KINDS = [
 
 const WIDEST = Math.max(...RANGE_WEEKS);
 /** Long enough for the first report to be drawn whole. */
-const WIDEN_AFTER_MS = 400;
-
-async function loadActivity(
-  read: Reader,
-  reach: Period,
-  viewer: Viewer,
-  now: Instant,
-) {
-  const activity = buildActivity(await loadFacts(read, reach, viewer), now);
-  // Behind a function, so that the cache does not compare it piece by piece.
-  const activityOf = (project: ProjectFilter) =>
-    activity && narrowTo(activity, project);
-  return {reach, now, activityOf};
-}
+const WIDEN_AFTER_MS = 250;
 
 /**
- * Opens on the least data, then loads the widest range, so that switching
- * range and paging within it read nothing.
+ * Opens on the period's own days. Then it reads the widest range and the one
+ * before, so that switching range and paging within it read nothing.
  */
-function useActivity(period: Period) {
+function useReports(period: Period) {
   const {now} = useServices();
   const focused = useIsFocused();
   const minute = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const viewer = useAppSelector(selectViewer);
+  const weekStart = useAppSelector(state => state.settings.weekStart);
   const [widened, setWidened] = useState(false);
 
-  const widest = reachOf(periodAt(today, WIDEST, 0));
-  const reach =
-    widened && covers(widest, reachOf(period)) ? widest : reachOf(period);
-  const live = useLiveQuery(['insights', reach, viewer], KINDS, read =>
-    loadActivity(read, reach, viewer, now()),
+  const widest = periodAt(today, WIDEST, 0);
+  const isRecent = covers(reachOf(widest), reachOf(period));
+  const reach = widened
+    ? reachOf(isRecent ? widest : period)
+    : ownDaysOf(period);
+  const live = useLiveQuery(
+    ['insights', reach, viewer, weekStart],
+    KINDS,
+    async read => {
+      const readAt = now();
+      const activity = buildActivity(
+        await loadFacts(read, reach, viewer),
+        readAt,
+      );
+      const reportOn = activity && reportsOn(activity, weekStart);
+      if (widened && isRecent) {
+        reportOn?.(widest, null);
+      }
+      return {reach, readAt, reportOn};
+    },
   );
   const {data, retry} = live;
 
@@ -89,7 +92,7 @@ function useActivity(period: Period) {
   }, [loaded]);
 
   // A running timer and an ending window change the figures with no write.
-  const reload = useEffectEvent(() => data && data.now < minute && retry());
+  const reload = useEffectEvent(() => data && data.readAt < minute && retry());
   useEffect(() => {
     if (focused) {
       reload();
@@ -98,23 +101,19 @@ function useActivity(period: Period) {
   return live;
 }
 
-/** While another period loads, the last one's report stays. */
+/** While another period loads, the last one's report stays. Null without a place. */
 export function useReport(weeks: number, page: number, project: ProjectFilter) {
-  const today = useAppSelector(selectToday);
-  const weekStart = useAppSelector(state => state.settings.weekStart);
-  const wanted = periodAt(today, weeks, page);
-  const live = useActivity(wanted);
+  const wanted = periodAt(useAppSelector(selectToday), weeks, page);
+  const live = useReports(wanted);
   const {data} = live;
 
   const [last, setLast] = useState(wanted);
-  const isRead = !data || covers(data.reach, reachOf(wanted));
+  const isRead = !data || covers(data.reach, ownDaysOf(wanted));
   const {from, to} = isRead ? wanted : last;
   if (from !== last.from || to !== last.to) {
     setLast({from, to});
   }
-  const activity = data?.activityOf(project);
-  const report = activity && buildReport(activity, {from, to}, weekStart);
-  return {live, activity, report};
+  return {live, shown: data?.reportOn && data.reportOn({from, to}, project)};
 }
 
 /** The days that findings can change, laid out. Undefined while they load. */

@@ -10,7 +10,7 @@ import {NO_PROJECT} from './tally';
 import {workOf, type DonePiece, type Piece} from './work';
 
 /** The facts, each put where it counts. Every figure is a sum over these. */
-export interface Activity extends Pick<Facts, 'rules'> {
+export interface Activity extends Pick<Facts, 'reach' | 'rules'> {
   segments: Segments;
   done: DonePiece[];
   minutes: Piece[];
@@ -51,7 +51,8 @@ export function buildActivity(facts: Facts, now: Instant): Activity | null {
     minutes,
     commitments: commitmentsOf(facts, completions, times, now),
     prayers: prayerRecordsOf(facts, times, inUse),
-    awake: awakeIn(segments, [...done, ...minutes], inUse),
+    awake: awakeIn(segments, minutes.concat(done), inUse),
+    reach: facts.reach,
     rules: facts.rules,
     firstDate,
     today,

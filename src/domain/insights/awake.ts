@@ -17,9 +17,11 @@ function sleepsIn(segments: Segments, work: readonly Piece[]): Span[] {
   const nights = [...days.values()]
     .map(day => ({...day.sleep[1], busy: [] as Span[]}))
     .sort((a, b) => a.end - b.end);
-  for (const {start, amount} of work) {
+  for (const {segment, start, amount} of work) {
     const end = start + amount * MINUTE;
-    const night = nights[indexAt(nights, start)];
+    const {sleep} = segment.day;
+    const byDay = start >= sleep[0].end && end <= sleep[1].start;
+    const night = byDay ? null : nights[indexAt(nights, start)];
     if (night && night.start < end) {
       night.busy.push({start, end});
     }

@@ -4,7 +4,7 @@ import {erasOf, periodsUntil} from '../prayer/history';
 import {dayAt} from '../prayer/prayerDay';
 import {pinnedStart} from '../schedule/anchors';
 import type {Span} from '../schedule/spans';
-import {MINUTE} from '../time/dates';
+import {DAY, MINUTE} from '../time/dates';
 import type {Facts} from './facts';
 import {spanAround} from './period';
 import {cutIntoSegments, segmentAt, type Segments} from './segments';
@@ -20,7 +20,9 @@ export interface LivedTimes {
 
 /** Null if no place was ever set, as there are no prayer windows then. */
 export function livedTimesOf(facts: Facts, now: Instant): LivedTimes | null {
-  const span = spanAround(facts.reach);
+  const {start: from, end} = spanAround(facts.reach);
+  // Nothing counts after now, but the running day is needed whole.
+  const span = {start: from, end: Math.min(end, now + 2 * DAY)};
   const all = erasOf(periodsUntil(facts.placePeriod, now), facts.mosqueDay);
   const eras = all.filter(era => era.to > span.start);
   const latest = eras[eras.length - 1];

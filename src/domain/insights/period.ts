@@ -30,10 +30,15 @@ export function periodBefore({from, to}: Period): Period {
   };
 }
 
-/** The days that a report reads: the period before, and its last week whole. */
-export function reachOf(period: Period): Period {
-  return {from: periodBefore(period).from, to: addDays(period.to, 6)};
-}
+/** The days that a period's own figures need, its last week whole. */
+export const ownDaysOf = ({from, to}: Period): Period => ({
+  from,
+  to: addDays(to, 6),
+});
+
+/** Those and the period before, which it is compared with. */
+export const reachOf = (period: Period): Period =>
+  ownDaysOf({from: periodBefore(period).from, to: period.to});
 
 /** The instants that these days may cover, in whichever zone they passed. */
 export function spanAround({from, to}: Period): Span {

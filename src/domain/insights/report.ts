@@ -2,7 +2,7 @@ import {addDays, dateRange, weekdayOf} from '../time/dates';
 import {within, type Activity} from './activity';
 import {figuresOf, totalsOf, type Figures, type Totals} from './figures';
 import {findingsIn, type Finding} from './findings/findings';
-import {periodBefore, type Period} from './period';
+import {covers, periodBefore, type Period} from './period';
 import {sumOf} from './tally';
 import {perMetric, type PerMetric} from './work';
 
@@ -10,8 +10,8 @@ interface Week extends Period, PerMetric<number> {}
 
 export interface Report extends Figures {
   period: Period;
-  /** Null if nothing was done or tracked in the period before. */
-  previous: Totals | null;
+  /** Null if nothing was done or tracked then, and undefined until it is read. */
+  previous: Totals | null | undefined;
   /** The weeks since the first use that begin in the period, each one whole. */
   weeks: Week[];
   findings: Finding[];
@@ -38,19 +38,26 @@ function weeksOf(activity: Activity, period: Period, weekStart: number) {
     });
 }
 
-/** The activity must cover `reachOf(period)`. */
+function totalsBefore(activity: Activity, period: Period) {
+  const before = periodBefore(period);
+  if (!covers(activity.reach, before)) {
+    return undefined;
+  }
+  const totals = totalsOf(within(activity, before));
+  return totals.done.total + totals.minutes.total > 0 ? totals : null;
+}
+
+/** The activity must cover `ownDaysOf(period)`. */
 export function buildReport(
   activity: Activity,
   period: Period,
   weekStart: number,
 ): Report {
   const figures = figuresOf(within(activity, period));
-  const previous = totalsOf(within(activity, periodBefore(period)));
   return {
     ...figures,
     period,
-    previous:
-      previous.done.total + previous.minutes.total > 0 ? previous : null,
+    previous: totalsBefore(activity, period),
     weeks: weeksOf(activity, period, weekStart),
     findings: findingsIn(figures),
   };

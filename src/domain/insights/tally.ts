@@ -12,28 +12,27 @@ export interface Tally {
 
 const zeros = (length: number) => Array<number>(length).fill(0);
 
-function addAt(values: number[], index: number, amount: number) {
-  values[index] = (values[index] ?? 0) + amount;
-}
-
 export function tallyOf(
   pieces: readonly Pick<Piece, 'segment' | 'amount'>[],
 ): Tally {
-  const tally: Tally = {
-    total: 0,
-    byPrayer: perPrayer(() => 0),
-    byWeekday: zeros(7),
-    byHour: zeros(24),
-    byPrayerAndWeekday: perPrayer(() => zeros(7)),
-  };
+  const byPrayerAndWeekday = perPrayer(() => zeros(7));
+  const byHour = zeros(24);
   for (const {segment, amount} of pieces) {
-    tally.total += amount;
-    tally.byPrayer[segment.prayer] += amount;
-    addAt(tally.byWeekday, segment.weekday, amount);
-    addAt(tally.byHour, segment.hour, amount);
-    addAt(tally.byPrayerAndWeekday[segment.prayer], segment.weekday, amount);
+    const {prayer, weekday, hour} = segment;
+    const cells = byPrayerAndWeekday[prayer];
+    cells[weekday] = (cells[weekday] ?? 0) + amount;
+    byHour[hour] = (byHour[hour] ?? 0) + amount;
   }
-  return tally;
+  const rows = Object.values(byPrayerAndWeekday);
+  return {
+    total: sumOf(byHour),
+    byPrayer: perPrayer(prayer => sumOf(byPrayerAndWeekday[prayer])),
+    byWeekday: zeros(7).map((_, weekday) =>
+      sumOf(rows.map(row => row[weekday] ?? 0)),
+    ),
+    byHour,
+    byPrayerAndWeekday,
+  };
 }
 
 /** Stands for a project's id where a task has none. */

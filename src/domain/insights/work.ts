@@ -74,7 +74,10 @@ function completionsOf(facts: Facts, counted: Counted, times: LivedTimes) {
     for (const {entry, span} of entriesByTask.get(task.id) ?? []) {
       const {end} = entry;
       trackedMin += lengthOf(span) / MINUTE;
-      if (end !== null && times.dateOf(end) === times.dateOf(tickedAt)) {
+      if (
+        end !== null &&
+        (end === tickedAt || times.dateOf(end) === times.dateOf(tickedAt))
+      ) {
         trackedUntil = Math.max(end, trackedUntil ?? end);
       }
     }

@@ -15,6 +15,8 @@ interface TileProps {
   spoken: string;
   /** The period before: its figure, and whether this one is higher or lower. */
   before: {figure: string; direction: number} | null;
+  /** Keeps the line free while the period before is being read. */
+  awaited: boolean;
   onPress(): void;
 }
 
@@ -24,7 +26,7 @@ const STACKED_FROM = 1.3;
 
 const useStacked = () => useWindowDimensions().fontScale >= STACKED_FROM;
 
-function Tile({figure, label, spoken, before, onPress}: TileProps) {
+function Tile({figure, label, spoken, before, awaited, onPress}: TileProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const compact = useCompact();
@@ -46,6 +48,7 @@ function Tile({figure, label, spoken, before, onPress}: TileProps) {
       <AppText variant="caption" tone="heading">
         {label}
       </AppText>
+      {awaited && <View style={styles.trend} />}
       {before && (
         <View style={styles.trend}>
           <Icon
@@ -73,6 +76,9 @@ export function Headlines({report, onOpen}: CardProps) {
   const shareBefore = report.previous?.percentOfPlan ?? null;
   const percent = (value: number | null) =>
     value === null ? '–' : t('insights.percent', {value});
+  const awaited =
+    report.previous === undefined &&
+    (report.activity.firstDate ?? '') < report.period.from;
   const compared = share !== null && shareBefore !== null;
   const spokenShare = {
     name: t('insights.headline.spokenPlan'),
@@ -108,6 +114,7 @@ export function Headlines({report, onOpen}: CardProps) {
                     direction: Math.sign(total - before),
                   }
             }
+            awaited={awaited}
             onPress={() => onOpen({kind: 'work', metric})}
           />
         );
@@ -127,6 +134,7 @@ export function Headlines({report, onOpen}: CardProps) {
               }
             : null
         }
+        awaited={awaited}
         onPress={() => onOpen({kind: 'plan'})}
       />
     </View>
@@ -149,6 +157,7 @@ const useStyles = themedStyles(color => ({
   trend: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 16,
     marginTop: 2,
     gap: 3,
   },

@@ -34,7 +34,7 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
   const [filter, setFilter] = useState<ProjectFilter>(null);
   const [detail, setDetail] = useState<Detail | null>(null);
   const project = filter === NO_PROJECT || byId.has(filter) ? filter : null;
-  const {live, activity, report} = useReport(weeks, page, project);
+  const {live, shown} = useReport(weeks, page, project);
 
   function plan(when: Occasion) {
     const state = store.getState();
@@ -45,10 +45,10 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
     navigation.navigate('TaskEditor', {...occasion, projectId});
   }
 
-  if (activity === undefined || live.failed) {
+  if (shown === undefined || live.failed) {
     return <Pending live={live} />;
   }
-  if (!activity || !report) {
+  if (shown === null) {
     return (
       <EmptyState
         icon="map-marker-outline"
@@ -61,6 +61,7 @@ export function OwnInsights({weeks, page, onPage}: OwnInsightsProps) {
       </EmptyState>
     );
   }
+  const {activity, report} = shown;
   const {period} = report;
   const {firstDate} = activity;
   if (firstDate === null) {
