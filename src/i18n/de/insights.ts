@@ -109,7 +109,7 @@ export const insights = {
       planned: '{{duration}} geplant',
       lengthen: 'Künftig {{duration}} einplanen',
       preview:
-        'Meist brauchst du {{duration}} dafür. Ab {{date}} würde die Serie so viel statt {{planned}} bekommen.',
+        'Meist brauchst du {{duration}} dafür. Ab {{date}} wird diese Dauer statt {{planned}} eingeplant.',
       done: 'Für die Serie sind jetzt {{duration}} eingeplant',
     },
     time: {
@@ -120,7 +120,7 @@ export const insights = {
     },
     prayers: {
       title: 'Deine Gebete',
-      note: 'Nicht eingetragen heißt nicht verpasst.',
+      note: '„{{unset}}“ heißt nicht verpasst.',
       none: 'Keine Tage',
     },
     clash: {
@@ -149,6 +149,7 @@ export const insights = {
         both: '{{prayer}} war {{total}}-mal verspätet oder wurde verpasst, {{point}}.',
       },
       clashPoint: 'davon {{part}}-mal mit einem Termin zur Gebetszeit',
+      clashAlways: 'jedes Mal mit einem Termin zur Gebetszeit',
       seeDays: 'Diese Tage ansehen',
       comingClashes_one: '{{count}} solcher Termin steht an',
       comingClashes_other: '{{count}} solche Termine stehen an',

@@ -120,7 +120,7 @@ export const insights = {
     },
     prayers: {
       title: 'Your prayers',
-      note: 'Not marked does not mean missed.',
+      note: '“{{unset}}” does not mean missed.',
       none: 'No days to show',
     },
     clash: {
@@ -149,6 +149,7 @@ export const insights = {
         both: '{{prayer}} was late or missed {{total}} times, {{point}}.',
       },
       clashPoint: '{{part}} of them with an appointment across it',
+      clashAlways: 'each time with an appointment across it',
       seeDays: 'See those days',
       comingClashes_one: '{{count}} such appointment is coming up',
       comingClashes_other: '{{count}} such appointments are coming up',

@@ -9,6 +9,7 @@ import {Touch} from '../../components/basics/Touch';
 import type {ProjectFilter} from '../../domain/insights/activity';
 import type {Period} from '../../domain/insights/period';
 import {NO_PROJECT} from '../../domain/insights/tally';
+import {useCompact} from '../../hooks/useCompact';
 import {usePeriodName} from '../../hooks/usePeriodName';
 import {useProjects} from '../../queries/projects';
 import {space} from '../../theme';
@@ -31,6 +32,7 @@ export function PeriodBar({
   const {t} = useTranslation();
   const periodName = usePeriodName();
   const {projects} = useProjects();
+  const compact = useCompact();
   const [choosing, setChoosing] = useState(false);
   const options = [
     {value: null, label: t('insights.allProjects')},
@@ -57,13 +59,17 @@ export function PeriodBar({
         aria-label={`${t('insights.filter')}: ${chosen}`}
         onPress={() => setChoosing(true)}
         style={styles.filter}>
-        <AppText
-          variant={project === null ? 'small' : 'smallStrong'}
-          tone={tone}
-          numberOfLines={1}
-          style={styles.name}>
-          {chosen}
-        </AppText>
+        {compact && project === null ? (
+          <Icon name="folder-multiple-outline" size={20} tone={tone} />
+        ) : (
+          <AppText
+            variant={project === null ? 'small' : 'smallStrong'}
+            tone={tone}
+            numberOfLines={1}
+            style={styles.name}>
+            {chosen}
+          </AppText>
+        )}
         <Icon name="chevron-down" size={18} tone={tone} />
       </Touch>
       {choosing && (

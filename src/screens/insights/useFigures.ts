@@ -85,7 +85,9 @@ export function useFigures() {
             minimumFractionDigits: 2,
             maximumFractionDigits: 2,
           })
-        : t('unit.minutes', {minutes: format.number(value)}),
+        : t('unit.minutes', {
+            minutes: format.number(value < 10 ? value : Math.round(value)),
+          }),
     /** Round values up to `top`, for the lines across a chart. */
     levels(metric: Metric, top: number) {
       const step =

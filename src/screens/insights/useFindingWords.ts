@@ -26,7 +26,12 @@ export function useFindingWords({prayers}: Report) {
       case 'clash': {
         const {late, missed} = prayers[finding.prayer].all;
         const how = late === 0 ? 'missed' : missed === 0 ? 'late' : 'both';
-        const point = t('insights.finding.clashPoint', share);
+        const point = t(
+          share.part === share.total
+            ? 'insights.finding.clashAlways'
+            : 'insights.finding.clashPoint',
+          share,
+        );
         const prayer = t(`prayer.${finding.prayer}`);
         return {
           text: t(`insights.finding.clash.${how}`, {...share, prayer, point}),

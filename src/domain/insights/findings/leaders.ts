@@ -21,12 +21,13 @@ const CLOSE_CALL = 1.5;
 const LEAST_RATIO = 1.4;
 
 /** The more splits a search tries, the larger the lead that it asks for. */
-const AMONG_PRAYERS: Search = {most: 3, least: 3.8};
-const PER_HOUR: Search = {most: 1, least: 3.3};
+const AMONG_PRAYERS: Search = {most: 3, least: 3.8, leastAlone: 3.5};
+const PER_HOUR: Search = {most: 1, least: 3.3, leastAlone: 3.3};
 /** Working weeks from Monday and from Sunday, and their weekends. */
 const AMONG_WEEKDAYS: Search = {
   most: 6,
   least: 4,
+  leastAlone: 3.5,
   usual: ['1,2,3,4,5', '0,6', '0,1,2,3,4', '5,6'],
 };
 
@@ -88,6 +89,8 @@ interface Search {
   /** How many groups may lead, and by how many standard errors they must. */
   most: number;
   least: number;
+  /** The same for one leader alone, as there are few such splits to try. */
+  leastAlone: number;
   /** Sets of leaders that people commonly have. They win a close call. */
   usual?: readonly string[];
 }
@@ -96,7 +99,7 @@ interface Search {
 function leadersOf(
   rates: Rate[],
   dispersion: number,
-  {most, least, usual}: Search,
+  {most, least, leastAlone, usual}: Search,
 ) {
   const ranked = rates
     .map((rate, index) => ({...rate, index}))
@@ -113,7 +116,7 @@ function leadersOf(
     const score = lead + (usual?.includes(ahead.join()) ? CLOSE_CALL : 0);
     if (
       next &&
-      lead >= least &&
+      lead >= (at === 0 ? leastAlone : least) &&
       score > best &&
       rateLead(last, next, dispersion) >= APART
     ) {

@@ -2,7 +2,7 @@ import {PEOPLE, perHourAwake, simulate} from '../testing/simulatedUser';
 
 /** Set SIMULATED_USERS for a closer look; the rates are then printed. */
 const USERS = Number(process.env.SIMULATED_USERS ?? 20);
-const seeds = count => Array.from({length: count}, (_, index) => index + 1);
+const seeds = count => Array.from({length: count}, (_, index) => 1000 + index);
 
 function shareOf(name, outcomes) {
   const share = outcomes.filter(Boolean).length / outcomes.length;

@@ -189,7 +189,7 @@ export function simulate(person, seed, planted = {}) {
         pace: pattern.pace,
       });
     }
-    if (index % 7 === 2) {
+    if (index % 7 === seed % 7) {
       live(date, dice.weighted(weights), {
         seriesId: 'weekly',
         timed: true,

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    gap: 6,
   },
   title: {flexGrow: 1, flexShrink: 1},
   words: {flexShrink: 1},

@@ -70,10 +70,13 @@ export function DenseChart(props: DenseChartProps) {
     height: STRIP,
   });
 
+  const lineAt = (value: number) =>
+    tile({x: GUTTER, y: levelOf(value), width, height: 1}, 0);
+
   const shapes: Shape[] = [
-    ...levels.map(({value, strong}): Shape => ({
-      outline: tile({x: GUTTER, y: levelOf(value), width, height: 1}, 0),
-      tone: strong ? 'heading' : 'border',
+    ...levels.map(({value}): Shape => ({
+      outline: lineAt(value),
+      tone: 'border',
     })),
     ...bars.map(({value}, index): Shape => {
       const length = barLength(value, top, TALLEST);
@@ -85,6 +88,9 @@ export function DenseChart(props: DenseChartProps) {
         tone: strong ? 'primary' : barTone({value, strong}),
       };
     }),
+    ...levels
+      .filter(level => level.strong)
+      .map(({value}): Shape => ({outline: lineAt(value), tone: 'heading'})),
     ...stretches.map(each => ({
       outline: tile(boxOf(each), 0),
       tone: each.tone,

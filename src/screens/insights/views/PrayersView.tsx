@@ -23,7 +23,7 @@ function StatusCard({report: {prayers}, onOpen}: CardProps) {
   return (
     <ChartCard
       title={t('insights.prayers.title')}
-      note={t('insights.prayers.note')}>
+      note={t('insights.prayers.note', {unset: t('mark.unset')})}>
       {PRAYERS.map(prayer => {
         const {all} = prayers[prayer];
         return (
