@@ -4,7 +4,13 @@ import {generateSample} from './generateSample';
 const now = Date.parse('2027-01-06T11:41:00Z');
 
 test.each(['en', 'de'])('every %s row is valid and has its own id', locale => {
-  const {rows} = generateSample({now, locale, olderTasks: 300});
+  const {rows} = generateSample({
+    now,
+    locale,
+    olderTasks: 300,
+    series: 9,
+    projects: 5,
+  });
   for (const kind of KINDS) {
     expect(rows[kind].map(row => REGISTRY[kind].schema.parse(row))).toEqual(
       rows[kind],

@@ -17,6 +17,7 @@ import {createDice} from './random';
 import type {Scene} from './scene';
 import {
   checklistFor,
+  furtherRules,
   livedThrough,
   projectIdOf,
   randomTask,
@@ -40,6 +41,10 @@ export interface SampleOptions {
   entries?: number;
   /** Tasks of the years before those weeks, a quarter of them timed. */
   olderTasks?: number;
+  /** Further series, as old as the sample and never ticked. */
+  series?: number;
+  /** Further projects, with no tasks. */
+  projects?: number;
 }
 
 export interface Sample {
@@ -120,6 +125,22 @@ function sampleProjects(locale: Locale, since: Instant): Project[] {
   );
 }
 
+/** Adds numbered copies of the projects. */
+function withFurther(projects: Project[], count: number): Project[] {
+  const copies = Array.from({length: count}, (_, index) => {
+    const {id, name, createdAt, ...rest} = projects[
+      index % projects.length
+    ] as Project;
+    return {
+      ...rest,
+      id: `${id}-${index}`,
+      name: `${name} ${index + 1}`,
+      createdAt: createdAt + projects.length + index,
+    };
+  });
+  return [...projects, ...copies];
+}
+
 /** One person's planner after weeks of use. Equal options give equal rows. */
 export function generateSample(options: SampleOptions): Sample {
   const {now, place = BERLIN, seed = 1, locale = 'en', weeks = 12} = options;
@@ -157,7 +178,8 @@ export function generateSample(options: SampleOptions): Sample {
   );
   const worship = sampleWorship(scene, rules);
   const older = olderTasks(scene, options.olderTasks ?? 0);
-  const task = [...older, ...rules, ...current];
+  const series = furtherRules(scene, options.series ?? 0);
+  const task = [...older, ...rules, ...current, ...series];
   const since = task.reduce((min, each) => Math.min(min, each.createdAt), now);
 
   return {
@@ -165,7 +187,10 @@ export function generateSample(options: SampleOptions): Sample {
     rows: {
       ...perKind(() => []),
       ...worship,
-      project: sampleProjects(locale, since),
+      project: withFurther(
+        sampleProjects(locale, since),
+        options.projects ?? 0,
+      ),
       task,
       checklistItem: [
         ...older.flatMap(each => checklistFor(scene, each)),

@@ -1,4 +1,5 @@
 import {DAILY, weeklyOn} from '../../model/repeat';
+import {repeatOn} from '../series/pattern';
 import {pick} from '../fields';
 import {EDITED_FIELDS, blankDraft, newTask} from '../tasks/draft';
 import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
@@ -150,6 +151,22 @@ export function sampleRules(scene: Scene): Task[] {
       projectId: projectIdOf('work'),
     }),
   ];
+}
+
+/** Daily, weekly and monthly series in turn, which begin in the sample's first four weeks. */
+export function furtherRules(scene: Scene, count: number): Task[] {
+  const units = ['day', 'week', 'month'] as const;
+  return Array.from({length: count}, (_, index) => {
+    const id = `sample-series-${index}`;
+    const date = scene.dice.pick(scene.dates.slice(0, 28));
+    const repeat = repeatOn(units[index % units.length] ?? 'day', date);
+    return {
+      ...randomTask(scene, id, date),
+      seriesId: id,
+      repeat,
+      carriesOver: false,
+    };
+  });
 }
 
 /** The occurrences that were ticked; the others never get a row. */
