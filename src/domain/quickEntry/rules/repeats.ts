@@ -241,7 +241,8 @@ export const MONTHLY_DAYS: Family = {
         const day = word ? (NTHS.find(word) ?? 1) : parseInt(digits, 10);
         const date =
           day < 0 ? monthPeriod(from.slice(0, 7))[1] : nextDate(from, day);
-        const isSure = ofMonth || (!word && /[a-z]{3}en$/.test(after));
+        const isSure =
+          ofMonth || (/\d/.test(typed) && /[a-z]{3}en$/.test(after));
         return date
           ? monthly({date}, typed, {
               isMonthEnd: day < 0,
