@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -33,7 +33,8 @@ export function App() {
       setState({step: 'failed', error}),
     );
   }
-  useEffect(open, []);
+  // A plain effect would wait for the first frame.
+  useLayoutEffect(open, []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

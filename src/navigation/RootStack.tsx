@@ -7,9 +7,9 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState, type ComponentType} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shieldLastTap} from '../components/basics/lastTap';
 import type {StackParams} from '../hooks/useAppNavigation';
+import {useTranslation} from '../i18n/useTranslation';
 import {useServices} from '../queries/useStore';
 import {NEW_TASK} from '../services/drafts';
 import {serveScreenRequests} from '../services/screenRequests';

@@ -1,8 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../components/basics/AppText';
 import {Icon, type Glyph} from '../components/basics/Icon';
+import {useTranslation} from '../i18n/useTranslation';
 import {TimerBar} from '../screens/time/TimerBar';
 import {Touch} from '../components/basics/Touch';
 import type {TabParams} from '../hooks/useAppNavigation';

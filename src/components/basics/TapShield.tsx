@@ -9,6 +9,7 @@ export function TapShield() {
   return (
     tap && (
       <View
+        collapsable={false}
         onStartShouldSetResponder={() => true}
         style={[styles.shield, {left: tap.x - TOUCH, top: tap.y - TOUCH}]}
       />

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {goBackOrHome, useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFocusInView} from '../../hooks/useFocusInView';
+import {useTranslation} from '../../i18n/useTranslation';
 import {space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';

@@ -1,7 +1,7 @@
 import {useContext, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import {useInSight} from '../../hooks/useInSight';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {hideToast, type Toast} from '../../store/toast/slice';
 import {write} from '../../store/write';

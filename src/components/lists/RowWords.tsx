@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCompact} from '../../hooks/useCompact';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Priority} from '../../model/task';
 import {space, usePalette, type Tone} from '../../theme';
 import {AppText} from '../basics/AppText';

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../i18n/useTranslation';
 import {AppText} from '../basics/AppText';
 import {Button} from '../basics/Button';
 import {Sheet} from './Sheet';

@@ -1,6 +1,6 @@
 import {useRef, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Button} from '../basics/Button';
 import {ConfirmSheet} from './ConfirmSheet';
 import {Sheet} from './Sheet';

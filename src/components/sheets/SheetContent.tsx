@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useFocusInView} from '../../hooks/useFocusInView';
+import {useTranslation} from '../../i18n/useTranslation';
 import {space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';
