@@ -10,6 +10,7 @@ const {
   openMore,
   reload,
 } = require('./support/app');
+const {buyPremium} = require('./support/premium');
 
 const UNAVAILABLE = 'Calculated – mosque times unavailable';
 const PASSWORD = 'a long enough password';
@@ -116,6 +117,21 @@ test('a republished time shows on the next online opening', async ({
   await publish(dayOf('2027-01-06', '14:40'));
   await resumeAt(page, NOON);
   await expect(block(page, 'Asr').first()).toContainText('Iqama 14:40');
+});
+
+test('the calendar labels the days past the timetable', async ({
+  page,
+  request,
+}) => {
+  const {name} = await newMosque(request);
+  await onboard(page);
+  await page.getByRole('button', {name: /^Location: /}).click();
+  await follow(page, name);
+  await button(page, 'Back').click();
+  await buyPremium(page);
+  await openMore(page, 'Calendar');
+  await page.getByRole('radio', {name: 'Week'}).click();
+  await expect(page.getByText(UNAVAILABLE)).toBeVisible();
 });
 
 async function signInToPublish(page, email) {

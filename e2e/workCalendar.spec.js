@@ -9,6 +9,7 @@ const {
   openTab,
   resumeAt,
 } = require('./support/app');
+const {buyPremium} = require('./support/premium');
 
 require('tsx/cjs');
 const {calendarOf} = require('../src/domain/workCalendar/testing/calendars');
@@ -37,6 +38,31 @@ async function backToToday(page) {
   await openTab(page, 'Today');
 }
 
+async function importPlanning(page) {
+  await openCalendar(page);
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Import an .ics file').click();
+  const buffer = Buffer.from(planning('Sprint planning'));
+  await (
+    await choosing
+  ).setFiles({name: 'work.ics', mimeType: 'text/calendar', buffer});
+  await expect(page.getByText(/\d+ events read/)).toBeVisible();
+  await backToToday(page);
+}
+
+test('events show in the preview and in the calendar', async ({page}) => {
+  const meeting = page.getByText('Sprint planning').filter({visible: true});
+  await onboard(page, {at: MORNING});
+  await importPlanning(page);
+  await button(page, 'Add a task after Dhuhr').click();
+  await expect(page.getByRole('textbox', {name: 'Title'})).toBeVisible();
+  await expect(meeting.first()).toBeVisible();
+  await button(page, 'Back').click();
+  await buyPremium(page);
+  await openMore(page, 'Calendar');
+  await expect(meeting.first()).toBeVisible();
+});
+
 test.describe('offline and signed out', () => {
   test.use({serviceWorkers: 'allow'});
 
@@ -55,15 +81,7 @@ test.describe('offline and signed out', () => {
     await button(page, 'Back').click();
     await expect(block(page, 'Dhuhr').first()).toContainText('Iqama 12:45');
 
-    await openCalendar(page);
-    const choosing = page.waitForEvent('filechooser');
-    await button(page, 'Import an .ics file').click();
-    const buffer = Buffer.from(planning('Sprint planning'));
-    await (
-      await choosing
-    ).setFiles({name: 'work.ics', mimeType: 'text/calendar', buffer});
-    await expect(page.getByText(/\d+ events read/)).toBeVisible();
-    await backToToday(page);
+    await importPlanning(page);
 
     const slot = block(page, 'Dhuhr').filter({hasText: 'Pray Dhuhr'});
     await expect(slot).toContainText('13:15');
