@@ -81,7 +81,7 @@ const ownShelf =
     return {
       isOwn: true,
       since,
-      storageKey: `timetable/${id}`,
+      storageKey: `timetable/${getState().account.plannerId}/${id}`,
       mosque: async () => ({id, name: city, city, ...site, publishedAt: null}),
       async read(months) {
         const days = await repository.read(read =>
