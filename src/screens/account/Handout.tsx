@@ -4,6 +4,7 @@ import {Button} from '../../components/basics/Button';
 import {Card} from '../../components/basics/Card';
 import {useAppDispatch} from '../../queries/useStore';
 import {SHARING_COPIES, shareMessage} from '../../services/device/shareMessage';
+import {reportError} from '../../services/errorLog';
 import {showToast} from '../../store/toast/slice';
 import type {TypeVariant} from '../../theme';
 
@@ -34,7 +35,8 @@ export function Handout({
       if (SHARING_COPIES) {
         dispatch(showToast({text: t('account.copied')}));
       }
-    } catch {
+    } catch (error) {
+      reportError('share a link or code', error);
       dispatch(showToast({text: t('account.copyFailed'), isError: true}));
     }
   }

@@ -6,6 +6,7 @@ import {Pending} from '../../components/layout/Pending';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useServices} from '../../queries/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';
+import {reportError} from '../../services/errorLog';
 import {askForNotifications} from '../../store/reminders/permission';
 import {CloudFailure} from '../account/CloudFailure';
 import {useRequest, useSending} from '../../hooks/useRequest';
@@ -29,7 +30,7 @@ export function Invitation({token}: InvitationProps) {
   const join = () =>
     send(async () => {
       // A browser asks only in direct answer to a tap.
-      dispatch(askForNotifications()).catch(() => undefined);
+      dispatch(askForNotifications()).catch(error => reportError('ask for notifications', error));
       navigation.replace('ProjectDetail', {projectId: await cloud.join(token)});
     });
 

@@ -11,6 +11,7 @@ import {
 } from '../../queries/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';
 import type {Project} from '../../model/project';
+import {reportError} from '../../services/errorLog';
 import {askForNotifications} from '../../store/reminders/permission';
 import {selectAccess} from '../../store/selectors';
 import {CloudFailure} from '../account/CloudFailure';
@@ -41,7 +42,7 @@ export function InviteButton({project, lost}: InviteButtonProps) {
     } else if (!signedIn) {
       navigation.navigate('SignIn');
     } else {
-      dispatch(askForNotifications()).catch(() => undefined);
+      dispatch(askForNotifications()).catch(error => reportError('ask for notifications', error));
       send(async () => setLink(await cloud.invite(project.id)));
     }
   }

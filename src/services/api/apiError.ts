@@ -1,4 +1,5 @@
 import type {RefusalCode} from '../../model/api/route';
+import {reportError} from '../errorLog';
 
 /** The server's reason for refusing, that nothing answered, or that the device's own storage failed. */
 export type Failure = RefusalCode | 'offline' | 'storage';
@@ -21,5 +22,12 @@ export const failureOf = (error: unknown): Failure =>
 export function throwIfFailed(failure: Failure | null): void {
   if (failure) {
     throw new ApiError(failure);
+  }
+}
+
+/** Being offline is no fault, and would fill the log. */
+export function reportUnlessOffline(place: string, error: unknown): void {
+  if (failureOf(error) !== 'offline') {
+    reportError(place, error);
   }
 }

@@ -4,6 +4,7 @@ import {
   type Assignment,
   type StreamEvent,
 } from '../../model/api/notices';
+import {reportUnlessOffline} from '../api/apiError';
 import {backoffMs, startTimer, type Timer} from '../api/backoff';
 import type {Api, ApiOptions} from '../api/createApi';
 import {
@@ -98,7 +99,7 @@ export function createServerPush(options: PushOptions): Push & {
       onText: text => {
         expectText();
         // An unconfirmed notice comes again with the next stream.
-        readEvents(text).forEach(event => handle(event).catch(() => undefined));
+        readEvents(text).forEach(event => handle(event).catch(error => reportUnlessOffline('notices', error)));
       },
     });
   }

@@ -1,5 +1,5 @@
 import {LINKS, type SyncReply} from '../../model/api/sync';
-import {ApiError, type Failure} from '../api/apiError';
+import {ApiError, reportUnlessOffline, type Failure} from '../api/apiError';
 import {backoffMs, startTimer, type Timer} from '../api/backoff';
 import type {Api} from '../api/createApi';
 import type {CoreServices} from '../core';
@@ -164,9 +164,7 @@ export function createSyncEngine(options: SyncOptions) {
   function backOff(error: unknown): Failure {
     const refusal = error instanceof ApiError ? error : undefined;
     const failure = refusal?.failure ?? 'storage';
-    if (failure !== 'offline') {
-      reportError('sync', error);
-    }
+    reportUnlessOffline('sync', error);
     needsRebuild ||= !refusal;
     stopTimer();
     schedule(Math.max(backoffMs(++failures), refusal?.retryAfterMs ?? 0));

@@ -1,7 +1,6 @@
 import {i18n} from '../../i18n';
 import type {Assignment} from '../../model/api/notices';
-import {ApiError} from '../../services/api/apiError';
-import {reportError} from '../../services/errorLog';
+import {reportUnlessOffline} from '../../services/api/apiError';
 import type {AppThunk} from '../index';
 import {showToast} from '../toast/slice';
 
@@ -43,10 +42,6 @@ export const syncInBackground =
   (): AppThunk<Promise<void>> =>
   async (_dispatch, getState, {cloud, push}) => {
     if (getState().account.account && (await cloud.syncNow()) === null) {
-      await push.fetchNotices().catch(error => {
-        if (!(error instanceof ApiError && error.failure === 'offline')) {
-          reportError('notices', error);
-        }
-      });
+      await push.fetchNotices().catch(error => reportUnlessOffline('notices', error));
     }
   };
