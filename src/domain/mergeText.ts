@@ -3,7 +3,8 @@ function continuesIn(sorted: string[], text: string): boolean {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = (sorted[middle] ?? '') < text ? [middle + 1, high] : [low, middle];
+    [low, high] =
+      (sorted[middle] ?? '') < text ? [middle + 1, high] : [low, middle];
   }
   return sorted[low]?.startsWith(text) ?? false;
 }
@@ -14,7 +15,10 @@ function continuesIn(sorted: string[], text: string): boolean {
  * has, or has continued, is not repeated, so merging again adds nothing.
  */
 export function keepBoth(winner: string, loser: string): string {
-  const kept = winner.split('\n').map(line => line.trim()).sort();
+  const kept = winner
+    .split('\n')
+    .map(line => line.trim())
+    .sort();
   const lacking = loser
     .split('\n')
     .filter(line => !continuesIn(kept, line.trim()));

@@ -1,5 +1,10 @@
 import {useCallback, useEffect, useState} from 'react';
-import {ApiError, failureOf, type Failure} from '../services/api/apiError';
+import {
+  ApiError,
+  failureOf,
+  reportUnlessOffline,
+  type Failure,
+} from '../services/api/apiError';
 import {saveFailed} from '../store/write';
 import {useAppDispatch} from '../queries/useStore';
 
@@ -20,7 +25,10 @@ export function useRequest<T>(ask: () => Promise<T>): Answer<T> {
     let wanted = true;
     ask().then(
       data => wanted && setAnswer({to: ask, data}),
-      error => wanted && setAnswer({to: ask, failure: failureOf(error)}),
+      error => {
+        reportUnlessOffline('request', error);
+        return wanted && setAnswer({to: ask, failure: failureOf(error)});
+      },
     );
     return () => {
       wanted = false;
@@ -44,12 +52,13 @@ export function useSending() {
     if (!busy) {
       setBusy(true);
       setFailure(undefined);
-      await change().catch(error =>
+      await change().catch(error => {
+        reportUnlessOffline('change', error);
         // Anything else is the device's own storage, not the server.
-        error instanceof ApiError
+        return error instanceof ApiError
           ? setFailure(error.failure)
-          : dispatch(saveFailed()),
-      );
+          : dispatch(saveFailed());
+      });
       setBusy(false);
     }
   }

@@ -30,7 +30,9 @@ export function Invitation({token}: InvitationProps) {
   const join = () =>
     send(async () => {
       // A browser asks only in direct answer to a tap.
-      dispatch(askForNotifications()).catch(error => reportError('ask for notifications', error));
+      dispatch(askForNotifications()).catch(error =>
+        reportError('ask for notifications', error),
+      );
       navigation.replace('ProjectDetail', {projectId: await cloud.join(token)});
     });
 

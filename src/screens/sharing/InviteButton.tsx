@@ -42,7 +42,9 @@ export function InviteButton({project, lost}: InviteButtonProps) {
     } else if (!signedIn) {
       navigation.navigate('SignIn');
     } else {
-      dispatch(askForNotifications()).catch(error => reportError('ask for notifications', error));
+      dispatch(askForNotifications()).catch(error =>
+        reportError('ask for notifications', error),
+      );
       send(async () => setLink(await cloud.invite(project.id)));
     }
   }

@@ -99,7 +99,9 @@ export function createServerPush(options: PushOptions): Push & {
       onText: text => {
         expectText();
         // An unconfirmed notice comes again with the next stream.
-        readEvents(text).forEach(event => handle(event).catch(error => reportUnlessOffline('notices', error)));
+        readEvents(text).forEach(event =>
+          handle(event).catch(error => reportUnlessOffline('notices', error)),
+        );
       },
     });
   }

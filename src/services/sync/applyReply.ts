@@ -6,11 +6,17 @@ import {acknowledge} from './acknowledge';
 import {checkUpdate, type CheckedUpdate} from './checkUpdate';
 import {keepOneTimer} from './oneTimer';
 import type {RowRef} from './outgoing';
-import {acceptRemoval} from './projectExits';
+import {acceptRemoval, forgetMembers} from './projectExits';
 import {receive} from './receive';
 import {createRowBatch, type RowBatch} from './rowBatch';
 import {resendEverything, resendProject} from './rowStates';
-import {projectsOf, readState, saveState, type SyncState} from './syncState';
+import {
+  hasRead,
+  projectsOf,
+  readState,
+  saveState,
+  type SyncState,
+} from './syncState';
 
 const MAX_UNREADABLE = 1000;
 
@@ -63,6 +69,10 @@ export async function applyReply(
   const merging = {batch, projects: new Set<unknown>(after)};
   const {updates, unreadable} = sortUpdates(state, reply);
   await loadRows(batch, writes, updates);
+
+  for (const id of after.filter(each => !hasRead(state, each))) {
+    await forgetMembers(batch, id);
+  }
 
   const rejected: RowRef[] = [];
   for (const [index, write] of reply.restored ? [] : writes.entries()) {

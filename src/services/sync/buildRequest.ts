@@ -7,22 +7,19 @@ import {
   type Write,
 } from '../../model/api/sync';
 import type {Reader} from '../db/engine/reader';
-import {sharedProjects, type SyncState} from './syncState';
+import {hasRead, sharedProjects, type SyncState} from './syncState';
 
 /**
  * The removals that the device has on record, in projects that it has not read
  * since it last started afresh. A restored server may have forgotten them.
  */
-async function removalsToRepeat(read: Reader, {cursors}: SyncState) {
-  const current = new Set(
-    cursors.filter(({commit}) => commit).map(({space}) => space),
-  );
+async function removalsToRepeat(read: Reader, state: SyncState) {
   const removed = await read.selectStored(
     'member',
     'WHERE deleted = 1 AND hidden = 0 ORDER BY updatedAt DESC',
   );
   return removed
-    .filter(({row}) => !current.has(row.projectId))
+    .filter(({row}) => !hasRead(state, row.projectId))
     .slice(0, MAX_PROJECTS)
     .map(({row: {projectId, userId}, stamps}): Removal => ({
       projectId,

@@ -3,7 +3,7 @@ import type {Removal} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
 import type {StoredRow} from '../db/engine/tables';
 import type {RowBatch} from './rowBatch';
-import {dirtyFields, hidden, withoutUnsent} from './rowStates';
+import {PROJECT_PARTS, dirtyFields, hidden, withoutUnsent} from './rowStates';
 
 /** Hides a project's rows, and gives up what was unsent of them. */
 export async function hideProject(batch: RowBatch, id: string) {
@@ -28,6 +28,17 @@ export async function exitProject(batch: RowBatch, id: string) {
     }
   }
   await hideProject(batch, id);
+}
+
+/** Who is in a project is the server's to say, and a restored one may list fewer. */
+export async function forgetMembers(batch: RowBatch, id: string) {
+  const members = await batch.select(
+    'member',
+    PROJECT_PARTS.member,
+    [id],
+    row => row.projectId === id && !row.deleted,
+  );
+  members.forEach(stored => batch.set('member', hidden(stored)));
 }
 
 /** Exits, and keeps the removal on record for a server that forgets it. */

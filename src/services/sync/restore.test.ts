@@ -82,6 +82,10 @@ describe.each([false, true])(
       ]);
       expect(member.state.sync.lost).toMatchObject([{id: 'p'}]);
       expect(owner.state.sync.lost).toMatchObject([{id: 'q'}]);
+      expect(await owner.all('member')).toMatchObject([
+        {name: 'owner'},
+        {name: 'owner'},
+      ]);
 
       await join('q');
       await join('p');

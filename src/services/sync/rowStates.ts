@@ -38,7 +38,7 @@ export const withoutUnsent = ({row, stamps}: StoredRow): StoredRow => ({
 });
 
 /** See `isHidden`. A deletion that is still to be sent stays a deletion. */
-export function hidden(stored: StoredRow): StoredRow {
+export function hidden<Stored extends StoredRow>(stored: Stored): Stored {
   const {row, stamps} = stored;
   return row.deleted && dirtyFields(stored).includes('deleted')
     ? stored

@@ -30,6 +30,10 @@ export const saveState = (state: SyncState | null): Statement =>
 export const projectsOf = ({cursors}: Pick<SyncState, 'cursors'>) =>
   cursors.flatMap(cursor => cursor.space ?? []);
 
+/** Whether the device has pulled from a project since it last started afresh. */
+export const hasRead = ({cursors}: SyncState, projectId: string) =>
+  cursors.some(({space, commit}) => space === projectId && commit);
+
 /** What a device may send: these projects, and the planner or not. */
 export interface Reach {
   projects: string[];

@@ -1,7 +1,9 @@
 import {PASSWORD, startTestServer} from '../../../server/testing/testServer';
+import {starterId} from '../../domain/practices/list';
 import {DAILY} from '../../model/repeat';
 import {createCloud} from '../../services/sync/createCloud';
 import {cloudStandIns} from '../../services/sync/testing/openDevice';
+import {addPractice} from '../practices/edit';
 import {createProject} from '../projects/projects';
 import {selectAccess, selectUserId} from '../selectors';
 import {tickTask} from '../tasks/status';
@@ -143,4 +145,28 @@ test('signing out changes neither Today nor whose figures are shown', async () =
   expect(before.today).not.toContain('For the guest');
   await host.cloud.signOut();
   expect(await seen()).toEqual(before);
+});
+
+test('the Witr starter, tapped on two devices before they sync, gives one practice', async () => {
+  const tablet = await openApp('other');
+  const body = {email: host.email, password: PASSWORD};
+  await tablet.cloud.enter(await tablet.services.api.signIn({body}), true);
+  await host.cloud.syncPlanner(true);
+  const witr = {
+    name: 'Witr',
+    anchorPrayer: 'isha',
+    offsetMin: 60,
+    active: true,
+  };
+  for (const planner of [host, tablet]) {
+    await planner.dispatch(addPractice(starterId('witr'), witr));
+  }
+  for (const planner of [host, tablet, host]) {
+    await planner.cloud.syncNow();
+  }
+  for (const planner of [host, tablet]) {
+    expect(await planner.read(read => read.all('practice'))).toMatchObject([
+      {name: 'Witr'},
+    ]);
+  }
 });

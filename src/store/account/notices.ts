@@ -42,6 +42,8 @@ export const syncInBackground =
   (): AppThunk<Promise<void>> =>
   async (_dispatch, getState, {cloud, push}) => {
     if (getState().account.account && (await cloud.syncNow()) === null) {
-      await push.fetchNotices().catch(error => reportUnlessOffline('notices', error));
+      await push
+        .fetchNotices()
+        .catch(error => reportUnlessOffline('notices', error));
     }
   };
