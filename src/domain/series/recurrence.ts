@@ -81,21 +81,15 @@ export function firstDates(rule: Schedule, count: number, hijriShift = 0) {
   return dates;
 }
 
-/**
- * The rule of one series that has a slot on a date, in Ramadan or not: an
- * occurrence that was shown once stays reachable if the Hijri date is shifted.
- */
-export function ruleOn<T extends Task>(rules: readonly T[], date: IsoDate) {
-  const views = rules.map(task => ({task, checklist: []}));
-  return slotRule(views, date)?.task as T | undefined;
-}
-
 function slotRule(rules: readonly RuleView[], date: IsoDate) {
   const rule = ruleAt(rules, date);
   return rule && isInPattern(rule.task, date) ? rule : undefined;
 }
 
-/** What one series' rules give for a slot that has no row. */
+/**
+ * What one series' rules give for a slot that has no row, in Ramadan or not: an
+ * occurrence that was shown once stays reachable if the Hijri date is shifted.
+ */
 export function occurrenceAt(
   rules: readonly RuleView[],
   date: IsoDate,

@@ -196,6 +196,13 @@ describe('a field that is set by hand', () => {
     expect(draftOf(changed(later, {date: '2027-01-08'})).later).toBe(false);
   });
 
+  test('starts a series from today for a task that has waited in Later', () => {
+    const waiting = {...blank, title: 'Read', date: '2026-03-01', later: true};
+    expect(
+      changed(openEditor('id', false, waiting), {repeat: DAILY}).draft,
+    ).toMatchObject({later: false, date: '2027-01-06'});
+  });
+
   test('decides the reminder, which is otherwise an appointment’s usual one', () => {
     const reminder = state => draftOf(state).reminderMin;
     const dentist = typed('Dentist at 15:00');

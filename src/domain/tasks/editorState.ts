@@ -1,6 +1,8 @@
+import type {IsoDate} from '../../model/basics';
 import type {EditorState, TaskDraft} from '../../model/editorState';
 import {TASK_LIMITS, taskSchema, type Task} from '../../model/task';
 import {pick} from '../fields';
+import {dayAt} from '../prayer/prayerDay';
 import {sameRepeat, startOf} from '../series/pattern';
 import {nextDate} from '../series/recurrence';
 import {changesSchedule} from '../series/saveChanges';
@@ -65,6 +67,7 @@ export function typeTitle(
 function withConsequences(
   {draft, opened}: EditorState,
   change: Partial<TaskDraft>,
+  today: IsoDate,
 ): TaskDraft {
   const next = {...draft, ...change};
   const ownRepeat = !sameRepeat(draft.repeat, opened.repeat);
@@ -76,8 +79,10 @@ function withConsequences(
   }
   if (change.date || change.repeat) {
     next.later = change.later ?? false;
+    // The date of a task in Later means nothing.
+    next.date = change.date ?? (draft.later ? today : draft.date);
   }
-  if (next.later && ownRepeat) {
+  if (next.later && next.repeat && ownRepeat) {
     next.repeat = opened.repeat;
     next.untilDate = opened.untilDate;
   }
@@ -102,7 +107,11 @@ export function changeFields(
   const {offsetMin, durationMin} = state.invalid;
   return {
     ...base,
-    draft: withConsequences(base, change),
+    draft: withConsequences(
+      base,
+      change,
+      dayAt(context.almanac, context.now).date,
+    ),
     remindsByDefault: base.remindsByDefault && !('reminderMin' in change),
     invalid: {
       offsetMin:
@@ -190,7 +199,7 @@ export const scheduleOf = <T extends Pick<TaskDraft, 'repeat' | 'date'>>(
 });
 
 /** Whether a repeat that was chosen just now ends before its first date. */
-export function hasNoDate(
+function hasNoDate(
   draft: TaskDraft,
   opened: TaskDraft,
   hijriShift: number,

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {dayAt} from '../../../domain/prayer/prayerDay';
 import type {DayRows, PlanContext} from '../../../domain/schedule/planDays';
 import {nextDate, type Schedule} from '../../../domain/series/recurrence';
@@ -55,9 +56,12 @@ export function usePlanned(
     rescheduled && schedule && nextDate(schedule, placing.date, hijriShift);
   const date = first || placing.date;
   const own = useRowsAround(date);
-  const rows = own.current ? own.data : undefined;
+  // Save changes these rows, and should not wait for a new preview.
+  const rows = useDeferredValue(own.current ? own.data : undefined);
   // A time that has passed is offered a free one from now on.
-  const coming = useRowsAround(date < today ? today : date).data;
+  const coming = useDeferredValue(
+    useRowsAround(date < today ? today : date).data,
+  );
 
   const around =
     rows &&

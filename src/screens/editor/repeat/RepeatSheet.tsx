@@ -37,7 +37,6 @@ export function RepeatSheet({form, onClose}: RepeatSheetProps) {
       untilDate !== null && (untilDate <= date || untilDate < today);
     form.change({
       repeat: chosen,
-      ...(chosen && placing.later && {date}),
       ...(ended && {untilDate: null}),
     });
   }
