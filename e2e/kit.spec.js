@@ -82,8 +82,13 @@ test('a swipe changes the day and taps no row, and a short one does neither', as
   await drag(page, [220, y + 20], [60, y + 20]);
   await expect(row(page, 'Call home')).toHaveCount(0);
   await expect(button(page, 'Back to today')).toBeVisible();
+  // From a disabled control too: tomorrow's prayers cannot be marked yet.
   await button(page, 'Back to today').hover();
-  await drag(page, [80, y + 20], [260, y + 20]);
+  const chip = await page
+    .getByRole('button', {disabled: true})
+    .first()
+    .boundingBox();
+  await drag(page, [chip.x + 20, chip.y + 20], [chip.x + 120, chip.y + 20]);
   await expect(row(page, 'Call home')).not.toBeChecked();
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveCount(0);
 });

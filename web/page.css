@@ -30,6 +30,8 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* A sideways swipe changes the day, and must not also leave the page. */
+  overscroll-behavior-x: none;
 }
 
 #root {

@@ -66,5 +66,6 @@ export function Touch(props: TouchProps) {
 const styles = StyleSheet.create({
   target: {minWidth: TOUCH, minHeight: TOUCH, justifyContent: 'center'},
   pressed: {opacity: 0.6},
-  disabled: {opacity: 0.45},
+  // A swipe may begin on it.
+  disabled: {opacity: 0.45, pointerEvents: 'none'},
 });

@@ -81,6 +81,6 @@ export function Swipe({onStep, children}: SwipeProps) {
 
 const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden'},
-  page: {flex: 1},
-  held: {pointerEvents: 'none', userSelect: 'none'},
+  page: {flex: 1, userSelect: 'none'},
+  held: {pointerEvents: 'none'},
 });
