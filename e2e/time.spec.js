@@ -118,6 +118,8 @@ test('a timer that ran through sleep asks for its real end', async ({page}) => {
   ).toBeVisible();
   await button(page, 'Close').click();
   await page.getByRole('button', {name: 'When did you stop “Budget”?'}).click();
+  // A sheet that is still sliding in takes no second tap on the same spot.
+  await page.waitForTimeout(600);
   await setTime(page, 'End time', '21:45');
   await button(page, 'Save').click();
   await openMore(page, 'Time tracking');

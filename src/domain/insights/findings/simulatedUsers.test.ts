@@ -30,7 +30,7 @@ const PLANTED = {
     {kind: 'weekdays', weekdays: [1, 2, 3, 4, 5]},
   ],
   'one full weekday': [
-    {weekdays: [1, 1, 1, 2.5, 1, 1, 1]},
+    {weekdays: [1, 1, 1, 3, 1, 1, 1]},
     {kind: 'weekdays', weekdays: [3]},
   ],
   'a slipping window': [

@@ -8,7 +8,7 @@ import {chanceOfExcess, shareOf, type Share} from './statistics';
 /** The tasks that each side of a comparison needs. */
 const LEAST_PLANNED = 10;
 /** By how much one share must exceed another to be worth a word. */
-const LEAST_GAP = 0.2;
+const LEAST_GAP = 0.15;
 const BY_CHANCE = 0.002;
 /** From this share of the finished tasks on, batches distort the charts. */
 const BATCH_SHARE = 0.2;
