@@ -4,7 +4,7 @@ import type {Facts} from './facts';
 import {livedTimesOf} from './livedTimes';
 import {holds, type Period} from './period';
 import {commitmentsOf, type Commitment} from './plan';
-import {prayerRecordsOf, type PrayerRecord} from './prayers';
+import {livedPrayersOf, type LivedPrayer} from './prayers';
 import type {Segments} from './segments';
 import {NO_PROJECT} from './tally';
 import {workOf, type DonePiece, type Piece} from './work';
@@ -15,7 +15,7 @@ export interface Activity extends Pick<Facts, 'reach' | 'rules'> {
   done: DonePiece[];
   minutes: Piece[];
   commitments: Commitment[];
-  prayers: PrayerRecord[];
+  prayers: LivedPrayer[];
   awake: Pick<Piece, 'segment' | 'amount'>[];
   /** The day of the first finished task, time entry or marked prayer ever. */
   firstDate: IsoDate | null;
@@ -50,7 +50,7 @@ export function buildActivity(facts: Facts, now: Instant): Activity | null {
     done,
     minutes,
     commitments: commitmentsOf(facts, completions, times, now),
-    prayers: prayerRecordsOf(facts, times, inUse),
+    prayers: livedPrayersOf(facts, times, inUse),
     awake: awakeIn(segments, minutes.concat(done), inUse),
     reach: facts.reach,
     rules: facts.rules,

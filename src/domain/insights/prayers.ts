@@ -12,7 +12,7 @@ interface Appointment extends Span {
 }
 
 /** One prayer of one day that was not excused. */
-export interface PrayerRecord extends DayWindow {
+export interface LivedPrayer extends DayWindow {
   weekday: number;
   status: PrayerMark;
   /** The appointment or event that lay across its usual time. */
@@ -39,11 +39,11 @@ function appointmentsOf(
 }
 
 /** Every prayer whose time has come, from the first day of use. */
-export function prayerRecordsOf(
+export function livedPrayersOf(
   facts: Facts,
   times: LivedTimes,
   {firstDate, now}: {firstDate: IsoDate; now: Instant},
-): PrayerRecord[] {
+): LivedPrayer[] {
   const statuses = new Map(
     facts.prayerLogs.map(log => [log.date + log.prayer, log.status]),
   );
@@ -56,7 +56,7 @@ export function prayerRecordsOf(
     .filter(({date}) => !isExcused(date))
     .map(({date, prayer, weekday, day}) => {
       const status = statuses.get(date + prayer) ?? 'unset';
-      const record: PrayerRecord = {
+      const record: LivedPrayer = {
         date,
         prayer,
         weekday,
@@ -81,7 +81,7 @@ export function prayerRecordsOf(
 
 export type StatusTally = Record<PrayerMark, number>;
 
-export function tallyStatuses(records: readonly PrayerRecord[]): StatusTally {
+export function tallyStatuses(records: readonly LivedPrayer[]): StatusTally {
   const tally = {jamaa: 0, onTime: 0, late: 0, missed: 0, unset: 0};
   for (const {status} of records) {
     tally[status] += 1;
@@ -95,7 +95,7 @@ export const markedOf = (tally: StatusTally) =>
   tally.jamaa + tally.onTime + lateOrMissed(tally);
 
 /** One prayer's days: all, by weekday, and by whether something lay across it. */
-function summarisePrayer(records: readonly PrayerRecord[]) {
+function summarisePrayer(records: readonly LivedPrayer[]) {
   return {
     all: tallyStatuses(records),
     byWeekday: Array.from({length: 7}, (_, weekday) =>
@@ -107,7 +107,7 @@ function summarisePrayer(records: readonly PrayerRecord[]) {
 }
 export type PrayerSummary = ReturnType<typeof summarisePrayer>;
 
-export const summarisePrayers = (records: readonly PrayerRecord[]) =>
+export const summarisePrayers = (records: readonly LivedPrayer[]) =>
   perPrayer(prayer =>
     summarisePrayer(records.filter(each => each.prayer === prayer)),
   );

@@ -8,6 +8,7 @@ import {
   perUnit,
   pooled,
   rateLead,
+  withoutPeak,
   type Rate,
   type Share,
 } from './statistics';
@@ -21,13 +22,12 @@ const CLOSE_CALL = 1.5;
 const LEAST_RATIO = 1.4;
 
 /** The more splits a search tries, the larger the lead that it asks for. */
-const AMONG_PRAYERS: Search = {most: 3, least: 3.8, leastAlone: 3.5};
-const PER_HOUR: Search = {most: 1, least: 3.3, leastAlone: 3.3};
+const AMONG_PRAYERS: Search = {most: 3, least: 3.8};
+const PER_HOUR: Search = {most: 1, least: 3.3};
 /** Working weeks from Monday and from Sunday, and their weekends. */
 const AMONG_WEEKDAYS: Search = {
   most: 6,
   least: 4,
-  leastAlone: 3.5,
   usual: ['1,2,3,4,5', '0,6', '0,1,2,3,4', '5,6'],
 };
 
@@ -89,8 +89,6 @@ interface Search {
   /** How many groups may lead, and by how many standard errors they must. */
   most: number;
   least: number;
-  /** The same for one leader alone, as there are few such splits to try. */
-  leastAlone: number;
   /** Sets of leaders that people commonly have. They win a close call. */
   usual?: readonly string[];
 }
@@ -99,7 +97,7 @@ interface Search {
 function leadersOf(
   rates: Rate[],
   dispersion: number,
-  {most, least, leastAlone, usual}: Search,
+  {most, least, usual}: Search,
 ) {
   const ranked = rates
     .map((rate, index) => ({...rate, index}))
@@ -116,7 +114,7 @@ function leadersOf(
     const score = lead + (usual?.includes(ahead.join()) ? CLOSE_CALL : 0);
     if (
       next &&
-      lead >= (at === 0 ? leastAlone : least) &&
+      lead >= least &&
       score > best &&
       rateLead(last, next, dispersion) >= APART
     ) {
@@ -129,7 +127,7 @@ function leadersOf(
 /** The groups that lead by the day, with their share, if their bars show it too. */
 function leadingBars(groups: number[][], bars: number[], search: Search) {
   const rates = groups.map(days => ({
-    count: sumOf(days),
+    count: withoutPeak(days),
     exposure: days.length,
   }));
   const leaders = leadersOf(rates, dispersionOf(groups), search);

@@ -20,6 +20,12 @@ export function dispersionOf(groups: readonly (readonly number[])[]): number {
   return Math.max(1, spread / Math.max(1, freedom));
 }
 
+/** The sum of daily counts, with the highest cut down to the second highest. */
+export function withoutPeak(counts: readonly number[]): number {
+  const [first = 0, second = 0] = [...counts].sort((a, b) => b - a);
+  return sumOf(counts) - first + second;
+}
+
 /** A count, and the days or hours that it had to come about. */
 export interface Rate {
   count: number;

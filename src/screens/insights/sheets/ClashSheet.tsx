@@ -6,10 +6,7 @@ import {
   type ComingClash,
 } from '../../../domain/insights/comingDays';
 import {prayersBehind} from '../../../domain/insights/lists';
-import {
-  lateOrMissed,
-  type PrayerRecord,
-} from '../../../domain/insights/prayers';
+import {lateOrMissed, type LivedPrayer} from '../../../domain/insights/prayers';
 import {usePeriodName} from '../../../hooks/usePeriodName';
 import type {Prayer} from '../../../model/basics';
 import {useComingDays} from '../../../queries/insights';
@@ -38,7 +35,7 @@ export function ClashSheet({report, prayer, onClose}: ClashSheetProps) {
   );
 
   return (
-    <LineSheet<ComingClash | PrayerRecord>
+    <LineSheet<ComingClash | LivedPrayer>
       title={t('insights.clash.sheet', {prayer: t(`prayer.${prayer}`)})}
       subtitle={periodName(report.period)}
       summary={t('insights.clash.summary', {

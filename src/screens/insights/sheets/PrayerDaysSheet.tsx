@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {prayersBehind} from '../../../domain/insights/lists';
 import {
   tallyStatuses,
-  type PrayerRecord,
+  type LivedPrayer,
 } from '../../../domain/insights/prayers';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDayName} from '../../../hooks/useDayName';
@@ -25,7 +25,7 @@ interface PrayerDaysSheetProps extends DetailSheetProps {
 export function PrayerDayLine({
   record: {date, status, across},
 }: {
-  record: PrayerRecord;
+  record: LivedPrayer;
 }) {
   const {t} = useTranslation();
   const format = useFormat();
