@@ -119,7 +119,7 @@ const anyStep = fc.oneof(
     arbitrary: fc.record({
       wait: fc.oneof(
         fc.integer({min: 1, max: 120}),
-        fc.integer({min: 1, max: 900}),
+        fc.integer({min: 300, max: 1200}),
       ),
     }),
   },
@@ -282,7 +282,7 @@ test('through any sequence, what has happened stays and nothing is placed before
         }
       },
     ),
-    {numRuns: 20},
+    {numRuns: 30},
   );
   expect(Math.min(...Object.values(seen))).toBeGreaterThan(50);
 });
