@@ -81,7 +81,7 @@ const ownShelf =
     return {
       isOwn: true,
       since,
-      storageKey: `timetable/${getState().account.plannerId}/${id}`,
+      storageKey: `timetable/${id}`,
       mosque: async () => ({id, name: city, city, ...site, publishedAt: null}),
       async read(months) {
         const days = await repository.read(read =>
