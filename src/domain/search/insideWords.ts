@@ -11,18 +11,18 @@ const ARABIC = /^[\u0600-\u06ff]/;
 /** From this length on, a word may have lost its first letter in a compound. */
 const LONG_WORD = 5;
 
-function runsOf(word: string, step: number): string[] {
+function runsOf(word: string): string[] {
   const letters = [...word];
-  const runs = [];
-  for (let at = 0; at + RUN <= letters.length; at += step) {
-    runs.push(letters.slice(at, at + RUN).join(''));
-  }
-  return runs;
+  return letters
+    .slice(RUN - 1)
+    .map((_, at) => letters.slice(at, at + RUN).join(''));
 }
 
-/** Every run of three letters in a folded text's words, once. */
+/** Every run of three letters that does not open its word, once. */
 export const runsIn = (folded: string) =>
-  [...new Set(folded.split(' ').flatMap(word => runsOf(word, 1)))].join(' ');
+  [...new Set(folded.split(' ').flatMap(word => runsOf(word).slice(1)))].join(
+    ' ',
+  );
 
 function patternOf(word: string) {
   // Folding drops the "e" where "Kino" meets "Eintritt".
@@ -34,7 +34,7 @@ function patternOf(word: string) {
   }
   // A shorter word counts only at a word's start, or behind the Arabic article.
   return ARABIC.test(word)
-    ? {sure: `ال${word}`, glob: `*${word}*`}
+    ? {sure: `ل${word}`, glob: `*${word}*`}
     : {sure: '', glob: `* ${word}*`};
 }
 
@@ -43,15 +43,20 @@ export function insideQuery(text: string) {
   const words = [...new Set(foldText(text).split(' '))].filter(Boolean);
   const patterns = words.map(patternOf);
   return {
-    /** Enough runs to narrow the search; none if every word is short. */
-    runs: [
-      ...new Set(
-        patterns.flatMap(({sure}) => [
-          ...runsOf(sure, RUN),
-          ...runsOf(sure, 1).slice(-1),
-        ]),
-      ),
-    ],
+    /** For each word, the runs of a text in which that one stands inside. */
+    runs: patterns
+      .filter(({sure}) => runsOf(sure).length > 0)
+      .map(inside => [
+        ...new Set(
+          patterns.flatMap(each =>
+            runsOf(each.sure).filter((_, at, all) =>
+              at === 0
+                ? each === inside
+                : at % RUN === 0 || at === all.length - 1,
+            ),
+          ),
+        ),
+      ]),
     anywhere: patterns.map(({glob}) => glob),
     atStart: words.map(word => `* ${word}*`),
   };

@@ -91,6 +91,15 @@ const isFindable = (task: Row<'task'>) =>
   !task.deleted &&
   !(isRule(task) && task.untilDate !== null && task.untilDate < task.date);
 
+/**
+ * A search reads every segment, and FTS4 lets 16 pile up on each level. It
+ * forgets this setting whenever the table is empty. FTS5 has no `_segdir`.
+ */
+const MERGE_EARLY: Statement = [
+  `INSERT INTO taskSearch (taskSearch) SELECT 'automerge=2'
+    FROM sqlite_master WHERE name = 'taskSearch_segdir'`,
+];
+
 const PAIRS_A_STATEMENT = MAX_PARAMS / 2;
 
 const insertDocuments = (
@@ -118,6 +127,7 @@ export function indexTasks(
     .filter(review => !review.deleted)
     .map(({id, grateful, plan}) => [id, ` ${foldText(`${grateful} ${plan}`)}`]);
   return [
+    ...(tasks.length > 0 ? [MERGE_EARLY] : []),
     ...insertDocuments(
       'taskSearch',
       tasks.map(({id, words}) => [id, words]),

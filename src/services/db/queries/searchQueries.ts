@@ -40,7 +40,8 @@ const NOT_LAPSED = `(status = 'done' OR seriesId IS NULL OR carriesOver = 1
 
 interface Query {
   table: 'taskSearch' | 'taskRuns';
-  terms: string[];
+  /** A document must have all terms of one of these lists. */
+  anyOf: string[][];
   conditions: string[];
   params: string[];
 }
@@ -52,7 +53,8 @@ interface Query {
 function readKeys(
   read: Reader,
   {filter, limit}: SearchRequest,
-  {table, terms, conditions, params}: Query,
+  {table, conditions, params}: Query,
+  terms: string[],
   projectId: string | undefined,
   priority: Priority | undefined,
 ) {
@@ -72,6 +74,18 @@ function readKeys(
       ...(projectId === undefined ? [] : [projectId]),
     ],
   );
+}
+
+/** The tasks with these `seq`s, in that order. */
+async function readTasks(read: Reader, seqs: number[]) {
+  const bySeq = new Map<unknown, Task>();
+  for (const chunk of inChunks(seqs, MAX_PARAMS)) {
+    const sorted = chunk.sort((a, b) => a - b);
+    const clause = `WHERE seq IN (${placeholders(chunk.length)}) ORDER BY seq`;
+    const tasks = await read.select('task', clause, sorted);
+    tasks.forEach((task, at) => bySeq.set(sorted[at], task));
+  }
+  return seqs.flatMap(seq => bySeq.get(seq) ?? []);
 }
 
 /** A rule cannot be ticked or opened, so one of its occurrences stands in. */
@@ -106,27 +120,20 @@ async function readPage(
   const {filter, today, limit} = request;
   const lists = await Promise.all(
     orAny(filter.projectIds).flatMap(projectId =>
-      orAny(filter.priorities).map(priority =>
-        readKeys(read, request, query, projectId, priority),
+      orAny(filter.priorities).flatMap(priority =>
+        query.anyOf.map(terms =>
+          readKeys(read, request, query, terms, projectId, priority),
+        ),
       ),
     ),
   );
-  const keys = lists
-    .flatMap(list => list.map(row => Number(row.searchKey)))
-    .sort((a, b) => b - a);
-  const seqs = keys.slice(0, limit).map(key => key % SEQ_SPAN);
-  // Rows come in the order of `seq`, and go back into that of their keys.
-  const bySeq = [...seqs].sort((a, b) => a - b);
-  const pages = inChunks(bySeq, MAX_PARAMS).map(chunk =>
-    read.select(
-      'task',
-      `WHERE seq IN (${placeholders(chunk.length)}) ORDER BY seq`,
-      chunk,
-    ),
+  const keys = [
+    ...new Set(lists.flat().map(row => Number(row.searchKey))),
+  ].sort((a, b) => b - a);
+  const tasks = await readTasks(
+    read,
+    keys.slice(0, limit).map(key => key % SEQ_SPAN),
   );
-  const rows = (await Promise.all(pages)).flat();
-  const taskAt = new Map(rows.map((task, at) => [bySeq[at], task]));
-  const tasks = seqs.flatMap(seq => taskAt.get(seq) ?? []);
   const items = await read.selectIn(
     'checklistItem',
     'taskId',
@@ -153,7 +160,7 @@ export function searchTasks(read: Reader, request: SearchRequest) {
   const browsing = request.text.trim() === '';
   return readPage(read, request, {
     table: 'taskSearch',
-    terms: prefixTerms(request.text),
+    anyOf: [prefixTerms(request.text)],
     conditions: browsing ? [NOT_LAPSED] : [],
     params: browsing ? [request.today] : [],
   });
@@ -171,14 +178,12 @@ export async function searchInsideWords(
   const isInside = `EXISTS (SELECT 1 FROM (SELECT ' ' || taskSearch.body AS body
       FROM taskSearch WHERE taskSearch.rowid = taskRuns.rowid)
     WHERE NOT (${matchesAll(atStart)}) AND ${matchesAll(anywhere)})`;
-  return runs.length === 0
-    ? {views: [], more: false}
-    : readPage(read, request, {
-        table: 'taskRuns',
-        terms: runs,
-        conditions: [isInside],
-        params: [...atStart, ...anywhere],
-      });
+  return readPage(read, request, {
+    table: 'taskRuns',
+    anyOf: runs,
+    conditions: [isInside],
+    params: [...atStart, ...anywhere],
+  });
 }
 
 /** Reviews with every word: the latest first, those with words' starts before the others. */
