@@ -49,7 +49,13 @@ function nodesOf(path, text) {
 /** What a file uses of all that Hermes lacks, or gets wrong on iOS. */
 function lackingIn(nodes) {
   const declared = nodes
-    .filter(node => ts.isVariableDeclaration(node) || ts.isParameter(node))
+    .filter(
+      node =>
+        ts.isVariableDeclaration(node) ||
+        ts.isParameter(node) ||
+        ts.isBindingElement(node) ||
+        ts.isImportSpecifier(node),
+    )
     .map(node => node.name.getText());
   return nodes.flatMap(node => {
     if (ts.isPropertyAccessExpression(node)) {
@@ -111,6 +117,7 @@ test.each([
   ['Object.groupBy(rows, dateOf)', ['Object.groupBy']],
   ['const copy = structuredClone(row)', ['structuredClone']],
   ['new TextDecoder().decode(bytes)', ['TextDecoder']],
+  ['const {TextDecoder} = library; new TextDecoder()', []],
   ['new Intl.PluralRules(tag)', ['Intl.PluralRules']],
   ['const document = read(); use(document, {crypto: 1}, a.Buffer)', []],
 ])('in `%s` it finds %j', (code, expected) => {

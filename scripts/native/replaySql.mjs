@@ -23,7 +23,8 @@ for (const [sql, schema] of records) {
   });
   if (status !== 0) {
     refused += 1;
-    console.log(`FAIL ${error ?? stderr.trim()}\n     ${sql}`);
+    const brief = sql.replace(/(\w+\."\w+" AS "\w+",?)+/g, '…');
+    console.log(`FAIL ${error ?? stderr.trim()}\n     ${brief}`);
   }
 }
 console.log(`SQLite 3.9 refused ${refused} of ${records.size} statements`);
