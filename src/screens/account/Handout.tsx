@@ -30,8 +30,9 @@ export function Handout({
   const dispatch = useAppDispatch();
 
   async function hand() {
+    const handed = SHARING_COPIES ? text : message;
     try {
-      await shareMessage(SHARING_COPIES ? text : message);
+      await shareMessage(handed);
       if (SHARING_COPIES) {
         dispatch(showToast({text: t('account.copied')}));
       }

@@ -3,7 +3,7 @@ import {FIELD_SCHEMAS, type Kind} from '../../../model/entities';
 import type {Fields} from '../../../model/kind';
 
 /** A write that no import would accept. `code` names the kind and the field. */
-export class InvalidWriteError extends Error {
+class InvalidWriteError extends Error {
   name = 'InvalidWriteError';
   constructor(readonly code: string) {
     super(`Not a valid value for ${code}`);
