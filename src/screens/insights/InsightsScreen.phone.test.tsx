@@ -146,3 +146,21 @@ test('a tick on Sunday at 02:53 is listed as Saturday night', async () => {
   await press(screen.getByLabelText('Saturday: 1 task'));
   expect(screen.getByText('9 Jan · Saturday night, 02:53 · Isha')).toBeTruthy();
 });
+
+test('an evening of ticks is named, previewed and counted as planned', async () => {
+  const planner = await premiumPlanner('2027-01-06T06:20:00+01:00');
+  const ids = [];
+  while (ids.length < 10) {
+    ids.push(await planner.addTask({title: 'Letter', anchorPrayer: 'fajr'}));
+  }
+  planner.resumeAt('2027-01-06T21:30:00+01:00');
+  for (const id of ids) {
+    await planner.dispatch(tickTask(id));
+  }
+  await show(planner);
+  await press(screen.getByText(/^You ticked 10 of 10 tasks later in the day/));
+  expect(screen.getByLabelText('Letter, Today · 21:30, → 07:00')).toBeTruthy();
+  await press(screen.getByText('Count 10 tasks as planned'));
+  expect(screen.getByLabelText('Fajr: 10 tasks')).toBeTruthy();
+  expect(screen.queryByText(/^You ticked/)).toBeNull();
+});
