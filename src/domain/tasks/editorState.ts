@@ -19,25 +19,7 @@ import {
   type ReadingContext,
 } from './titleSyntax';
 
-export function openEditor(
-  id: string,
-  isNew: boolean,
-  opened: TaskDraft,
-  typedAt: number | null = null,
-): EditorState {
-  return {
-    id,
-    isNew,
-    typedAt,
-    opened,
-    draft: opened,
-    ignored: [],
-    pasted: [],
-    remindsByDefault: isNew && opened.title === '',
-    nextItem: '',
-    invalid: {offsetMin: null, durationMin: null},
-  };
-}
+export {openEditor} from './openEditor';
 
 /** A title is one line. Several pasted ones are kept, to be offered as tasks. */
 export function typeTitle(

@@ -9,7 +9,7 @@ import {
 import type {Fields} from '../../model/kind';
 import {repeatOfVersion1} from '../../model/repeat';
 import {blankDraft} from './draft';
-import {openEditor} from './editorState';
+import {openEditor} from './openEditor';
 
 const VERSION = 2;
 /** A new task's draft stands under this key, an edit's under the task's id. */
