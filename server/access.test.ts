@@ -76,7 +76,11 @@ const TABLE = {
     w => ({params: w.mosque, body: {days: [timetableDay('2027-01-15')]}}),
     adminOnly,
   ],
-  deleteMosque: [w => ({params: w.mosque}), adminOnly],
+  // Only its last admin removes a mosque, and this one has two.
+  deleteMosque: [
+    w => ({params: w.mosque}),
+    signedIn(...everyone('forbidden').slice(1)),
+  ],
   getMosqueAdmins: [w => ({params: w.mosque}), adminOnly],
   addMosqueAdmin: [
     w => ({params: w.mosque, body: {email: guess.email}}),
