@@ -1,6 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const {i18n} = require('../../src/i18n');
-const {expect, NOON, block, button} = require('./app');
+const {expect, NOON, button} = require('./app');
 const {buyPremium} = require('./premium');
 const {stepsOn} = require('./tourSteps');
 
@@ -35,23 +35,24 @@ const TOURS = {
 
   async 'planning a day'({page, t, look, tap, type, back, close, ...steps}) {
     await steps.openSample();
-    await look('Today', 'today.carried');
-    await steps.sheet('markSheet.label', {
-      prayer: 'Dhuhr',
-      status: t('markSheet.open'),
-    });
-    await steps.sheet('task.options', {title: ''});
-    await tap('today.add', 'button', {prayer: 'Dhuhr'});
+    await look('Today');
+    await button(page, t('today.addAny')).click();
     await type('editor.title', 'Quartalsbericht 90 min');
     await look('new task');
-    await steps.sheet('editor.otherDate');
+    for (const name of ['otherDate', 'repeat', 'reminder', 'priority']) {
+      await steps.sheet(`editor.${name}`);
+    }
+    await tap('editor.modes.before', 'radio');
+    await look('before a prayer');
     await tap('editor.modes.fixed', 'radio');
     await look('fixed time');
     await steps.sheet('common.back');
+    await type('editor.title', 'Quartalsbericht 13:00-17:00');
+    await look('no time for a prayer');
     await button(page, t('common.save')).click();
-    await block(page, 'Dhuhr')
-      .getByText('Quartalsbericht', {exact: true})
-      .click();
+    await look('Today, with a clash');
+    await steps.sheet('task.options', {title: 'Quartalsbericht'});
+    await page.getByText('Quartalsbericht', {exact: true}).click();
     await look('stored task', 'editor.editTitle');
     await steps.sheet('editor.menu');
     await tap('time.start');
@@ -64,6 +65,23 @@ const TOURS = {
     await steps.sheet('time.add');
   },
 
+  async 'recovering a day'({page, t, look, tap, close, sheet, ...steps}) {
+    await steps.openSample();
+    await tap('tab.Today', 'tab');
+    for (const list of ['carried', 'later']) {
+      const count = t(`backlog.${list}Count`, {count: 0}).replace('0', '\\d+');
+      await page.getByRole('button', {name: new RegExp(count)}).click();
+      await look(list, `backlog.${list}`);
+      await close();
+    }
+    await sheet('replan.open');
+    await steps.more('Settings');
+    await tap('workCalendar.title');
+    await look('work calendar');
+    await page.goto('/own-times');
+    await look('own times', 'ownTimes.title');
+  },
+
   async Premium({page, t, look, tap, tab, back, close, more, sheet, ...steps}) {
     await steps.openSample();
     await buyPremium(page);
@@ -72,8 +90,11 @@ const TOURS = {
     await steps.control('button', 'Fajr').click();
     await look('tasks behind a bar');
     await close();
-    await tap('insights.metric.minutes', 'radio');
-    await look('insights on time', 'insights.tapHint.minutes');
+    for (const view of ['minutes', 'plan', 'prayers']) {
+      await tap(`insights.view.${view}`, 'radio');
+      await look(`insights: ${view}`);
+    }
+    await sheet('insights.counting.title');
     await more('Calendar');
     for (const view of ['days', 'week', 'month']) {
       await tap(`calendar.views.${view}`, 'radio');

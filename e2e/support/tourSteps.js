@@ -1,19 +1,18 @@
 const {randomUUID} = require('node:crypto');
-const {writeBackup} = require('../../src/domain/backup/writeBackup');
 const {generateSample} = require('../../src/domain/sample/generateSample');
 const {i18n} = require('../../src/i18n');
 const {storeSample} = require('../../src/services/db/storeSample');
-const {collectBackup} = require('../../src/store/backup/collectBackup');
+const {exportText} = require('../../src/store/backup/testing/backupText');
 const {openPlanner} = require('../../src/store/testing/openPlanner');
 const {PASSWORD} = require('./account');
-const {expect, NOON, block, openTab} = require('./app');
+const {expect, NOON, openTab} = require('./app');
 
 async function sampleBackup(locale) {
   const {services, dispatch} = await openPlanner({at: NOON});
   const sample = generateSample({locale, now: services.now(), weeks: 8});
   await storeSample(services.repository, sample);
-  const backup = await dispatch(collectBackup());
-  return writeBackup({...backup, settings: sample.settings});
+  const backup = JSON.parse(await exportText({dispatch}));
+  return JSON.stringify({...backup, settings: sample.settings});
 }
 
 /** The steps that tours are made of. Controls are named by their text's key. */
@@ -58,7 +57,7 @@ function stepsOn(page, locale, look) {
     await tap('backup.restore');
     await tap('common.dismiss');
     await back();
-    await expect(block(page, 'Isha')).toBeVisible();
+    await expect(control('button', t('today.addAny'))).toBeVisible();
   }
   async function chooseBerlin() {
     await type('setup.city', 'Berlin');
