@@ -21,7 +21,8 @@ export interface BacklogScope {
 
 const OPEN = "status = 'open' AND deleted = 0";
 const CARRIED = `carriesOver = 1 AND ${OPEN} AND later = 0 AND date < ?`;
-const LATER = `later = 1 AND ${OPEN}`;
+// SQLite 3.9 uses a partial index only if the query constrains its column.
+const LATER = `later = 1 AND ${OPEN} AND createdAt >= 0`;
 const BY_PRIORITY = `CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1
   WHEN 'low' THEN 2 ELSE 3 END`;
 
