@@ -12,7 +12,7 @@ import {
 import {titledEntries} from './engine/keepTitles';
 import type {Reader} from './engine/reader';
 import type {Repository} from './engine/repository';
-import {indexTasks} from './engine/searchIndex';
+import {indexRows} from './engine/searchIndex';
 import {
   createTable,
   decodeStored,
@@ -100,7 +100,7 @@ export async function takeIncoming(read: Reader): Promise<Statement[]> {
   await eachPage(read, 'task', TABLES, async tasks => {
     const items = await childrenOf(read, 'checklistItem', tasks);
     documents.push(
-      ...indexTasks({
+      ...indexRows({
         ...none,
         task: rowsOf(tasks),
         checklistItem: rowsOf(items),
@@ -109,7 +109,7 @@ export async function takeIncoming(read: Reader): Promise<Statement[]> {
     rare.push(...tasks.filter(({row}) => mayHoldSlots(row)));
   });
   await eachPage(read, 'dayReview', TABLES, async reviews => {
-    documents.push(...indexTasks({...none, dayReview: rowsOf(reviews)}));
+    documents.push(...indexRows({...none, dayReview: rowsOf(reviews)}));
   });
   // Version 1 let tracked time lose its title along with its task.
   const deleted = rare.filter(({row}) => row.deleted);

@@ -1,6 +1,6 @@
 import type {Kind, Row} from '../../../model/entities';
 import type {Reader} from './reader';
-import {indexTasks, unindexReviews, unindexTasks} from './searchIndex';
+import {indexRows, unindexReviews, unindexTasks} from './searchIndex';
 import type {WrittenRow} from './writer';
 
 /** What a search document holds, is filtered by or is ordered by. */
@@ -52,7 +52,7 @@ export async function reindex(read: Reader, written: readonly WrittenRow[]) {
       ...unindexTasks(tasks.map(task => task.id)),
       ...unindexReviews(dayReview.map(review => review.id)),
     ],
-    index: indexTasks({
+    index: indexRows({
       task: latest(tasks, ofKind('task')).filter(task => ids.has(task.id)),
       checklistItem: latest(items, ofKind('checklistItem')),
       dayReview,

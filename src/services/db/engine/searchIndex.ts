@@ -115,7 +115,7 @@ const insertDocuments = (
   ]);
 
 /** Makes these tasks and reviews findable. Run it once they are stored. */
-export function indexTasks(
+export function indexRows(
   rows: Rows<'task' | 'checklistItem' | 'dayReview'>,
 ): Statement[] {
   const checklists = checklistsByTask(rows.checklistItem);

@@ -10,7 +10,7 @@ import type {Fields} from '../../../model/kind';
 import {upgradeRow} from '../../../model/upgradeRow';
 import type {Database, SqlRow, Statement} from './database';
 import {titledEntries} from './keepTitles';
-import {CLEAR_SEARCH_INDEX, indexTasks} from './searchIndex';
+import {CLEAR_SEARCH_INDEX, indexRows} from './searchIndex';
 import {decodeStored, insertRows, type StoredRow} from './tables';
 
 export type StoredRows = {[K in Kind]: StoredRow<K>[]};
@@ -110,7 +110,5 @@ export const EMPTY_TABLES: Statement[] = [
 /** Fills empty tables, and the empty search index. */
 export const fillTables = (stored: StoredRows): Statement[] => [
   ...KINDS.flatMap(kind => insertRows(kind, stored[kind])),
-  ...indexTasks(
-    perKind(kind => stored[kind].map(({row}) => row)) as Rows<Kind>,
-  ),
+  ...indexRows(perKind(kind => stored[kind].map(({row}) => row)) as Rows<Kind>),
 ];
