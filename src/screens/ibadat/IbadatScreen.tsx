@@ -50,6 +50,9 @@ export function IbadatScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {width} = useWindowDimensions();
+  // On a narrow phone the cards reach further out than the rest.
+  const inset = Math.min(space.md, (width - WEEK_WIDTH) / 2);
+  const margins = {marginHorizontal: space.md - inset};
   const live = usePractices();
   const practices = live.data ?? [];
   const stopped = practices.filter(practice => !practice.active);
@@ -79,7 +82,7 @@ export function IbadatScreen() {
   );
 
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, margins]}>
       <Pending live={live} />
       <PauseBanner />
       {empty && (
@@ -92,7 +95,7 @@ export function IbadatScreen() {
     </View>
   );
   const footer = (
-    <View style={styles.footer}>
+    <View style={[styles.footer, margins]}>
       {beganEmpty && <Starters taken={practices} />}
       {empty && (
         <Button
@@ -121,7 +124,7 @@ export function IbadatScreen() {
         renderItem={renderPractice}
         rowHeight={140}
         gap={space.md}
-        inset={Math.min(space.md, (width - WEEK_WIDTH) / 2)}
+        inset={inset}
         header={header}
         footer={footer}
       />

@@ -35,17 +35,8 @@ const TASK_HOURS = [
     isLate: false,
   },
   {
-    isNamed: mentions(
-      re`dinner supper M+ pray_I+ I+_beten \w*abend\w* evening`,
-    ),
-    from: 7,
-    to: 9,
-    isLate: true,
-  },
-  {
-    isNamed: mentions(
-      re`T+ witr night bed bedtime sleep bett schlafen nacht\w*`,
-    ),
+    isNamed: mentions(re`dinner supper M+ T+ pray_I+ I+_beten witr \w*abend\w*
+      evening night bed bedtime sleep bett schlafen nacht\w*`),
     from: 7,
     to: 11,
     isLate: true,
