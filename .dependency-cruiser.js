@@ -41,7 +41,7 @@ module.exports = {
       {path: '^src/(domain|model)/'},
       {
         pathNot:
-          '^src/(domain|model)/|node_modules/(zod|moment-hijri|papaparse|chrono-node|ical\\.js|read-excel-file|fflate|windows-iana|@exodus/bytes)/',
+          '^src/(domain|model)/|node_modules/(zod|moment-hijri|papaparse|ical\\.js|read-excel-file|fflate|windows-iana|@exodus/bytes)/',
       },
     ),
     rule(

@@ -19,11 +19,6 @@ const common = {
     '<rootDir>/dist',
     '<rootDir>/scripts/native/node_modules',
   ],
-  // Jest misreads this package's export map, which Metro and Node follow.
-  moduleNameMapper: {
-    '^chrono-node/(en|de)$':
-      '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
-  },
 };
 
 module.exports = {

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {daysBetween} from '../domain/time/dates';
+import {useTranslation} from '../i18n/useTranslation';
 import type {IsoDate} from '../model/basics';
 import {selectToday} from '../store/selectors';
 import {useAppSelector, useFormat} from '../queries/useStore';

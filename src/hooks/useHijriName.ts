@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {hijriDate} from '../domain/time/hijri';
+import {useTranslation} from '../i18n/useTranslation';
 import type {IsoDate} from '../model/basics';
 import {useAppSelector} from '../queries/useStore';
 import {selectAlmanac, selectNow} from '../store/selectors';

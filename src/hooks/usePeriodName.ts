@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {Period} from '../domain/insights/period';
+import {useTranslation} from '../i18n/useTranslation';
 import {selectToday} from '../store/selectors';
 import {useAppSelector, useFormat} from '../queries/useStore';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {PrayerWindow} from '../domain/prayer/prayerDay';
+import {useTranslation} from '../i18n/useTranslation';
 
 /** Names a day's prayer: Friday's Dhuhr is Jumu'ah. */
 export function usePrayerName() {

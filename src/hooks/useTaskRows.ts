@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {PlacedItem} from '../domain/schedule/dayLayout';
 import type {TaskView} from '../domain/series/recurrence';
+import {useTranslation} from '../i18n/useTranslation';
 import type {Prayer} from '../model/basics';
 import {useProjects} from '../queries/projects';
 import {useAppDispatch, useAppSelector, useFormat} from '../queries/useStore';

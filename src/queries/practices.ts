@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {firstOpenDate} from '../domain/practices/days';
 import {listedPractices} from '../domain/practices/list';
 import type {RecentHistory} from '../domain/practices/streaks';
 import {describeWeekdays} from '../i18n/describeRepeat';
+import {useTranslation} from '../i18n/useTranslation';
 import type {IsoDate} from '../model/basics';
 import type {PracticeRoutine} from '../model/worship';
 import {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {usualDuration} from '../domain/insights/usualDuration';
 import type {Span} from '../domain/schedule/spans';
 import {whenDone} from '../domain/tracking/doneTime';
 import {isForgotten} from '../domain/tracking/entries';
+import {useTranslation} from '../i18n/useTranslation';
 import type {IsoDate} from '../model/basics';
 import {loadTrackedMinutes} from '../services/db/queries/insightQueries';
 import {

@@ -5,8 +5,8 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {TOUCH, radius, sora, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';

@@ -1,6 +1,6 @@
 import {startTransition, useOptimistic, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import {radius, softShadow, space, themedStyles} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {IconButton} from '../basics/IconButton';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PrayerWindow} from '../../domain/prayer/prayerDay';
 import {usePrayerName} from '../../hooks/usePrayerName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {PRAYER_MARKS, type PrayerMark} from '../../model/worship';
 import {
   useAppDispatch,

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
 import {Section} from '../../components/layout/Section';
 import {ListRow} from '../../components/lists/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useServices} from '../../queries/useStore';
 import {PasteInviteSheet} from '../join/PasteInviteSheet';
 import {AsidePlanners} from './AsidePlanners';

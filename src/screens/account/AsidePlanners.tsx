@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {ListRow} from '../../components/lists/ListRow';
@@ -7,6 +6,7 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Sheet} from '../../components/sheets/Sheet';
 import {dateAt} from '../../domain/time/zones';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
+import {useTranslation} from '../../i18n/useTranslation';
 import {ACCOUNT_ROUTES, PASSWORD_LENGTH} from '../../model/api/accounts';
 import {useAppDispatch, useServices} from '../../queries/useStore';
 import {showToast} from '../../store/toast/slice';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Card} from '../../components/basics/Card';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch} from '../../queries/useStore';
 import {SHARING_COPIES, shareMessage} from '../../services/device/shareMessage';
 import {reportError} from '../../services/errorLog';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {TextField} from '../../components/forms/TextField';
+import {useTranslation} from '../../i18n/useTranslation';
 
 interface PasswordFieldProps {
   label: string;

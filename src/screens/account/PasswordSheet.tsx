@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {CloudFailure} from './CloudFailure';
 import {PasswordField} from './PasswordField';
 

@@ -1,8 +1,8 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
 import {useRequest, useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useServices} from '../../queries/useStore';
 import {CloudFailure} from './CloudFailure';
 

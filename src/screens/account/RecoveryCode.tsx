@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {useCompact} from '../../hooks/useCompact';
+import {useTranslation} from '../../i18n/useTranslation';
 import {Handout} from './Handout';
 
 interface RecoveryCodeProps {

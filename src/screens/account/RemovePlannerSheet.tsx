@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useUnsentCount} from '../../queries/unsent';
 import {useAppDispatch, useServices} from '../../queries/useStore';
 import {exportBackup} from '../../store/backup/exportBackup';

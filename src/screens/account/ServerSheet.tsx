@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useServices} from '../../queries/useStore';
 import {readServerAddress} from '../../services/api/serverAddress';
 import {useSending} from '../../hooks/useRequest';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {Segmented} from '../../components/forms/Segmented';
 import {TextField} from '../../components/forms/TextField';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {PASSWORD_LENGTH, type Session} from '../../model/api/accounts';
 import {useSending} from '../../hooks/useRequest';

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {enterAccount} from '../../store/account/enterAccount';
 import {RecoveryCode} from './RecoveryCode';

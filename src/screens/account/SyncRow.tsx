@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {Icon} from '../../components/basics/Icon';
 import {ListRow} from '../../components/lists/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useFormat, useServices} from '../../queries/useStore';
 import type {SyncStatus} from '../../services/sync/syncStatus';
 import {CloudFailure} from './CloudFailure';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import type {Kind} from '../../model/entities';
 import {space, themedStyles} from '../../theme';

@@ -1,8 +1,8 @@
 import {useState, type ComponentProps} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {describeBackupProblem} from '../../i18n/describeBackupProblem';
 import type {BackupProblem} from '../../domain/backup/checkEntries';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {BackupExport} from '../../store/backup/exportBackup';
 import {saveTextFile} from '../../services/device/files';
 import {reportError} from '../../services/errorLog';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
@@ -9,6 +8,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {List} from '../../components/lists/List';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Practice} from '../../model/worship';
 import {usePractices} from '../../queries/practices';
 import {space} from '../../theme';

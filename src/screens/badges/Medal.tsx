@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Polygon} from 'react-native-svg';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
 import {dateAt} from '../../domain/time/zones';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
 import {space, usePalette} from '../../theme';

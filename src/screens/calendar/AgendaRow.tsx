@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {PlanRow} from '../../components/lists/PlanRow';
@@ -9,6 +8,7 @@ import type {
 import type {TaskView} from '../../domain/series/recurrence';
 import {usePrayerName} from '../../hooks/usePrayerName';
 import {useClashWords, useTaskRows} from '../../hooks/useTaskRows';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import {radius, space, themedStyles} from '../../theme';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {Chip} from '../../components/forms/Chip';
@@ -15,6 +14,7 @@ import {
 } from '../../domain/calendar/periods';
 import {dateAt} from '../../domain/time/zones';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {IconButton} from '../../components/basics/IconButton';
 import {List} from '../../components/lists/List';
 import type {CalendarDay} from '../../domain/calendar/calendarDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import {space} from '../../theme';
 import {AgendaRow, type AgendaEntry} from './AgendaRow';

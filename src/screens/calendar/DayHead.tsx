@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Touch} from '../../components/basics/Touch';
 import type {CalendarDay} from '../../domain/calendar/calendarDays';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import {DayMarks} from './DayMarks';
 import {DayNumber} from './DayNumber';

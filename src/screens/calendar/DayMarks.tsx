@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon, type Glyph} from '../../components/basics/Icon';
@@ -7,6 +6,7 @@ import {
   withoutTime,
   type CalendarDay,
 } from '../../domain/calendar/calendarDays';
+import {useTranslation} from '../../i18n/useTranslation';
 import {space, type Tone} from '../../theme';
 
 interface DayMarksProps {

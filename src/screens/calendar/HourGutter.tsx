@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import type {PrayerLine} from '../../domain/calendar/calendarDays';
 import {minutesToClock} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import {GUTTER, heightOf} from './grid';
 

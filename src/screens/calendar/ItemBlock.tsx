@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
@@ -9,6 +8,7 @@ import {withSoftHyphens} from '../../domain/calendar/syllables';
 import type {Span} from '../../domain/schedule/spans';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useClashWords} from '../../hooks/useTaskRows';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Project} from '../../model/project';
 import {useFormat} from '../../queries/useStore';
 import {NO_PROJECT_COLOR, TOUCH, radius, sora, usePalette} from '../../theme';

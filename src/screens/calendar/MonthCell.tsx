@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
 import {Touch} from '../../components/basics/Touch';
@@ -7,6 +6,7 @@ import {
   taskCountOf,
   type CalendarDay,
 } from '../../domain/calendar/calendarDays';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import {NO_PROJECT_COLOR, radius, themedStyles, usePalette} from '../../theme';
 import {DayMarks} from './DayMarks';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {
   withoutTime,
   type CalendarDay,
 } from '../../domain/calendar/calendarDays';
 import {usePrayerName} from '../../hooks/usePrayerName';
+import {useTranslation} from '../../i18n/useTranslation';
 
 /** What a day's marks mean, for a screen reader. */
 export function useDayNotes() {

@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
@@ -9,6 +8,7 @@ import {
   type EditorParams,
   type ScreenProps,
 } from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useTaskToEdit, type Found} from '../../queries/editor';
 import {useProjects} from '../../queries/projects';
 import {useAppSelector, useAppStore} from '../../queries/useStore';

@@ -1,10 +1,10 @@
 import {useDeferredValue, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch} from '../../queries/useStore';
 import {hideToast} from '../../store/toast/slice';
 import {space} from '../../theme';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/basics/IconButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Task} from '../../model/task';
 import {useStoredTask} from '../../queries/editor';
 import {useAppDispatch} from '../../queries/useStore';

@@ -1,9 +1,9 @@
 import {useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Chip} from '../../components/forms/Chip';
 import {Icon} from '../../components/basics/Icon';
+import {useTranslation} from '../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../model/task';
 import {useUsualDuration} from '../../queries/time';
 import {useFormat} from '../../queries/useStore';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon, type Glyph} from '../../components/basics/Icon';
@@ -11,6 +10,7 @@ import {
   type PracticeDay,
 } from '../../domain/practices/days';
 import {isPracticeDay} from '../../domain/practices/routine';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Pending} from '../../components/layout/Pending';
@@ -7,6 +6,7 @@ import {PeriodArrows} from '../../components/layout/PeriodArrows';
 import {Section} from '../../components/layout/Section';
 import {MAKE_UP_DAYS} from '../../domain/practices/days';
 import {addDays, dateRange, startOfWeek} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useLogRows} from '../../queries/practices';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
@@ -10,6 +9,7 @@ import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {usePractices, useTimingWords} from '../../queries/practices';
 import type {Practice} from '../../model/worship';
 import {space} from '../../theme';

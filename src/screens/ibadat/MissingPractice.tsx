@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {Screen} from '../../components/layout/Screen';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Live} from '../../queries/live';
 
 interface MissingPracticeProps {

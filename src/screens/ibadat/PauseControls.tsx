@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
@@ -10,6 +9,7 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {firstOpenDate, runningPauses} from '../../domain/practices/days';
 import {dateRange} from '../../domain/time/dates';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useRunningPauseRows} from '../../queries/practices';
 import {
   useAppDispatch,

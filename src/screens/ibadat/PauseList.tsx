@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {List} from '../../components/lists/List';
 import {ListRow} from '../../components/lists/ListRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {daysBetween} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Pause} from '../../model/worship';
 import {usePauses} from '../../queries/practices';
 import {useFormat} from '../../queries/useStore';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
@@ -7,6 +6,7 @@ import {OptionRow} from '../../components/forms/OptionRow';
 import {PickerSheet} from '../../components/sheets/PickerSheet';
 import {Sheet} from '../../components/sheets/Sheet';
 import {pauseProblem} from '../../domain/practices/days';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Pause} from '../../model/worship';
 import {
   useAppDispatch,

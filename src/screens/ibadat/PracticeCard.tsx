@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
@@ -16,6 +15,7 @@ import {currentStreak, streakAtStake} from '../../domain/practices/streaks';
 import {addDays, dateRange} from '../../domain/time/dates';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useRecentHistory, useTimingWords} from '../../queries/practices';
 import {
   useAppDispatch,

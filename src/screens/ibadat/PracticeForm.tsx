@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
@@ -12,6 +11,7 @@ import {differences} from '../../domain/fields';
 import {USUAL_ROUTINE} from '../../domain/practices/list';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useServices} from '../../queries/useStore';
 import {NAME_LIMIT, nameSchema} from '../../model/project';
 import {practiceRoutineSchema, type Practice} from '../../model/worship';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
@@ -9,6 +8,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {currentStreak} from '../../domain/practices/streaks';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   usePractices,
   useRecentHistory,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, PRAYER_GLYPHS} from '../../components/basics/Icon';
 import {Section} from '../../components/layout/Section';
@@ -9,6 +8,7 @@ import {
   USUAL_ROUTINE,
   type StarterKey,
 } from '../../domain/practices/list';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Practice} from '../../model/worship';
 import {useTimingWords} from '../../queries/practices';
 import {useAppDispatch} from '../../queries/useStore';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segmented} from '../../components/forms/Segmented';
 import {Stepper} from '../../components/forms/Stepper';
 import {PrayerStrip} from '../../components/prayer/PrayerStrip';
 import {anchoredStart} from '../../domain/schedule/anchors';
+import {useTranslation} from '../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../model/basics';
 import {TASK_LIMITS, type AnchorPoint} from '../../model/task';
 import type {PracticeRoutine} from '../../model/worship';

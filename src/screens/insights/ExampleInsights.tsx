@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {exampleReport} from '../../domain/insights/example';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {selectToday} from '../../store/selectors';
 import {IsExample} from './example';

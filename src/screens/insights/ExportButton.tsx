@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {activityAsCsv} from '../../domain/insights/csv';
 import type {Report} from '../../domain/insights/report';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useProjects} from '../../queries/projects';
 import {
   useAppDispatch,

@@ -1,5 +1,4 @@
 import {useContext, useDeferredValue, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
@@ -7,6 +6,7 @@ import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import {comingClashes} from '../../domain/insights/comingDays';
 import {ENOUGH, isEnough} from '../../domain/insights/findings/leaders';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Prayer} from '../../model/basics';
 import {useComingDays} from '../../queries/insights';
 import {space, themedStyles} from '../../theme';

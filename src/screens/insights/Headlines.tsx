@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import {METRICS} from '../../domain/insights/work';
 import {useCompact} from '../../hooks/useCompact';
+import {useTranslation} from '../../i18n/useTranslation';
 import {radius, space, themedStyles} from '../../theme';
 import type {CardProps} from './detail';
 import {useFigures} from './useFigures';

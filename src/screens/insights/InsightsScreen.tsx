@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Segmented} from '../../components/forms/Segmented';
 import {RANGE_WEEKS, type RangeWeeks} from '../../domain/insights/period';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {selectAccess} from '../../store/selectors';
 import {space} from '../../theme';

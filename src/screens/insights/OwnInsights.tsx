@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
@@ -8,6 +7,7 @@ import type {ProjectFilter} from '../../domain/insights/activity';
 import {nextOccasion, type Occasion} from '../../domain/insights/nextOccasion';
 import {NO_PROJECT} from '../../domain/insights/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useReport} from '../../queries/insights';
 import {useProjects} from '../../queries/projects';
 import {useAppSelector, useAppStore} from '../../queries/useStore';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
@@ -11,6 +10,7 @@ import type {Period} from '../../domain/insights/period';
 import {NO_PROJECT} from '../../domain/insights/tally';
 import {useCompact} from '../../hooks/useCompact';
 import {usePeriodName} from '../../hooks/usePeriodName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useProjects} from '../../queries/projects';
 import {space} from '../../theme';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Segmented} from '../../components/forms/Segmented';
 import type {Report} from '../../domain/insights/report';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {CardProps} from './detail';
 import {FindingCard} from './FindingCard';
 import {Headlines} from './Headlines';

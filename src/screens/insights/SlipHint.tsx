@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Prayer} from '../../model/basics';
 import {useRecentSlip} from '../../queries/insights';
 import {useAppSelector} from '../../queries/useStore';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   lateOrMissed,
   markedOf,
@@ -7,6 +6,7 @@ import {
 } from '../../domain/insights/prayers';
 import type {Metric} from '../../domain/insights/work';
 import {minutesToClock} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Prayer} from '../../model/basics';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import {STATUSES} from './views/statusLook';

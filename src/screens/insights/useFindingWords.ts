@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {Finding} from '../../domain/insights/findings/findings';
 import type {Report} from '../../domain/insights/report';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import type {Detail} from './detail';
 import {useFigures} from './useFigures';

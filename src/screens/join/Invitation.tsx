@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useServices} from '../../queries/useStore';
 import {INVITE_DAYS} from '../../model/api/sharing';
 import {reportError} from '../../services/errorLog';

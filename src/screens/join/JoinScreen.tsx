@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking, Platform} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {appInviteLink} from '../../domain/inviteLink';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {readServerAddress} from '../../services/api/serverAddress';
 import {ServerSheet} from '../account/ServerSheet';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
 import {findInvite} from '../../domain/inviteLink';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 
 interface PasteInviteSheetProps {
   onClose(): void;

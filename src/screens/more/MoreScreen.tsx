@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 
 const ENTRIES = [
   {screen: 'Calendar', icon: 'calendar-month-outline'},

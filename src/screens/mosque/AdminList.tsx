@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Icon} from '../../components/basics/Icon';
@@ -7,6 +6,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {TextField} from '../../components/forms/TextField';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useServices} from '../../queries/useStore';
 import {addressSchema} from '../../model/api/accounts';
 import {selectUserId} from '../../store/selectors';

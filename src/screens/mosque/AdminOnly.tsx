@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 
 /** Shows its screen to a signed-in user, and asks others to sign in. */

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 
 export function MosqueAdminSection() {
   const {t} = useTranslation();

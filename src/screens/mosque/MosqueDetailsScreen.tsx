@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useServices} from '../../queries/useStore';
 import {showToast} from '../../store/toast/slice';
 import {AdminList} from './AdminList';

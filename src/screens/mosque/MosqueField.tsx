@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Chip} from '../../components/forms/Chip';
 import {Labelled} from '../../components/forms/Labelled';
@@ -7,6 +6,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {datesOf} from '../../domain/timetable/ownSheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {TextField} from '../../components/forms/TextField';
 import type {Site} from '../../domain/timetable/cells';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useServices} from '../../queries/useStore';
 import {mosqueDraftSchema} from '../../model/api/mosques';
 import {mosqueSchema, type Mosque} from '../../model/mosque';

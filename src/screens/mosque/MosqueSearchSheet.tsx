@@ -1,5 +1,4 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {OptionRow} from '../../components/forms/OptionRow';
@@ -8,6 +7,7 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {distanceKm} from '../../domain/places/distance';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useRequest} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Mosque} from '../../model/mosque';
 import type {Place} from '../../model/settings';
 import {useServices} from '../../queries/useStore';

@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Card} from '../../components/basics/Card';
@@ -8,6 +7,7 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useServices} from '../../queries/useStore';
 import {AdminOnly} from './AdminOnly';
 import {RequestState} from './RequestState';

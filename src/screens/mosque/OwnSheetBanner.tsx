@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {datesOf, nearEnd} from '../../domain/timetable/ownSheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import {selectOwnTimes} from '../../store/mosque/ownTimes';
 import {selectToday} from '../../store/selectors';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {goBackOrHome, useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useServices} from '../../queries/useStore';
 import {FailureBanner} from './RequestState';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {Pending} from '../../components/layout/Pending';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Failure} from '../../services/api/apiError';
 import {CloudFailure} from '../account/CloudFailure';
 import type {Answer} from '../../hooks/useRequest';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segmented} from '../../components/forms/Segmented';
 import {FRIDAY, addDays, startOfWeek} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {dateAt} from '../../domain/time/zones';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import type {Mosque} from '../../model/mosque';
 

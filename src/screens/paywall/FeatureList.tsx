@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
 import {Icon} from '../../components/basics/Icon';
+import {useTranslation} from '../../i18n/useTranslation';
 import {space} from '../../theme';
 
 const FEATURES = [

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {Pending} from '../../components/layout/Pending';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat, useServices} from '../../queries/useStore';
 import type {BillingPlan, PlanId} from '../../services/billing/billing';
 import {space} from '../../theme';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {restorePurchases} from '../../store/premium/purchases';
 import {showToast} from '../../store/toast/slice';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Labelled} from '../../components/forms/Labelled';
 import {NameSheet} from '../../components/sheets/NameSheet';
 import {PickerSheet} from '../../components/sheets/PickerSheet';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
@@ -12,6 +11,7 @@ import {Tag} from '../../components/basics/Tag';
 import type {ProjectRights} from '../../domain/projectRights';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useMilestoneRows} from '../../queries/projects';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {LAST_DATE} from '../../model/basics';

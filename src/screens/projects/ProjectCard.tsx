@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Project} from '../../model/project';
 import {ON_PROJECT, radius, softShadow, space, themedStyles} from '../../theme';
 

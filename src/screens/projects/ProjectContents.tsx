@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Pending} from '../../components/layout/Pending';
 import {List} from '../../components/lists/List';
 import type {ProjectRights} from '../../domain/projectRights';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Row} from '../../model/entities';
 import type {TaskStatus} from '../../model/task';
 import {useTaskSearch} from '../../queries/search';

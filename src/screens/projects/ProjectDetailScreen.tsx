@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
@@ -10,6 +9,7 @@ import {Screen} from '../../components/layout/Screen';
 import {FREE_LIMIT} from '../../domain/access';
 import {projectRights} from '../../domain/projectRights';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useProjects} from '../../queries/projects';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {deleteProject, setArchived} from '../../store/projects/projects';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {Sheet} from '../../components/sheets/Sheet';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Project} from '../../model/project';
 import {ProjectSheet} from './ProjectSheet';
 

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/basics/Icon';
 import {Labelled} from '../../components/forms/Labelled';
 import {NameSheet} from '../../components/sheets/NameSheet';
 import {Touch} from '../../components/basics/Touch';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch} from '../../queries/useStore';
 import {nameSchema, type Project} from '../../model/project';
 import {

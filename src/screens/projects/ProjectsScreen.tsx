@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
@@ -11,6 +10,7 @@ import {Section} from '../../components/layout/Section';
 import {List} from '../../components/lists/List';
 import {FREE_LIMIT} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useOpenTaskCounts, useProjects} from '../../queries/projects';
 import {useAppSelector} from '../../queries/useStore';
 import type {Project} from '../../model/project';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
 import {Icon} from '../../components/basics/Icon';
 import {IconButton} from '../../components/basics/IconButton';
+import {useTranslation} from '../../i18n/useTranslation';
 import {radius, space} from '../../theme';
 
 interface ReadOnlyMilestoneProps {

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useServices} from '../../queries/useStore';
 import {ImportBackupButton} from '../backup/ImportBackupButton';
 import {TroublePage} from './TroublePage';

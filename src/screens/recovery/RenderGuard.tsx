@@ -1,6 +1,6 @@
 import {Component, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
+import {useTranslation} from '../../i18n/useTranslation';
 import {ExportBackupButton} from '../backup/ExportBackupButton';
 import {useAppDispatch} from '../../queries/useStore';
 import {forgetAddress} from '../../services/device/address';

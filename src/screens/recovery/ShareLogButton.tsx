@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {version} from '../../../package.json';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
+import {useTranslation} from '../../i18n/useTranslation';
 import {saveTextFile} from '../../services/device/files';
 import {readErrorLog, reportError} from '../../services/errorLog';
 

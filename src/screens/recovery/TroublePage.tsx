@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {AppText} from '../../components/basics/AppText';
 import {EmptyState} from '../../components/layout/EmptyState';
+import {useTranslation} from '../../i18n/useTranslation';
 import {space} from '../../theme';
 import {ShareLogButton} from './ShareLogButton';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../../components/basics/Icon';
 import {ListRow} from '../../components/lists/ListRow';
 import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 
 interface LeadRowProps {

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {ListRow} from '../../components/lists/ListRow';
 import {Section} from '../../components/layout/Section';
 import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/dayReminders';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

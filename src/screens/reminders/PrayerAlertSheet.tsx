@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {Segmented} from '../../components/forms/Segmented';
 import {Stepper} from '../../components/forms/Stepper';
 import {Sheet} from '../../components/sheets/Sheet';
+import {useTranslation} from '../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../model/basics';
 import {
   MAX_PRAYER_LEAD_MIN,

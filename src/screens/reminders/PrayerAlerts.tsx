@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ListRow} from '../../components/lists/ListRow';
+import {useTranslation} from '../../i18n/useTranslation';
 import {PRAYERS, perPrayer, type Prayer} from '../../model/basics';
 import type {PrayerAlert} from '../../model/reminderSettings';
 import {

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

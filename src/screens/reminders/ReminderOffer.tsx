@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Icon} from '../../components/basics/Icon';
 import {REVIEW_AFTER_ISHA_MIN} from '../../domain/reminders/dayReminders';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

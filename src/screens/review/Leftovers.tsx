@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {IconButton} from '../../components/basics/IconButton';
 import {Chip} from '../../components/forms/Chip';
@@ -8,6 +7,7 @@ import {itemsOf, layOutDay, noRoomOf} from '../../domain/schedule/layOutDay';
 import {layoutInput, type PlanContext} from '../../domain/schedule/planDays';
 import {recursNextDay} from '../../domain/schedule/replan';
 import {useTaskRows} from '../../hooks/useTaskRows';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
 import {useRowsAround} from '../../queries/day';
 import {useAppDispatch, useFormat} from '../../queries/useStore';

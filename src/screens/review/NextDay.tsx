@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
@@ -11,6 +10,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDayName} from '../../hooks/useDayName';
 import {usePrayerName} from '../../hooks/usePrayerName';
 import {useClashWords} from '../../hooks/useTaskRows';
+import {useTranslation} from '../../i18n/useTranslation';
 import {PRAYERS, type Instant, type IsoDate} from '../../model/basics';
 import {useRowsAround} from '../../queries/day';
 import {useFormat} from '../../queries/useStore';

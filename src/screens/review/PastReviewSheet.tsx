@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TextField} from '../../components/forms/TextField';
 import {EmptyState} from '../../components/layout/EmptyState';
 import {Pending} from '../../components/layout/Pending';
 import {List} from '../../components/lists/List';
 import {Sheet} from '../../components/sheets/Sheet';
+import {useTranslation} from '../../i18n/useTranslation';
 import {LAST_DATE} from '../../model/basics';
 import {TASK_LIMITS} from '../../model/task';
 import {useReviewSearch} from '../../queries/search';

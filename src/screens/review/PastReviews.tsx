@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {Pending} from '../../components/layout/Pending';
 import {Section} from '../../components/layout/Section';
 import {PickerSheet} from '../../components/sheets/PickerSheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
 import {useReviewSearch} from '../../queries/search';
 import {PastReviewCard} from './PastReviewCard';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {draftOfLine, type PlannedLine} from '../../domain/review/draftOfLine';
 import {planLines} from '../../domain/review/planLines';
 import {layoutInput, type PlanContext} from '../../domain/schedule/planDays';
 import {addDays} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
 import {useRowsAround} from '../../queries/day';
 import {useProjects} from '../../queries/projects';

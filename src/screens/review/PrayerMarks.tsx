@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
@@ -10,6 +9,7 @@ import {isExcused} from '../../domain/practices/days';
 import {markOf} from '../../domain/schedule/planDays';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePrayerName} from '../../hooks/usePrayerName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useRowsAround} from '../../queries/day';
 import {useAppSelector} from '../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../model/basics';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pending} from '../../components/layout/Pending';
 import {PeriodArrows} from '../../components/layout/PeriodArrows';
 import {Screen} from '../../components/layout/Screen';
 import {addDays} from '../../domain/time/dates';
 import {useAppNavigation, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useReviewRows} from '../../queries/reviews';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';

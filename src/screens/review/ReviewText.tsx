@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/basics/Banner';
 import {TextField} from '../../components/forms/TextField';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import type {IsoDate} from '../../model/basics';
 import {REVIEW_TEXT_LIMIT} from '../../model/worship';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ChipRow} from '../../components/forms/Chip';
 import {Segmented} from '../../components/forms/Segmented';
 import type {TaskFilter} from '../../domain/search/filter';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useProjects} from '../../queries/projects';
 import {PRIORITIES, TASK_STATUSES} from '../../model/task';
 import {space} from '../../theme';

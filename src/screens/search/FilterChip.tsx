@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import type {Glyph} from '../../components/basics/Icon';
 import {Sheet} from '../../components/sheets/Sheet';
+import {useTranslation} from '../../i18n/useTranslation';
 
 interface FilterChipProps<T> {
   icon: Glyph;

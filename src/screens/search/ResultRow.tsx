@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {TaskView} from '../../domain/series/recurrence';
 import {dateAt} from '../../domain/time/zones';
 import {useCompact} from '../../hooks/useCompact';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAllMembers} from '../../queries/members';
 import {useAppDispatch, useFormat} from '../../queries/useStore';
 import {useTaskRows} from '../../hooks/useTaskRows';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {NameSheet} from '../../components/sheets/NameSheet';
@@ -11,6 +10,7 @@ import {
   type TaskFilter,
 } from '../../domain/search/filter';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useSavedFilterRows} from '../../queries/search';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {nameSchema, type SavedFilter} from '../../model/project';

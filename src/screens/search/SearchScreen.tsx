@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
@@ -10,6 +9,7 @@ import {TextField} from '../../components/forms/TextField';
 import {List, type ListHandle} from '../../components/lists/List';
 import {NO_FILTER, sameFilter} from '../../domain/search/filter';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useReviewSearch,
   useSearchInsideWords,

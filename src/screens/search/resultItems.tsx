@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Section} from '../../components/layout/Section';
 import type {TaskView} from '../../domain/series/recurrence';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {DayReview} from '../../model/worship';
 import type {TaskPages} from '../../queries/search';
 import {PastReviewCard} from '../review/PastReviewCard';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {version} from '../../../package.json';
 import {AppText} from '../../components/basics/AppText';
 import {Section} from '../../components/layout/Section';
+import {useTranslation} from '../../i18n/useTranslation';
 import {ShareLogButton} from '../recovery/ShareLogButton';
 
 const CREDITS = ['font', 'icons', 'cities'] as const;

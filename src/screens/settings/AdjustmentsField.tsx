@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {ListRow} from '../../components/lists/ListRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Stepper} from '../../components/forms/Stepper';
 import {createAlmanac} from '../../domain/prayer/prayerDay';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

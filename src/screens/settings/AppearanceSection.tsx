@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Section} from '../../components/layout/Section';
 import {Segmented} from '../../components/forms/Segmented';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {THEMES} from '../../model/settings';
 import {updateSettings} from '../../store/settings/settings';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
+import {useTranslation} from '../../i18n/useTranslation';
 import {space} from '../../theme';
 import {AccountSection} from '../account/AccountSection';
 import {MosqueAdminSection} from '../mosque/MosqueAdminSection';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
@@ -7,6 +6,7 @@ import {Stepper} from '../../components/forms/Stepper';
 import {basisOf} from '../../domain/prayer/history';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useHijriName} from '../../hooks/useHijriName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

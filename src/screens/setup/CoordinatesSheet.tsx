@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {Sheet} from '../../components/sheets/Sheet';
 import {TextField} from '../../components/forms/TextField';
 import {readCoordinate} from '../../domain/places/coordinates';
+import {useTranslation} from '../../i18n/useTranslation';
 import {timeZoneSchema} from '../../model/basics';
 import {NAME_LIMIT} from '../../model/project';
 import type {Place} from '../../model/settings';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {Segmented} from '../../components/forms/Segmented';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {LOCALES} from '../../model/basics';
 import {updateSettings} from '../../store/settings/settings';

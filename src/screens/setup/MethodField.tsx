@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
 import {ListRow} from '../../components/lists/ListRow';
 import {MAKKAH_ISHA_MIN, METHOD_ANGLES} from '../../domain/prayer/calculate';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Labelled} from '../../components/forms/Labelled';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {calculateDay} from '../../domain/prayer/calculate';
 import {addDays} from '../../domain/time/dates';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

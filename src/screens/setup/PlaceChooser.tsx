@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
@@ -8,6 +7,7 @@ import {TextField} from '../../components/forms/TextField';
 import type {City} from '../../domain/places/cities';
 import {cityOfFix} from '../../domain/places/cityOfFix';
 import {distanceKm, type Point} from '../../domain/places/distance';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Place} from '../../model/settings';
 import {useAppSelector, useServices} from '../../queries/useStore';
 import {locateDevice} from '../../services/device/location';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/forms/Chip';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {ListRow} from '../../components/lists/ListRow';
@@ -7,6 +6,7 @@ import {Section} from '../../components/layout/Section';
 import {inSameArea} from '../../domain/places/distance';
 import {usualMethod} from '../../domain/places/customs';
 import {placeName} from '../../i18n/placeName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import type {Method, Place} from '../../model/settings';
 import {selectSettings} from '../../store/selectors';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {ListRow} from '../../components/lists/ListRow';
 import {PickerSheet} from '../../components/sheets/PickerSheet';
 import {Sheet} from '../../components/sheets/Sheet';
+import {useTranslation} from '../../i18n/useTranslation';
 import {DEFAULT_WAKE_TIME} from '../../model/settings';
 import {
   useAppDispatch,

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {PrayerStrip} from '../../components/prayer/PrayerStrip';
@@ -6,6 +5,7 @@ import {Segmented} from '../../components/forms/Segmented';
 import {HIGH_LATITUDE} from '../../domain/places/customs';
 import {basisOf} from '../../domain/prayer/history';
 import {createAlmanac} from '../../domain/prayer/prayerDay';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {MADHABS} from '../../model/settings';
 import {selectSettings, selectToday} from '../../store/selectors';

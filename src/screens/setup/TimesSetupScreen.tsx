@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/layout/Screen';
+import {useTranslation} from '../../i18n/useTranslation';
 import {TimesForm} from './TimesForm';
 
 export function TimesSetupScreen() {

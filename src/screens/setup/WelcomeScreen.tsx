@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {HeroArt} from '../../components/prayer/HeroArt';
 import {Screen} from '../../components/layout/Screen';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
 import {updateSettings} from '../../store/settings/settings';
 import {radius, space, themedStyles} from '../../theme';

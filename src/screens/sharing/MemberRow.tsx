@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
 import {IconButton} from '../../components/basics/IconButton';
 import {Tag} from '../../components/basics/Tag';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Member} from '../../model/project';
 import {TOUCH, space} from '../../theme';
 

@@ -1,5 +1,4 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
@@ -8,6 +7,7 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {DAY} from '../../domain/time/dates';
 import {dateAt} from '../../domain/time/zones';
 import {useRequest, useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {INVITE_DAYS} from '../../model/api/sharing';
 import type {Project} from '../../model/project';
 import {useFormat, useServices} from '../../queries/useStore';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useServices} from '../../queries/useStore';
 import {selectUserId} from '../../store/selectors';
 import {CloudFailure} from '../account/CloudFailure';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Banner} from '../../components/basics/Banner';
 import {Button} from '../../components/basics/Button';
@@ -8,6 +7,7 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {isJoined} from '../../domain/access';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSending} from '../../hooks/useRequest';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Row} from '../../model/entities';
 import type {Member} from '../../model/project';
 import {useMembers} from '../../queries/members';

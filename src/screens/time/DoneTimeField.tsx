@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/forms/Chip';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Instant} from '../../model/basics';
 import {useDoneTime} from '../../queries/time';
 import {useAppDispatch, useServices} from '../../queries/useStore';

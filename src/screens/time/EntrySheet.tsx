@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {HOUR, MINUTE} from '../../domain/time/dates';
 import {clockAt, dateAt} from '../../domain/time/zones';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../domain/tracking/entries';
 import {withEndTime, withStart} from '../../domain/tracking/correctTimes';
 import {dayOf} from '../../domain/tracking/week';
+import {useTranslation} from '../../i18n/useTranslation';
 import {selectAlmanac, selectNow, selectZoneAt} from '../../store/selectors';
 import {showToast} from '../../store/toast/slice';
 import {Chip} from '../../components/forms/Chip';

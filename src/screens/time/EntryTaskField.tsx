@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useTasksToTime} from '../../queries/time';
 import type {IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';

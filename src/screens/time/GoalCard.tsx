@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Bar} from 'react-native-progress';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
 import {percentOfGoal} from '../../domain/tracking/week';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import {space, usePalette} from '../../theme';
 

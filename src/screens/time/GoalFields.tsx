@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceSheet} from '../../components/sheets/ChoiceSheet';
 import {ListRow} from '../../components/lists/ListRow';
 import {Stepper} from '../../components/forms/Stepper';
+import {useTranslation} from '../../i18n/useTranslation';
 import {
   useAppDispatch,
   useAppSelector,

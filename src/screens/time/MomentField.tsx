@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {clockAt, dateAt, instantOf} from '../../domain/time/zones';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector, useFormat} from '../../queries/useStore';
 import type {Instant} from '../../model/basics';
 import {selectZoneAt} from '../../store/selectors';

@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {EmptyState} from '../../components/layout/EmptyState';
@@ -17,6 +16,7 @@ import {
 import {minutesWithin} from '../../domain/tracking/entries';
 import {spanOfDays, weekLines} from '../../domain/tracking/week';
 import {usePeriodName} from '../../hooks/usePeriodName';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
 import {
   useEntries,

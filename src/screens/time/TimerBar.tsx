@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Instant} from '../../model/basics';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {type TitledEntry, useRunningEntry} from '../../queries/time';

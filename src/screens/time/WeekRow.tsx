@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import type {WeekLine} from '../../domain/tracking/week';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useProjects} from '../../queries/projects';
 import type {TitledEntry} from '../../queries/time';
 import {useAppSelector, useFormat} from '../../queries/useStore';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {weekdayOf} from '../../domain/time/dates';
 import {dateAt} from '../../domain/time/zones';
 import {useDayName} from '../../hooks/useDayName';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Instant, IsoDate} from '../../model/basics';
 import {useFormat} from '../../queries/useStore';
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import {windowIn, type PrayerDay} from '../../domain/prayer/prayerDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {selectNow} from '../../store/selectors';
 import {radius, softShadow, space, themedStyles} from '../../theme';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {Pending} from '../../components/layout/Pending';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {selectNow, selectToday} from '../../store/selectors';
 import {space} from '../../theme';

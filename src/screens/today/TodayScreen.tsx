@@ -1,11 +1,11 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from '../../components/basics/Banner';
 import {useAppNavigation, type TabParams} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {dateSchema, type IsoDate} from '../../model/basics';
 import {selectPlanContext, selectToday} from '../../store/selectors';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Card} from '../../components/basics/Card';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {WorkCalendar} from '../../model/workCalendar';
 import {useReadTime} from './useReadTime';
 

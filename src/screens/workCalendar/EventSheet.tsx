@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {OptionRow} from '../../components/forms/OptionRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {HOUR} from '../../domain/time/dates';
 import {dateAt} from '../../domain/time/zones';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {Instant} from '../../model/basics';
 import type {CalendarEvent} from '../../model/workCalendar';
 import {useAppDispatch, useFormat} from '../../queries/useStore';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
 import {TextField} from '../../components/forms/TextField';
@@ -8,6 +7,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {readCalendarAddress} from '../../domain/workCalendar/address';
 import {MAX_CALENDAR_BYTES} from '../../domain/workCalendar/problems';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch} from '../../queries/useStore';
 import {useWorkCalendar} from '../../queries/workCalendar';
 import {pickTextFile} from '../../services/device/files';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Section} from '../../components/layout/Section';
 import {ListRow} from '../../components/lists/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTranslation} from '../../i18n/useTranslation';
 import {useWorkCalendar} from '../../queries/workCalendar';
 import {useReadTime} from './useReadTime';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {dateAt} from '../../domain/time/zones';
+import {useTranslation} from '../../i18n/useTranslation';
 import type {WorkCalendar} from '../../model/workCalendar';
 import {useFormat} from '../../queries/useStore';
 

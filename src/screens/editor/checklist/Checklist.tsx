@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Banner} from '../../../components/basics/Banner';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useServices} from '../../../queries/useStore';
 import {useField, type FieldProps} from '../form/useField';
 import {ChecklistRows} from './ChecklistRows';

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, TextInput, View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {IconButton} from '../../../components/basics/IconButton';
@@ -7,6 +6,7 @@ import {Touch} from '../../../components/basics/Touch';
 import {Labelled} from '../../../components/forms/Labelled';
 import {isItemTooLong} from '../../../domain/tasks/checklist';
 import type {DraftItem} from '../../../domain/tasks/draft';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../../model/task';
 import {TOUCH, radius, softShadow, sora, themedStyles} from '../../../theme';
 import type {ItemActions} from './itemActions';

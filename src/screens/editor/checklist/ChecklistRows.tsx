@@ -1,9 +1,9 @@
 import {useState, useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions, type TextInput} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {isItemTooLong, rowsInSight} from '../../../domain/tasks/checklist';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TOUCH} from '../../../theme';
 import {useField, type FieldProps} from '../form/useField';
 import {ChecklistRow} from './ChecklistRow';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
 import {isItemTooLong, readLines} from '../../../domain/tasks/checklist';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../../model/task';
 import {TOUCH, usePalette} from '../../../theme';
 import {useField, type FieldProps} from '../form/useField';

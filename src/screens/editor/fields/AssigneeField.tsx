@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {Labelled} from '../../../components/forms/Labelled';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppSelector} from '../../../queries/useStore';
 import {selectUserId} from '../../../store/selectors';
 import {useMembers} from '../../../queries/members';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {addDays, dateRange} from '../../../domain/time/dates';
 import {useDayName} from '../../../hooks/useDayName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {useAppSelector} from '../../../queries/useStore';
 import {selectToday} from '../../../store/selectors';

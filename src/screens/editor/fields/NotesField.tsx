@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {TextField} from '../../../components/forms/TextField';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../../model/task';
 import {useField, type FieldProps} from '../form/useField';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/forms/Chip';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRIORITIES} from '../../../model/task';
 import {usePalette} from '../../../theme';
 import {useField, type FieldProps} from '../form/useField';

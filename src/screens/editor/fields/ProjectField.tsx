@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {OptionRow} from '../../../components/forms/OptionRow';
 import {List} from '../../../components/lists/List';
@@ -7,6 +6,7 @@ import {NameSheet} from '../../../components/sheets/NameSheet';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {isJoined} from '../../../domain/access';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {nameSchema} from '../../../model/project';
 import {useProjects} from '../../../queries/projects';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';

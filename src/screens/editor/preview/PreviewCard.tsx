@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Card} from '../../../components/basics/Card';
 import {fits, neighboursOf} from '../../../domain/tasks/preview';
 import {addDays} from '../../../domain/time/dates';
 import {dateAt} from '../../../domain/time/zones';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useProjects} from '../../../queries/projects';
 import {useFormat} from '../../../queries/useStore';
 import {space} from '../../../theme';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import type {Forecast} from '../../../domain/tasks/forecast';
 import {fits} from '../../../domain/tasks/preview';
@@ -9,6 +8,7 @@ import {
 } from '../../../domain/tasks/remedies';
 import {addDays} from '../../../domain/time/dates';
 import {useDayName} from '../../../hooks/useDayName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
 import {useFormat} from '../../../queries/useStore';
 import type {FieldProps} from '../form/useField';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {AppText} from '../../../components/basics/AppText';
@@ -12,6 +11,7 @@ import {
   type AxisMark,
 } from '../../../domain/tasks/timeline';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Instant} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
 import {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {followingPrayer} from '../../../domain/prayer/prayerDay';
 import type {Forecast} from '../../../domain/tasks/forecast';
 import {useClashWords} from '../../../hooks/useTaskRows';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import type {Planned} from './usePlanned';
 import type {VerdictProps} from './Verdict';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {addDays} from '../../../domain/time/dates';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {DAILY, type Repeat} from '../../../model/repeat';
 import {useFormat} from '../../../queries/useStore';

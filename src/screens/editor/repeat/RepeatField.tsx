@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/forms/Chip';
 import {describeRepeat, nameRepeat} from '../../../i18n/describeRepeat';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {useField, type FieldProps} from '../form/useField';
 import {RepeatSheet} from './RepeatSheet';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {Segmented} from '../../../components/forms/Segmented';
 import {Stepper} from '../../../components/forms/Stepper';
@@ -8,6 +7,7 @@ import {
   monthlyRepeats,
 } from '../../../domain/series/repeatChoices';
 import {describeDayOfMonth} from '../../../i18n/describeRepeat';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {DAILY, MAX_INTERVAL, type Repeat} from '../../../model/repeat';
 import {useFormat} from '../../../queries/useStore';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {Labelled} from '../../../components/forms/Labelled';
@@ -7,6 +6,7 @@ import {Sheet} from '../../../components/sheets/Sheet';
 import {sameRepeat} from '../../../domain/series/pattern';
 import {keepingPace, usualRepeats} from '../../../domain/series/repeatChoices';
 import {nameRepeat} from '../../../i18n/describeRepeat';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {weeklyOn, type Repeat} from '../../../model/repeat';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {selectToday} from '../../../store/selectors';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {firstDates} from '../../../domain/series/recurrence';
 import {scheduleOf} from '../../../domain/tasks/editorState';
 import {useDayName} from '../../../hooks/useDayName';
 import {describeRepeat} from '../../../i18n/describeRepeat';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {radius, space, themedStyles} from '../../../theme';
 import type {Placing} from '../form/createForm';

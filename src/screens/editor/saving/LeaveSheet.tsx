@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface LeaveSheetProps {
   onSave(): void;

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Banner} from '../../../components/basics/Banner';
@@ -11,6 +10,7 @@ import {MAX_PASTED_TASKS, readPasted} from '../../../domain/tasks/pastedLines';
 import type {Reading} from '../../../domain/tasks/titleSyntax';
 import {useDayName} from '../../../hooks/useDayName';
 import {nameRepeat} from '../../../i18n/describeRepeat';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
 import {TASK_LIMITS} from '../../../model/task';
 import {useFormat, useServices} from '../../../queries/useStore';

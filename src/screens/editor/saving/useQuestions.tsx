@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {OptionRowProps} from '../../../components/forms/OptionRow';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import type {OwnDays} from '../../../domain/series/endSeries';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {findOwnDays, type Scope} from '../../../store/tasks/edit';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {movedRepeat} from '../../../domain/series/pattern';
 import {occursOn, parseOccurrenceId} from '../../../domain/series/recurrence';
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../../domain/series/saveChanges';
 import {changesOnlyTicks} from '../../../domain/tasks/editorState';
 import {describeRepeat} from '../../../i18n/describeRepeat';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
 import {useProjects} from '../../../queries/projects';
 import {useFormat} from '../../../queries/useStore';

@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {endsSeries} from '../../../domain/series/saveChanges';
 import {blankDraft, homeWindow} from '../../../domain/tasks/draft';
 import {
@@ -8,6 +7,7 @@ import {
   openEditor,
 } from '../../../domain/tasks/editorState';
 import {useDayName} from '../../../hooks/useDayName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
 import {useAppDispatch, useServices} from '../../../queries/useStore';
 import {askForNotifications} from '../../../store/reminders/permission';

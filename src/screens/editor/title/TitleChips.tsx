@@ -1,8 +1,8 @@
 import {useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TOUCH, space} from '../../../theme';
 import type {FormValues} from '../form/createForm';
 import {useField, type FieldProps} from '../form/useField';

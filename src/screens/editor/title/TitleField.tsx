@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {TextField} from '../../../components/forms/TextField';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../../model/task';
 import {sora, space} from '../../../theme';
 import {useField, type FieldProps} from '../form/useField';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../../../components/basics/Icon';
 import {foldText} from '../../../domain/fold';
 import {REUSED_FIELDS, reuseTask} from '../../../domain/tasks/editorState';
 import {completeTag, projectsForTag} from '../../../domain/tasks/projectTag';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS, type Task} from '../../../model/task';
 import {useEarlierTitles} from '../../../queries/editor';
 import {useProjects} from '../../../queries/projects';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
 import {Touch} from '../../../components/basics/Touch';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {space} from '../../../theme';
 import {useField, type FieldProps} from '../form/useField';
 

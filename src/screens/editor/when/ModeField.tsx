@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {Labelled} from '../../../components/forms/Labelled';
 import {Segmented} from '../../../components/forms/Segmented';
 import {followingPrayer} from '../../../domain/prayer/prayerDay';
 import {homeWindow} from '../../../domain/tasks/draft';
 import {withMode} from '../../../domain/tasks/timing';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {ANCHOR_MODES, type AnchorMode} from '../../../model/task';
 import {retime, type WhenProps} from './whenProps';
 

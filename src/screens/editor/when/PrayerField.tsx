@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Touch} from '../../../components/basics/Touch';
@@ -7,6 +6,7 @@ import {homeWindow} from '../../../domain/tasks/draft';
 import {withPrayer} from '../../../domain/tasks/timing';
 import {useCompact} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
 import {radius, space, themedStyles} from '../../../theme';

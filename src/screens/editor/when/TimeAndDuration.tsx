@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Stepper} from '../../../components/forms/Stepper';
 import {momentOf} from '../../../domain/schedule/anchors';
@@ -9,6 +8,7 @@ import {
   pointsOf,
   steppedBy,
 } from '../../../domain/tasks/timing';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../../model/task';
 import {useFormat} from '../../../queries/useStore';
 import {space} from '../../../theme';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {IconButton} from '../../../components/basics/IconButton';
@@ -8,6 +7,7 @@ import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {useStepperStyles} from '../../../components/forms/Stepper';
 import {Touch} from '../../../components/basics/Touch';
 import {STEP_MIN} from '../../../domain/tasks/timing';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import type {ClockTime} from '../../../model/basics';
 

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Timing} from '../../../model/task';
 import {useFormat} from '../../../queries/useStore';
 

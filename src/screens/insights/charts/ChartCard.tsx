@@ -1,11 +1,11 @@
 import {useContext, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Card} from '../../../components/basics/Card';
 import {Icon, type Glyph} from '../../../components/basics/Icon';
 import {Tag} from '../../../components/basics/Tag';
 import {useCompact} from '../../../hooks/useCompact';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {space, type Tone} from '../../../theme';
 import {IsExample} from '../example';
 import {cardPadding} from './Drawing';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Touch} from '../../../components/basics/Touch';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
 import {TOUCH, type Tone} from '../../../theme';

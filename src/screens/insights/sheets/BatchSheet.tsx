@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {batchesBehind} from '../../../domain/insights/lists';
 import {plannedEnds} from '../../../domain/insights/plannedEnds';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useDayRows} from '../../../queries/day';
 import {
   useAppDispatch,

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import type {ComingClash} from '../../../domain/insights/comingDays';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDayName} from '../../../hooks/useDayName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {TaskLine} from '../../time/TaskLine';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {
   comingClashes,
@@ -8,6 +7,7 @@ import {
 import {prayersBehind} from '../../../domain/insights/lists';
 import {lateOrMissed, type LivedPrayer} from '../../../domain/insights/prayers';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Prayer} from '../../../model/basics';
 import {useComingDays} from '../../../queries/insights';
 import {useFigures} from '../useFigures';

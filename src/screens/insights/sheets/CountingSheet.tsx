@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Sheet} from '../../../components/sheets/Sheet';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 const TOPICS = [
   'days',

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {Piece} from '../../../domain/insights/work';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useProjects} from '../../../queries/projects';
 import {TaskLine} from '../../time/TaskLine';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {planBehind} from '../../../domain/insights/lists';
 import {
   doneByDayEnd,
@@ -8,6 +7,7 @@ import {
 } from '../../../domain/insights/plan';
 import {useDayName} from '../../../hooks/useDayName';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Prayer} from '../../../model/basics';
 import {LineSheet, type DetailSheetProps} from './LineSheet';
 import {OpenableLine} from './OpenableLine';

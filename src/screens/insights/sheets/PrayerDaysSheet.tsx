@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {prayersBehind} from '../../../domain/insights/lists';
 import {
   tallyStatuses,
@@ -7,6 +6,7 @@ import {
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDayName} from '../../../hooks/useDayName';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Prayer} from '../../../model/basics';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {selectZoneAt} from '../../../store/selectors';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
@@ -13,6 +12,7 @@ import {slippedOf, type Commitment} from '../../../domain/insights/plan';
 import type {ProjectFilter} from '../../../domain/insights/activity';
 import {useDayName} from '../../../hooks/useDayName';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import {useComingDays} from '../../../queries/insights';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Segmented} from '../../../components/forms/Segmented';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 const TENSES = ['coming', 'past'] as const;
 export type Tense = (typeof TENSES)[number];

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
 import {
@@ -8,6 +7,7 @@ import {
 import {timedBehind} from '../../../domain/insights/lists';
 import {useDayName} from '../../../hooks/useDayName';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useNextOccurrence} from '../../../queries/insights';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {lengthenSeries} from '../../../store/tracking/findingActions';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {within, type Activity} from '../../../domain/insights/activity';
@@ -8,6 +7,7 @@ import {periodBefore} from '../../../domain/insights/period';
 import {sumOf} from '../../../domain/insights/tally';
 import type {Piece} from '../../../domain/insights/work';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useProjects} from '../../../queries/projects';
 import {useFormat} from '../../../queries/useStore';
 import {useMomentName} from '../../time/useMomentName';

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {ChartCard} from '../charts/ChartCard';
 import {tile} from '../charts/shapes';
 import {WeekGrid} from '../charts/WeekGrid';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {DAY_MIN, usualBands} from '../../../domain/insights/bands';
 import {minutesToClock} from '../../../domain/time/dates';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {PerPrayer} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
 import type {Tone} from '../../../theme';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/basics/Banner';
 import {overrunShare} from '../../../domain/insights/findings/overruns';
 import {timedBehind} from '../../../domain/insights/lists';
 import {slippedOf} from '../../../domain/insights/plan';
 import {sumOf} from '../../../domain/insights/tally';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, perPrayer} from '../../../model/basics';
 import {usePalette} from '../../../theme';
 import {ChartCard, type LegendKey} from '../charts/ChartCard';

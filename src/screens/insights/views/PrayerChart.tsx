@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/forms/Chip';
 import {ratePerHour} from '../../../domain/insights/figures';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS} from '../../../model/basics';
 import {BarChart} from '../charts/BarChart';
 import {ChartCard} from '../charts/ChartCard';

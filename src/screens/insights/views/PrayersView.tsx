@@ -1,9 +1,9 @@
 import {useContext, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/basics/Banner';
 import {comingClashes} from '../../../domain/insights/comingDays';
 import {lateOrMissed, markedOf} from '../../../domain/insights/prayers';
 import {sumOf} from '../../../domain/insights/tally';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS} from '../../../model/basics';
 import {useComingDays} from '../../../queries/insights';
 import {usePalette} from '../../../theme';

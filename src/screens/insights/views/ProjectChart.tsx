@@ -1,7 +1,7 @@
 import {useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {NO_PROJECT, byProject} from '../../../domain/insights/tally';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useProjects} from '../../../queries/projects';
 import {usePalette} from '../../../theme';
 import {ChartCard} from '../charts/ChartCard';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {prayersBehind} from '../../../domain/insights/lists';
 import {tallyStatuses} from '../../../domain/insights/prayers';
 import {daysBetween} from '../../../domain/time/dates';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {ChartCard} from '../charts/ChartCard';
 import type {Shape} from '../charts/Drawing';
 import {tile} from '../charts/shapes';

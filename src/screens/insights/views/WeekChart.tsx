@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {holds} from '../../../domain/insights/period';
 import {usePeriodName} from '../../../hooks/usePeriodName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {ChartCard} from '../charts/ChartCard';
 import {DenseChart} from '../charts/DenseChart';

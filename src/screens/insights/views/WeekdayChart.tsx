@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {BarChart} from '../charts/BarChart';
 import {ChartCard} from '../charts/ChartCard';

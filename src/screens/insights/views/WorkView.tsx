@@ -1,7 +1,7 @@
 import {useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/basics/Banner';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {ChartProps} from '../detail';
 import {HeatMap} from './HeatMap';
 import {HourChart} from './HourChart';

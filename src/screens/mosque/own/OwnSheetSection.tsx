@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
 import {ListRow} from '../../../components/lists/ListRow';
@@ -7,6 +6,7 @@ import type {Draft} from '../../../domain/timetable/cells';
 import {datesOf} from '../../../domain/timetable/ownSheet';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useSending} from '../../../hooks/useRequest';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import type {Place} from '../../../model/settings';
 import {

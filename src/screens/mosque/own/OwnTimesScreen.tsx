@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
@@ -9,6 +8,7 @@ import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {RULE_NAMES, unclearRules} from '../../../domain/timetable/ownRules';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {placeName} from '../../../i18n/placeName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {NO_RULES, type OwnRules, type OwnTimes} from '../../../model/ownTimes';
 import type {Place} from '../../../model/settings';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {OwnTimes} from '../../../model/ownTimes';
 import {useAppDispatch} from '../../../queries/useStore';
 import {removeOwnTimes} from '../../../store/mosque/ownTimes';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {TextField} from '../../../components/forms/TextField';
 import {RULE_NAMES} from '../../../domain/timetable/ownRules';
 import {previewRule} from '../../../domain/timetable/previewRule';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {MAX_RULE_LENGTH, type OwnRules} from '../../../model/ownTimes';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {selectAdhansAhead} from '../../../store/mosque/ownTimes';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {Labelled} from '../../../components/forms/Labelled';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {JUMUAH, TIME_KINDS, type Column} from '../../../domain/timetable/cells';
 import type {ProposedColumn} from '../../../domain/timetable/sheet/readTable';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS} from '../../../model/basics';
 import {useColumnName} from './useColumnName';
 

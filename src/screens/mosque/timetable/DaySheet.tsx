@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
@@ -14,6 +13,7 @@ import {
   type DraftRow,
 } from '../../../domain/timetable/cells';
 import {isError, type CellProblem} from '../../../domain/timetable/problems';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../../model/basics';
 import {space} from '../../../theme';

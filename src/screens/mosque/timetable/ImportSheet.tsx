@@ -1,5 +1,4 @@
 import {useDeferredValue, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
@@ -14,6 +13,7 @@ import type {
 } from '../../../domain/timetable/cells';
 import {readSheet} from '../../../domain/timetable/readTimetable';
 import {isOfConcern} from '../../../domain/timetable/sheetConcerns';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {MADHABS} from '../../../model/settings';
 import {useAppSelector, useFormat} from '../../../queries/useStore';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Segmented} from '../../../components/forms/Segmented';
 import {TIME_KINDS, type TimeKind} from '../../../domain/timetable/cells';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 interface KindChoiceProps {
   label: string;

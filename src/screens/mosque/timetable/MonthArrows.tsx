@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {PeriodArrows} from '../../../components/layout/PeriodArrows';
 import {addMonths} from '../../../domain/time/dates';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 
 interface MonthArrowsProps {

@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {IconButton} from '../../../components/basics/IconButton';
@@ -16,6 +15,7 @@ import {
   monthsOf,
   pickEdit,
 } from '../../../domain/timetable/tableEdit';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import {ownDraft, selectStandIn} from '../../../store/mosque/ownTimes';

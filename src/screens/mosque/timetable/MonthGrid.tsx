@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Touch} from '../../../components/basics/Touch';
@@ -10,6 +9,7 @@ import {
   type TimeKind,
 } from '../../../domain/timetable/cells';
 import type {TableCheck} from '../../../domain/timetable/tableEdit';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../../model/basics';
 import {radius, space, themedStyles} from '../../../theme';

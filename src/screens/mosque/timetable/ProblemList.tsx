@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
@@ -11,6 +10,7 @@ import {
   type SheetProblem,
 } from '../../../domain/timetable/problems';
 import {joinRuns} from '../../../domain/timetable/sheetConcerns';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {space} from '../../../theme';

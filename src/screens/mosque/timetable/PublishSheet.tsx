@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {datesOfMonth} from '../../../domain/time/dates';
 import {checkTable, type StandIn} from '../../../domain/timetable/tableEdit';
 import {useSending} from '../../../hooks/useRequest';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
 import type {OpenTable} from '../../../store/mosque/timetable';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
@@ -14,6 +13,7 @@ import {
   type TimeKind,
 } from '../../../domain/timetable/cells';
 import {fillByRule} from '../../../domain/timetable/fill';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import type {OpenTable} from '../../../store/mosque/timetable';

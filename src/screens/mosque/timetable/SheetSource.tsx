@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
@@ -7,6 +6,7 @@ import {Icon} from '../../../components/basics/Icon';
 import {TextField} from '../../../components/forms/TextField';
 import {ListRow} from '../../../components/lists/ListRow';
 import type {SheetProblem} from '../../../domain/timetable/problems';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {pickFile} from '../../../services/device/files';
 import {reportError} from '../../../services/errorLog';
 import {MAX_SHEET_BYTES, sheetText} from '../../../services/sheetFile';

@@ -1,11 +1,11 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/layout/Screen';
 import {
   useAppNavigation,
   type ScreenProps,
 } from '../../../hooks/useAppNavigation';
 import {useRequest} from '../../../hooks/useRequest';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {dateSchema} from '../../../model/basics';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import {openTable} from '../../../store/mosque/timetable';

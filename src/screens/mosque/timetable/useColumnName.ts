@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {Column} from '../../../domain/timetable/cells';
+import {useTranslation} from '../../../i18n/useTranslation';
 
 /** "Fajr iqama", or "Jumu’ah". */
 export function useColumnName() {

@@ -1,5 +1,4 @@
 import {useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
@@ -8,6 +7,7 @@ import {prayersWithoutTime} from '../../../domain/schedule/comingClashes';
 import type {PlanContext} from '../../../domain/schedule/planDays';
 import {addDays} from '../../../domain/time/dates';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {useDayRows} from '../../../queries/day';
 import {useFormat} from '../../../queries/useStore';

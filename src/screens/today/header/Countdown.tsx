@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {nextPrayer, type Almanac} from '../../../domain/prayer/prayerDay';
@@ -6,6 +5,7 @@ import {minutesBetween} from '../../../domain/time/dates';
 import {useCompact} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useSecond} from '../../../hooks/useSecond';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 
 interface CountdownProps {

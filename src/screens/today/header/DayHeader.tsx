@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/basics/Banner';
 import {Chip} from '../../../components/forms/Chip';
@@ -10,6 +9,7 @@ import {
   type PlanContext,
 } from '../../../domain/schedule/planDays';
 import {dateAt} from '../../../domain/time/zones';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {perPrayer, type IsoDate, type Prayer} from '../../../model/basics';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {selectNow, selectToday} from '../../../store/selectors';

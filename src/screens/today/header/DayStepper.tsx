@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {IconButton} from '../../../components/basics/IconButton';
@@ -7,6 +6,7 @@ import {PickerSheet} from '../../../components/sheets/PickerSheet';
 import {Touch} from '../../../components/basics/Touch';
 import {addDays} from '../../../domain/time/dates';
 import {useHijriName} from '../../../hooks/useHijriName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 

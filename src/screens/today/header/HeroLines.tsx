@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {
@@ -10,6 +9,7 @@ import type {PrayerSlot} from '../../../domain/schedule/dayLayout';
 import {isRamadan} from '../../../domain/time/hijri';
 import {useDayName} from '../../../hooks/useDayName';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Instant, IsoDate} from '../../../model/basics';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {selectNow} from '../../../store/selectors';

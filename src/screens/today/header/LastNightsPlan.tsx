@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
@@ -6,6 +5,7 @@ import {Touch} from '../../../components/basics/Touch';
 import {planLines} from '../../../domain/review/planLines';
 import {addDays} from '../../../domain/time/dates';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {IsoDate} from '../../../model/basics';
 import {useReviewRows} from '../../../queries/reviews';
 import {radius, space, themedStyles} from '../../../theme';

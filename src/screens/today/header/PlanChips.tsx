@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useBacklogCounts} from '../../../queries/day';
 import {useOpenPart, type DaySheet} from '../openParts';
 

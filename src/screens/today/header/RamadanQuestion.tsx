@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/basics/AppText';
 import {Card} from '../../../components/basics/Card';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import type {PrayerDay} from '../../../domain/prayer/prayerDay';
 import {addDays} from '../../../domain/time/dates';
 import {isRamadan} from '../../../domain/time/hijri';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import {updateSettings} from '../../../store/settings/settings';
 

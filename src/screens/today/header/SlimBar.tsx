@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Touch} from '../../../components/basics/Touch';
 import type {Almanac} from '../../../domain/prayer/prayerDay';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {TOUCH, space, themedStyles} from '../../../theme';
 import {useOpenPart} from '../openParts';
 import {Countdown} from './Countdown';

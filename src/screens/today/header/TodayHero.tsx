@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {HeroArt} from '../../../components/prayer/HeroArt';
@@ -8,6 +7,7 @@ import {Touch} from '../../../components/basics/Touch';
 import {zoneOffset} from '../../../domain/time/zones';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {placeName} from '../../../i18n/placeName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppSelector} from '../../../queries/useStore';
 import type {IsoDate} from '../../../model/basics';
 import {selectAlmanac, selectToday} from '../../../store/selectors';

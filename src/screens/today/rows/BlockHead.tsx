@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon, PRAYER_GLYPHS} from '../../../components/basics/Icon';
@@ -9,6 +8,7 @@ import {MarkChip} from '../../../components/prayer/MarkChip';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCompact} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {TOUCH, space} from '../../../theme';
 import {useOpenPart} from '../openParts';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {space} from '../../../theme';
 import type {Entry, Group} from '../entries';
 import {BlockHead} from './BlockHead';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {useRowStyles} from '../../../components/lists/PlanRow';
 import {RowWords} from '../../../components/lists/RowWords';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {TOUCH} from '../../../theme';
 import {useOpenPart} from '../openParts';

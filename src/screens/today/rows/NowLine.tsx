@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppSelector, useFormat} from '../../../queries/useStore';
 import {selectNow} from '../../../store/selectors';
 import {radius, space, themedStyles} from '../../../theme';

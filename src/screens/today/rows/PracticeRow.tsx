@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {PlanRow} from '../../../components/lists/PlanRow';
 import {isKept} from '../../../domain/practices/days';
 import {currentStreak} from '../../../domain/practices/streaks';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useRecentHistory, useTimingWords} from '../../../queries/practices';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {logPractice} from '../../../store/practices/log';

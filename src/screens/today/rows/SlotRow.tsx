@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {radius, space, themedStyles} from '../../../theme';
 import type {SlotEntry} from '../entries';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
@@ -7,6 +6,7 @@ import {Touch} from '../../../components/basics/Touch';
 import {PlanRow} from '../../../components/lists/PlanRow';
 import {spanFrom} from '../../../domain/schedule/spans';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {moveToNextRoom, replanForToday} from '../../../store/tasks/replan';
 import {tickTask, untickTask} from '../../../store/tasks/status';

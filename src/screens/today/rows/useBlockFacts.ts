@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {overlapOf, lengthOf} from '../../../domain/schedule/spans';
 import {wakingPart} from '../../../domain/schedule/windowTasks';
 import {isRamadan} from '../../../domain/time/hijri';
 import {congregationWords} from '../../../i18n/congregation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Instant} from '../../../model/basics';
 import {useFormat} from '../../../queries/useStore';
 import type {HeadEntry} from '../entries';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Button} from '../../../components/basics/Button';
@@ -13,6 +12,7 @@ import type {TaskView} from '../../../domain/series/recurrence';
 import {useCompact} from '../../../hooks/useCompact';
 import {useDayName} from '../../../hooks/useDayName';
 import {useTaskRows} from '../../../hooks/useTaskRows';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Task} from '../../../model/task';
 import {useBacklog} from '../../../queries/day';
 import {useAppDispatch} from '../../../queries/useStore';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {OptionRow} from '../../../components/forms/OptionRow';
 import {Section} from '../../../components/layout/Section';
 import {Sheet} from '../../../components/sheets/Sheet';
@@ -10,6 +9,7 @@ import type {
 } from '../../../domain/schedule/dayLayout';
 import {waysOut} from '../../../domain/schedule/waysOut';
 import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import type {Instant, Prayer} from '../../../model/basics';
 import {
   useAppDispatch,

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {Pending} from '../../../components/layout/Pending';
 import {List} from '../../../components/lists/List';
@@ -7,6 +6,7 @@ import {Sheet} from '../../../components/sheets/Sheet';
 import type {DayLayout, LayoutInput} from '../../../domain/schedule/dayLayout';
 import {previewReplan} from '../../../domain/schedule/previewReplan';
 import {useDayName} from '../../../hooks/useDayName';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {useBacklog} from '../../../queries/day';
 import {useProjects} from '../../../queries/projects';
 import {

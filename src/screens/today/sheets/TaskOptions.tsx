@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../../../components/basics/Icon';
 import {Labelled} from '../../../components/forms/Labelled';
 import {OptionRow} from '../../../components/forms/OptionRow';
@@ -9,6 +8,7 @@ import {itemsOf} from '../../../domain/schedule/layOutDay';
 import {recursNextDay} from '../../../domain/schedule/replan';
 import {addDays} from '../../../domain/time/dates';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import {selectNow, selectToday} from '../../../store/selectors';
