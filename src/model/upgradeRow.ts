@@ -1,5 +1,6 @@
 import {REGISTRY, type DirtyFields, type Kind, type Stamps} from './entities';
 import {FORMAT_VERSION, type Fields, type UpgradeStep} from './kind';
+import {mendZone} from './version1Zones';
 
 /** A row of any version, with whatever names its fields. */
 export interface VersionedRow {
@@ -54,7 +55,7 @@ export const upgradeRow = <T extends VersionedRow>(
 
 /** A new setting needs no step unless earlier users must not get its default. */
 const SETTINGS_UPGRADES: Record<number, UpgradeStep> = {
-  2: {adds: {ownTimes: null}},
+  2: {adds: {ownTimes: null}, converts: mendZone},
 };
 
 /** The same for settings, whether stored on the device or in a backup. */

@@ -36,6 +36,7 @@ export interface Era {
   to: Instant;
   timeZone: string;
   almanac: Almanac;
+  inVersion1: boolean;
 }
 
 /** All of time, split where the user changed place, method, mosque or routine. */
@@ -52,6 +53,7 @@ export function erasOf(
       from: index === 0 ? -Infinity : since,
       to: sorted[index + 1]?.since ?? Infinity,
       timeZone: basis.place.timeZone,
+      inVersion1: basis.routine === null,
       almanac: date =>
         (almanac ??= createAlmanac({...basis, routine}, mosqueDays))(date),
     };
@@ -85,8 +87,15 @@ export function almanacThrough(
       )?.almanac ?? current,
   );
 
+  const version1Until =
+    past.filter(era => era.inVersion1).at(-1)?.to ?? -Infinity;
+
   return oncePerDate(date => {
-    const day = almanacOn(date)(date);
+    const times = almanacOn(date)(date);
+    const day =
+      times.windows.fajr.adhan < version1Until
+        ? {...times, version1Until}
+        : times;
     const nextDate = addDays(date, 1);
     // The night of a journey ends at the new place's Fajr.
     const nextFajr = almanacOn(nextDate)(nextDate).windows.fajr.adhan;

@@ -51,6 +51,8 @@ export interface PrayerDay {
   sleep: [morning: Span, night: Span];
   routine: Routine;
   hijriShift: number;
+  /** When the app was upgraded, on a day that began under version 1. */
+  version1Until?: Instant;
 }
 
 /** Gives any date's prayer times. */

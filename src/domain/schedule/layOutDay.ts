@@ -9,6 +9,7 @@ import {holdsTime, pinnedItems, placeTask} from './pinnedItems';
 import {slotFor} from './prayerSlots';
 import {gapsIn, gapsWithout, overlapOf, type Span} from './spans';
 import {byTurn} from './taskOrder';
+import {placedByVersion1} from './version1Windows';
 import {
   earliestStart,
   fittingStart,
@@ -41,8 +42,12 @@ function fillWindows(input: LayoutInput, pinned: readonly PlacedItem[]) {
     ...pinned.filter(holdsTime),
   ];
   const lived = input.livedUntil.get(day.date) ?? 0;
-  const waiting = waitingTasks(input).sort(byTurn);
-  const placed: PlacedItem[] = [];
+  const unplaced = waitingTasks(input);
+  const placed = placedByVersion1(input, unplaced, pinned);
+  const placedIds = new Set(placed.map(item => item.id));
+  const waiting = unplaced
+    .filter(({task}) => !placedIds.has(task.id))
+    .sort(byTurn);
 
   const blocks = perPrayer((prayer): Block => {
     const [window, slot] = [day.windows[prayer], slots[prayer]];

@@ -9,7 +9,7 @@ import type {
 } from './dayLayout';
 import {gapsIn, lengthOf, overlapOf, spanFrom, type Span} from './spans';
 
-const JUMUAH_MIN = 45;
+export const JUMUAH_MIN = 45;
 
 export function canPrayDuring(item: PlacedItem): boolean {
   return item.kind === 'event'
