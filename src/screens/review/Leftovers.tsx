@@ -3,14 +3,16 @@ import {IconButton} from '../../components/basics/IconButton';
 import {Chip} from '../../components/forms/Chip';
 import {Section} from '../../components/layout/Section';
 import {PlanRow} from '../../components/lists/PlanRow';
-import {itemsOf, layOutDay, noRoomOf} from '../../domain/schedule/layOutDay';
+import {layOutDay} from '../../domain/schedule/layOutDay';
+import {leftoversOf} from '../../domain/schedule/leftovers';
 import {layoutInput, type PlanContext} from '../../domain/schedule/planDays';
 import {recursNextDay} from '../../domain/schedule/replan';
 import {useTaskRows} from '../../hooks/useTaskRows';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
 import {useRowsAround} from '../../queries/day';
-import {useAppDispatch, useFormat} from '../../queries/useStore';
+import {useAppDispatch, useAppSelector, useFormat} from '../../queries/useStore';
+import {selectNow} from '../../store/selectors';
 import {moveToTomorrow} from '../../store/tasks/move';
 import {tickTask} from '../../store/tasks/status';
 
@@ -22,25 +24,19 @@ interface LeftoversProps {
 /** As they are dealt with, the next ones move up. */
 const SHOWN = 8;
 
-/** Today's open tasks: tick what was done, and move the rest to tomorrow. */
+/** What today has left open so far: tick what was done, and move the rest to tomorrow. */
 export function Leftovers({date, context}: LeftoversProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
+  const now = useAppSelector(selectNow);
   const taskRow = useTaskRows();
   const rows = useRowsAround(date).data;
   if (!rows) {
     return null;
   }
   const input = layoutInput(rows, date, context);
-  const layout = layOutDay(input);
-  const timed = [...layout.beforeFajr, ...itemsOf(layout)].filter(
-    item => item.kind === 'task',
-  );
-  const open = [
-    ...timed.map(item => ({view: item.view, planned: item})),
-    ...noRoomOf(layout).map(view => ({view, planned: null})),
-  ].filter(({view: {task}}) => task.status === 'open' && task.date === date);
+  const open = leftoversOf(layOutDay(input), now);
   const movable = open
     .map(({view}) => view.task)
     .filter(task => !recursNextDay(input, task));

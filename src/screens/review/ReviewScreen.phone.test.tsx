@@ -53,6 +53,22 @@ test('the review clears today’s leftovers and plans tomorrow, and Today shows 
   expect(screen.getByText('Buy bread · Dentist at 9:30')).toBeOnTheScreen();
 });
 
+test('an early review leaves the rest of the evening’s plan alone', async () => {
+  const planner = await openPlanner({at: '2027-01-06T07:00+01:00'});
+  await planner.addTask({title: 'Mail'});
+  await planner.addTask({title: 'Taxes'});
+  await planner.addTask({title: 'Dinner', anchorPrayer: 'isha', priority: 'high'});
+  await planner.addTask({title: 'Read', anchorPrayer: 'isha'});
+  planner.resumeAt('2027-01-06T18:38+01:00');
+  await showOnPhone(planner, {Review: ReviewScreen});
+  await press('Done: Dinner', 'checkbox');
+  await press('All to tomorrow');
+  const titlesOn = async date =>
+    itemsOf(await planner.layoutOf(date)).map(item => item.title);
+  expect(await titlesOn('2027-01-06')).toEqual(['Dinner', 'Read']);
+  expect(await titlesOn('2027-01-07')).toEqual(['Mail', 'Taxes']);
+});
+
 test('a text that arrives from another device shows, and typing never overwrites it', async () => {
   const planner = await openPlanner();
   const arrives = text =>
