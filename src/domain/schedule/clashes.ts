@@ -29,41 +29,44 @@ export function markObstacles(prayer: Prayer, {state, inTheWay}: PrayerSlot) {
   }
 }
 
+function keepLonger(item: PlacedItem, overlap: Overlap) {
+  if (overlap.minutes > (item.overlap?.minutes ?? 0)) {
+    item.overlap = overlap;
+  }
+}
+
 /**
- * Names one thing that each item overlaps, in one pass over the items in order
- * of their start: an item that overlaps any other overlaps the next one, or
- * the earlier one that reaches furthest.
+ * One pass over items in order of their start: one that overlaps any other
+ * overlaps the next one, or the earlier one that reaches furthest.
  */
+function markAmong(sorted: readonly PlacedItem[]) {
+  let furthest: PlacedItem | undefined;
+  sorted.forEach((item, index) => {
+    for (const other of [furthest, sorted[index + 1]]) {
+      if (other) {
+        const minutes = overlapOf(item, other) / MINUTE;
+        keepLonger(item, {kind: 'item', title: other.title, minutes});
+      }
+    }
+    furthest = furthest && furthest.end >= item.end ? furthest : item;
+  });
+}
+
+/** Names one thing that each item overlaps. They are in order of their start. */
 export function markOverlaps(
   sorted: readonly PlacedItem[],
   slots: PerPrayer<PrayerSlot>,
   date: IsoDate,
 ) {
-  let furthest: PlacedItem | undefined;
-  sorted.forEach((item, index) => {
-    const overlaps: Overlap[] = [];
+  const barringPrayer = sorted.filter(item => !canPrayDuring(item));
+  for (const item of barringPrayer) {
     const slot = slots[item.prayer];
-    if (item.date === date && slot.state !== 'noTime' && !canPrayDuring(item)) {
-      overlaps.push({
-        kind: 'prayer',
-        prayer: item.prayer,
-        minutes: overlapOf(item, slot) / MINUTE,
-      });
+    if (item.date === date && slot.state !== 'noTime') {
+      const minutes = overlapOf(item, slot) / MINUTE;
+      keepLonger(item, {kind: 'prayer', prayer: item.prayer, minutes});
     }
-    for (const other of [furthest, sorted[index + 1]]) {
-      if (other) {
-        overlaps.push({
-          kind: 'item',
-          title: other.title,
-          minutes: overlapOf(item, other) / MINUTE,
-        });
-      }
-    }
-    item.overlap = overlaps.reduce<Overlap | null>(
-      (longest, each) =>
-        each.minutes > (longest?.minutes ?? 0) ? each : longest,
-      null,
-    );
-    furthest = furthest && furthest.end >= item.end ? furthest : item;
-  });
+  }
+  // What leaves room for a prayer leaves room for a practice.
+  markAmong(barringPrayer);
+  markAmong(sorted.filter(item => item.kind !== 'practice'));
 }

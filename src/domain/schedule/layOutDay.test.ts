@@ -100,6 +100,19 @@ test('overlaps are named, and free time counts from now', () => {
   ).toBe(10);
 });
 
+test('a practice is no overlap for what one can pray during, but a task is', () => {
+  const practices = [practiceOf({anchorPrayer: 'dhuhr', offsetMin: 20})];
+  const shift = appointment('Shift', '12:00', 100, {canPrayDuring: true});
+  const overlaps = tasks =>
+    itemsOf(layOut(tasks, {practices})).map(item => item.overlap?.title);
+  expect(overlaps([shift])).toEqual([undefined, undefined]);
+  expect(overlaps([shift, appointment('Call', '13:00', 5)])).toEqual([
+    'Call',
+    undefined,
+    'Shift',
+  ]);
+});
+
 test('tasks and practices count from the iqama, sunrise and the last third', () => {
   const at = (title, anchorMode, anchorPrayer, anchorPoint, offsetMin) => ({
     title,
