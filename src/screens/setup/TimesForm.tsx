@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {PrayerStrip} from '../../components/prayer/PrayerStrip';
@@ -15,8 +16,13 @@ import {MethodField} from './MethodField';
 import {NightRuleField} from './NightRuleField';
 import {PlaceField} from './PlaceField';
 
+interface TimesFormProps {
+  /** Shown once there is a place, above the long rest of the form. */
+  afterPlace?: ReactNode;
+}
+
 /** All that decides the prayer times, with a preview of the result. */
-export function TimesForm() {
+export function TimesForm({afterPlace}: TimesFormProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
@@ -28,6 +34,7 @@ export function TimesForm() {
       <PlaceField />
       {basis && (
         <>
+          {afterPlace}
           <Labelled label={t('setup.preview')}>
             <PrayerStrip day={createAlmanac(basis)(today)} />
           </Labelled>

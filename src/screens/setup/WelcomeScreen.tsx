@@ -36,8 +36,7 @@ export function WelcomeScreen() {
         </AppText>
       </View>
       <LanguageField />
-      <TimesForm />
-      {located && <SleepField />}
+      <TimesForm afterPlace={<SleepField />} />
       {!located && <ImportBackupButton look="plain" />}
     </Screen>
   );
