@@ -41,7 +41,7 @@ test('no sentence is left in English', () => {
 test.each([
   ['en', 'en-GB', true, 'Wed 6 Jan', '18:40', '1 h 30 min'],
   ['en', 'en-US', false, 'Wed, Jan 6', '6:40 PM', '1 h 30 min'],
-  ['de', 'en-US', false, 'Mi., 6. Jan.', '18:40', '1 Std. 30 Min.'],
+  ['de', 'en-US', false, 'Mi., 6. Jan.', '18:40', '1\u00a0Std. 30\u00a0Min.'],
 ])(
   '%s on a device set to %s has its own formats',
   (locale, languageTag, uses24Hours, ...expected) => {

@@ -93,10 +93,12 @@ export function createAlmanac(
       const end = Math.max(next, adhan + MINUTE);
       const lastsUntil = prayer === 'fajr' ? Math.min(sunrise, end) : end;
       const isJumuah = atJumuah && prayer === 'dhuhr';
+      // The sittings take the place of Dhuhr's daily congregation.
+      const replaced = isJumuah && jumuah.length > 0;
       return {
         adhan,
-        jamaa,
-        iqama,
+        jamaa: replaced ? null : jamaa,
+        iqama: replaced ? null : iqama,
         estimated,
         date,
         prayer,

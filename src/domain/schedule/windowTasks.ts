@@ -2,7 +2,7 @@ import type {Instant} from '../../model/basics';
 import type {PrayerDay, PrayerWindow} from '../prayer/prayerDay';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, wholeMinute} from '../time/dates';
-import {lengthOf, type Span} from './spans';
+import {gapsIn, lengthOf, type Span} from './spans';
 
 /** The part of a window that tasks may start in. Isha's ends at bedtime. */
 export function wakingPart(
@@ -11,6 +11,16 @@ export function wakingPart(
 ): Span {
   const bedtime = prayer === 'isha' ? day.sleep[1].start : end;
   return {start: adhan, end: Math.max(adhan, Math.min(end, bedtime))};
+}
+
+/** Whether the user sleeps through all that is left of a window. */
+export function sleepsThrough(
+  day: PrayerDay,
+  window: PrayerWindow,
+  now: Instant,
+): boolean {
+  const {start, end} = wakingPart(day, window);
+  return gapsIn({start: Math.max(start, now), end}, day.sleep).length === 0;
 }
 
 export function earliestStart({task}: TaskView, window: PrayerWindow): Instant {

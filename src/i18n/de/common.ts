@@ -48,9 +48,9 @@ export const common = {
     yesterday: 'Gestern',
   },
   unit: {
-    minutes: '{{minutes}} Min.',
-    hours: '{{hours}} Std.',
-    hoursMinutes: '{{hours}} Std. {{minutes}} Min.',
+    minutes: '{{minutes}}\u00a0Min.',
+    hours: '{{hours}}\u00a0Std.',
+    hoursMinutes: '{{hours}}\u00a0Std. {{minutes}}\u00a0Min.',
   },
   common: {
     back: 'Zurück',

@@ -3,7 +3,7 @@ export const mosque = {
     title: 'Moschee',
     find: 'Deine Moschee finden',
     optional:
-      'Freiwillig und ohne Konto. Ihre Zeiten für Adhan, Jamaa und Iqama ersetzen die berechneten.',
+      'Optional und ohne Konto. Ihre Zeiten für Adhan, Jamaa und Iqama ersetzen die berechneten.',
     searchLabel: 'Name der Moschee oder Stadt',
     searchHint: 'Nur was du hier eintippst, geht an den Server.',
     noneFound:
@@ -33,13 +33,13 @@ export const mosque = {
   ownTimes: {
     title: 'Deine eigenen Zeiten',
     open: 'Zeiten selbst eintragen',
-    detail: 'Iqama nach Regel oder der Plan deiner Moschee',
+    detail: 'Iqama, Jumu’ah oder ein ganzer Gebetsplan',
     private: 'Ohne Konto. Sie bleiben auf diesem Gerät.',
     hint: 'Gib eine Uhrzeit wie 13:30 oder Minuten nach dem Adhan wie +10 ein. Ein leeres Feld heißt: keine Iqama.',
     adhanOnly: 'Adhan heute {{adhan}}',
     preview: 'Adhan heute {{adhan}}, Iqama {{iqama}}',
     misfit:
-      'Am {{date}} ist der Adhan um {{adhan}}. Diese Zeit passt dann nicht und entfällt.',
+      'Am {{date}} ist der Adhan um {{adhan}}. Deine Iqama passt dann nicht mehr und entfällt.',
     jumuahMisfit:
       'Diese Zeiten liegen nicht der Reihe nach zwischen Fajr und Maghrib.',
     badRule:

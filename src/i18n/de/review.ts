@@ -17,7 +17,7 @@ export const review = {
     makeTask: 'Als Aufgabe anlegen: {{line}}',
     isTask: 'Eingeplant: {{line}}',
     tomorrowEmpty:
-      'Noch ist nichts geplant. Ein Tipp macht aus einer Zeile deines Plans eine Aufgabe.',
+      'Noch ist nichts geplant. Schreib deinen Plan auf und mach aus jeder Zeile eine Aufgabe.',
     openTomorrow: 'Tag öffnen',
     past: 'Frühere Rückblicke',
     nonePast: 'Hier erscheinen die Rückblicke früherer Tage.',

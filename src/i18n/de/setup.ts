@@ -31,13 +31,13 @@ export const setup = {
     noCity:
       'Diese Stadt steht nicht in der Liste. Versuche einen größeren Ort in der Nähe oder gib Koordinaten ein.',
     typeCoordinates: 'Koordinaten eingeben',
-    placeName: 'Name des Orts (optional)',
+    placeName: 'Name des Ortes (optional)',
     lat: 'Breitengrad',
     lng: 'Längengrad',
     latError: 'Gib einen Breitengrad von −90 bis 90 ein, etwa 52,52.',
     lngError: 'Gib einen Längengrad von −180 bis 180 ein, etwa 13,405.',
     zone: 'Zeitzone',
-    zoneHint: 'Kommt von der nächsten Stadt, wenn du keine eingibst.',
+    zoneHint: 'Ohne Angabe gilt die der nächstgelegenen Stadt.',
     zoneError: 'Gib eine Zeitzone wie Europe/Berlin ein.',
     useCoordinates: 'Diese Koordinaten verwenden',
     near: 'Bei {{city}}',
@@ -58,14 +58,14 @@ export const setup = {
       hanafi: 'Hanafitisch',
     },
     madhabHint:
-      'Standard ist schafiitisch, malikitisch und hanbalitisch. Das hanafitische Asr ist später.',
+      'Standard gilt für Schafiiten, Malikiten und Hanbaliten. Bei den Hanafiten beginnt Asr später.',
     nights: 'Kurze Sommernächte',
     nightRules: {
       whenNeeded: 'Ein Siebtel der Nacht, wenn nötig',
       allYear: 'Ein Siebtel der Nacht, ganzjährig',
     },
     nightHint:
-      'Fern vom Äquator wird es manchmal nie dunkel; Fajr und Isha werden dann geschätzt. Die erste Regel kann über Nacht um Stunden springen, die zweite ändert sich sanft.',
+      'Fern vom Äquator wird es manchmal nie dunkel; Fajr und Isha werden dann geschätzt. Die erste Regel kann über Nacht um Stunden springen, die zweite ändert sich allmählich.',
     nightPreview: '{{date}}: Fajr {{fajr}}, Isha {{isha}}',
     keepMosque: '{{name}} behalten?',
     keepMosqueText:

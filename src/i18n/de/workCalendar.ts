@@ -2,7 +2,7 @@ export const workCalendar = {
   workCalendar: {
     title: 'Arbeitskalender',
     intro:
-      'Sieh deine Termine neben den Gebeten. Der Kalender wird nur gelesen und bleibt auf diesem Gerät.',
+      'So siehst du deine Termine neben den Gebeten. Der Kalender wird nur gelesen und bleibt auf diesem Gerät.',
     add: 'Arbeitskalender hinzufügen',
     addDetail: 'Aus einer .ics-Datei oder per Link, kostenlos',
     importFile: '.ics-Datei importieren',
@@ -22,15 +22,15 @@ export const workCalendar = {
     why: 'Grund ansehen',
     read_one: '1 Termin gelesen',
     read_other: '{{count}} Termine gelesen',
-    doubts_one: '1 Termin war nicht sicher lesbar.',
-    doubts_other: '{{count}} Termine waren nicht sicher lesbar.',
+    doubts_one: '1 Termin ließ sich nicht eindeutig lesen.',
+    doubts_other: '{{count}} Termine ließen sich nicht eindeutig lesen.',
     remove: 'Kalender entfernen',
     removeText:
       'Seine Termine und sein Link werden von diesem Gerät entfernt. Der Kalender selbst bleibt unverändert.',
     untitled: 'Beschäftigt',
     allDay: 'Ganztägig',
     readOnly:
-      'Aus deinem Arbeitskalender. Verschieben oder absagen kannst du den Termin dort.',
+      'Aus deinem Arbeitskalender. Verschieben oder absagen kannst du den Termin nur dort.',
     holdsNoTime:
       'Aus deinem Arbeitskalender. Der Termin blockiert keine Zeit, Gebete und Aufgaben dürfen also hineinfallen.',
     canPray: 'Ich kann währenddessen beten',

@@ -11,7 +11,11 @@ import {useTaskRows} from '../../hooks/useTaskRows';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
 import {useRowsAround} from '../../queries/day';
-import {useAppDispatch, useAppSelector, useFormat} from '../../queries/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+} from '../../queries/useStore';
 import {selectNow} from '../../store/selectors';
 import {moveToTomorrow} from '../../store/tasks/move';
 import {tickTask} from '../../store/tasks/status';

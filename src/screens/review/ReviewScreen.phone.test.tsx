@@ -57,7 +57,11 @@ test('an early review leaves the rest of the evening’s plan alone', async () =
   const planner = await openPlanner({at: '2027-01-06T07:00+01:00'});
   await planner.addTask({title: 'Mail'});
   await planner.addTask({title: 'Taxes'});
-  await planner.addTask({title: 'Dinner', anchorPrayer: 'isha', priority: 'high'});
+  await planner.addTask({
+    title: 'Dinner',
+    anchorPrayer: 'isha',
+    priority: 'high',
+  });
   await planner.addTask({title: 'Read', anchorPrayer: 'isha'});
   planner.resumeAt('2027-01-06T18:38+01:00');
   await showOnPhone(planner, {Review: ReviewScreen});

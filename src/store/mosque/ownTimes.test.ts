@@ -57,13 +57,14 @@ test('rules give iqamas over calculated adhans, and the tag says so', async () =
   expect(await dayOn('2027-01-08')).toEqual({
     source: 'calculated',
     fajr: ['06:09', '06:30'],
-    dhuhr: ['12:14', '13:30'],
+    dhuhr: ['12:14', null],
     asr: ['13:54', null],
     maghrib: ['16:11', '16:16'],
     isha: ['18:10', '19:30'],
     jumuah: ['12:30', '13:15'],
   });
   expect(await dayOn('2027-01-10')).toMatchObject({
+    dhuhr: [expect.any(String), '13:30'],
     isha: [expect.any(String), '20:00'],
     jumuah: [],
   });

@@ -36,7 +36,7 @@ export function ComingClashes({today, context, onDate}: ComingClashesProps) {
     return null;
   }
   const words = [
-    t('today.comingClash', {
+    t(first.date === from ? 'today.clashTomorrow' : 'today.comingClash', {
       prayer: prayerName(first),
       day: format.date(first.date),
     }),

@@ -5,8 +5,10 @@ import {
   windowAt,
   type Almanac,
 } from '../../../domain/prayer/prayerDay';
+import {congregationTime} from '../../../domain/schedule/anchors';
 import type {PrayerSlot} from '../../../domain/schedule/dayLayout';
 import {isRamadan} from '../../../domain/time/hijri';
+import {dateAt} from '../../../domain/time/zones';
 import {useDayName} from '../../../hooks/useDayName';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
@@ -35,9 +37,9 @@ export function HeroLines({
   const prayerName = usePrayerName();
   const now = useAppSelector(selectNow);
   const mosqueName = useAppSelector(state => state.settings.mosque?.name);
+  const running = windowAt(almanac, now);
 
   function unmarked(): string | null {
-    const running = windowAt(almanac, now);
     const prayer = prayerName(running);
     if (!slotState || now >= running.lastsUntil) {
       return null;
@@ -45,7 +47,7 @@ export function HeroLines({
     if (slotState === 'noTime') {
       return t('today.noTimeFor', {prayer});
     }
-    return slotState === 'moved' && slotStart >= now
+    return (slotState === 'moved' || running.isJumuah) && slotStart >= now
       ? t('today.unmarked.moved', {prayer, time: format.time(slotStart)})
       : t(
           running.prayer === 'fajr'
@@ -57,16 +59,22 @@ export function HeroLines({
 
   const first = unmarked();
   const next = nextPrayer(almanac, now);
-  const {source, hijriShift} = almanac(next.date);
+  const day = almanac(next.date);
+  const {source, hijriShift} = day;
   const call =
-    (['iqama', 'jamaa'] as const).find(each => next[each]) ?? 'adhan';
+    next.isJumuah && day.jumuah.length > 0
+      ? 'sitting'
+      : ((['iqama', 'jamaa'] as const).find(each => next[each]) ?? 'adhan');
+  // After midnight nobody calls the coming Fajr tomorrow's.
+  const thisMorning =
+    next.date !== running.date && next.date === dateAt(now, day.timeZone);
   const fast = {fajr: t('today.suhoor'), maghrib: t('today.iftar')}[
     next.prayer as string
   ];
   const facts = [
-    next.date !== date && dayName(next.date),
+    next.date !== date && !thisMorning && dayName(next.date),
     fast && isRamadan(next.date, hijriShift) && fast,
-    t(`today.${call}`, {time: format.time(next[call] ?? next.adhan)}),
+    t(`today.${call}`, {time: format.time(congregationTime(day, next))}),
     source === 'mosque' && mosqueName,
   ].filter(Boolean);
   // The strip below already has the bare adhan.

@@ -1,10 +1,10 @@
-import {overlapOf, lengthOf} from '../../../domain/schedule/spans';
-import {wakingPart} from '../../../domain/schedule/windowTasks';
+import {sleepsThrough, wakingPart} from '../../../domain/schedule/windowTasks';
 import {isRamadan} from '../../../domain/time/hijri';
 import {congregationWords} from '../../../i18n/congregation';
 import {useTranslation} from '../../../i18n/useTranslation';
 import type {Instant} from '../../../model/basics';
-import {useFormat} from '../../../queries/useStore';
+import {useAppSelector, useFormat} from '../../../queries/useStore';
+import {selectNow} from '../../../store/selectors';
 import type {HeadEntry} from '../entries';
 
 /** The line under a block's name: its further times, and how full it is. */
@@ -20,6 +20,9 @@ export function useBlockFacts({
   const {t} = useTranslation();
   const format = useFormat();
   const window = day.windows[prayer];
+  const asleep = useAppSelector(
+    state => freeMin === 0 && sleepsThrough(day, window, selectNow(state)),
+  );
   const time = (instant: Instant) => format.time(instant, day.timeZone);
   const fasting =
     (prayer === 'fajr' || prayer === 'maghrib') &&
@@ -39,13 +42,7 @@ export function useBlockFacts({
         {duration},
       );
     }
-    const slept = day.sleep.reduce(
-      (sum, sleep) => sum + overlapOf(sleep, waking),
-      0,
-    );
-    return (
-      !noTime && t(slept === lengthOf(waking) ? 'today.asleep' : 'today.full')
-    );
+    return !noTime && t(asleep ? 'today.asleep' : 'today.full');
   }
 
   return [
