@@ -44,7 +44,7 @@ test('window tasks fill the gaps around an offset task, and the last overruns', 
     'offset 12:43',
     'B 13:13',
     'C 13:43',
-    'next 14:07',
+    'next 14:18',
   ]);
   expect(itemsOf(layout).map(item => item.overrunMin)).toEqual([
     0, 0, 0, 11, 0,
@@ -56,7 +56,7 @@ test('the next window makes way for a task that overruns', () => {
     {title: 'long', durationMin: 120},
     {title: 'next', anchorPrayer: 'asr'},
   ]);
-  expect(starts(layout)).toEqual(['long 12:28', 'next 14:28']);
+  expect(starts(layout)).toEqual(['long 12:28', 'next 14:43']);
 });
 
 test('a higher priority goes first', () => {
@@ -81,6 +81,19 @@ test('Jumu’ah keeps 45 minutes from the chosen sitting', () => {
   expect(starts(layOut(task, {date, published, jumuahSitting: 1}))).toEqual([
     'A 13:25',
   ]);
+});
+
+test('an overrun does not use up the next prayer’s minutes', () => {
+  const withLong = more =>
+    starts(
+      layOut([
+        {title: 'Long', anchorPrayer: 'maghrib', durationMin: 120, ...more},
+        {title: 'Next', anchorPrayer: 'isha'},
+      ]),
+    );
+  // Isha is at 18:08, and the long task ends at 18:24.
+  expect(withLong({})).toEqual(['Long 16:24', 'Next 18:39']);
+  expect(withLong({canPrayDuring: true})).toEqual(['Long 16:24', 'Next 18:24']);
 });
 
 test('overlaps are named, and free time counts from now', () => {
@@ -260,7 +273,7 @@ test('a task that runs past Fajr makes the morning’s wait', () => {
   ];
   const layout = layOut(tasks);
   expect(layout.overnight).toMatchObject([{title: 'night'}]);
-  expect(starts(layout)).toEqual(['morning 08:30']);
+  expect(starts(layout)).toEqual(['morning 08:45']);
 });
 
 test('each task shows once, in the order of time, and a window task that is not flagged overlaps nothing', () => {

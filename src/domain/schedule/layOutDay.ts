@@ -6,7 +6,7 @@ import {markObstacles, markOverlaps, markOverrun} from './clashes';
 import type {Block, DayLayout, LayoutInput, PlacedItem} from './dayLayout';
 import {heldTimeOf} from './heldTimes';
 import {holdsTime, pinnedItems, placeTask} from './pinnedItems';
-import {slotFor} from './prayerSlots';
+import {slotFor, timeTaken} from './prayerSlots';
 import {gapsIn, gapsWithout, overlapOf, type Span} from './spans';
 import {byTurn} from './taskOrder';
 import {placedByVersion1} from './version1Windows';
@@ -36,10 +36,12 @@ const waitingTasks = (input: LayoutInput): TaskView[] =>
 function fillWindows(input: LayoutInput, pinned: readonly PlacedItem[]) {
   const {day} = input;
   const slots = perPrayer(prayer => slotFor(day, day.windows[prayer], pinned));
+  const kept = Object.values(slots);
+  const taken = (item: PlacedItem) => timeTaken(item, kept);
   const busy: Span[] = [
-    ...Object.values(slots),
+    ...kept,
     ...day.sleep,
-    ...pinned.filter(holdsTime),
+    ...pinned.filter(holdsTime).map(taken),
   ];
   const lived = input.livedUntil.get(day.date) ?? 0;
   const unplaced = waitingTasks(input);
@@ -52,7 +54,7 @@ function fillWindows(input: LayoutInput, pinned: readonly PlacedItem[]) {
   const blocks = perPrayer((prayer): Block => {
     const [window, slot] = [day.windows[prayer], slots[prayer]];
     const noRoom: TaskView[] = [];
-    let gaps = gapsIn(wakingPart(day, window), [...busy, ...placed]);
+    let gaps = gapsIn(wakingPart(day, window), [...busy, ...placed.map(taken)]);
     for (const view of waiting.filter(
       each => each.task.anchorPrayer === prayer,
     )) {
@@ -68,7 +70,7 @@ function fillWindows(input: LayoutInput, pinned: readonly PlacedItem[]) {
       } else {
         const item = placeTask(view, day, start);
         placed.push(item);
-        gaps = gapsWithout(gaps, item);
+        gaps = gapsWithout(gaps, taken(item));
       }
     }
     return {window, slot, kept: slot, items: [], noRoom, gaps};

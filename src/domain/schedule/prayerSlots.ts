@@ -74,3 +74,18 @@ export function slotFor(
     ? {...slotAt(usual.start), state: 'noTime', inTheWay}
     : {...slotAt(start), state: 'moved', inTheWay};
 }
+
+/**
+ * The time that later window tasks must leave to an item. A window task moves
+ * no prayer, so one that runs into a slot takes that prayer's minutes longer.
+ */
+export function timeTaken(item: PlacedItem, slots: readonly Span[]): Span {
+  const floats = item.kind === 'task' && item.view.task.anchorMode === 'window';
+  if (!floats || canPrayDuring(item)) {
+    return item;
+  }
+  const end = slots
+    .filter(slot => overlapOf(item, slot) > 0)
+    .reduce((sum, slot) => sum + lengthOf(slot), item.end);
+  return {start: item.start, end};
+}

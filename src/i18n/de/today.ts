@@ -42,7 +42,7 @@ export const today = {
     suhoor: 'Ende des Suhur',
     iftar: 'Iftar',
     unmarked: {
-      fajr: 'Fajr noch offen · bis Sonnenaufgang um {{time}}',
+      fajr: 'Fajr noch offen · Zeit bis {{time}}',
       usual: '{{prayer}} noch offen · Zeit bis {{time}}',
       moved: '{{prayer}} noch offen · bete um {{time}}',
     },

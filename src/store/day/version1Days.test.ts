@@ -100,7 +100,7 @@ describe('a day of version 1', () => {
       'Early 06:25',
       'Noon 12:28',
       'Long 16:24',
-      'Evening 18:24',
+      'Evening 18:39',
       'Night no room',
     ]);
   });
