@@ -4,7 +4,7 @@ import type {TimesSource} from '../prayer/dayCalls';
 import type {PrayerWindow} from '../prayer/prayerDay';
 import type {PlacedEvent, PlacedTask, PrayerSlot} from '../schedule/dayLayout';
 import {itemsOf, noRoomOf} from '../schedule/layOutDay';
-import {planDay, type DayRows, type PlanContext} from '../schedule/planDays';
+import {planDays, type DayRows, type PlanContext} from '../schedule/planDays';
 import type {Span} from '../schedule/spans';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays, dateRange} from '../time/dates';
@@ -60,9 +60,8 @@ export function calendarDays(
   const byDate = new Map(days.map(day => [day.date, day]));
   const drawn = new Set<string>();
 
-  for (const date of dateRange(addDays(from, -1), to)) {
-    const layout = planDay(rows, date, context);
-    const {timeZone} = layout.day;
+  for (const layout of planDays(rows, addDays(from, -1), to, context)) {
+    const {date, timeZone} = layout.day;
     Object.assign(byDate.get(date) ?? {}, {
       allDay: layout.allDay,
       noRoom: noRoomOf(layout),

@@ -3,7 +3,7 @@ import type {Rows} from '../../model/entities';
 import type {Task} from '../../model/task';
 import type {PrayerMark} from '../../model/worship';
 import type {Almanac} from '../prayer/prayerDay';
-import {addDays, daysBetween} from '../time/dates';
+import {addDays, dateRange, daysBetween} from '../time/dates';
 import {layOutDay, type DayLayout, type LayoutInput} from './layOutDay';
 import {missedOccurrences} from './missedOccurrences';
 import {byAge, byPriority, byPriorityThenAge} from './taskOrder';
@@ -42,16 +42,18 @@ export function isMine({assigneeId}: Task, userId: string | null): boolean {
 const live = <T extends {deleted: boolean}>(rows: readonly T[]) =>
   rows.filter(row => !row.deleted);
 
-export function layoutInput(
+/** All that the layouts of these days share, with the tasks of their neighbours. */
+function inputBetween(
   rows: DayRows,
-  date: IsoDate,
+  from: IsoDate,
+  to: IsoDate,
   {almanac, userId}: PlanContext,
 ): LayoutInput {
-  const day = almanac(date);
+  const day = almanac(from);
   const tasks = tasksBetween(
     rows,
-    addDays(date, -1),
-    addDays(date, 1),
+    addDays(from, -1),
+    addDays(to, 1),
     day.hijriShift,
   );
   return {
@@ -65,6 +67,33 @@ export function layoutInput(
       live(rows.livedDay).map(each => [each.date, each.until]),
     ),
   };
+}
+
+export const layoutInput = (
+  rows: DayRows,
+  date: IsoDate,
+  context: PlanContext,
+) => inputBetween(rows, date, date, context);
+
+/** What `planDay` gives for each date, with each series expanded only once. */
+export function planDays(
+  rows: DayRows,
+  from: IsoDate,
+  to: IsoDate,
+  context: PlanContext,
+): DayLayout[] {
+  const input = inputBetween(rows, from, to, context);
+  const dates = dateRange(addDays(from, -1), addDays(to, 1));
+  const byDate = new Map(dates.map(date => [date, [] as TaskView[]]));
+  input.tasks.forEach(view => byDate.get(view.task.date)?.push(view));
+  const lists = [...byDate.values()];
+  return dateRange(from, to).map((date, eve) =>
+    layOutDay({
+      ...input,
+      day: context.almanac(date),
+      tasks: ([] as TaskView[]).concat(...lists.slice(eve, eve + 3)),
+    }),
+  );
 }
 
 export function planDay(
