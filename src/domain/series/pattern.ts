@@ -1,9 +1,10 @@
 import type {IsoDate} from '../../model/basics';
 import {DAILY, LAST, weeklyOn, type Repeat} from '../../model/repeat';
+import {oncePerDate} from '../prayer/prayerDay';
 import {DAY, utcDate, utcMidnight, weekdayOf} from '../time/dates';
 
 // Dates are counted here as days since 1970, and months since the year 0.
-const dayNumber = (date: IsoDate) => utcMidnight(date) / DAY;
+const dayNumber = oncePerDate(date => utcMidnight(date) / DAY);
 const monthNumber = (date: IsoDate) =>
   +date.slice(0, 4) * 12 + +date.slice(5, 7) - 1;
 const firstDayOf = (month: number) =>
@@ -69,17 +70,18 @@ export function nextInPattern(repeat: Repeat, origin: IsoDate, from: IsoDate) {
   return utcDate(nextDay(repeat, origin, from < origin ? origin : from) * DAY);
 }
 
-/** Whatever the rule's end, and whether it is Ramadan. */
-export function isInPattern(
-  {repeat, date: origin}: {repeat: Repeat | null; date: IsoDate},
-  date: IsoDate,
-): boolean {
-  return (
-    repeat !== null &&
-    date >= origin &&
-    nextDay(repeat, origin, date) === dayNumber(date)
-  );
+type Pattern = {repeat: Repeat | null; date: IsoDate};
+
+/** How many days after `from` the pattern's next date is: 0 on one of its own. */
+export function daysToPattern({repeat, date: origin}: Pattern, from: IsoDate) {
+  return repeat
+    ? nextDay(repeat, origin, from < origin ? origin : from) - dayNumber(from)
+    : Infinity;
 }
+
+/** Whatever the rule's end, and whether it is Ramadan. */
+export const isInPattern = (rule: Pattern, date: IsoDate) =>
+  daysToPattern(rule, date) === 0;
 
 /** Where a series that may begin on `date` does: intervals count from there. */
 export function startOf(repeat: Repeat, date: IsoDate): IsoDate {

@@ -3,7 +3,7 @@ import type {Rows} from '../../model/entities';
 import type {ChecklistItem, Task} from '../../model/task';
 import {addDays, dateRange} from '../time/dates';
 import {isRamadan} from '../time/hijri';
-import {isInPattern, nextInPattern} from './pattern';
+import {daysToPattern, isInPattern, nextInPattern} from './pattern';
 import {covers, inListOrder, itemIdIn, ruleAt, type RuleView} from './rules';
 
 /** A task as it is shown and acted on: a one-off task or an occurrence. */
@@ -147,6 +147,33 @@ export function storedView(
   return {task, checklist: checklists.get(task.id) ?? [], stored: true};
 }
 
+/** Gives `visit` each date from `from` to `to` on which a series occurs. */
+export function forEachSlot(
+  rules: readonly RuleView[],
+  {from, to}: {from: IsoDate; to: IsoDate},
+  hijriShift: number,
+  visit: (rule: RuleView, date: IsoDate, id: string) => void,
+) {
+  const series = new Map<string, RuleView[]>();
+  for (const rule of rules) {
+    const id = rule.task.seriesId ?? rule.task.id;
+    series.set(id, [...(series.get(id) ?? []), rule]);
+  }
+  const dates = dateRange(from, to);
+  for (const [seriesId, own] of series) {
+    let at = 0;
+    for (let date = dates[at]; date; date = dates[at]) {
+      const rule = ruleAt(own, date);
+      const wait = rule ? daysToPattern(rule.task, date) : 1;
+      if (rule && wait === 0 && isInSeason(rule.task, date, hijriShift)) {
+        visit(rule, date, occurrenceId(seriesId, date));
+      }
+      // Of several rules, another may take over on any day.
+      at += own.length > 1 ? 1 : Math.max(1, wait);
+    }
+  }
+}
+
 /**
  * Every task dated `from` to `to`, with rules expanded. The rows must include
  * the deleted and moved occurrences of those dates, which hold their slots.
@@ -166,23 +193,11 @@ export function tasksBetween(
         !isRule(task) && !task.later && task.date >= from && task.date <= to,
     )
     .map(task => storedView(task, checklists));
-  const series = new Map<string, RuleView[]>();
-  for (const rule of live.filter(isRule)) {
-    const id = rule.seriesId ?? rule.id;
-    series.set(id, [...(series.get(id) ?? []), storedView(rule, checklists)]);
-  }
-  const dates = dateRange(from, to);
-  for (const [seriesId, rules] of series) {
-    for (const date of dates) {
-      const rule = slotRule(rules, date);
-      if (
-        rule &&
-        isInSeason(rule.task, date, hijriShift) &&
-        !taken.has(occurrenceId(seriesId, date))
-      ) {
-        views.push(occurrenceOf(rule.task, rule.checklist, date));
-      }
+  const rules = live.filter(isRule).map(rule => storedView(rule, checklists));
+  forEachSlot(rules, {from, to}, hijriShift, (rule, date, id) => {
+    if (!taken.has(id)) {
+      views.push(occurrenceOf(rule.task, rule.checklist, date));
     }
-  }
+  });
   return views;
 }

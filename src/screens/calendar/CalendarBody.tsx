@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Pending} from '../../components/layout/Pending';
 import {calendarDays} from '../../domain/calendar/calendarDays';
 import type {CalendarView} from '../../domain/calendar/periods';
@@ -24,17 +26,20 @@ interface CalendarBodyProps {
 }
 
 export function CalendarBody({
-  view,
-  from,
-  to,
-  date,
   context,
+  today,
   onDate,
-  ...rest
+  ...wanted
 }: CalendarBodyProps) {
-  const live = useDayRows(addDays(from, -1), to);
+  const live = useDayRows(addDays(wanted.from, -1), wanted.to);
   const {byId: projects} = useProjects();
   const rows = live.data;
+  // The rows are the last period's until the new ones are read, so it stays too.
+  const [last, setLast] = useState(wanted);
+  if (live.current && !shallowEqual(last, wanted)) {
+    setLast(wanted);
+  }
+  const {view, from, to, date} = live.current ? wanted : last;
   const days = rows && calendarDays(rows, from, to, context);
   return (
     <>
@@ -45,14 +50,14 @@ export function CalendarBody({
       {days &&
         (view === 'month' ? (
           <MonthGrid
-            {...rest}
+            today={today}
             days={days}
             date={date}
             onDate={onDate}
             projects={projects}
           />
         ) : (
-          <TimeGrid {...rest} days={days} projects={projects} />
+          <TimeGrid today={today} days={days} projects={projects} />
         ))}
     </>
   );

@@ -1,9 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {settle, showOnPhone} from '../../components/testing/showOnPhone';
 import {minutesToClock} from '../../domain/time/dates';
 import {DAILY} from '../../model/repeat';
 import {premiumChanged} from '../../store/premium/slice';
 import {openPlanner} from '../../store/testing/openPlanner';
+import {NO_PROJECT_COLOR} from '../../theme';
 import {CalendarScreen} from './CalendarScreen';
 import {inkOn} from './ink';
 
@@ -64,6 +66,30 @@ test('the week names a prayer that has no time, and calculated times', async () 
     screen.getByRole('button', {name: /6 January 2027, No time for Maghrib/}),
   ).toBeTruthy();
   expect(screen.getByText(/Calculated times/)).toBeTruthy();
+});
+
+test('the week paints its prayer lines first, so that they lie under the titles', async () => {
+  await show('Week', [{title: 'Lunch', fixedTime: '11:30', durationMin: 90}]);
+  const painted = screen
+    .getByLabelText(/^Wednesday,? 6 January 2027$/)
+    .findAll(node => typeof node.type === 'string');
+  const line = painted.findIndex(node => node.props.testID === 'line-dhuhr');
+  const block = painted.indexOf(screen.getByRole('button', {name: /^Lunch/}));
+  expect(line).toBeGreaterThan(-1);
+  expect(block).toBeGreaterThan(line);
+  expect(painted[block]).toHaveStyle({backgroundColor: NO_PROJECT_COLOR});
+  expect(
+    painted.filter(node => StyleSheet.flatten(node.props.style)?.zIndex),
+  ).toEqual([]);
+});
+
+test('the last period stays whole until the next one is read', async () => {
+  await show('Week', [{title: 'Lunch', fixedTime: '11:30'}]);
+  fireEvent.press(screen.getByRole('button', {name: 'Next week'}));
+  expect(screen.getByRole('button', {name: /^Lunch/})).toBeTruthy();
+  await settle();
+  expect(screen.queryByRole('button', {name: /^Lunch/})).toBeNull();
+  expect(screen.getByLabelText(/^Wednesday,? 13 January 2027$/)).toBeTruthy();
 });
 
 test('a title is black where white would be too faint', () => {

@@ -5,8 +5,8 @@ import {DURATION_SAMPLES} from '../../../domain/insights/usualDuration';
 import {isMine} from '../../../domain/schedule/planDays';
 import {
   datesFrom,
+  forEachSlot,
   occurrenceId,
-  tasksBetween,
 } from '../../../domain/series/recurrence';
 import {MINUTE, addDays} from '../../../domain/time/dates';
 import type {Instant, IsoDate, Prayer} from '../../../model/basics';
@@ -141,15 +141,32 @@ async function loadSeries(read: Reader, {from, to}: Period, viewer: Viewer) {
     }),
   ]);
   const taken = new Set(stored);
-  const rows = {task: rules, checklistItem: []};
-  const bare = tasksBetween(rows, from, to, viewer.hijriShift)
-    .filter(({task}) => !taken.has(task.id))
-    .map(({task}): TaskFact => ({
-      ...task,
-      deleted: false,
-      tickedByOther: false,
-      assignedToOther: !isMine(task, viewer.userId),
-    }));
+  const bare: TaskFact[] = [];
+  const views = rules.map(task => ({task, checklist: []}));
+  forEachSlot(views, {from, to}, viewer.hijriShift, ({task}, date, id) => {
+    if (!taken.has(id)) {
+      bare.push({
+        id,
+        title: task.title,
+        projectId: task.projectId,
+        seriesId: task.seriesId,
+        date,
+        anchorPrayer: task.anchorPrayer,
+        anchorMode: task.anchorMode,
+        anchorPoint: task.anchorPoint,
+        offsetMin: task.offsetMin,
+        fixedTime: task.fixedTime,
+        durationMin: task.durationMin,
+        completedAt: task.completedAt,
+        doneAt: task.doneAt,
+        later: task.later,
+        canPrayDuring: task.canPrayDuring,
+        deleted: false,
+        tickedByOther: false,
+        assignedToOther: !isMine(task, viewer.userId),
+      });
+    }
+  });
   return {rules, bare};
 }
 
