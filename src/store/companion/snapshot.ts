@@ -25,18 +25,17 @@ export const loadSnapshot =
         const state = getState();
         const today = selectToday(state);
         const last = addDays(today, DAYS_WITH_TASKS - 1);
-        // One more than is shown tells whether any are left out.
-        const carriedTo = (date: string) =>
-          loadCarried(
-            read,
-            date,
-            selectUserId(state),
-            MAX_TASKS_A_DAY + 1,
-            state.settings.hijriShift,
-          );
         const [rows, carried, confirmed] = await Promise.all([
           loadDayRows(read, today, last),
-          Promise.all(dateRange(today, last).map(carriedTo)),
+          loadCarried(
+            read,
+            today,
+            selectUserId(state),
+            // One more than is shown tells whether any are left out.
+            MAX_TASKS_A_DAY + 1,
+            state.settings.hijriShift,
+            last,
+          ),
           loadTickIds(read),
         ]);
         return {
@@ -44,7 +43,7 @@ export const loadSnapshot =
           today,
           context: selectPlanContext(state),
           rows,
-          carried,
+          carried: dateRange(today, last).map(() => carried),
           confirmed,
           wording: wordingOf(state),
         };

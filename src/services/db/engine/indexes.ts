@@ -8,8 +8,9 @@ export const INDEXES = {
   taskByCompletion: 'task (completedAt) WHERE completedAt IS NOT NULL',
   taskByDoneAt: 'task (doneAt) WHERE doneAt IS NOT NULL',
   taskRules: 'task (untilDate) WHERE repeat IS NOT NULL AND deleted = 0',
-  taskCarried:
-    "task (date) WHERE carriesOver = 1 AND status = 'open' AND deleted = 0",
+  // It holds all that counting and ranking read, so neither visits a row.
+  taskCarried: `task (date, later, assigneeId, priority, carriesOver, status, deleted)
+    WHERE carriesOver = 1 AND status = 'open' AND deleted = 0`,
   taskLater:
     "task (createdAt) WHERE later = 1 AND status = 'open' AND deleted = 0",
   checklistByTask: 'checklistItem (taskId)',

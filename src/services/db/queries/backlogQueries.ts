@@ -4,7 +4,7 @@ import {
 } from '../../../domain/schedule/missedOccurrences';
 import {carriedOver} from '../../../domain/schedule/planDays';
 import {occurrenceId} from '../../../domain/series/recurrence';
-import {addDays} from '../../../domain/time/dates';
+import {addDays, dateRange} from '../../../domain/time/dates';
 import type {Instant, IsoDate} from '../../../model/basics';
 import type {Row} from '../../../model/entities';
 import type {Reader} from '../engine/reader';
@@ -59,24 +59,33 @@ const once = (tasks: Row<'task'>[]) => [
   ...new Map(tasks.map(task => [task.id, task])).values(),
 ];
 
-/** What `carriedOver` needs, with at most `limit` one-off tasks; -1 for all. */
+/**
+ * What `carriedOver` needs for each day from `from` to `to`, without checklists
+ * and with only the first `limit` one-off tasks of each.
+ */
 export async function loadCarried(
   read: Reader,
-  today: IsoDate,
+  from: IsoDate,
   userId: string | null,
   limit: number,
   hijriShift = 0,
+  to = from,
 ) {
-  const [where, params] = mine(CARRIED, [today], userId);
-  const [open, missed] = await Promise.all([
+  const dates = dateRange(from, to);
+  const lists = dates.map(date => mine(CARRIED, [date], userId));
+  const firsts = lists.map(
+    ([where]) => `SELECT * FROM (SELECT seq FROM task INDEXED BY taskCarried
+      ${where} ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit})`,
+  );
+  const tasks = await Promise.all([
     read.select(
       'task',
-      `INDEXED BY taskCarried ${where} ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit}`,
-      params,
+      `WHERE seq IN (${firsts.join(' UNION ALL ')})`,
+      lists.flatMap(([, params]) => params),
     ),
-    loadMissed(read, today, hijriShift),
+    ...dates.map(date => loadMissed(read, date, hijriShift)),
   ]);
-  return withChecklists(read, once([...open, ...missed]));
+  return {task: once(tasks.flat()), checklistItem: []};
 }
 
 /** What `carriedOver` and `laterTasks` need, with the tasks done `since`. */
