@@ -1,5 +1,6 @@
 import {projectAllowance} from '../domain/access';
-import type {IsoDate} from '../model/basics';
+import {LAST_DATE, type IsoDate} from '../model/basics';
+import type {Milestone} from '../model/project';
 import {countOpenTasks} from '../services/db/queries/searchQueries';
 import {selectAccess} from '../store/selectors';
 import {useLiveRows, useLiveQuery} from './cache/useLiveQuery';
@@ -29,7 +30,16 @@ export const useOpenTaskCounts = (today: IsoDate) =>
     countOpenTasks(read, today),
   );
 
-export const useMilestoneRows = (projectId: string) =>
-  useLiveRows(['milestones', projectId], ['milestone'], async read => ({
+const byDueDate = (a: Milestone, b: Milestone) =>
+  (a.dueDate ?? LAST_DATE).localeCompare(b.dueDate ?? LAST_DATE);
+
+/** A project's milestones, the soonest first. */
+export function useMilestones(projectId: string) {
+  const live = useLiveRows(['milestones', projectId], ['milestone'], async read => ({
     milestone: await read.selectIn('milestone', 'projectId', [projectId]),
   }));
+  const milestones = (live.data?.milestone ?? [])
+    .filter(each => !each.deleted && each.projectId === projectId)
+    .sort(byDueDate);
+  return {live, milestones};
+}

@@ -2,8 +2,10 @@ import {useState} from 'react';
 import {Button} from '../../components/basics/Button';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import type {Glyph} from '../../components/basics/Icon';
+import {List} from '../../components/lists/List';
 import {Sheet} from '../../components/sheets/Sheet';
 import {useTranslation} from '../../i18n/useTranslation';
+import {TOUCH} from '../../theme';
 
 interface FilterChipProps<T> {
   icon: Glyph;
@@ -38,25 +40,37 @@ export function FilterChip<T extends string>({
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          <ChipRow label={title}>
-            {options.map(({value, ...option}) => (
-              <Chip
-                key={value}
-                {...option}
-                icon={chosen.includes(value) ? 'check' : undefined}
-                selected={chosen.includes(value)}
-                onPress={() =>
-                  onChange(
-                    chosen.includes(value)
-                      ? chosen.filter(each => each !== value)
-                      : [...chosen, value],
-                  )
-                }
-              />
-            ))}
-          </ChipRow>
-          <Button label={t('common.done')} onPress={() => setOpen(false)} />
+        <Sheet
+          scrolls={false}
+          title={title}
+          footer={
+            <Button label={t('common.done')} onPress={() => setOpen(false)} />
+          }
+          onClose={() => setOpen(false)}>
+          <List
+            fit
+            items={options.map(option => ({
+              ...option,
+              selected: chosen.includes(option.value),
+            }))}
+            keyOf={option => option.value}
+            renderItem={({value, ...option}) => (
+              <ChipRow label={title}>
+                <Chip
+                  {...option}
+                  icon={option.selected ? 'check' : undefined}
+                  onPress={() =>
+                    onChange(
+                      option.selected
+                        ? chosen.filter(each => each !== value)
+                        : [...chosen, value],
+                    )
+                  }
+                />
+              </ChipRow>
+            )}
+            rowHeight={TOUCH}
+          />
         </Sheet>
       )}
     </>
