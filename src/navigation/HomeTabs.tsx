@@ -31,8 +31,6 @@ const WelcomeScreen = onFirstUse(
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
-
 const withToast = ({children}: {children: ReactNode}) => (
   <>
     {children}
@@ -43,17 +41,33 @@ const withToast = ({children}: {children: ReactNode}) => (
 /** Today is drawn by then, so the screens that come next can load their code. */
 const PRELOAD_AFTER_MS = 1000;
 
-export function HomeTabs() {
+/** Insights has weeks to read and count, so it is drawn before it is opened. */
+function InsightsAhead({navigation}: Pick<BottomTabBarProps, 'navigation'>) {
   const premium = useAppSelector(state => state.premium.active);
   useEffect(() => {
-    const timer = setTimeout(async () => {
-      await EDITOR.preload();
-      if (premium) {
-        await InsightsScreen.preload();
-      }
-    }, PRELOAD_AFTER_MS);
+    if (premium) {
+      const timer = setTimeout(
+        () => navigation.preload('Insights'),
+        PRELOAD_AFTER_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [navigation, premium]);
+  return null;
+}
+
+const tabBar = (props: BottomTabBarProps) => (
+  <>
+    <TabBar {...props} />
+    <InsightsAhead navigation={props.navigation} />
+  </>
+);
+
+export function HomeTabs() {
+  useEffect(() => {
+    const timer = setTimeout(EDITOR.preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [premium]);
+  }, []);
 
   if (!useAppSelector(state => state.settings.onboarded)) {
     return <WelcomeScreen />;

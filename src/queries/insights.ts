@@ -48,8 +48,8 @@ const WIDEST = Math.max(...RANGE_WEEKS);
 const WIDEN_AFTER_MS = 250;
 
 /**
- * Opens on the period's own days. Then it reads the widest range and the one
- * before, so that switching range and paging within it read nothing.
+ * Opens on the period's own days. Once in sight it reads the widest range and
+ * the one before, so that switching range and paging within it read nothing.
  */
 function useReports(period: Period) {
   const {now} = useServices();
@@ -85,11 +85,11 @@ function useReports(period: Period) {
 
   const loaded = data !== undefined;
   useEffect(() => {
-    if (loaded) {
+    if (loaded && focused) {
       const timer = setTimeout(() => setWidened(true), WIDEN_AFTER_MS);
       return () => clearTimeout(timer);
     }
-  }, [loaded]);
+  }, [loaded, focused]);
 
   // A running timer and an ending window change the figures with no write.
   const reload = useEffectEvent(() => data && data.readAt < minute && retry());
