@@ -35,9 +35,13 @@ const byDueDate = (a: Milestone, b: Milestone) =>
 
 /** A project's milestones, the soonest first. */
 export function useMilestones(projectId: string) {
-  const live = useLiveRows(['milestones', projectId], ['milestone'], async read => ({
-    milestone: await read.selectIn('milestone', 'projectId', [projectId]),
-  }));
+  const live = useLiveRows(
+    ['milestones', projectId],
+    ['milestone'],
+    async read => ({
+      milestone: await read.selectIn('milestone', 'projectId', [projectId]),
+    }),
+  );
   const milestones = (live.data?.milestone ?? [])
     .filter(each => !each.deleted && each.projectId === projectId)
     .sort(byDueDate);

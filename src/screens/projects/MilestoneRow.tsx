@@ -16,7 +16,12 @@ interface MilestoneRowProps {
   onOpen(milestone: Milestone): void;
 }
 
-export function MilestoneRow({milestone, color, rights, onOpen}: MilestoneRowProps) {
+export function MilestoneRow({
+  milestone,
+  color,
+  rights,
+  onOpen,
+}: MilestoneRowProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const dayName = useDayName();

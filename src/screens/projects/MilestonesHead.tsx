@@ -56,11 +56,16 @@ export function MilestonesHead({project, rights}: MilestonesHeadProps) {
           icon="flag-checkered"
           title={t('milestones.add')}
           end={<Tag label={t('common.premium')} />}
-          onPress={() => navigation.navigate('Paywall', {feature: 'milestones'})}
+          onPress={() =>
+            navigation.navigate('Paywall', {feature: 'milestones'})
+          }
         />
       )}
       {adding && (
-        <MilestoneSheet projectId={project.id} onClose={() => setAdding(false)} />
+        <MilestoneSheet
+          projectId={project.id}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Section>
   );
