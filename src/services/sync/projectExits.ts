@@ -1,3 +1,4 @@
+import {isRule} from '../../domain/series/recurrence';
 import {isHidden} from '../../domain/stamps';
 import type {Removal} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
@@ -15,15 +16,24 @@ export async function hideProject(batch: RowBatch, id: string) {
   }
 }
 
+const neverArrived = (stored: StoredRow) =>
+  !isHidden(stored) && dirtyFields(stored).includes('projectId');
+
 /**
- * For a member who is no longer in a project. Tasks that they put into it, and
- * that never arrived, stay theirs.
+ * For a member who is no longer in a project. Tasks and whole series that they
+ * put into it, and that never arrived, stay theirs.
  */
 export async function exitProject(batch: RowBatch, id: string) {
-  for (const stored of (await batch.partsOf(id)).task) {
-    const {row} = stored;
-    const neverArrived = dirtyFields(stored).includes('projectId');
-    if (neverArrived && !row.deleted && row.occurrenceDate === null) {
+  const {task: tasks} = await batch.partsOf(id);
+  const projectSeries = new Set<unknown>(
+    tasks
+      .filter(stored => isRule(stored.row) && !neverArrived(stored))
+      .map(({row}) => row.seriesId ?? row.id),
+  );
+  for (const {row} of tasks.filter(neverArrived)) {
+    // A deleted occurrence keeps its day out of the series.
+    const counts = !row.deleted || row.occurrenceDate !== null;
+    if (counts && !projectSeries.has(row.seriesId)) {
       batch.change('task', row.id, {projectId: null, assigneeId: null});
     }
   }

@@ -1,7 +1,9 @@
-import {sampleEntry} from '../../../server/testing/samples';
+import {sampleEntry, sampleTask} from '../../../server/testing/samples';
 import {PASSWORD, startTestServer} from '../../../server/testing/testServer';
+import {occurrenceId} from '../../domain/series/recurrence';
 import {DAY, MINUTE} from '../../domain/time/dates';
 import {create, patch, remove} from '../../model/change';
+import {DAILY} from '../../model/repeat';
 import {openDevice, serverText, syncAll} from './testing/openDevice';
 
 let clock, server, owner, member;
@@ -208,6 +210,46 @@ describe.each([false, true])('with planner sync %s', planner => {
       assigneeId: null,
     });
     expect(await owner.all('member')).toHaveLength(1);
+  });
+
+  test('a removed member keeps every day of a series that never arrived, and none of one that did', async () => {
+    const rule = (id, seriesId, projectId = 'p') =>
+      create('task', sampleTask(id, {seriesId, projectId, repeat: DAILY}));
+    const day = (seriesId, occurrenceDate) =>
+      create(
+        'task',
+        sampleTask(occurrenceId(seriesId, occurrenceDate), {
+          projectId: 'p',
+          seriesId,
+          occurrenceDate,
+        }),
+      );
+    await owner.write(rule('theirs', 'theirs'));
+    await syncAll(owner, member);
+    const [edited, skipped, moved] = [
+      day('new', '2027-01-15'),
+      day('new', '2027-01-16'),
+      day('private', '2027-01-15'),
+    ];
+    await member.write(
+      ...[rule('new', 'new'), edited, skipped, remove('task', skipped.id)],
+      ...[rule('private', 'private', null), moved],
+      ...[rule('following', 'theirs'), day('theirs', '2027-01-15')],
+    );
+    await owner.cloud.removeMember('p', idOf(member));
+    await syncAll(member, owner);
+    expect(await member.ids('task')).toEqual([
+      'new',
+      edited.id,
+      'private',
+      moved.id,
+    ]);
+    expect(
+      await member.repository.read(read =>
+        read.selectIn('task', 'id', [skipped.id]),
+      ),
+    ).toMatchObject([{deleted: true, projectId: null}]);
+    expect(member.state.sync).toMatchObject({pending: 0, rejected: 0});
   });
 
   test('a member who left and is invited again gets everything back', async () => {
