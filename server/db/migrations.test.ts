@@ -1,6 +1,7 @@
 import {copyFileSync, readFileSync} from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
+import {SENT_KINDS} from '../../src/model/api/sync';
 import {FORMAT_VERSION} from '../../src/model/kind';
 import {scratchFile} from '../../src/services/db/drivers/testing/scratchFile';
 import {
@@ -8,6 +9,10 @@ import {
   serverText,
   syncAll,
 } from '../../src/services/sync/testing/openDevice';
+import {
+  FROZEN_VERSIONS,
+  fixturesOf,
+} from '../../src/store/backup/testing/frozenVersions';
 import {version1Device} from '../../src/store/backup/testing/version1Device';
 import {
   POSTGRES_URL,
@@ -142,6 +147,24 @@ describe.each(POSTGRES_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'])(
     });
   },
 );
+
+// Version 1's server holds another planner than its backup, and has its own tests.
+for (const version of FROZEN_VERSIONS.slice(1)) {
+  test(`a version ${version} database gives a new device the whole planner`, async () => {
+    const file = scratchFile();
+    copyFileSync(`${__dirname}/fixtures/v${version}.sqlite`, file);
+    await start({open: () => openSqlite(file)});
+    const owner = await signedIn('owner');
+    const {data} = JSON.parse(
+      readFileSync(`${fixturesOf(version)}.json`, 'utf8'),
+    );
+    expect(owner.state.sync.unreadable).toBe(0);
+    for (const kind of SENT_KINDS.filter(each => each in data)) {
+      const ids = data[kind].filter(row => !row.deleted).map(row => row.id);
+      expect([kind, await owner.ids(kind)]).toEqual([kind, ids.sort()]);
+    }
+  });
+}
 
 test('a version 1 device stays signed in, and its unsent changes are sent', async () => {
   await start(await DATABASES.SQLite());
