@@ -13,8 +13,14 @@ const PREFIX = 'import.';
 export const stageValue = (key: string, value: string | null): Statement =>
   setMeta(PREFIX + key, value ?? '');
 
-export const stagedValue = (read: Reader, key: string) =>
-  read.meta(PREFIX + key);
+/** `tables` starts the table names of a planner that is put aside. */
+export async function stagedValue(read: Reader, key: string, tables = '') {
+  const [row] = await read.query(
+    `SELECT value FROM ${tables}meta WHERE key = ?`,
+    [PREFIX + key],
+  );
+  return row ? String(row.value) : null;
+}
 
 /** Moves staged values into place. It is safe to repeat after a kill. */
 export function applyStagedValues({
@@ -25,11 +31,13 @@ export function applyStagedValues({
     const staged = await read.query(
       `SELECT key, value FROM meta WHERE key LIKE '${PREFIX}%'`,
     );
-    for (const {key, value} of staged) {
-      const name = String(key).slice(PREFIX.length);
-      await (value
-        ? storage.setItem(name, String(value))
-        : storage.removeItem(name));
+    const nameOf = (key: unknown) => String(key).slice(PREFIX.length);
+    // The old ones go first, so that a full store leaves none of them behind.
+    for (const {key} of staged) {
+      await storage.removeItem(nameOf(key));
+    }
+    for (const {key, value} of staged.filter(each => each.value)) {
+      await storage.setItem(nameOf(key), String(value));
     }
     await merge(
       [],

@@ -4,12 +4,14 @@ import type {Settings} from '../../model/settings';
 import type {CoreServices, KeyValueStore} from '../core';
 import type {Statement} from '../db/engine/database';
 import type {Reader} from '../db/engine/reader';
+import type {Transaction} from '../db/engine/repository';
 import {EMPTY_TABLES} from '../db/engine/wholeTables';
 import {DRAFTS_KEY} from '../drafts';
-import {applyStagedValues, stageValue} from '../stagedValues';
+import {applyStagedValues, stageValue, stagedValue} from '../stagedValues';
 import {SETTINGS_KEY, decodeSettings, encodeSettings} from '../storedSettings';
 import {resendEverything} from '../sync/rowStates';
 import {saveState} from '../sync/syncState';
+import {createEraser} from './erase';
 import {
   readPlanner,
   savePlanner,
@@ -49,6 +51,7 @@ export function createPlannerSwitch(
   keychain: KeyValueStore,
 ) {
   const {repository, storage, now, newId} = core;
+  const erase = createEraser(storage, keychain);
 
   async function isBlank(read: Reader) {
     const tables = KINDS.filter(kind => kind !== 'placePeriod');
@@ -84,30 +87,22 @@ export function createPlannerSwitch(
     ];
   }
 
-  /** Runs steps that read first, and stores what they give as one batch. */
-  async function swap(plan: (read: Reader) => Promise<Statement[]>) {
+  /** Runs a job that stores one batch, and puts its staged values in place. */
+  async function swap(job: (transaction: Transaction) => Promise<void>) {
     // A change of settings that a kill cut short belongs to the open planner.
     await applyStagedValues(core);
-    await repository.run(async ({read, replace}) => replace(await plan(read)));
+    await repository.run(job);
     await applyStagedValues(core);
   }
 
   const reopen = (aside: AsidePlanner, also: Statement[] = []) =>
-    swap(async read => [
-      ...(await putAside(read)),
-      ...(await bringBack(read, aside)),
-      ...also,
-    ]);
-
-  /** Overwrites what is deleted next, and forgets the calendars' addresses. */
-  async function prepareToErase(read: Reader, prefix = '') {
-    await read.query('PRAGMA secure_delete = ON');
-    for (const {id} of await read.query(
-      `SELECT id FROM ${prefix}workCalendar`,
-    )) {
-      await keychain.removeItem(`calendar/${id}`);
-    }
-  }
+    swap(async ({read, replace}) =>
+      replace([
+        ...(await putAside(read)),
+        ...(await bringBack(read, aside)),
+        ...also,
+      ]),
+    );
 
   const setOwner = (owner: Account | null) =>
     repository.run(async ({read, merge}) =>
@@ -138,10 +133,12 @@ export function createPlannerSwitch(
       } else if (own) {
         await reopen(own, [savePlanner({id: own.id, owner: account})]);
       } else {
-        await swap(async read => [
-          ...(await putAside(read)),
-          ...(await startNew(account, [...LOOK, ...PLACE])),
-        ]);
+        await swap(async ({read, replace}) =>
+          replace([
+            ...(await putAside(read)),
+            ...(await startNew(account, [...LOOK, ...PLACE])),
+          ]),
+        );
       }
     },
 
@@ -154,15 +151,22 @@ export function createPlannerSwitch(
       ]),
 
     removeOpen: () =>
-      swap(async read => {
-        await prepareToErase(read);
-        return [...CLEAR, ...(await startNew(null, LOOK))];
+      swap(async ({read, replace}) => {
+        const settings = await storage.getItem(SETTINGS_KEY);
+        const fresh = await startNew(null, LOOK);
+        await erase(read, {tables: '', settings}, leftovers =>
+          replace([...CLEAR, ...leftovers, ...fresh]),
+        );
       }),
 
     removeAside: (aside: AsidePlanner) =>
-      repository.run(async ({read, merge}) => {
-        await prepareToErase(read, prefixOf(aside));
-        await merge([], await dropAside(read, aside));
+      swap(async ({read, merge}) => {
+        const tables = prefixOf(aside);
+        const settings = await stagedValue(read, SETTINGS_KEY, tables);
+        const dropped = await dropAside(read, aside);
+        await erase(read, {tables, settings}, leftovers =>
+          merge([], [...dropped, ...leftovers]),
+        );
       }),
   };
 }

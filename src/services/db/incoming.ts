@@ -3,6 +3,7 @@ import {SENT_KINDS} from '../../model/api/sync';
 import type {BackupEntry} from '../../model/backup';
 import {FORMAT_VERSION} from '../../model/kind';
 import {KINDS, type Kind} from '../../model/entities';
+import {subscriptionsIn} from '../workCalendar/addresses';
 import {
   MAX_PARAMS,
   inChunks,
@@ -62,6 +63,12 @@ export async function dropIncoming(repository: Repository) {
   if ((await repository.read(tableNames)).includes(`${PREFIX}task`)) {
     await store(repository, DROP);
   }
+}
+
+/** The device's subscriptions that the waiting rows lack. */
+export async function subscriptionsEnded(read: Reader) {
+  const kept = await subscriptionsIn(read, PREFIX);
+  return (await subscriptionsIn(read)).filter(id => !kept.includes(id));
 }
 
 async function childrenOf<K extends Kind>(

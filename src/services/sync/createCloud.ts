@@ -103,9 +103,14 @@ export function createCloud(core: CoreServices, options: ConnectionOptions) {
     },
 
     async syncPlanner(planner: boolean) {
-      const account = {...signedIn(), planner};
+      const before = signedIn();
+      const account = {...before, planner};
       await changing(() => planners.setOwner(account));
-      await connection.remember({account});
+      await connection.remember({account}).catch(async error => {
+        // The next sign-in would otherwise act on a choice that had failed.
+        await changing(() => planners.setOwner(before));
+        throw error;
+      });
     },
 
     signOut,
@@ -121,10 +126,13 @@ export function createCloud(core: CoreServices, options: ConnectionOptions) {
       await changing(() => planners.reopen(aside));
     },
 
-    takeOver: (aside: AsidePlanner) =>
-      connection.pauseFor(() =>
+    async takeOver(aside: AsidePlanner) {
+      // A store that refuses this would refuse the planner's settings too.
+      await connection.remember({});
+      await connection.pauseFor(() =>
         changing(() => planners.takeOver(aside, signedIn())),
-      ),
+      );
+    },
 
     removeAside: (aside: AsidePlanner) =>
       changing(() => planners.removeAside(aside)),

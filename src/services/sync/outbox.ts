@@ -3,7 +3,7 @@ import {reportError} from '../errorLog';
 import {latestOnly} from '../latestOnly';
 import {refKey, type RowRef} from './outgoing';
 
-const KEY = 'syncQueue';
+export const OUTBOX_KEY = 'syncQueue';
 /** Android cannot read a large value back. The dirty marks restore the rest. */
 const STORED_LENGTH = 1000;
 /** A partial write, the whole row and a merge's result leave room to spare. */
@@ -35,7 +35,7 @@ export function createOutbox(storage: KeyValueStore) {
 
   const save = latestOnly(() =>
     storage
-      .setItem(KEY, JSON.stringify(head(STORED_LENGTH)))
+      .setItem(OUTBOX_KEY, JSON.stringify(head(STORED_LENGTH)))
       .catch(error => reportError('outbox', error)),
   );
 
@@ -57,7 +57,7 @@ export function createOutbox(storage: KeyValueStore) {
     rejected: () => [...rejected.values()],
     async load() {
       waiting = await storage
-        .getItem(KEY)
+        .getItem(OUTBOX_KEY)
         .then(text => byKey(JSON.parse(text ?? '[]')))
         .catch(() => waiting);
     },

@@ -18,7 +18,7 @@ import {SETTINGS_KEY} from '../../services/storedSettings';
 import {selectToday} from '../selectors';
 import {updateSettings} from '../settings/settings';
 import {removeTask} from '../tasks/edit';
-import {openPlanner} from '../testing/openPlanner';
+import {memoryStorage, openPlanner} from '../testing/openPlanner';
 import {write} from '../write';
 import {exportBackup, rescueBackup} from './exportBackup';
 import {importBackup, prepareImport} from './importBackup';
@@ -60,7 +60,10 @@ describe.each(DRIVERS)('on %s', (_name, open) => {
   test('export then import gives the same data, for every entity', async () => {
     const [from, to] = [
       await openPlanner({db: await open()}),
-      await openPlanner({db: await open()}),
+      await openPlanner({
+        db: await open(),
+        extend: () => ({calendarFeed: {secrets: memoryStorage()}}),
+      }),
     ];
     const live = rows => rows.filter(row => !row.deleted);
     await fc.assert(

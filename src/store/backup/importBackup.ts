@@ -10,12 +10,14 @@ import {
   addIncoming,
   beginIncoming,
   dropIncoming,
+  subscriptionsEnded,
   takeIncoming,
 } from '../../services/db/incoming';
 import {countRows} from '../../services/db/queries/backupQueries';
 import {reportError} from '../../services/errorLog';
 import {applyStagedValues, stageValue} from '../../services/stagedValues';
 import {SETTINGS_KEY, encodeSettings} from '../../services/storedSettings';
+import {withoutAddresses} from '../../services/workCalendar/addresses';
 import type {AppThunk} from '../index';
 import {loadSettings} from '../settings/settings';
 import {showToast} from '../toast/slice';
@@ -61,12 +63,16 @@ export const importBackup =
   ({settings}: BackupSummary): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, services) => {
     try {
-      await services.repository.run(async ({read, replace}) =>
-        replace([
+      await services.repository.run(async ({read, replace}) => {
+        const batch = [
           ...(await takeIncoming(read)),
           stageValue(SETTINGS_KEY, encodeSettings(settings)),
-        ]),
-      );
+        ];
+        const ended = await subscriptionsEnded(read);
+        await withoutAddresses(services.calendarFeed, ended, () =>
+          replace(batch),
+        );
+      });
     } catch (error) {
       reportError('import', error);
       dispatch(saveFailed());

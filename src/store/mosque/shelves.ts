@@ -11,6 +11,7 @@ import {
 } from '../../model/mosque';
 import type {OwnTimes} from '../../model/ownTimes';
 import {inChunks} from '../../services/db/engine/database';
+import {keptTableKey} from '../../services/keptTables';
 import type {AppThunk} from '../index';
 import {selectToday, selectUserId} from '../selectors';
 import {refreshMosque} from './cache';
@@ -36,7 +37,7 @@ const serverShelf =
   (dispatch, getState, {api}) => ({
     isOwn: false,
     since: FIRST_DATE,
-    storageKey: `timetable/${selectUserId(getState())}/${id}`,
+    storageKey: keptTableKey(selectUserId(getState()), id),
     mosque: () => api.getMosque({params: {id}}),
     async read(months) {
       const replies = [...months]
@@ -81,7 +82,7 @@ const ownShelf =
     return {
       isOwn: true,
       since,
-      storageKey: `timetable/${id}`,
+      storageKey: keptTableKey(id),
       mosque: async () => ({id, name: city, city, ...site, publishedAt: null}),
       async read(months) {
         const days = await repository.read(read =>

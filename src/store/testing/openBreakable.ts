@@ -1,7 +1,12 @@
+import {calendarOf} from '../../domain/workCalendar/testing/calendars';
 import {i18n} from '../../i18n';
 import {createLocalBilling} from '../../services/billing/localBilling';
 import {openNodeDatabase} from '../../services/db/drivers/nodeDatabase';
+import {openDrafts} from '../../services/drafts';
 import {applyStagedValues} from '../../services/stagedValues';
+import {createCloud} from '../../services/sync/createCloud';
+import {cloudStandIns} from '../../services/sync/testing/openDevice';
+import {startAccount} from '../account/start';
 import {loadSettings} from '../settings/settings';
 import {hideToast} from '../toast/slice';
 import {openPlanner} from './openPlanner';
@@ -15,8 +20,15 @@ const ROOMY_PAGES = 1_000_000;
 /** Small changes fit into the pages that exist, so this makes a batch need more. */
 const BALLAST = ['INSERT INTO ballast VALUES (zeroblob(1000000))'];
 
-/** A planner whose stores can be made to fail for the length of one action. */
-export async function openBreakable() {
+export const CALENDAR = calendarOf([
+  'UID:a | SUMMARY:Stand-up | DTSTART:20270107T090000 | DURATION:PT1H | RRULE:FREQ=DAILY;COUNT=3',
+]);
+
+/**
+ * A planner whose stores can be made to fail for the length of one action. With
+ * a test server, it has accounts too.
+ */
+export async function openBreakable(server?) {
   let fault = null;
   const real = openNodeDatabase();
   await real.batch([['CREATE TABLE ballast (bytes)']]);
@@ -47,11 +59,26 @@ export async function openBreakable() {
     permission: async () => ({status, exact: true}),
     ask: async () => (status = 'granted'),
   };
+  const secrets = new Map();
+  const keychain = {
+    getItem: async key => secrets.get(key) ?? null,
+    setItem: async (key, text) => secrets.set(key, text),
+    removeItem: async key => secrets.delete(key),
+  };
+  const drafts = await openDrafts(storage);
   const extend = core => ({
     billing: createLocalBilling(core.storage),
     notifier,
+    drafts,
+    calendarFeed: {secrets: keychain, download: async () => CALENDAR},
+    lull: async () => undefined,
+    ...(server &&
+      createCloud(core, {...cloudStandIns(server.link()), keychain})),
   });
   const planner = await openPlanner({db, storage, extend});
+  if (server) {
+    await startAccount(planner.store);
+  }
 
   async function capDatabase(sparePages) {
     const [{page_count: pages}] = await real.query('PRAGMA page_count');
@@ -66,9 +93,12 @@ export async function openBreakable() {
       planner.dispatch(hideToast());
       fault = chosen;
       await capDatabase(fault === FAULTS.fullDatabase ? 0 : ROOMY_PAGES);
-      const result = await planner.dispatch(action);
-      fault = null;
-      return result;
+      try {
+        return await planner.dispatch(action);
+      } finally {
+        fault = null;
+        await capDatabase(ROOMY_PAGES);
+      }
     },
     /** Every table and key, and what screens draw from. */
     everything: () =>
@@ -83,6 +113,7 @@ export async function openBreakable() {
         return {
           stored: {
             rows,
+            secrets: Object.fromEntries(secrets),
             keys: {
               ...Object.fromEntries(items),
               settings: JSON.parse(items.get('settings')),

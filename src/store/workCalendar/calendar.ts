@@ -12,14 +12,16 @@ import {
   ERASE_ALL_EVENTS,
   loadEventsAfter,
 } from '../../services/db/queries/eventQueries';
+import {
+  addressKey,
+  withoutAddresses,
+} from '../../services/workCalendar/addresses';
 import {holdLivedTime} from '../day/holdLivedTime';
 import type {AppThunk} from '../index';
 import {readEvents, storeCalendar} from './storeCalendar';
 
 export type CalendarOutcome =
   {count: number; problems: EventProblem[]} | {failure: CalendarFailure};
-
-const addressKey = (id: string) => `calendar/${id}`;
 
 const currentCalendar =
   (): AppThunk<Promise<WorkCalendar | undefined>> =>
@@ -40,24 +42,30 @@ const replaceCalendar =
     text: string,
     source: {fileName: string} | {address: string},
   ): AppThunk<Promise<CalendarOutcome>> =>
-  async (dispatch, _getState, {calendarFeed: {secrets}, newId}) => {
+  async (dispatch, _getState, {calendarFeed, newId}) => {
+    const {secrets} = calendarFeed;
     const reading = await dispatch(readEvents(text));
     const before = await dispatch(currentCalendar());
     const id = newId();
     const subscribed = 'address' in source;
+    const name = reading.name || (subscribed ? '' : source.fileName);
     if (subscribed) {
       await secrets.setItem(addressKey(id), source.address);
     }
-    const name = reading.name || (subscribed ? '' : source.fileName);
-    await dispatch(
-      storeCalendar(
-        {...reading, name: name.slice(0, MAX_EVENT_TITLE)},
-        {id, subscribed},
-      ),
-    );
-    if (before?.subscribed) {
-      await secrets.removeItem(addressKey(before.id));
-    }
+    await withoutAddresses(
+      calendarFeed,
+      before?.subscribed ? [before.id] : [],
+      () =>
+        dispatch(
+          storeCalendar(
+            {...reading, name: name.slice(0, MAX_EVENT_TITLE)},
+            {id, subscribed},
+          ),
+        ),
+    ).catch(async error => {
+      await secrets.removeItem(addressKey(id));
+      throw error;
+    });
     return {count: reading.events.length, problems: reading.problems};
   };
 
@@ -109,18 +117,16 @@ export const refreshCalendar =
 
 export const removeCalendar =
   ({id, subscribed}: WorkCalendar): AppThunk<Promise<void>> =>
-  async (_dispatch, getState, {repository, calendarFeed}) => {
-    if (subscribed) {
-      await calendarFeed.secrets.removeItem(addressKey(id));
-    }
-    await repository.run(async ({read, commit}) => {
-      const notice = await loadEventsAfter(read, '', 1);
-      const changes = [
-        patch('workCalendar', id, {deleted: true, name: ''}),
-        ...notice.map(event => remove('calendarEvent', event.id)),
-      ];
-      await commit(await holdLivedTime(read, getState(), changes), [
-        ERASE_ALL_EVENTS,
-      ]);
-    });
-  };
+  (_dispatch, getState, {repository, calendarFeed}) =>
+    withoutAddresses(calendarFeed, subscribed ? [id] : [], () =>
+      repository.run(async ({read, commit}) => {
+        const notice = await loadEventsAfter(read, '', 1);
+        const changes = [
+          patch('workCalendar', id, {deleted: true, name: ''}),
+          ...notice.map(event => remove('calendarEvent', event.id)),
+        ];
+        await commit(await holdLivedTime(read, getState(), changes), [
+          ERASE_ALL_EVENTS,
+        ]);
+      }),
+    );

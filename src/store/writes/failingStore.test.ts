@@ -1,12 +1,16 @@
 import {sampleEntry} from '../../../server/testing/samples';
 import {blankDraft, draftOf} from '../../domain/tasks/draft';
 import {occurrenceId} from '../../domain/series/recurrence';
+import {draftOf as cellsOf} from '../../domain/timetable/readDraft';
+import {monthOfDays} from '../../domain/timetable/testing/sheets';
 import {i18n} from '../../i18n';
 import {patch} from '../../model/change';
+import {NO_RULES} from '../../model/ownTimes';
 import {DAILY, weeklyOn} from '../../model/repeat';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {importBackup, prepareImport} from '../backup/importBackup';
 import {exportText, inPieces} from '../backup/testing/backupText';
+import {addPlannedTask} from '../review/addPlannedTask';
 import {saveReviewText} from '../review/dayReview';
 import {deleteFilter, renameFilter, saveFilter} from '../search/filters';
 import {
@@ -14,11 +18,17 @@ import {
   deleteMilestone,
   editMilestone,
 } from '../projects/milestones';
-import {keepTable} from '../mosque/timetable';
+import {removeOwnTimes, saveOwnTimes} from '../mosque/ownTimes';
+import {importSoundDays, keepTable} from '../mosque/timetable';
 import {addPractice, changePractice, deletePractice} from '../practices/edit';
 import {logPractice} from '../practices/log';
-import {endPause, startPause} from '../practices/pause';
-import {markPrayer} from '../day/prayerLog';
+import {
+  correctPause,
+  deletePause,
+  endPause,
+  startPause,
+} from '../practices/pause';
+import {markAsUsual, markPrayer} from '../day/prayerLog';
 import {buyPremium, endPremium} from '../premium/purchases';
 import {
   createProject,
@@ -28,18 +38,42 @@ import {
 } from '../projects/projects';
 import {chooseReminders, readPermission} from '../reminders/permission';
 import {updateSettings} from '../settings/settings';
-import {removeTask, saveTask} from '../tasks/edit';
-import {moveTask} from '../tasks/move';
-import {replanForToday} from '../tasks/replan';
-import {restoreTask, tickTask, untickTask} from '../tasks/status';
-import {FAULTS, openBreakable} from '../testing/openBreakable';
+import {addTasks, removeTask, saveTask} from '../tasks/edit';
+import {
+  moveTask,
+  moveToLater,
+  moveToTomorrow,
+  skipOccurrence,
+} from '../tasks/move';
+import {allowPrayingDuring} from '../tasks/prayDuring';
+import {doNow, moveToNextRoom, replan, replanForToday} from '../tasks/replan';
+import {
+  restoreTask,
+  tickChecklistItem,
+  tickTask,
+  untickTask,
+} from '../tasks/status';
+import {CALENDAR, FAULTS, openBreakable} from '../testing/openBreakable';
 import {BERLIN} from '../testing/openPlanner';
+import {correctDoneTime} from '../tracking/doneTime';
 import {
   removeEntry,
   saveEntry,
   startTimer,
   stopTimer,
 } from '../tracking/entries';
+import {
+  countAtPlannedTimes,
+  lengthenSeries,
+  moveToWindow,
+} from '../tracking/findingActions';
+import {
+  importCalendar,
+  refreshCalendar,
+  removeCalendar,
+  subscribeToCalendar,
+} from '../workCalendar/calendar';
+import {setPrayDuring} from '../workCalendar/prayDuring';
 import {write} from '../write';
 
 const TODAY = '2027-01-06';
@@ -63,7 +97,11 @@ async function openInUse() {
   const {dispatch, addTask, read, services} = planner;
   await dispatch(buyPremium('yearly'));
   const {id: projectId} = await dispatch(createProject('Work'));
-  const open = await addTask({title: 'Report', projectId});
+  const open = await addTask({
+    title: 'Report',
+    projectId,
+    checklist: [{id: 'item', text: 'Print', done: false}],
+  });
   const done = await addTask({title: 'Call'});
   const late = await addTask({title: 'Parcel', date: YESTERDAY});
   await addTask({title: 'Walk', repeat: DAILY});
@@ -125,6 +163,19 @@ async function importing({dispatch}) {
   });
 }
 
+const firstOf = async ({read}, kind) =>
+  (await read(reader => reader.all(kind)))[0];
+
+async function paused(app) {
+  await app.dispatch(startPause(YESTERDAY));
+  return firstOf(app, 'pause');
+}
+
+async function subscribed(app) {
+  await app.dispatch(subscribeToCalendar('https://work.test/first.ics'));
+  return firstOf(app, 'workCalendar');
+}
+
 /** Each gives the action to dispatch, after any preparation of its own. */
 const ROW_WRITES = {
   'adding a task': () => newTask({}),
@@ -173,6 +224,37 @@ const ROW_WRITES = {
     saveEntry({...entry, end: entry.end + 60_000}),
   'deleting time': app => removeEntry(app.entry),
   'importing a backup': importing,
+  'adding several tasks': () =>
+    addTasks(['Shop', 'Cook'].map(title => ({...BLANK, title}))),
+  'adding a line of the plan': () =>
+    addPlannedTask({draft: {...BLANK, title: 'Shop'}, anyTime: true}),
+  'ticking a checklist item': async app =>
+    tickChecklistItem(app.open, (await firstOf(app, 'checklistItem')).id, true),
+  'skipping an occurrence': app => skipOccurrence(app.repeat),
+  'moving to tomorrow': app => moveToTomorrow([app.open, app.late]),
+  'moving to Later': app => moveToLater([app.open, app.late]),
+  'moving to the next room': app => moveToNextRoom(app.open),
+  'replanning the day': app => replan([app.open, app.late]),
+  'doing a task now': app => doNow(app.late),
+  'praying during a series': async app =>
+    allowPrayingDuring(
+      await app.read(reader => findTask(reader, app.repeat)),
+      true,
+    ),
+  'praying during an event': async app => {
+    await subscribed(app);
+    return setPrayDuring(await firstOf(app, 'calendarEvent'), true, 'series');
+  },
+  'marking a prayer as usual': () => markAsUsual(TODAY, 'dhuhr', 'Dhuhr'),
+  'correcting a pause': async app =>
+    correctPause({...(await paused(app)), endDate: TODAY}),
+  'deleting a pause': async app => deletePause((await paused(app)).id),
+  'correcting when a task was done': app =>
+    correctDoneTime(app.done, app.entry.end),
+  'counting ticks as planned': app =>
+    countAtPlannedTimes(new Map([[app.done, app.entry.end]])),
+  'moving tasks to a better window': app => moveToWindow([app.open], 'asr'),
+  'lengthening a series': app => lengthenSeries(app.repeat, 90),
 };
 
 /** These are stored as settings, and as a period of the place history. */
@@ -181,6 +263,10 @@ const TIMES_WRITES = {
     updateSettings({place: {...BERLIN, lat: 53.5, cityLabel: 'North'}}),
   'changing the method': () => updateSettings({method: 'ISNA'}),
   'choosing a mosque': () => updateSettings({mosque: MOSQUE}),
+  'changing the bedtime': () => updateSettings({bedtime: '22:00'}),
+  'setting own iqamas': () => saveOwnTimes({...NO_RULES, dhuhr: '13:30'}),
+  'removing own times': async app =>
+    removeOwnTimes(await app.dispatch(saveOwnTimes())),
 };
 
 const KEY_WRITES = {
@@ -214,6 +300,43 @@ describe.each([
 
       await app.during(null, action);
       expect(app.toast()?.isError).toBeFalsy();
+      expect((await app.everything()).stored).not.toEqual(before.stored);
+    },
+  );
+});
+
+/** These reject, and their screens say so. */
+const IMPORTS = {
+  'importing a calendar': () => importCalendar('work.ics', CALENDAR),
+  'replacing a subscription by a file': app =>
+    subscribed(app).then(() => importCalendar('work.ics', CALENDAR)),
+  'subscribing to a calendar': () =>
+    subscribeToCalendar('https://work.test/second.ics'),
+  'refreshing a calendar': async app => {
+    await subscribed(app);
+    app.resumeAt('2027-01-06T14:00:00+01:00');
+    return refreshCalendar();
+  },
+  'removing a calendar': async app => removeCalendar(await subscribed(app)),
+  'importing own times': async app => {
+    const {id} = await app.dispatch(saveOwnTimes());
+    return importSoundDays(id, '2027-01', cellsOf(monthOfDays('2027-01')));
+  },
+};
+
+describe.each([FAULTS.refusedBatch, FAULTS.fullDatabase])('when %s', fault => {
+  test.each(Object.entries(IMPORTS))(
+    '%s fails, changes nothing, and works when tried again',
+    async (_name, prepare) => {
+      const app = await openBreakable();
+      const action = await prepare(app);
+      const before = await app.everything();
+      await expect(app.during(fault, action)).rejects.toMatchObject({
+        message: expect.stringMatching(/disk/i),
+      });
+      expect(await app.everything()).toEqual(before);
+
+      await app.during(null, action);
       expect((await app.everything()).stored).not.toEqual(before.stored);
     },
   );
