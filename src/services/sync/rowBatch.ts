@@ -12,7 +12,7 @@ export type RowBatch = ReturnType<typeof createRowBatch>;
 /** Rows as they will be once a run of changes is stored in one batch. */
 export function createRowBatch(read: Reader, now: Instant) {
   const tables = new Map<Kind, Map<string, StoredRow>>();
-  const changed = new Map<StoredRow, Kind>();
+  const changed = new Map<StoredRow, Pick<RowEdit, 'kind' | 'known'>>();
 
   function table<K extends Kind>(kind: K) {
     const rows = tables.get(kind) ?? new Map();
@@ -29,12 +29,13 @@ export function createRowBatch(read: Reader, now: Instant) {
 
   function set<K extends Kind>(kind: K, given: StoredRow<K>) {
     const stored = given as StoredRow;
-    const old = table(kind).get(stored.row.id);
+    const old = table(kind).get(stored.row.id) as StoredRow | undefined;
+    const origin = (old && changed.get(old)) ?? {kind, known: old};
     if (old) {
-      changed.delete(old as StoredRow);
+      changed.delete(old);
     }
     table(kind).set(stored.row.id, given);
-    changed.set(stored, kind);
+    changed.set(stored, origin);
   }
 
   /** `test` says of a row in the batch what `where` says of a stored one. */
@@ -98,8 +99,8 @@ export function createRowBatch(read: Reader, now: Instant) {
       };
     },
     edits: (): RowEdit[] =>
-      [...changed].map(([stored, kind]) => ({
-        kind,
+      [...changed].map(([stored, origin]) => ({
+        ...origin,
         id: stored.row.id,
         edit: () => stored,
       })),

@@ -1,4 +1,3 @@
-import {pick} from '../../domain/fields';
 import {SENT_KINDS} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
 import type {Statement} from '../db/engine/database';
@@ -18,14 +17,14 @@ export const unsentFields = (stored: StoredRow): string[] =>
   stored.resend ? allFields(stored) : dirtyFields(stored);
 
 /** The row's dirty marks for just these fields. */
-export const dirtyAmong = (stored: StoredRow, fields: readonly string[]) =>
-  pick(
-    {
-      ...Object.fromEntries(dirtyFields(stored).map(field => [field, 0])),
-      ...stored.dirty,
-    },
-    dirtyFields(stored).filter(field => fields.includes(field)),
+export function dirtyAmong(stored: StoredRow, fields: readonly string[]) {
+  const dirty = fields.length > 0 ? dirtyFields(stored) : [];
+  return Object.fromEntries(
+    fields
+      .filter(field => dirty.includes(field))
+      .map(field => [field, stored.dirty?.[field] ?? 0]),
   );
+}
 
 export const toResend = (stored: StoredRow): StoredRow => ({
   ...stored,

@@ -130,16 +130,22 @@ function encodeValue(value: unknown): SqlValue {
     : (value as SqlValue);
 }
 
-function encode(kind: Kind, stored: StoredRow): SqlValue[] {
-  const {row, stamps, dirty = {}, resend} = stored;
-  const values: Record<string, unknown> = row;
+function encodeBookkeeping(stored: StoredRow): SqlValue[] {
+  const {stamps, dirty = {}, resend} = stored;
   return [
-    ...TABLES[kind].fields.map(name => encodeValue(values[name])),
     latestStamp(stamps),
     JSON.stringify(stamps),
     isUnsent(stored) ? JSON.stringify(dirty) : null,
     resend ? 1 : 0,
     isHidden(stored) ? 1 : 0,
+  ];
+}
+
+function encode(kind: Kind, stored: StoredRow): SqlValue[] {
+  const values: Record<string, unknown> = stored.row;
+  return [
+    ...TABLES[kind].fields.map(name => encodeValue(values[name])),
+    ...encodeBookkeeping(stored),
     ...(kind === 'task' ? [foldText(String(values.title))] : []),
   ];
 }
@@ -162,5 +168,14 @@ export function updateRow(kind: Kind, stored: StoredRow): Statement {
   return [
     `UPDATE ${kind} SET ${assignments} WHERE id = ?`,
     [...encode(kind, stored), stored.row.id],
+  ];
+}
+
+/** For a row whose fields stay, which leaves their indexes alone. */
+export function updateBookkeeping(kind: Kind, stored: StoredRow): Statement {
+  const assignments = Object.keys(BOOKKEEPING).map(column => `${column} = ?`);
+  return [
+    `UPDATE ${kind} SET ${assignments} WHERE id = ?`,
+    [...encodeBookkeeping(stored), stored.row.id],
   ];
 }

@@ -6,13 +6,21 @@ import {checkFields} from './checkFields';
 import type {Statement} from './database';
 import type {Reader} from './reader';
 import {reindex} from './reindex';
-import {insertRows, updateRow, withDirty, type StoredRow} from './tables';
+import {
+  insertRows,
+  updateBookkeeping,
+  updateRow,
+  withDirty,
+  type StoredRow,
+} from './tables';
 
 /** Rewrites one row, its bookkeeping included. Undefined leaves it alone. */
 export interface RowEdit {
   kind: Kind;
   id: string;
   edit(current: StoredRow | undefined): StoredRow | undefined;
+  /** The row as this job has read it, which saves reading it again. */
+  known?: StoredRow;
 }
 
 /** A user's change: checked, stamped and marked as dirty in the same batch. */
@@ -49,8 +57,11 @@ export async function applyEdits(
 ): Promise<WrittenRow[]> {
   const perKind = KINDS.map(async kind => {
     const ofKind = edits.filter(each => each.kind === kind);
-    const ids = ofKind.map(each => each.id);
-    const found = await read.storedByIds(kind, ids);
+    const ids = ofKind.filter(each => !each.known).map(each => each.id);
+    const found = [
+      ...ofKind.flatMap(each => each.known ?? []),
+      ...(await read.storedByIds(kind, ids)),
+    ];
     const before = new Map(found.map(stored => [stored.row.id, stored]));
     const written = new Map<string, WrittenRow>();
     for (const {id, edit} of ofKind) {
@@ -78,7 +89,9 @@ export async function storeRows(
   });
   const updates = written
     .filter(each => each.before)
-    .map(each => updateRow(each.kind, each.after));
+    .map(({kind, before, after}) =>
+      (before?.row === after.row ? updateBookkeeping : updateRow)(kind, after),
+    );
   const {unindex, index} = await reindex(read, written);
   return [...unindex, ...inserts, ...updates, ...index];
 }
