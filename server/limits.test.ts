@@ -40,6 +40,8 @@ test.each([
   ['more than 2 MiB', 110, 'x'.repeat(20_000), 'tooLarge'],
 ])('a sync with %s is refused whole', async (_name, length, notes, failure) => {
   const writes = Array.from({length}, (_, at) => taskWrite(`t${at}`, {notes}));
-  await expect(owner.api.sync(syncOf(...writes))).rejects.toMatchObject({failure});
+  await expect(owner.api.sync(syncOf(...writes))).rejects.toMatchObject({
+    failure,
+  });
   expect((await owner.api.sync(syncOf())).updates).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import type {CoreServices} from '../core';
 import {exitProject, makePrivate} from '../sync/projectExits';
 import {createRowBatch} from '../sync/rowBatch';
-import {resendEverything} from '../sync/rowStates';
+import {sendToNewOwner} from '../sync/rowStates';
 import {saveState, sharedProjects} from '../sync/syncState';
 import {readPlanner, savePlanner} from './planner';
 
@@ -27,7 +27,7 @@ export const disownPlanner = (
       batch.change('task', row.id, {completedBy: null}),
     );
     await merge(batch.edits(), [
-      ...resendEverything(),
+      ...sendToNewOwner(),
       saveState(null),
       savePlanner({...(await readPlanner(read)), owner: null}),
     ]);

@@ -9,7 +9,7 @@ import {EMPTY_TABLES} from '../db/engine/wholeTables';
 import {DRAFTS_KEY} from '../drafts';
 import {applyStagedValues, stageValue, stagedValue} from '../stagedValues';
 import {SETTINGS_KEY, decodeSettings, encodeSettings} from '../storedSettings';
-import {resendEverything} from '../sync/rowStates';
+import {sendToNewOwner} from '../sync/rowStates';
 import {saveState} from '../sync/syncState';
 import {createEraser} from './erase';
 import {
@@ -147,7 +147,7 @@ export function createPlannerSwitch(
       reopen(aside, [
         savePlanner({id: aside.id, owner: account}),
         saveState(null),
-        ...resendEverything(),
+        ...sendToNewOwner(),
       ]),
 
     removeOpen: () =>

@@ -222,6 +222,30 @@ describe('a planner that was put aside', () => {
   });
 });
 
+test.each(['is taken over', 'loses its account'])(
+  "a synced planner that %s adds its review to the next account's of that day",
+  async event => {
+    const tablet = await openDevice(server);
+    await tablet.signUp('b', true);
+    await tablet.write(review('diary of b'));
+    await phone.signUp('a', true);
+    await phone.write(review('diary of a'));
+    await syncAll(phone, tablet);
+    if (event === 'loses its account') {
+      await phone.cloud.deleteAccount(PASSWORD);
+    }
+    await phone.signIn('b', true);
+    if (event === 'is taken over') {
+      await phone.cloud.takeOver(phone.state.aside[0]);
+    }
+    await syncAll(phone, tablet);
+    for (const device of [phone, tablet]) {
+      const [text] = await shown(device);
+      expect(text.split(/\n+/).sort()).toEqual(['diary of a', 'diary of b']);
+    }
+  },
+);
+
 test('what was written with no account is put aside when an earlier planner returns', async () => {
   await phone.signUp('a');
   await writeAs('a');

@@ -63,6 +63,15 @@ const resend = (kind: string) =>
 export const resendEverything = (): Statement[] =>
   SENT_KINDS.map(kind => [resend(kind)]);
 
+/**
+ * For an account that has never had these rows. It may have its own review of
+ * the same day, so a review counts as new and the server keeps both texts.
+ */
+export const sendToNewOwner = (): Statement[] => [
+  ...resendEverything(),
+  [`UPDATE dayReview SET dirty = '{"*":0}'`],
+];
+
 export const resendProject = (id: string): Statement[] =>
   Object.entries(PROJECT_PARTS)
     .filter(([kind]) => SENT_KINDS.includes(kind as Kind))
