@@ -33,7 +33,7 @@ async function useAs(name, weeklyGoalMin) {
 /** All but the session, which a change of planner ends first. */
 async function planners() {
   const {stored, shown} = await app.everything();
-  const {account: _account, syncQueue: _queue, ...keys} = stored.keys;
+  const keys = {...stored.keys, account: null, syncQueue: null};
   const addresses = Object.entries(stored.secrets).filter(([key]) =>
     key.startsWith('calendar/'),
   );
