@@ -3,7 +3,6 @@ import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
-import {Provider} from 'react-redux';
 import {AppFrame} from './src/navigation/AppFrame';
 import {
   LaunchScreen,
@@ -13,15 +12,11 @@ import {launch} from './src/store/launch';
 
 /** The screens' code runs while the database opens. */
 async function openPlanner(onWait: () => void) {
-  const [store, {Planner}] = await Promise.all([
+  const [store, {preparePlanner}] = await Promise.all([
     launch(onWait),
     import('./src/navigation/Planner'),
   ]);
-  return (
-    <Provider store={store}>
-      <Planner />
-    </Provider>
-  );
+  return preparePlanner(store);
 }
 
 export function App() {

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {DAY_KINDS, carriedOver, laterTasks} from '../domain/schedule/planDays';
 import {addDays} from '../domain/time/dates';
 import type {IsoDate} from '../model/basics';
+import type {Reader} from '../services/db/engine/reader';
 import {
   countBacklog,
   loadBacklog,
@@ -9,10 +10,21 @@ import {
   type BacklogScope,
 } from '../services/db/queries/backlogQueries';
 import {loadDayRows} from '../services/db/queries/dayQueries';
+import type {AppStore} from '../store';
 import {selectAlmanac, selectToday, selectUserId} from '../store/selectors';
 import {loadTimes} from '../store/times/times';
-import {useLiveQuery, useLiveRows} from './cache/useLiveQuery';
+import {readRowsAhead, useLiveQuery, useLiveRows} from './cache/useLiveQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
+
+const dayRowsQuery = (from: IsoDate, to: IsoDate) =>
+  [
+    ['dayRows', from, to],
+    DAY_KINDS,
+    (read: Reader) => loadDayRows(read, from, to),
+  ] as const;
+
+const around = (date: IsoDate) =>
+  [addDays(date, -1), addDays(date, 1)] as const;
 
 /** The rows that `planDay` needs for each of these days. */
 export function useDayRows(from: IsoDate, to: IsoDate) {
@@ -25,14 +37,18 @@ export function useDayRows(from: IsoDate, to: IsoDate) {
       dispatch(loadTimes(from));
     }
   }, [dispatch, from, timesLoaded]);
-  return useLiveRows(['dayRows', from, to], DAY_KINDS, read =>
-    loadDayRows(read, from, to),
-  );
+  return useLiveRows(...dayRowsQuery(from, to));
 }
 
 /** A day and its neighbours, so that paging and the editor need not wait. */
-export const useRowsAround = (date: IsoDate) =>
-  useDayRows(addDays(date, -1), addDays(date, 1));
+export const useRowsAround = (date: IsoDate) => useDayRows(...around(date));
+
+/** Lets the app's first frame have its rows, where it would else be drawn twice. */
+export const readTodayAhead = (store: AppStore) =>
+  readRowsAhead(
+    store,
+    ...dayRowsQuery(...around(selectToday(store.getState()))),
+  );
 
 function useBacklogScope(): BacklogScope {
   const today = useAppSelector(selectToday);

@@ -2,10 +2,11 @@ import {NavigationContext} from '@react-navigation/native';
 import {useContext, useState, useSyncExternalStore} from 'react';
 import type {Kind, Rows} from '../../model/entities';
 import type {Reader} from '../../services/db/engine/reader';
+import type {AppStore} from '../../store';
 import type {Live} from '../live';
 import {useAppStore} from '../useStore';
 import {followQuery} from './followQuery';
-import type {QueryKey, QuerySpec} from './sharedQuery';
+import {openSharedQuery, type QueryKey, type QuerySpec} from './sharedQuery';
 
 function useFollowed<T>(spec: QuerySpec<T>): Live<T> {
   const store = useAppStore();
@@ -45,3 +46,11 @@ export const useLiveRows = <K extends Kind>(
   kinds: readonly K[],
   load: (read: Reader) => Promise<Rows<K>>,
 ) => useFollowed({key, kinds, load, isRows: true});
+
+/** Fills the cache, so that `useLiveRows` has these rows in its first render. */
+export const readRowsAhead = <K extends Kind>(
+  store: AppStore,
+  key: QueryKey,
+  kinds: readonly K[],
+  load: (read: Reader) => Promise<Rows<K>>,
+) => openSharedQuery(store, {key, kinds, load, isRows: true}).read();
