@@ -56,6 +56,9 @@ interface ListProps<T> {
   ref?: Ref<ListHandle>;
 }
 
+/** About two rows past each edge. Every further one slows each jump and start. */
+const DRAWN_BEYOND = 140;
+
 /** Browsers have no such setting, and would take it for an HTML attribute. */
 const TAPS_PASS_KEYBOARD =
   Platform.OS === 'web' ? {} : {keyboardShouldPersistTaps: 'handled' as const};
@@ -113,6 +116,7 @@ export function List<T>({
       getItemType={typeOf}
       recycleItems={recycle}
       showImmediately
+      drawDistance={DRAWN_BEYOND}
       estimatedHeaderSize={headerHeight}
       estimatedItemSize={rowHeight + gap}
       estimatedListSize={{width, height}}

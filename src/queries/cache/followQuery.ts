@@ -2,16 +2,18 @@ import type {NavigationProp, ParamListBase} from '@react-navigation/native';
 import {shallowEqual} from 'react-redux';
 import {watchState, type AppStore} from '../../store';
 import type {Live} from '../live';
+import type {Pause} from '../pause';
 import {openSharedQuery, type QuerySpec} from './sharedQuery';
 
 /**
  * One component's view of a shared query, for `useSyncExternalStore`. It shows
  * `previous` until there is a result no older than itself, and rests while its
- * screen is out of sight.
+ * screen is out of sight or paused.
  */
 export function followQuery<T>(
   store: AppStore,
   screen: NavigationProp<ParamListBase> | undefined,
+  pause: Pause,
   spec: QuerySpec<T>,
   previous?: T,
 ) {
@@ -46,7 +48,7 @@ export function followQuery<T>(
 
   function update() {
     forgetIfReplaced();
-    if (live.current && screen?.isFocused() === false) {
+    if (live.current && (pause.isPaused() || screen?.isFocused() === false)) {
       return;
     }
     readIfStale();
@@ -75,6 +77,7 @@ export function followQuery<T>(
       const stops = [
         query.subscribe(refresh),
         watchState(store, state => state.writes, refresh),
+        pause.subscribe(refresh),
         screen?.addListener('focus', refresh),
       ];
       refresh();

@@ -9,7 +9,8 @@ import {reportError} from '../../services/errorLog';
 import {servicesOf} from '../../store';
 import {openPlanner} from '../../store/testing/openPlanner';
 import {write} from '../../store/write';
-import {useLiveQuery, useLiveRows} from './useLiveQuery';
+import {PauseContext, createPause} from '../pause';
+import {readRowsAhead, useLiveQuery, useLiveRows} from './useLiveQuery';
 
 jest.mock('../../services/errorLog');
 
@@ -130,6 +131,28 @@ test('a failed read is reported, waits, and can be tried again', async () => {
   seen.at(-1).retry();
   await settle();
   expect(seen.at(-1)).toMatchObject({failed: false, current: true});
+});
+
+test('a paused query neither reads nor renders, and then catches up', async () => {
+  const {app, ids, load, useTasks} = await openTasks();
+  const pause = createPause();
+  const {result} = renderHook(useTasks, {
+    wrapper: ({children}) => (<Provider store={app.store}><PauseContext value={pause}>{children}</PauseContext></Provider>),
+  });
+  await settle();
+  pause.set(true);
+  const renders = await countRenders(() => rename(app, ids[0], 'C'));
+  expect(renders.all).toEqual([]);
+  expect(load).toHaveBeenCalledTimes(1);
+  await act(async () => pause.set(false));
+  expect(titlesOf(result.current)).toEqual(['C', 'B']);
+});
+
+test('rows that were read ahead are there in the first render', async () => {
+  const {app, load, useTasks, mount} = await openTasks();
+  await readRowsAhead(app.store, ['tasks'], ['task'], load);
+  expect(titlesOf(mount(useTasks).seen[0])).toEqual(['A', 'B']);
+  expect(load).toHaveBeenCalledTimes(1);
 });
 
 describe('a screen out of sight', () => {

@@ -4,6 +4,7 @@ import type {Kind, Rows} from '../../model/entities';
 import type {Reader} from '../../services/db/engine/reader';
 import type {AppStore} from '../../store';
 import type {Live} from '../live';
+import {PauseContext} from '../pause';
 import {useAppStore} from '../useStore';
 import {followQuery} from './followQuery';
 import {openSharedQuery, type QueryKey, type QuerySpec} from './sharedQuery';
@@ -11,10 +12,11 @@ import {openSharedQuery, type QueryKey, type QuerySpec} from './sharedQuery';
 function useFollowed<T>(spec: QuerySpec<T>): Live<T> {
   const store = useAppStore();
   const screen = useContext(NavigationContext);
+  const pause = useContext(PauseContext);
   const key = JSON.stringify(spec.key);
   const follow = (previous?: T) => ({
     key,
-    ...followQuery(store, screen, spec, previous),
+    ...followQuery(store, screen, pause, spec, previous),
   });
   const [followed, setFollowed] = useState(follow);
   if (followed.key !== key) {

@@ -5,6 +5,7 @@ import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useTranslation} from '../../i18n/useTranslation';
+import {PauseContext} from '../../queries/pause';
 import {useAppDispatch} from '../../queries/useStore';
 import {hideToast} from '../../store/toast/slice';
 import {space} from '../../theme';
@@ -38,7 +39,7 @@ export function TaskForm({form, restored, task}: Opening) {
     leave();
   }
 
-  const {save, saveAndAdd, checked, lastSaved, sheets} = useSaving(form, close);
+  const {busy, save, saveAndAdd, checked, lastSaved, sheets} = useSaving(form, close);
 
   return (
     <Screen
@@ -69,7 +70,7 @@ export function TaskForm({form, restored, task}: Opening) {
           lastSaved={lastSaved}
           onSubmit={save}
         />
-        {whole && <OtherFields form={form} task={task} scroll={scroll} />}
+        {whole && <PauseContext value={busy}><OtherFields form={form} task={task} scroll={scroll} /></PauseContext>}
         {sheets}
         {asking && (
           <LeaveSheet

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {endsSeries} from '../../../domain/series/saveChanges';
 import {blankDraft, homeWindow} from '../../../domain/tasks/draft';
 import {
@@ -9,6 +9,7 @@ import {
 import {useDayName} from '../../../hooks/useDayName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
+import {createPause} from '../../../queries/pause';
 import {useAppDispatch, useServices} from '../../../queries/useStore';
 import {askForNotifications} from '../../../store/reminders/permission';
 import {addTasks, saveTask} from '../../../store/tasks/edit';
@@ -27,16 +28,17 @@ export function useSaving(form: Form, close: () => void) {
   const [checked, setChecked] = useState(false);
   const [splitting, setSplitting] = useState(false);
   const [lastSaved, setLastSaved] = useState<string | null>(null);
-  const busy = useRef(false);
+  // On while a save runs and the screen closes, which no new preview should delay.
+  const [busy] = useState(createPause);
 
   /** A second tap during the write, or while the screen closes, does nothing. */
   async function once(drafts: TaskDraft[], store: () => Promise<boolean>) {
-    if (busy.current) {
+    if (busy.isPaused()) {
       return false;
     }
-    busy.current = true;
+    busy.set(true);
     const saved = await store();
-    busy.current = saved;
+    busy.set(saved);
     if (saved && drafts.some(draft => draft.reminderMin !== null)) {
       dispatch(askForNotifications());
     }
@@ -49,7 +51,7 @@ export function useSaving(form: Form, close: () => void) {
     const {projectId, later} = saved;
     const next = {...blankDraft(date, prayer), projectId, later};
     form.edit(() => openEditor(newId(), true, next, now));
-    busy.current = false;
+    busy.set(false);
     form.focus('title');
   }
 
@@ -103,6 +105,7 @@ export function useSaving(form: Form, close: () => void) {
   }
 
   return {
+    busy,
     save: () => submit(false),
     saveAndAdd: () => submit(true),
     /** Whether Save has found a fault, so that an empty title shows as one. */
