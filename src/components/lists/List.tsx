@@ -51,6 +51,7 @@ interface ListProps<T> {
   fit?: boolean;
   /** Reuses rows for other items, which is quicker. They must keep no state. */
   recycle?: boolean;
+  onHeaderHeight?(height: number): void;
   onEndReached?(): void;
   onScroll?(offset: number): void;
   ref?: Ref<ListHandle>;
@@ -83,6 +84,7 @@ export function List<T>({
   startAt,
   fit,
   recycle = false,
+  onHeaderHeight,
   onEndReached,
   onScroll,
   ref,
@@ -125,6 +127,12 @@ export function List<T>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
+      onMetricsChange={({headerSize}) => {
+        // A hidden screen measures 0 in a browser.
+        if (headerSize > 0) {
+          onHeaderHeight?.(headerSize);
+        }
+      }}
       onEndReached={onEndReached}
       onScroll={
         onScroll && (event => onScroll(event.nativeEvent.contentOffset.y))

@@ -38,11 +38,12 @@ export function SheetContent({
             aria-level={2}
             variant="subheading"
             tone="onHero"
-            numberOfLines={3}>
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="small" tone="onHero">
+            <AppText variant="small" tone="onHero" maxFontSizeMultiplier={1.4}>
               {subtitle}
             </AppText>
           ) : null}

@@ -137,7 +137,11 @@ test('a paused query neither reads nor renders, and then catches up', async () =
   const {app, ids, load, useTasks} = await openTasks();
   const pause = createPause();
   const {result} = renderHook(useTasks, {
-    wrapper: ({children}) => (<Provider store={app.store}><PauseContext value={pause}>{children}</PauseContext></Provider>),
+    wrapper: ({children}) => (
+      <Provider store={app.store}>
+        <PauseContext value={pause}>{children}</PauseContext>
+      </Provider>
+    ),
   });
   await settle();
   pause.set(true);

@@ -39,7 +39,10 @@ export function TaskForm({form, restored, task}: Opening) {
     leave();
   }
 
-  const {busy, save, saveAndAdd, checked, lastSaved, sheets} = useSaving(form, close);
+  const {busy, save, saveAndAdd, checked, lastSaved, sheets} = useSaving(
+    form,
+    close,
+  );
 
   return (
     <Screen
@@ -70,7 +73,11 @@ export function TaskForm({form, restored, task}: Opening) {
           lastSaved={lastSaved}
           onSubmit={save}
         />
-        {whole && <PauseContext value={busy}><OtherFields form={form} task={task} scroll={scroll} /></PauseContext>}
+        {whole && (
+          <PauseContext value={busy}>
+            <OtherFields form={form} task={task} scroll={scroll} />
+          </PauseContext>
+        )}
         {sheets}
         {asking && (
           <LeaveSheet

@@ -37,7 +37,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
   const [scrolled, setScrolled] = useState(false);
   const {live, input, layout, entries, newest, isToday, isEmpty, behind, slot} =
     useDayPlan(date, context, view);
-  const {list, showBlock} = useDayScrolling(
+  const {list, showBlock, onHeaderHeight} = useDayScrolling(
     date,
     live.current ? entries : undefined,
     newest,
@@ -56,6 +56,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
             renderItem={renderEntry}
             rowHeight={ROW_HEIGHT}
             headerHeight={HEADER_HEIGHT}
+            onHeaderHeight={onHeaderHeight}
             inset={0}
             recycle
             onScroll={offset => setScrolled(offset > SLIM_FROM)}

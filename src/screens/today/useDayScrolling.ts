@@ -15,6 +15,8 @@ export const ROW_HEIGHT = 56;
 const FOLD = 0.7;
 /** Long enough for the clock and the day to catch up after a resume. */
 const SETTLING_MS = 150;
+/** The header's notes and banners arrive after the day, and push it down. */
+const HEADER_GROWS_FOR_MS = 3000;
 const JUST_ADDED_MS = 10_000;
 
 /**
@@ -28,12 +30,14 @@ export function useDayScrolling(
 ) {
   const list = useRef<ListHandle>(null);
   const shownBlock = useRef('');
+  const headerHeight = useRef(HEADER_HEIGHT);
+  const mayJumpUntil = useRef(0);
   const {height} = useWindowDimensions();
   const {now} = useServices();
   useScrollToTop(list);
 
   const topOf = (key: string) =>
-    HEADER_HEIGHT +
+    headerHeight.current +
     ROW_HEIGHT * (entries?.findIndex(entry => entry.key === key) ?? 0);
   const showBlock = (prayer: Prayer, animated = true) =>
     list.current?.scrollToKey(headKey(prayer), {
@@ -42,15 +46,32 @@ export function useDayScrolling(
     });
   const restored = entries?.filter(entry => entry.group === 'restored').length;
 
+  const group = entries?.find(entry => entry.type === 'now')?.group;
+  const running = PRAYERS.find(prayer => prayer === group);
+
+  function jumpIfBelowFold() {
+    const jumps =
+      running && !restored && topOf(headKey(running)) > height * FOLD;
+    if (jumps) {
+      mayJumpUntil.current = 0;
+      showBlock(running, false);
+    }
+    return jumps;
+  }
+
+  function onHeaderHeight(measured: number) {
+    headerHeight.current = measured;
+    if (now() < mayJumpUntil.current) {
+      jumpIfBelowFold();
+    }
+  }
+
   const showRunning = useEffectEvent(() => {
-    const group = entries?.find(entry => entry.type === 'now')?.group;
-    const running = PRAYERS.find(prayer => prayer === group);
     if (entries && shownBlock.current !== `${date}/${running}`) {
       const isFirst = shownBlock.current === '';
       shownBlock.current = `${date}/${running}`;
-      if (running && !restored && topOf(headKey(running)) > height * FOLD) {
-        showBlock(running, false);
-      } else if (!isFirst) {
+      mayJumpUntil.current = now() + HEADER_GROWS_FOR_MS;
+      if (!jumpIfBelowFold() && !isFirst) {
         list.current?.scrollToTop();
       }
     }
@@ -84,5 +105,5 @@ export function useDayScrolling(
   });
   useEffect(() => showAdded(), [newest?.id]);
 
-  return {list, showBlock};
+  return {list, showBlock, onHeaderHeight};
 }
