@@ -5,6 +5,7 @@ const {
   button,
   addTask,
   openMore,
+  reload,
 } = require('./support/app');
 
 const sheet = page => page.getByRole('dialog');
@@ -109,4 +110,26 @@ test('off the tabs, the toast takes its own room and covers nothing', async ({
   const toast = await button(page, 'Undo').boundingBox();
   const list = await scroller.boundingBox();
   expect(toast.y).toBeGreaterThanOrEqual(list.y + list.height);
+});
+
+test('Today opens on the running block also when a note makes its header taller', async ({
+  page,
+}) => {
+  await onboard(page, {at: '2027-01-06T12:41+01:00'});
+  for (const title of ['One', 'Two', 'Three', 'Four']) {
+    await addTask(page, `${title} tomorrow`, 'Fajr');
+  }
+  await openMore(page, 'Evening review');
+  await page
+    .getByRole('textbox', {name: /plan next/})
+    .fill('Call the bank\nPay the rent\nBuy dates');
+  await button(page, 'Back').click();
+  await page.getByRole('tab', {name: 'Today'}).click();
+  await page.clock.setSystemTime(new Date('2027-01-07T12:41+01:00'));
+  await reload(page);
+  await expect(page.getByText('Call the bank')).toBeAttached();
+  const now = page.getByRole('img', {name: /^Now/});
+  await expect
+    .poll(async () => (await now.boundingBox())?.y)
+    .toBeLessThan(page.viewportSize().height / 2);
 });

@@ -2,7 +2,6 @@ import {useEffect} from 'react';
 import {DAY_KINDS, carriedOver, laterTasks} from '../domain/schedule/planDays';
 import {addDays} from '../domain/time/dates';
 import type {IsoDate} from '../model/basics';
-import type {Reader} from '../services/db/engine/reader';
 import {
   countBacklog,
   loadBacklog,
@@ -16,15 +15,8 @@ import {loadTimes} from '../store/times/times';
 import {readRowsAhead, useLiveQuery, useLiveRows} from './cache/useLiveQuery';
 import {useAppDispatch, useAppSelector} from './useStore';
 
-const dayRowsQuery = (from: IsoDate, to: IsoDate) =>
-  [
-    ['dayRows', from, to],
-    DAY_KINDS,
-    (read: Reader) => loadDayRows(read, from, to),
-  ] as const;
-
-const around = (date: IsoDate) =>
-  [addDays(date, -1), addDays(date, 1)] as const;
+const dayRowsKey = (from: IsoDate, to: IsoDate) =>
+  ['dayRows', from, to] as const;
 
 /** The rows that `planDay` needs for each of these days. */
 export function useDayRows(from: IsoDate, to: IsoDate) {
@@ -37,18 +29,27 @@ export function useDayRows(from: IsoDate, to: IsoDate) {
       dispatch(loadTimes(from));
     }
   }, [dispatch, from, timesLoaded]);
-  return useLiveRows(...dayRowsQuery(from, to));
+  return useLiveRows(dayRowsKey(from, to), DAY_KINDS, read =>
+    loadDayRows(read, from, to),
+  );
 }
 
-/** A day and its neighbours, so that paging and the editor need not wait. */
-export const useRowsAround = (date: IsoDate) => useDayRows(...around(date));
+const around = (date: IsoDate) =>
+  [addDays(date, -1), addDays(date, 1)] as const;
 
-/** Lets the app's first frame have its rows, where it would else be drawn twice. */
-export const readTodayAhead = (store: AppStore) =>
-  readRowsAhead(
-    store,
-    ...dayRowsQuery(...around(selectToday(store.getState()))),
+/** A day and its neighbours, so that paging and the editor need not wait. */
+export function useRowsAround(date: IsoDate) {
+  const [from, to] = around(date);
+  return useDayRows(from, to);
+}
+
+/** Gives the app's first frame its rows, so that Today is not drawn twice. */
+export function readTodayAhead(store: AppStore) {
+  const [from, to] = around(selectToday(store.getState()));
+  return readRowsAhead(store, dayRowsKey(from, to), DAY_KINDS, read =>
+    loadDayRows(read, from, to),
   );
+}
 
 function useBacklogScope(): BacklogScope {
   const today = useAppSelector(selectToday);
