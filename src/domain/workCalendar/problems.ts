@@ -5,7 +5,7 @@ export const MAX_OCCURRENCES = 100_000;
 
 /** An event that was left out or taken with a doubt. */
 export interface EventProblem {
-  code: 'badEvent' | 'badRepeat' | 'unknownZone';
+  code: 'badEvent' | 'badRepeat' | 'unknownZone' | 'encoding';
   /** The event's title, or the zone's name. */
   value: string;
 }

@@ -135,6 +135,16 @@ describe('zones', () => {
     expect(readCalendar(own, SPRING).events.map(lineOf)).toEqual(EXPECTED);
   });
 
+  test('letters that were not UTF-8 are named once', () => {
+    const text = calendarOf([
+      'SUMMARY:Büro | DTSTART:20270317T100000 | RRULE:FREQ=DAILY',
+    ]);
+    expect(problemsOf(text)).toEqual([]);
+    expect(problemsOf(Buffer.from(text, 'latin1').toString())).toEqual([
+      {code: 'encoding', value: 'B\ufffdro'},
+    ]);
+  });
+
   test('an unknown zone is named', () => {
     const text = calendarOf(['DTSTART;TZID=Head office:20270317T100000']);
     expect(problemsOf(text)).toEqual([

@@ -35,6 +35,8 @@ export interface CalendarReading {
 
 /** Rules may try this many dates for each occurrence that is allowed. */
 const TRIES = 3;
+/** What a byte that is not UTF-8 is read as. */
+const UNREADABLE = '\ufffd';
 
 const touches = ({start, end}: Span, span: Span) =>
   start < span.end && (end > span.start || start >= span.start);
@@ -115,6 +117,10 @@ export function* readCalendarInSteps(
       yield;
     }
     yield;
+  }
+  const garbled = events.find(event => event.title.includes(UNREADABLE));
+  if (garbled) {
+    problems.unshift({code: 'encoding', value: garbled.title});
   }
   return {name, events: events.sort((a, b) => a.start - b.start), problems};
 }

@@ -40,6 +40,8 @@ export const workCalendar = {
       badEvent: '„{{value}}“ hat kein lesbares Datum und wurde ausgelassen.',
       badRepeat:
         'Die Wiederholung von „{{value}}“ ist nicht lesbar. Nur der erste Termin wurde übernommen.',
+      encoding:
+        'Einige Buchstaben sind nicht lesbar, etwa in „{{value}}“. Speichere die Datei als UTF-8 und importiere sie neu.',
       unknownZone:
         'Die Zeitzone „{{value}}“ ist unbekannt. Ihre Zeiten wurden als Ortszeit gelesen.',
     },

@@ -39,6 +39,8 @@ export const workCalendar = {
       badEvent: '“{{value}}” has no date that can be read, and was left out.',
       badRepeat:
         'How “{{value}}” repeats cannot be read, so only its first date was taken.',
+      encoding:
+        'Some letters could not be read, as in “{{value}}”. Save the file as UTF-8 and import it again.',
       unknownZone:
         'The time zone “{{value}}” is not known, so its times were read as local times.',
     },
