@@ -37,19 +37,21 @@ export function stretchFor({block: {window}, item}: Preview): Span {
 export const shareOf = (stretch: Span, instant: Instant) =>
   clamp((instant - stretch.start) / lengthOf(stretch), 0, 1);
 
-/** What the timeline draws besides the task itself. */
+/** What the timeline draws besides the task itself, and whether the task lies on any of it. */
 export function sceneOf({layout, item}: Preview, stretch: Span) {
   const shows = (span: Span) => overlapOf(span, stretch) > 0;
   const {day, blocks, overnight} = layout;
-  return {
-    sleep: day.sleep.filter(shows),
-    slots: PRAYERS.map(prayer => blocks[prayer].slot).filter(
-      slot => slot.state !== 'noTime' && shows(slot),
-    ),
-    others: [...overnight, ...itemsOf(layout)].filter(
-      each => each !== item && shows(each),
-    ),
-  };
+  const sleep = day.sleep.filter(shows);
+  const slots = PRAYERS.map(prayer => blocks[prayer].slot).filter(
+    slot => slot.state !== 'noTime' && shows(slot),
+  );
+  const others = [...overnight, ...itemsOf(layout)].filter(
+    each => each !== item && shows(each),
+  );
+  const covers = [...sleep, ...slots, ...others].some(
+    span => item && overlapOf(span, item) > 0,
+  );
+  return {sleep, slots, others, covers};
 }
 
 /** A labelled place on the axis: an adhan, or an end of the stretch. */

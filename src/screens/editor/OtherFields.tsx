@@ -30,7 +30,7 @@ export function OtherFields({form, task, scroll}: OtherFieldsProps) {
       <View style={styles.chips}>
         <DateChips form={form} />
         <ProjectField form={form} />
-        <ChipRow>
+        <ChipRow scrolls>
           <RepeatField form={form} />
           <ReminderField form={form} />
           <PriorityField form={form} />

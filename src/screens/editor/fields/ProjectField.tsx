@@ -35,7 +35,15 @@ export function ProjectField({form}: FieldProps) {
   const offered = projects.filter(
     ({id, archived}) => id === projectId || (!archived && !bound),
   );
-  const chips = offered.filter(({id}, at) => at < CHIPS || id === projectId);
+  // A project chosen elsewhere comes first, to be in sight; a tapped one stays put.
+  const [order, setOrder] = useState({chosen: projectId, first: projectId});
+  if (order.chosen !== projectId) {
+    setOrder({chosen: projectId, first: projectId});
+  }
+  const chips = [
+    ...offered.filter(({id}) => id === order.first),
+    ...offered.filter(({id}) => id !== order.first),
+  ].slice(0, CHIPS);
   const paywall = () => navigation.navigate('Paywall', {feature: 'projects'});
 
   async function create(name: string) {
@@ -55,13 +63,15 @@ export function ProjectField({form}: FieldProps) {
     } else if (id !== projectId && lockedIds.has(id)) {
       paywall();
     } else {
-      form.change({projectId: id === projectId ? null : id});
+      const chosen = id === projectId ? null : id;
+      setOrder({chosen, first: sheet ? chosen : order.first});
+      form.change({projectId: chosen});
     }
   }
 
   return (
     <>
-      <ChipRow label={t('editor.project')}>
+      <ChipRow key={order.first} scrolls label={t('editor.project')}>
         {chips.map(({id, name, color}) => (
           <Chip
             key={id}

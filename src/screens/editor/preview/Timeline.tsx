@@ -56,7 +56,9 @@ export function Timeline({
   const {pan, stretch} = useBarDrag(form, planned, width);
   const {outlook, around} = planned;
   const {item, block, layout} = outlook;
-  const {sleep, slots, others} = sceneOf(outlook, stretch);
+  const {sleep, slots, others, covers} = sceneOf(outlook, stretch);
+  // The task takes the lower half where it would hide something.
+  const behind = [styles.bar, covers && styles.upper];
   const scale = Math.min(screen.fontScale, BAR_TEXT.maxFontSizeMultiplier);
   const marks = axisOf(
     outlook,
@@ -101,7 +103,7 @@ export function Timeline({
           {sleep.map(span => (
             <View
               key={span.start}
-              style={[styles.bar, styles.sleep, over(span)]}>
+              style={[behind, styles.sleep, over(span)]}>
               {widthOf(span) >= WIDTH_FOR_ICON && (
                 <Icon name="bed-outline" size={14} tone="muted" />
               )}
@@ -115,7 +117,7 @@ export function Timeline({
           {others.map(other => (
             <View
               key={other.id}
-              style={[styles.bar, styles.other, over(other)]}>
+              style={[behind, styles.other, over(other)]}>
               {widthOf(other) >= WIDTH_FOR_NAME && (
                 <AppText {...BAR_TEXT} variant="caption" style={styles.name}>
                   {other.title}
@@ -126,7 +128,7 @@ export function Timeline({
           {slots.map(slot => (
             <View
               key={slot.start}
-              style={[styles.bar, styles.prayer, over(slot)]}>
+              style={[behind, styles.prayer, over(slot)]}>
               {widthOf(slot) >= WIDTH_FOR_ICON && (
                 <Icon name="mosque" size={14} tone="primary" />
               )}
@@ -142,6 +144,7 @@ export function Timeline({
               style={[
                 styles.bar,
                 styles.own,
+                covers && styles.lower,
                 over(item),
                 {backgroundColor: fill},
               ]}>
@@ -214,12 +217,14 @@ const useStyles = themedStyles(color => ({
   },
   name: {flexShrink: 1, paddingHorizontal: space.xs},
   own: {top: 6, bottom: 6, minWidth: 6},
+  upper: {paddingBottom: TOUCH / 2},
+  lower: {top: TOUCH / 2, bottom: 0},
   ownName: {paddingRight: space.xs, color: ON_PROJECT},
   grip: {
     position: 'absolute',
     right: 4,
-    top: 9,
-    bottom: 9,
+    top: '28%',
+    bottom: '28%',
     width: 2,
     borderRadius: 1,
     backgroundColor: ON_PROJECT,
