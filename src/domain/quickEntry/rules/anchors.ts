@@ -159,9 +159,9 @@ export const ANCHORS: Family = {
       ),
     ),
     cued(
-      /betw|btw|b\/w|zwi/,
+      /betw|btw|b\/w|zw/,
       rule(
-        `(?:${LOOSELY} )?(?:between|btw|b/w|zwischen) ${MOMENT} (?:and|und|&) ${MOMENT}`,
+        `(?:${LOOSELY} )?(?:between|btw|b/w|zwischen|zw\\.?) ${MOMENT} (?:and|und|&) ${MOMENT}`,
         between,
       ),
     ),

@@ -1,9 +1,10 @@
-import {mentions, re, rule} from '../patterns';
+import {cued, mentions, re, rule} from '../patterns';
 import {
   AS_TEXT,
   refusal,
   type Family,
   type Position,
+  type Reading,
   type Rule,
 } from '../phrase';
 import {TIME_UNIT} from './amounts';
@@ -25,6 +26,15 @@ import {
 export const isAboutAChange = mentions(`move change reschedule shift_the switch
   increase raise reduce count verschieben verlegen ae?ndern erhoe?hen senken`);
 
+/** Beside these, "6-2" is hours and not a score. */
+const isAboutWorkingHours = mentions(re`shifts? work(?:ing)? overtime earl(?:y|ies)
+  lates? nights \w*schicht \w*dienst arbeit(?:en)?`);
+
+function stretch(start: number, durationMin: number, more: Partial<Reading>) {
+  const reading = fixedAt(start, more);
+  return {...reading, fields: {...reading.fields, durationMin}};
+}
+
 const readRange: Rule['read'] = (groups, scene) => {
   const [
     lead = '',
@@ -40,6 +50,8 @@ const readRange: Rule['read'] = (groups, scene) => {
   ] = groups;
   const isMarked = Boolean(mark ?? endMark);
   const hasColons = /:.*:/.test(scene.typed);
+  const isLikely =
+    Boolean(lead) || /til/.test(link) || isAboutWorkingHours(scene);
   const hasMinutes = Boolean(minutes ?? endMinutes ?? half ?? endHalf);
   let start = minutesOf(hour, half ? '-30' : minutes, mark);
   const end = minutesOf(endHour, endHalf ? '-30' : endMinutes, endMark);
@@ -78,24 +90,54 @@ const readRange: Rule['read'] = (groups, scene) => {
   let needs: Position | undefined;
   if (!isMarked && !(lead && hasMinutes)) {
     needs =
-      (lead || hasMinutes) && !isNearScripture(scene) ? 'edgeOrDay' : 'day';
+      (isLikely || hasMinutes) && !isNearScripture(scene) ? 'edgeOrDay' : 'day';
   }
   if (!isValidDuration(durationMin)) {
-    return isMarked || hasColons ? refusal('duration') : AS_TEXT;
+    if (isMarked || hasColons) {
+      return refusal('duration');
+    }
+    return hasMinutes ? refusal('duration', {needs}) : AS_TEXT;
   }
-  const reading = fixedAt(start, {
+  return stretch(start, durationMin, {
     needs,
     twelveHour: isOpen && !isMeridiem(endMark),
   });
-  return {...reading, fields: {...reading.fields, durationMin}};
 };
 
+const TO = ' ?- ?| (?:to|until|till?|bis) ';
+const FOUR_DIGITS = re`([01]\d|2[0-4])(00|15|30|45)`;
+
 export const CLOCK_RANGES: Family = {
-  cue: /\d.*\d|noon|midday|\b(?:from|von|between|zwischen) /,
+  cue: /\d.*\d|noon|midday|midnight|mitternacht|\b(?:from|von|between|zwischen) /,
   rules: [
     rule(
       re`(${AT}|von |between |zwischen )?(halb )?${CLOCK}( ?- ?| (?:to|until|till?|bis|and|und|or|oder|&) (?:at |um )?)(halb )?${CLOCK}(?! ?${TIME_UNIT}\b)`,
       readRange,
+    ),
+    cued(
+      /midnight|mitternacht/,
+      rule(
+        `(${AT}|von )?(halb )?${CLOCK}(${TO})(?:midnight|mitternacht)`,
+        (groups, scene) =>
+          readRange([...groups, undefined, '12', undefined, 'am'], scene),
+      ),
+    ),
+    // As rotas write it. With no leading zero it may be years: "1900-1945".
+    cued(
+      /\d{4}/,
+      rule(
+        `(?:from |von )?${FOUR_DIGITS}(?:${TO})${FOUR_DIGITS}(?: ?(?:hrs|h|uhr))?`,
+        ([hour, minutes, endHour, endMinutes], scene) => {
+          const start = minutesOf(hour, minutes) ?? 0;
+          const end = minutesOf(endHour, endMinutes) ?? 0;
+          const durationMin = (end - start + 2 * HALF_DAY) % (2 * HALF_DAY);
+          const isSure = /\b0/.test(scene.typed) || isAboutWorkingHours(scene);
+          const needs = isSure ? 'edgeOrDay' : 'day';
+          return isValidDuration(durationMin)
+            ? stretch(start, durationMin, {needs})
+            : refusal('duration', {needs});
+        },
+      ),
     ),
   ],
 };

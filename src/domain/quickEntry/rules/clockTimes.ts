@@ -42,6 +42,8 @@ const precedesAUnit = beginsWith(`kg kilo euro prozent grad cm meter seiten tage
 /** German verbs whose object follows "um". */
 const takesUm = mentions(`erhoe?hen senken kue?rzen verlae?ngern reduzieren
   verschieben bewerben bitten kue?mmern`);
+const isAboutMoney = mentions(`pay owes? transfer send refund give donate
+  (?:be)?zahlen ue?berweisen spenden`);
 const DEADLINE = oneOf(
   'by before after until till? bis(?:_spae?testens)? spae?testens(?:_um)? vor nach',
 );
@@ -58,7 +60,11 @@ function positionOf(
       return null;
     }
     if (!hasColon) {
-      return isNearScripture(scene) ? null : 'edgeAfterDay';
+      if (isNearScripture(scene)) {
+        return null;
+      }
+      const isRound = Number(minutes) % 15 === 0 && !isAboutMoney(scene);
+      return isRound ? 'day' : 'edgeAfterDay';
     }
     if (isNearScripture(scene)) {
       return Number(minutes) % 15 === 0 ? 'edgeAfterDay' : null;

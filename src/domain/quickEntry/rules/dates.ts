@@ -38,6 +38,7 @@ const RELATIVE_DAYS = vocabulary([
 const NEXT = oneOf('next nxt nae?chste[nrms]?');
 const COMING = oneOf('this_coming this coming diese[nrms]? kommende[nrms]?');
 const NEXT_WEEK = `(?:in der )?(?:${NEXT}|kommende[nr]?) (?:week|wk|woche)`;
+const WEEK_AFTER_NEXT = '(?:(?:the )?week after next|ue?bernae?chste woche)';
 const THIS_WEEK = '(?:this week|diese woche)';
 
 const inWeek = (from: IsoDate, weeks: number, name?: string) =>
@@ -150,7 +151,7 @@ export const WEEKDAYS: Family = {
 };
 
 export const DAYS_AWAY: Family = {
-  cue: /\bin |week|wk|woche|month|monat|from (?:now|tod)|year|jahr/,
+  cue: /\bin |week|wk|woche|month|monat|from (?:now|tod)|year|jahr|after next|bernae?chst/,
   rules: [
     dateRule(
       `(?:(${NEXT})|${COMING}|on the|at the|over the|am) (?:weekend|wochenende)`,
@@ -171,10 +172,25 @@ export const DAYS_AWAY: Family = {
               }
             : {date: addDays(from, 7), period: weekPeriod(from, 1)},
     ),
-    dateRule('(?:the )?week after next|ue?bernae?chste woche', (_, {from}) => ({
+    dateRule(WEEK_AFTER_NEXT, (_, {from}) => ({
       date: addDays(from, 14),
       period: weekPeriod(from, 2),
     })),
+    dateRule(
+      `${WEEK_AFTER_NEXT},? (?:on |am )?(${WEEKDAY})|(${WEEKDAY}) (?:${WEEK_AFTER_NEXT}|after next)|ue?bernae?chsten (${WEEKDAY})`,
+      ([first, second, third], {from}) => ({
+        date: inWeek(from, 2, first ?? second ?? third),
+      }),
+    ),
+    dateRule(
+      `${oneOf('all(?:_of)? (?:die_)?ganze')} (?:(${NEXT_WEEK})|${THIS_WEEK}|week|woche)`,
+      ([next], {from}) => ({
+        date: from,
+        period: weekPeriod(from, next ? 1 : 0),
+        implies: 'daily',
+        needs: 'edge',
+      }),
+    ),
     dateRule(
       `(?:at )?(?:the )?(?:(end of|ende)|start of|beginning of|anfang)(?: de[rs])? ${NEXT} (?:week|woche|(month|monats))`,
       ([end, month], {from}) => ({

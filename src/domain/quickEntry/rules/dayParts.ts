@@ -27,7 +27,8 @@ export const DAY_PARTS: Family = {
       if (!/ing|noon|time|ni[gt]|eve/.test(part)) {
         return inPart(part);
       }
-      return isCounted(before)
+      // A title that opens with "Nights" is about night shifts.
+      return isCounted(before) || (before === '' && /^ni/.test(part))
         ? null
         : {...inPart(part, 'edge'), implies: 'daily'};
     }),

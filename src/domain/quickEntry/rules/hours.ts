@@ -29,14 +29,14 @@ const TASK_HOURS = [
     isLate: false,
   },
   {
-    isNamed: mentions(re`breakfast morning frue?h\w* morgen(?!\b|s\b)\w+`),
+    isNamed: mentions(re`breakfast morning earlies early_shift frue?h\w* morgen(?!\b|s\b)\w+`),
     from: 4,
     to: 6,
     isLate: false,
   },
   {
     isNamed: mentions(re`dinner supper M+ T+ pray_I+ I+_beten witr \w*abend\w*
-      evening night bed bedtime sleep bett schlafen nacht\w*`),
+      evening nights? bed bedtime sleep bett schlafen nacht\w*`),
     from: 7,
     to: 11,
     isLate: true,

@@ -1,6 +1,6 @@
 import {dateSchema} from '../../../model/basics';
 import {addDays} from '../../time/dates';
-import {oneOf, refusalRule, rule} from '../patterns';
+import {oneOf, re, refusalRule, rule} from '../patterns';
 import type {Family} from '../phrase';
 import {COUNT, toNumber} from './amounts';
 import {MONTH} from './dayWords';
@@ -40,6 +40,12 @@ export const REPEAT_LIMITS: Family = {
       alone: 'text',
       needs: 'edgeAfterDay',
     }),
+    // These days follow the moon's sighting.
+    refusalRule(
+      'date',
+      re`(?:on |in |during |am )?(?:the )?(?:\d{1,2}(?:st|nd|rd|th|\.)(?: night)?|(?:last|first) ${COUNT} (?:nights|days))(?: of)? ${RAMADAN}`,
+      {needs: 'edge'},
+    ),
     // These ends are not one date, or follow the moon's sighting.
     refusalRule(
       'repeat',

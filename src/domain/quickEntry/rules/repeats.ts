@@ -81,7 +81,7 @@ function repeating(
 }
 
 export const REPEATS: Family = {
-  cue: /every|each|jede|alle |(?:i|k|h|t|r|l)ly\b|lich|t(?:ae?)?gl?\b|tl\b|ae?gig|ahrl|weise|once|twice|thrice|times|mal|\d ?x|alternate| all/,
+  cue: /every|each|jede|alle |(?:i|k|h|t|r|l)ly\b|lich|t(?:ae?)?gl?\b|tl\b|ae?gig|ahrl|weise|once|twice|thrice|times|mal|\d ?x|alternate| all|off\b/,
   rules: [
     rule(
       `${REPEAT}(?:${ONCE} )?(?:${EVERY}|alle) (?:single |(${NTH}) |(${COUNT}) ?)?(${PERIOD})`,
@@ -152,6 +152,10 @@ export const REPEATS: Family = {
       refusalRule('repeat', `${SEVERAL_TIMES}(?:${PER}${PERIOD}| ${RATE})`),
     ),
     cued(
+      /off\b/,
+      refusalRule('repeat', `${COUNT}(?: days)? on,? ${COUNT}(?: days)? off`),
+    ),
+    cued(
       /almost|not|fast|nicht/,
       refusalRule(
         'repeat',
@@ -188,7 +192,8 @@ export const REPEATS: Family = {
 };
 
 const OF_MONTH = `(?: (?:of|in) (?:the|every|each|a) month| im monat| (?:des|jedes|jeden|eines) monats?| eines jeden monats)`;
-const ON_THE = '(?:(?:immer )?(?:on|am|zum) )?(?:the )?';
+const ON_THE =
+  '(?:(?:due|fae?llig) )?(?:(?:immer )?(?:on|by|am|zum) )?(?:the )?';
 const isRecurring = (typed: string) => /every|each|jede|immer/i.test(typed);
 
 /** "The 1st of the month" alone is one day, and with "every" a series. */
@@ -233,7 +238,8 @@ export const MONTHLY_DAYS: Family = {
         // "Monthly on the first" and "on the last day" lean on another phrase.
         const leansOnRepeat =
           (word && /^(?:on|am|zum) /i.test(typed)) ||
-          (isOrdinal && /(?:month|monthly|monat\S*) $/.test(before));
+          (isOrdinal && /(?:month|monthly|monat\S*) $/.test(before)) ||
+ (isOrdinal && /^ (?:every month|each month|monthly|jeden monat|monatlich)/.test(after));
         if (!isSeries && !leansOnRepeat) {
           return null;
         }

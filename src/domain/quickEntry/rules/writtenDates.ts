@@ -1,6 +1,6 @@
 import {dateSchema, type IsoDate} from '../../../model/basics';
 import {addMonths, weekdayOf} from '../../time/dates';
-import {re} from '../patterns';
+import {beginsWith, re} from '../patterns';
 import type {Family} from '../phrase';
 import {TIME_UNIT} from './amounts';
 import {dateRule, type Day} from './dateRule';
@@ -17,6 +17,7 @@ export const ORDINAL = re`\d{1,2}(?:st|nd|rd|th|\.)?`;
 const NAMED_DAY = re`(?:${WEEKDAY}\.?,? )?(?:(?:the|den|dem|am) )?`;
 const YEAR = re`(?:,? (20\d\d|19\d\d))?`;
 const NO_UNIT = re`(?! ?(?:${TIME_UNIT}|[ap]m|uhr)\b)`;
+const precedesAClock = beginsWith(re`(?:at_|um_)\d+ \d+[:.]\d\d \d+_?(?:[ap]m|uhr)`);
 const YEARS_TO_A_LEAP_DAY = 8;
 
 const validDate = (month: string, day: number) =>
@@ -132,7 +133,7 @@ export const NUMERIC_DATES: Family = {
     ),
     dateRule(
       re`(?:(${WEEKDAY}),? )?(\d{1,2})/(\d{1,2})(?:/(\d{4}|\d\d))?`,
-      ([name, first = '', second = '', year], {lead, from, context}) => {
+      ([name, first = '', second = '', year], {lead, from, context, after}) => {
         const dayFirst = nextDate(from, +first, +second, yearOf(year));
         const monthFirst = nextDate(from, +second, +first, yearOf(year));
         const [date, other] = [
@@ -144,9 +145,13 @@ export const NUMERIC_DATES: Family = {
         );
         // "1/2" is a fraction and "24/7" a saying.
         const isSure = Boolean(lead ?? year ?? name);
-        const isLikely = date && !other && second.length === 2;
+        const isLikely =
+          date && !other && (second.length === 2 || precedesAClock(after));
         return isSure || isLikely
-          ? {date: other ? undefined : date, needs: 'edge'}
+          ? {
+              date: other ? undefined : date,
+              needs: name && date ? undefined : 'edge',
+            }
           : null;
       },
     ),
