@@ -241,3 +241,24 @@ test('an appointment takes the usual reminder, which can be changed', async ({
   await row(page, 'Dentist').click();
   await expect(button(page, 'Reminder: 1 h before')).toBeVisible();
 });
+
+test('with three projects and every option set, the checklist is in sight', async ({
+  page,
+}) => {
+  await startTask(page, 'Gym');
+  for (const name of ['Warehouse rota', 'Family matters', 'Evening classes']) {
+    await addProject(page, name);
+  }
+  await field(page, 'Title').fill(
+    'Gym Mon, Wed, Fri, Sat remind me 90 min before !medium',
+  );
+  const topOf = async control => (await control.boundingBox()).y;
+  const priority = button(page, 'Priority: Medium');
+  await expect(priority).toBeVisible();
+  expect(await topOf(priority)).toBe(await topOf(button(page, /^Repeat: /)));
+  expect(await topOf(button(page, 'New project'))).toBe(
+    await topOf(chip(page, 'Evening classes')),
+  );
+  await expect(chip(page, 'Evening classes')).toBeInViewport({ratio: 1});
+  await expect(field(page, 'Add item')).toBeInViewport({ratio: 1});
+});

@@ -14,6 +14,7 @@ export interface Forecast {
   noTime?: {
     date: IsoDate;
     prayer: Prayer;
+    isJumuah: boolean;
     /** The longest duration that leaves time on every such day. */
     longestMin: number;
   };
@@ -52,7 +53,13 @@ export function* forecastOf(
     const {item} = preview;
     const [prayer] = item?.noTimeFor ?? [];
     if (prayer) {
-      const first = forecast.noTime ?? {date, prayer, longestMin: Infinity};
+      const {isJumuah} = preview.layout.day.windows[prayer];
+      const first = forecast.noTime ?? {
+        date,
+        prayer,
+        isJumuah,
+        longestMin: Infinity,
+      };
       const longestMin = Math.min(
         first.longestMin,
         minutesLeavingTime(preview),

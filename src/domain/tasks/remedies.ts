@@ -75,6 +75,12 @@ export const isWorthShortening = (task: Task, minutes: number) =>
   minutes >= Math.max(STEP_MIN, task.durationMin / 2) &&
   minutes < task.durationMin;
 
+/** An appointment's time is given, and suhoor or tahajjud cannot wait for the day. */
+const isBoundToItsWindow = ({anchorMode, anchorPrayer, anchorPoint}: Task) =>
+  anchorMode === 'fixed' ||
+  (anchorMode === 'before' && anchorPrayer === 'fajr') ||
+  (anchorMode === 'offset' && anchorPoint === 'lastThird');
+
 function changesToTry(task: Task, outlook: Outlook, around: Surroundings) {
   const {now, almanac} = around;
   const {item, block, past} = outlook;
@@ -105,9 +111,8 @@ function changesToTry(task: Task, outlook: Outlook, around: Surroundings) {
     .concat(minutesLeavingTime(outlook))
     .filter(minutes => isWorthShortening(task, minutes))
     .sort((a, b) => b - a);
-  // An appointment's time is given, so another window is no remedy for it.
   const elsewhere =
-    task.anchorMode === 'fixed' || (past && pinned)
+    isBoundToItsWindow(task) || (past && pinned)
       ? []
       : windows.slice(past ? 0 : 1);
 

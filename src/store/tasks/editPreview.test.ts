@@ -179,6 +179,26 @@ test.each([
   },
 );
 
+test.each([
+  {
+    date: '2027-01-07',
+    anchorPrayer: 'fajr',
+    anchorMode: 'before',
+    offsetMin: 45,
+  },
+  {anchorPrayer: 'isha', anchorMode: 'offset', anchorPoint: 'lastThird'},
+])('no remedy takes a task of the night (%j) past Fajr', async fields => {
+  const app = await openPlanner();
+  await app.addTask({
+    anchorMode: 'fixed',
+    fixedTime: '22:00',
+    durationMin: 480,
+  });
+  const {outlook, remedies} = await preview(app, fields);
+  expect(outlook.item.overlap.kind).toBe('item');
+  expect(remedies().filter(({item}) => item.prayer !== 'isha')).toEqual([]);
+});
+
 test('a daily task that is moved to tomorrow does not overlap itself', async () => {
   const app = await openPlanner();
   const fields = {title: 'Run', anchorMode: 'offset', anchorPrayer: 'asr'};
@@ -206,6 +226,23 @@ test('the timeline has the neighbours, the prayer’s slot and sleep', async () 
     sceneOf(early, stretchFor(early)).slots.map(slot => clock(slot.start)),
   ).toEqual(['13:52']);
 });
+
+test.each([
+  ['21:15', true],
+  ['20:00', false],
+])(
+  'the timeline knows whether a task at %s hides a neighbour',
+  async (fixedTime, covers) => {
+    const app = await openPlanner();
+    await app.addTask({
+      anchorMode: 'fixed',
+      fixedTime: '21:30',
+      durationMin: 10,
+    });
+    const {outlook} = await preview(app, {anchorMode: 'fixed', fixedTime});
+    expect(sceneOf(outlook, stretchFor(outlook)).covers).toBe(covers);
+  },
+);
 
 test('under an overrun the axis goes on past the adhan, as far as the bar', async () => {
   const {outlook} = await preview(await openPlanner(), {
@@ -257,6 +294,19 @@ describe('the forecast', () => {
       misfit: {date: '2027-12-01'},
       pauses: 12,
     });
+  });
+
+  test('knows when the prayer with no time is Jumu’ah', async () => {
+    const sleep = {
+      date: '2027-06-01',
+      anchorMode: 'fixed',
+      fixedTime: '08:00',
+      durationMin: 420,
+      repeat: DAILY,
+    };
+    expect(
+      finish((await preview(await openPlanner(), sleep)).steps()).noTime,
+    ).toMatchObject({date: '2027-06-04', isJumuah: true});
   });
 
   test('names the first day with no time for a prayer, and a length that always leaves some', async () => {

@@ -27,7 +27,8 @@ export const isAboutAChange = mentions(`move change reschedule shift_the switch
   increase raise reduce count verschieben verlegen ae?ndern erhoe?hen senken`);
 
 /** Beside these, "6-2" is hours and not a score. */
-const isAboutWorkingHours = mentions(re`shifts? work(?:ing)? overtime earl(?:y|ies)
+const isAboutWorkingHours =
+  mentions(re`shifts? work(?:ing)? overtime earl(?:y|ies)
   lates? nights \w*schicht \w*dienst arbeit(?:en)?`);
 
 function stretch(start: number, durationMin: number, more: Partial<Reading>) {

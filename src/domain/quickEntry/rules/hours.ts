@@ -29,7 +29,9 @@ const TASK_HOURS = [
     isLate: false,
   },
   {
-    isNamed: mentions(re`breakfast morning earlies early_shift frue?h\w* morgen(?!\b|s\b)\w+`),
+    isNamed: mentions(
+      re`breakfast morning earlies early_shift frue?h\w* morgen(?!\b|s\b)\w+`,
+    ),
     from: 4,
     to: 6,
     isLate: false,

@@ -239,7 +239,10 @@ export const MONTHLY_DAYS: Family = {
         const leansOnRepeat =
           (word && /^(?:on|am|zum) /i.test(typed)) ||
           (isOrdinal && /(?:month|monthly|monat\S*) $/.test(before)) ||
- (isOrdinal && /^ (?:every month|each month|monthly|jeden monat|monatlich)/.test(after));
+          (isOrdinal &&
+            /^ (?:every month|each month|monthly|jeden monat|monatlich)/.test(
+              after,
+            ));
         if (!isSeries && !leansOnRepeat) {
           return null;
         }

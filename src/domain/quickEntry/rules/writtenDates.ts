@@ -17,7 +17,9 @@ export const ORDINAL = re`\d{1,2}(?:st|nd|rd|th|\.)?`;
 const NAMED_DAY = re`(?:${WEEKDAY}\.?,? )?(?:(?:the|den|dem|am) )?`;
 const YEAR = re`(?:,? (20\d\d|19\d\d))?`;
 const NO_UNIT = re`(?! ?(?:${TIME_UNIT}|[ap]m|uhr)\b)`;
-const precedesAClock = beginsWith(re`(?:at_|um_)\d+ \d+[:.]\d\d \d+_?(?:[ap]m|uhr)`);
+const precedesAClock = beginsWith(
+  re`(?:at_|um_)\d+ \d+[:.]\d\d \d+_?(?:[ap]m|uhr)`,
+);
 const YEARS_TO_A_LEAP_DAY = 8;
 
 const validDate = (month: string, day: number) =>

@@ -101,9 +101,7 @@ export function Timeline({
           onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
           style={styles.track}>
           {sleep.map(span => (
-            <View
-              key={span.start}
-              style={[behind, styles.sleep, over(span)]}>
+            <View key={span.start} style={[behind, styles.sleep, over(span)]}>
               {widthOf(span) >= WIDTH_FOR_ICON && (
                 <Icon name="bed-outline" size={14} tone="muted" />
               )}
@@ -115,9 +113,7 @@ export function Timeline({
             </View>
           ))}
           {others.map(other => (
-            <View
-              key={other.id}
-              style={[behind, styles.other, over(other)]}>
+            <View key={other.id} style={[behind, styles.other, over(other)]}>
               {widthOf(other) >= WIDTH_FOR_NAME && (
                 <AppText {...BAR_TEXT} variant="caption" style={styles.name}>
                   {other.title}
@@ -126,9 +122,7 @@ export function Timeline({
             </View>
           ))}
           {slots.map(slot => (
-            <View
-              key={slot.start}
-              style={[behind, styles.prayer, over(slot)]}>
+            <View key={slot.start} style={[behind, styles.prayer, over(slot)]}>
               {widthOf(slot) >= WIDTH_FOR_ICON && (
                 <Icon name="mosque" size={14} tone="primary" />
               )}

@@ -38,7 +38,7 @@ export function useVerdicts(
     noTime && noTimeNow.length === 0
       ? [
           t('preview.noTimeFrom', {
-            prayer: t(`prayer.${noTime.prayer}`),
+            prayer: prayerName(noTime),
             date: format.date(noTime.date, 'long'),
           }),
         ]
