@@ -135,6 +135,17 @@ export function movedRepeat(repeat: Repeat, from: IsoDate, to: IsoDate) {
   return {...repeatOn(repeat.unit, to), interval, ramadanOnly};
 }
 
+/**
+ * Where the series goes on after that move. Swapping one weekday of several for
+ * a later one leaves the days in between; any other move takes the series along.
+ */
+export function startAfterMove(old: Repeat, from: IsoDate, to: IsoDate) {
+  const repeat = movedRepeat(old, from, to);
+  const date = startOf(repeat, from);
+  const isSwap = repeat !== old && dayNumber(to) - dayNumber(from) < 7;
+  return isSwap && isInPattern({repeat, date}, to) ? date : startOf(repeat, to);
+}
+
 const keyOf = (repeat: Repeat | null) =>
   JSON.stringify(repeat, Object.keys(repeat ?? {}).sort());
 

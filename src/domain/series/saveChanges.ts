@@ -6,7 +6,7 @@ import type {Task, Timing} from '../../model/task';
 import {updateChecklist, updateTask} from '../tasks/taskChanges';
 import {addDays} from '../time/dates';
 import {ON_ITS_OWN, endSeries, type OwnDays} from './endSeries';
-import {movedRepeat, samePace, sameRepeat, startOf} from './pattern';
+import {movedRepeat, samePace, sameRepeat, startAfterMove, startOf} from './pattern';
 import {occurrenceOf, occursOn, type TaskView} from './recurrence';
 import {
   createRule,
@@ -94,13 +94,17 @@ function reschedulingOf(
   {task, slot}: Slot,
   current: Repeat | null,
 ): Rescheduling | null {
-  const chosen = !sameRepeat(draft.repeat, opened.repeat);
-  const repeat = chosen
-    ? draft.repeat
-    : current &&
-      draft.date !== task.date &&
-      movedRepeat(current, slot, draft.date);
-  return repeat ? {repeat, chosen, start: startOf(repeat, draft.date)} : null;
+  const {repeat, date} = draft;
+  if (!sameRepeat(repeat, opened.repeat)) {
+    return repeat && {repeat, chosen: true, start: startOf(repeat, date)};
+  }
+  return current && date !== task.date
+    ? {
+        repeat: movedRepeat(current, slot, date),
+        chosen: false,
+        start: startAfterMove(current, slot, date),
+      }
+    : null;
 }
 
 /**
@@ -117,6 +121,7 @@ export function saveFollowing(
   const current = scheduleAt(series.rules, shown);
   const rescheduling = reschedulingOf(edit, opened, current.repeat);
   const start = rescheduling?.start ?? shown;
+  const movedTo = rescheduling ? startOf(rescheduling.repeat, draft.date) : shown;
   const cut = start < shown ? start : shown;
   const end = changesSchedule(draft, edit.opened)
     ? draft.untilDate
@@ -132,7 +137,7 @@ export function saveFollowing(
   const rules = revisedRules(stretches, {
     difference,
     rescheduling,
-    end: end && end < start ? start : end,
+    end: end && end < movedTo ? movedTo : end,
     now,
     newId,
   });
@@ -145,7 +150,7 @@ export function saveFollowing(
       today,
       opened,
       difference,
-      movedTo: rescheduling && draft.date !== shown ? start : null,
+      movedTo: rescheduling && draft.date !== shown ? movedTo : null,
       samePace: samePace(rescheduling?.repeat ?? null, current.repeat),
       was: shownBy(series.rules, hijriShift),
       is: shownBy(rules, hijriShift),

@@ -190,6 +190,7 @@ test.each([
 ])('no remedy takes a task of the night (%j) past Fajr', async fields => {
   const app = await openPlanner();
   await app.addTask({
+    title: 'Shift',
     anchorMode: 'fixed',
     fixedTime: '22:00',
     durationMin: 480,
@@ -235,6 +236,7 @@ test.each([
   async (fixedTime, covers) => {
     const app = await openPlanner();
     await app.addTask({
+      title: 'Call',
       anchorMode: 'fixed',
       fixedTime: '21:30',
       durationMin: 10,

@@ -22,22 +22,23 @@ export function RepeatSummary({placing}: RepeatSummaryProps) {
   const styles = useStyles();
   const dayName = useDayName();
   const hijriShift = useAppSelector(state => state.settings.hijriShift);
-  const {repeat, date, untilDate} = placing;
+  const {repeat, untilDate} = placing;
   const dates = repeat
     ? firstDates(scheduleOf(placing), DATES_SHOWN, hijriShift)
-    : [date];
+    : [];
   return (
     <View aria-live="polite" style={styles.summary}>
       <AppText variant="strong" tone="heading">
         {repeat ? describeRepeat(repeat, format, untilDate) : t('repeat.never')}
       </AppText>
-      {dates.length > 0 ? (
+      {dates.length > 0 && (
         <AppText variant="small" tone="label">
           {placing.later
             ? t('editor.later')
             : t('repeat.next', {dates: dates.map(dayName).join(' · ')})}
         </AppText>
-      ) : (
+      )}
+      {repeat && dates.length === 0 && (
         <AppText role="alert" variant="small" tone="error">
           {t('repeat.noDate')}
         </AppText>

@@ -1,4 +1,4 @@
-import {movedRepeat} from '../../../domain/series/pattern';
+import {movedRepeat, startAfterMove} from '../../../domain/series/pattern';
 import {occursOn, parseOccurrenceId} from '../../../domain/series/recurrence';
 import {
   changesSchedule,
@@ -35,7 +35,7 @@ export function useSaveQuestions() {
       one: replaces ? t('editor.takesPlace') : undefined,
       following: t('editor.fromDate', {
         rule: describeRepeat(movedRepeat(repeat, slot, date), format),
-        date: format.date(date),
+        date: format.date(startAfterMove(repeat, slot, date)),
       }),
     };
   }

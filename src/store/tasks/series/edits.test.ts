@@ -134,6 +134,21 @@ describe('"This and following"', () => {
     );
   });
 
+  test.each([
+    [[1, 2, 3, 4], 1, 2, 4, [0, 1, 3, 4, 7, 8, 10, 11]],
+    [[0, 5, 6], 1, 4, 7, [5, 6, 7, 12, 13]],
+    [[1, 3], 2, 0, 4, [2, 4]],
+  ])(
+    'swaps one of the weekdays %j (every %i weeks) for a later one, and keeps the days between',
+    async (weekdays, interval, from, to, expected) => {
+      const app = await withSeries({repeat: {...weeklyOn(...weekdays), interval}});
+      await app.edit(day(from), {notes: 'Swapped'});
+      await app.edit(day(from), {date: day(to)}, 'following');
+      expect(await app.dates(MONDAY, day(13))).toEqual(expected.map(day));
+      expect((await app.first(day(to))).task.notes).toBe('Swapped');
+    },
+  );
+
   test('keeps the count of a series that skips weeks', async () => {
     const app = await withSeries({repeat: {...weeklyOn(1), interval: 2}});
     await app.edit(MONDAY, {date: day(8)});
