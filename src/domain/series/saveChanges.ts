@@ -6,7 +6,13 @@ import type {Task, Timing} from '../../model/task';
 import {updateChecklist, updateTask} from '../tasks/taskChanges';
 import {addDays} from '../time/dates';
 import {ON_ITS_OWN, endSeries, type OwnDays} from './endSeries';
-import {movedRepeat, samePace, sameRepeat, startAfterMove, startOf} from './pattern';
+import {
+  movedRepeat,
+  samePace,
+  sameRepeat,
+  startAfterMove,
+  startOf,
+} from './pattern';
 import {occurrenceOf, occursOn, type TaskView} from './recurrence';
 import {
   createRule,
@@ -121,7 +127,9 @@ export function saveFollowing(
   const current = scheduleAt(series.rules, shown);
   const rescheduling = reschedulingOf(edit, opened, current.repeat);
   const start = rescheduling?.start ?? shown;
-  const movedTo = rescheduling ? startOf(rescheduling.repeat, draft.date) : shown;
+  const movedTo = rescheduling
+    ? startOf(rescheduling.repeat, draft.date)
+    : shown;
   const cut = start < shown ? start : shown;
   const end = changesSchedule(draft, edit.opened)
     ? draft.untilDate

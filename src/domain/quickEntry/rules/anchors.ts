@@ -181,9 +181,12 @@ export const ANCHORS: Family = {
     cued(
       /every|each|jede/,
       rule(
-        `(?:(${AFTER})|(${JUST} )?${BEFORE})(?:every|each|jede[mn]) ${MOMENT}`,
-        ([isAfter, just, words]) => {
-          const reading = isAfter ? after(words) : before(words, Boolean(just));
+        `(?:(${LENGTH}) )?(?:(${AFTER})|(${JUST} )?${BEFORE})(?:every|each|jede[mn]) ${MOMENT}`,
+        ([length, isAfter, just, words]) => {
+          const loosely = isAfter ? after(words) : before(words, Boolean(just));
+          const reading = length
+            ? pinned(isAfter ? 'offset' : 'before', words, toMinutes(length))
+            : loosely;
           const implies = reading.weekday === undefined ? 'daily' : 'weekly';
           return reading.refused ? reading : {...reading, implies};
         },

@@ -1,5 +1,5 @@
 import type {IsoDate} from '../../../model/basics';
-import {addDays, FRIDAY, startOfWeek} from '../../time/dates';
+import {addDays, FRIDAY} from '../../time/dates';
 import {beginsWith, oneOf, re, vocabulary} from '../patterns';
 import {AS_TEXT, type Family} from '../phrase';
 import {COUNT, toNumber} from './amounts';
@@ -7,6 +7,7 @@ import {dateRule, type DayScene} from './dateRule';
 import {
   calendarDate,
   FULL_WEEKDAY,
+  inWeek,
   monthPeriod,
   monthsLater,
   onOrAfter,
@@ -41,8 +42,6 @@ const NEXT_WEEK = `(?:in der )?(?:${NEXT}|kommende[nr]?) (?:week|wk|woche)`;
 const WEEK_AFTER_NEXT = '(?:(?:the )?week after next|ue?bernae?chste woche)';
 const THIS_WEEK = '(?:this week|diese woche)';
 
-const inWeek = (from: IsoDate, weeks: number, name?: string) =>
-  onOrAfter(addDays(startOfWeek(from, 1), weeks * 7), toWeekday(name));
 const weekPeriod = (from: IsoDate, weeks: number): [IsoDate, IsoDate] => [
   inWeek(from, weeks, 'monday'),
   inWeek(from, weeks, 'sunday'),

@@ -27,8 +27,8 @@ export const DAY_PARTS: Family = {
       if (!/ing|noon|time|ni[gt]|eve/.test(part)) {
         return inPart(part);
       }
-      // A title that opens with "Nights" is about night shifts.
-      return isCounted(before) || (before === '' && /^ni/.test(part))
+      // "Nights" by itself is what night shifts are called.
+      return isCounted(before) || /^ni/.test(part)
         ? null
         : {...inPart(part, 'edge'), implies: 'daily'};
     }),

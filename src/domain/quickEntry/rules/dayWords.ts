@@ -1,5 +1,11 @@
 import type {IsoDate} from '../../../model/basics';
-import {addDays, addMonths, datesOfMonth, weekdayOf} from '../../time/dates';
+import {
+  addDays,
+  addMonths,
+  datesOfMonth,
+  startOfWeek,
+  weekdayOf,
+} from '../../time/dates';
 import {oneOf, vocabulary} from '../patterns';
 import type {DayPart} from '../phrase';
 import type {QuickEntryContext} from '../types';
@@ -60,6 +66,10 @@ export const calendarDate = (context: QuickEntryContext) =>
 export function onOrAfter(date: IsoDate, weekday: number): IsoDate {
   return addDays(date, (weekday - weekdayOf(date) + 7) % 7);
 }
+
+/** The named day of the week that is some weeks on. Weeks begin on Monday. */
+export const inWeek = (from: IsoDate, weeks: number, name?: string) =>
+  onOrAfter(addDays(startOfWeek(from, 1), weeks * 7), toWeekday(name));
 
 /** The next date that is its month's nth such weekday; -1 is the last. */
 export function nthOnOrAfter(

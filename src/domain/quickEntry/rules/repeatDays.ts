@@ -1,3 +1,4 @@
+import {addDays} from '../../time/dates';
 import {endsIn, lazyPattern, oneOf, re, rule} from '../patterns';
 import {
   AS_TEXT,
@@ -7,7 +8,15 @@ import {
   type Rule,
 } from '../phrase';
 import {isAboutAChange} from './clockRanges';
-import {DAY_PART, EVERY, toDayPart, toWeekday, WEEKDAY} from './dayWords';
+import {
+  calendarDate,
+  DAY_PART,
+  EVERY,
+  inWeek,
+  toDayPart,
+  toWeekday,
+  WEEKDAY,
+} from './dayWords';
 
 const WORK_WEEK = [1, 2, 3, 4, 5];
 const WEEKEND = [0, 6];
@@ -117,6 +126,16 @@ export const REPEAT_DAYS: Family = {
     rule(
       `(?:(${EVERY}|immer(?: am| an)?|always on) |(on|an(?: den)?|am|from|von) )?(${DAYS})${OF_DAY}( immer| only)?`,
       readList,
+    ),
+    rule(
+      `(?:next|nae?chste woche) (${WEEKDAY}${THROUGH}${WEEKDAY})`,
+      ([list], {context}) => {
+        const {days, names} = readDays(list);
+        const first = inWeek(calendarDate(context), 1, names[0]);
+        return weeklyOn(days, {
+          period: [first, addDays(first, days.length - 1)],
+        });
+      },
     ),
     rule(`(?:(?:${EVERY}|on) )?(m/?w/?f|t/?th|m-f)`, ([initials = '']) =>
       weeklyOn(INITIALS[initials.replace(/\W/g, '')] ?? [], {needs: 'edge'}),

@@ -287,7 +287,7 @@ export const MONTHLY_DAYS: Family = {
     ),
     refusalRule(
       'repeat',
-      `(?:${EVERY} |${ON_THE})(?:${NTH}|${ORDINAL})(?:(?:,| and| und| &) (?:the )?(?:${NTH}|${ORDINAL})){1,3}(?: ${WEEKDAY}s?${OF_MONTH}?|${OF_MONTH})`,
+      `(?:${EVERY} |${ON_THE})(?:${NTH}|${ORDINAL})(?:(?:,| and| und| &|(?<=\\d(?:st|nd|rd|th))) (?:the )?(?:${NTH}|${ORDINAL})){1,3}(?: ${WEEKDAY}s?${OF_MONTH}?|${OF_MONTH})`,
     ),
     refusalRule(
       'repeat',

@@ -1,6 +1,6 @@
 import {dateSchema, type IsoDate} from '../../../model/basics';
 import {addMonths, weekdayOf} from '../../time/dates';
-import {beginsWith, re} from '../patterns';
+import {beginsWith, endsIn, re} from '../patterns';
 import type {Family} from '../phrase';
 import {TIME_UNIT} from './amounts';
 import {dateRule, type Day} from './dateRule';
@@ -8,6 +8,7 @@ import {
   FULL_WEEKDAY,
   MONTH,
   monthPeriod,
+  SHORT_WEEKDAY_EN,
   toMonth,
   toWeekday,
   WEEKDAY,
@@ -20,6 +21,7 @@ const NO_UNIT = re`(?! ?(?:${TIME_UNIT}|[ap]m|uhr)\b)`;
 const precedesAClock = beginsWith(
   re`(?:at_|um_)\d+ \d+[:.]\d\d \d+_?(?:[ap]m|uhr)`,
 );
+const followsAClock = endsIn(re`\S*\d(?:[:.]\d\d|_?[ap]m|_?uhr)`);
 const YEARS_TO_A_LEAP_DAY = 8;
 
 const validDate = (month: string, day: number) =>
@@ -135,7 +137,10 @@ export const NUMERIC_DATES: Family = {
     ),
     dateRule(
       re`(?:(${WEEKDAY}),? )?(\d{1,2})/(\d{1,2})(?:/(\d{4}|\d\d))?`,
-      ([name, first = '', second = '', year], {lead, from, context, after}) => {
+      (
+        [name, first = '', second = '', year],
+        {lead, from, context, before, after},
+      ) => {
         const dayFirst = nextDate(from, +first, +second, yearOf(year));
         const monthFirst = nextDate(from, +second, +first, yearOf(year));
         const [date, other] = [
@@ -148,7 +153,11 @@ export const NUMERIC_DATES: Family = {
         // "1/2" is a fraction and "24/7" a saying.
         const isSure = Boolean(lead ?? year ?? name);
         const isLikely =
-          date && !other && (second.length === 2 || precedesAClock(after));
+          date &&
+          !other &&
+          (second.length === 2 ||
+            precedesAClock(after) ||
+            followsAClock(before));
         return isSure || isLikely
           ? {
               date: other ? undefined : date,
@@ -158,7 +167,7 @@ export const NUMERIC_DATES: Family = {
       },
     ),
     dateRule(
-      re`(?:(${FULL_WEEKDAY}),? )?(?:the |den )?(\d{1,2})(?:st|nd|rd|th|\.)`,
+      re`(?:(${FULL_WEEKDAY}|${SHORT_WEEKDAY_EN}),? )?(?:the |den )?(\d{1,2})(?:st|nd|rd|th|\.)`,
       ([name, day], {lead, from, typed, after}) => {
         const isGerman = typed.endsWith('.');
         if (
@@ -173,7 +182,7 @@ export const NUMERIC_DATES: Family = {
         const isBeforeAVerb = isGerman && /[a-z]{3}(?:en|ern|eln)$/.test(after);
         return {
           date: agrees ? date : undefined,
-          needs: isBeforeAVerb ? undefined : 'edge',
+          needs: isBeforeAVerb || (name && agrees) ? undefined : 'edge',
         };
       },
     ),

@@ -141,7 +141,9 @@ describe('"This and following"', () => {
   ])(
     'swaps one of the weekdays %j (every %i weeks) for a later one, and keeps the days between',
     async (weekdays, interval, from, to, expected) => {
-      const app = await withSeries({repeat: {...weeklyOn(...weekdays), interval}});
+      const app = await withSeries({
+        repeat: {...weeklyOn(...weekdays), interval},
+      });
       await app.edit(day(from), {notes: 'Swapped'});
       await app.edit(day(from), {date: day(to)}, 'following');
       expect(await app.dates(MONDAY, day(13))).toEqual(expected.map(day));
