@@ -3,8 +3,12 @@ import type {CalendarEvent} from '../../model/workCalendar';
 import type {TimesSource} from '../prayer/dayCalls';
 import type {PrayerWindow} from '../prayer/prayerDay';
 import type {PlacedEvent, PlacedTask, PrayerSlot} from '../schedule/dayLayout';
-import {itemsOf, noRoomOf} from '../schedule/layOutDay';
-import {planDays, type DayRows, type PlanContext} from '../schedule/planDays';
+import {itemsOf, layOutDay, noRoomOf} from '../schedule/layOutDay';
+import {
+  layoutInputs,
+  type DayRows,
+  type PlanContext,
+} from '../schedule/planDays';
 import type {Span} from '../schedule/spans';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays, dateRange} from '../time/dates';
@@ -60,7 +64,8 @@ export function calendarDays(
   const byDate = new Map(days.map(day => [day.date, day]));
   const drawn = new Set<string>();
 
-  for (const layout of planDays(rows, addDays(from, -1), to, context)) {
+  for (const input of layoutInputs(rows, addDays(from, -1), to, context)) {
+    const layout = layOutDay(input);
     const {date, timeZone} = layout.day;
     Object.assign(byDate.get(date) ?? {}, {
       allDay: layout.allDay,

@@ -14,11 +14,11 @@ import type {
 import {itemsOf, layOutDay, noRoomOf} from '../schedule/layOutDay';
 import {withLivedTime} from '../schedule/livedTime';
 import {
-  layoutInput,
+  layoutInputs,
   type DayRows,
   type PlanContext,
 } from '../schedule/planDays';
-import {addDays, dateRange} from '../time/dates';
+import {addDays} from '../time/dates';
 import type {ProjectFilter} from './activity';
 import type {DayWindow} from './segments';
 import {NO_PROJECT} from './tally';
@@ -37,8 +37,9 @@ export function layOutComingDays(
   today: IsoDate,
   now: Instant,
 ): ComingDays {
-  const days = dateRange(today, addDays(today, COMING_DAYS - 1)).map(date => {
-    const input = withLivedTime(layoutInput(rows, date, context), now);
+  const last = addDays(today, COMING_DAYS - 1);
+  const days = layoutInputs(rows, today, last, context).map(planned => {
+    const input = withLivedTime(planned, now);
     return {input, layout: layOutDay(input)};
   });
   return {days, now};

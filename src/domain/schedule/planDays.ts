@@ -75,25 +75,23 @@ export const layoutInput = (
   context: PlanContext,
 ) => inputBetween(rows, date, date, context);
 
-/** What `planDay` gives for each date, with each series expanded only once. */
-export function planDays(
+/** Each date's input, with each series expanded only once. */
+export function layoutInputs(
   rows: DayRows,
   from: IsoDate,
   to: IsoDate,
   context: PlanContext,
-): DayLayout[] {
+): LayoutInput[] {
   const input = inputBetween(rows, from, to, context);
   const dates = dateRange(addDays(from, -1), addDays(to, 1));
   const byDate = new Map(dates.map(date => [date, [] as TaskView[]]));
   input.tasks.forEach(view => byDate.get(view.task.date)?.push(view));
   const lists = [...byDate.values()];
-  return dateRange(from, to).map((date, eve) =>
-    layOutDay({
-      ...input,
-      day: context.almanac(date),
-      tasks: ([] as TaskView[]).concat(...lists.slice(eve, eve + 3)),
-    }),
-  );
+  return dateRange(from, to).map((date, eve) => ({
+    ...input,
+    day: context.almanac(date),
+    tasks: ([] as TaskView[]).concat(...lists.slice(eve, eve + 3)),
+  }));
 }
 
 export function planDay(

@@ -6,6 +6,7 @@ import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import {comingClashes} from '../../domain/insights/comingDays';
 import {ENOUGH, isEnough} from '../../domain/insights/findings/leaders';
+import {useInSight} from '../../hooks/useInSight';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {Prayer} from '../../model/basics';
 import {useComingDays} from '../../queries/insights';
@@ -28,7 +29,7 @@ export function FindingCard({report, onOpen}: CardProps) {
   const styles = useStyles();
   const wordsOf = useFindingWords(report);
   const example = useContext(IsExample);
-  const looksAhead = useDeferredValue(!example, false);
+  const looksAhead = useDeferredValue(useInSight() && !example, false);
   const [expanded, setExpanded] = useState(false);
   const {findings, activity, done} = report;
 

@@ -65,9 +65,13 @@ export function TimeScreen() {
   const span = spanOfDays(from, 7, almanac, timeZone);
   const live = useEntries(span);
   const entries = live.current ? live.data : undefined;
+  // Loading the times anew would lay out every open screen again.
+  const hasTimes = useAppSelector(state => state.times.since < from);
   useEffect(() => {
-    dispatch(loadTimes(from));
-  }, [dispatch, from]);
+    if (!hasTimes) {
+      dispatch(loadTimes(from));
+    }
+  }, [dispatch, from, hasTimes]);
 
   function add() {
     const end = now - weeksBack * 7 * DAY;
