@@ -102,6 +102,9 @@ export function List<T>({
     },
     scrollToTop: () => list.current?.scrollToOffset({offset: 0}),
   }));
+  const sides = {paddingLeft: inset, paddingRight: inset};
+  // The room is inside each row, since a browser clips shadows at the row's edge.
+  const row = {...sides, paddingVertical: gap / 2};
   const start =
     startAt === undefined ? -1 : items.findIndex(at => keyOf(at) === startAt);
 
@@ -110,9 +113,7 @@ export function List<T>({
       ref={list}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({item}) => (
-        <View style={{paddingBottom: gap}}>{renderItem(item)}</View>
-      )}
+      renderItem={({item}) => <View style={row}>{renderItem(item)}</View>}
       extraData={renderItem}
       itemsAreEqual={shallowEqual}
       getItemType={typeOf}
@@ -126,7 +127,9 @@ export function List<T>({
       alwaysRender={keepDrawn && {keys: keepDrawn}}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={empty && <View style={sides}>{empty}</View>}
+      ListHeaderComponentStyle={sides}
+      ListFooterComponentStyle={sides}
       onMetricsChange={({headerSize}) => {
         // A hidden screen measures 0 in a browser.
         if (headerSize > 0) {
@@ -140,8 +143,6 @@ export function List<T>({
       {...TAPS_PASS_KEYBOARD}
       style={fit ? styles.fit : styles.fill}
       contentContainerStyle={{
-        paddingLeft: inset,
-        paddingRight: inset,
         paddingBottom: fit ? space.sm : space.xl,
       }}
     />
