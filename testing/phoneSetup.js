@@ -18,6 +18,8 @@ jest.mock('@legendapp/list/react-native', () => {
   const LegendList = props =>
     createElement(real.LegendList, {
       ...props,
+      // Beyond this the list adds rows on a timer, which would blur render counts.
+      drawDistance: 50,
       getFixedItemSize: () => props.estimatedItemSize,
     });
   return {...real, LegendList};
