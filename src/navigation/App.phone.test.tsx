@@ -27,7 +27,16 @@ const press = async (role, name) => fireEvent.press(await find(role, name));
 const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 
-afterEach(() => jest.clearAllTimers());
+// Nothing may still be reading or writing when Jest takes the modules away.
+afterEach(async () => {
+  const store = await require('../store/launch').launch();
+  const {repository} = require('../store').servicesOf(store);
+  for (let round = 0; round < 5; round++) {
+    jest.clearAllTimers();
+    await repository.read(() => new Promise(setImmediate));
+  }
+  jest.clearAllTimers();
+});
 
 test('the phone’s own files run from the first launch to a ticked task, and draw every tab', async () => {
   jest.useFakeTimers({
