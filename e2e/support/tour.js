@@ -1,6 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const {i18n} = require('../../src/i18n');
-const {expect, NOON, button} = require('./app');
+const {expect, NOON, button, resumeAt} = require('./app');
 const {buyPremium} = require('./premium');
 const {stepsOn} = require('./tourSteps');
 
@@ -52,7 +52,7 @@ const TOURS = {
     await button(page, t('common.save')).click();
     await look('Today, with a clash');
     await steps.sheet('task.options', {title: 'Quartalsbericht'});
-    await page.getByText('Quartalsbericht', {exact: true}).click();
+    await steps.control('button', '13:00 Quartalsbericht').click();
     await look('stored task', 'editor.editTitle');
     await steps.sheet('editor.menu');
     await tap('time.start');
@@ -67,6 +67,7 @@ const TOURS = {
 
   async 'recovering a day'({page, t, look, tap, close, sheet, ...steps}) {
     await steps.openSample();
+    await resumeAt(page, '2027-01-07T17:00:00+01:00');
     await tap('tab.Today', 'tab');
     for (const list of ['carried', 'later']) {
       const count = t(`backlog.${list}Count`, {count: 0}).replace('0', '\\d+');
@@ -216,15 +217,15 @@ const TOURS = {
     await tap('mosqueAdmin.create');
     await tap('timetable.calculate');
     await tap('timetable.fillAdhans');
-    await look('timetable', 'timetable.review');
+    await look('timetable', 'timetable.mosque.review');
     await sheet('timetable.byRule');
     await sheet('timetable.import');
     await page.getByRole('button', {name: /\b6\.? Jan/}).click();
     await look('a day’s times');
     await close();
-    await tap('timetable.review');
+    await tap('timetable.mosque.review');
     await look('publishing');
-    await tap('timetable.publish');
+    await tap('timetable.mosque.publish');
     await expect(page.getByRole('dialog')).toBeHidden();
     await back();
     await look('your mosques', 'mosqueAdmin.details');

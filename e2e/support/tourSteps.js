@@ -27,7 +27,10 @@ function stepsOn(page, locale, look) {
   };
   const tap = (key, role = 'button', values = {}) =>
     control(role, t(key, values)).click();
-  const close = () => tap('common.close');
+  async function close() {
+    await tap('common.close');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
   const back = () => tap('common.back');
   const tab = name => openTab(page, t(`tab.${name}`));
   const type = (key, text) => control('textbox', t(key)).fill(text);
