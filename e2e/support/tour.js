@@ -103,7 +103,7 @@ const TOURS = {
     }
     await back();
     await tap('more.Search');
-    await look('search', 'search.more');
+    await look('search', 'search.priority');
     await sheet('search.priority');
   },
 
