@@ -15,5 +15,5 @@ fi
 
 rm -rf "$SQL_RECORDS"
 mkdir -p "$SQL_RECORDS"
-npx jest "$@" --setupFilesAfterEnv "$PWD/scripts/native/recordSql.js"
+npm test -- "$@" --setupFilesAfterEnv "$PWD/scripts/native/recordSql.js"
 node scripts/native/replaySql.mjs "$sqlite/bin/sqlite3" "$SQL_RECORDS"
