@@ -6,6 +6,7 @@ import type {Outcome} from '../../src/model/api/sync';
 import {noteAssignment} from '../notices/assignments';
 import {closeProject} from '../sharing/members';
 import type {Edit} from './checkWrite';
+import {withEdit} from './lineage';
 import {authorsOf, mergeEdit} from './mergeEdit';
 import {
   findTarget,
@@ -87,6 +88,7 @@ async function createRow(
     row,
     ...capped,
     authors,
+    lineages: withEdit(undefined, {...edit, stamps: capped.stamps}, txn.now),
     by: caller.userId,
   });
   await noteAssignment(writer, space, entry);
@@ -160,13 +162,15 @@ async function updateRow(
   const {txn, caller, planner, request} = writer;
   const {space: from, entry: stored} = current;
   const {stamps: capped, caps} = capStamps(edit.stamps, stored, txn.now);
-  const result = mergeEdit(stored, {...edit, stamps: capped}, caller);
+  const timely = {...edit, stamps: capped};
+  const result = mergeEdit(stored, timely, caller);
   if (typeof result === 'string') {
     return {status: result};
   }
   const {won, ...version} = result;
   const row: Version['row'] = {...version.row, ...fixedFields(edit, from)};
-  const edited = {...stored, ...version, row, caps};
+  const lineages = withEdit(stored.lineages, timely, txn.now);
+  const edited = {...stored, ...version, row, caps, lineages};
   const moved = won.includes('projectId');
   const to = moved ? homeOf(writer, edit.kind, row) : from;
 

@@ -6,6 +6,7 @@ import {FIELD_SCHEMAS} from '../../src/model/entities';
 import {BLANK_TEXTS, MERGED_TEXTS} from '../../src/model/texts';
 import type {Caller} from '../context';
 import type {Edit} from './checkWrite';
+import {wasPassedOver} from './lineage';
 import type {Entry} from './spaces';
 
 type Merged = Version & Pick<Entry, 'authors'> & {won: string[]};
@@ -27,12 +28,16 @@ export function authorsOf(edit: Edit, fields: string[], caller: Caller) {
  */
 function isUnseen(stored: Entry, edit: Edit, field: string, caller: Caller) {
   const base = edit.bases?.[field];
-  return (
-    base !== undefined &&
-    stampOf(edit.stamps, field) > 0 &&
-    stampOf(stored.stamps, field) > base &&
-    stored.authors?.[field] !== authorOf(caller)
-  );
+  const [sent, settled] = [
+    stampOf(edit.stamps, field),
+    stampOf(stored.stamps, field),
+  ];
+  const isAnothers = stored.authors?.[field] !== authorOf(caller);
+  const missed =
+    base === undefined
+      ? sent !== settled && wasPassedOver(stored.lineages, edit, field)
+      : settled > base;
+  return sent > 0 && isAnothers && missed;
 }
 
 /**

@@ -4,6 +4,7 @@ import {LINKS, type Update} from '../../src/model/api/sync';
 import type {Kind, Stamps} from '../../src/model/entities';
 import type {Fields} from '../../src/model/kind';
 import type {Db, Tables} from '../db/tables';
+import type {Lineages} from './lineage';
 
 export type Space = Tables['space'];
 
@@ -16,6 +17,7 @@ export interface Entry {
   caps?: Cap[];
   /** The device that alone wrote each long text as it stands. */
   authors?: Record<string, string>;
+  lineages?: Lineages;
   /** The account that put it into this space. */
   by: string;
 }

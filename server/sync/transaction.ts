@@ -103,11 +103,12 @@ export class SyncTransaction {
     const key = keyOf(kind, id, space.ownerId);
     const unlessEmpty = <V extends object>(value: V | undefined) =>
       Object.keys(value ?? {}).length > 0 ? value : undefined;
-    const [caps, authors] = [
+    const [caps, authors, lineages] = [
       unlessEmpty(entry.caps),
       unlessEmpty(entry.authors),
+      unlessEmpty(entry.lineages),
     ];
-    const kept = {id, row, stamps, caps, authors, by};
+    const kept = {id, row, stamps, caps, authors, lineages, by};
     const data = JSON.stringify(kept);
     const spaceId = space.id;
     this.forget(space, key);

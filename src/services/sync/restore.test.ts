@@ -61,6 +61,40 @@ describe.each([false, true])(
       );
     });
 
+    test.each(['before', 'after'])(
+      'notes that the copy lacks are kept beside those written unseen %s them',
+      async order => {
+        await join();
+        const restore = await server.backUp();
+        const writeUnseen = () => owner.edit('t', {notes: 'Hall'});
+        if (order === 'before') {
+          await writeUnseen();
+        }
+        await member.edit('t', {notes: 'Budget'});
+        await member.sync();
+        await restore();
+        if (order === 'after') {
+          await writeUnseen();
+        }
+        await syncAll(owner, member);
+        for (const device of [owner, member]) {
+          const {notes} = await device.task('t');
+          expect(notes.split('\n\n').sort()).toEqual(['Budget', 'Hall']);
+        }
+      },
+    );
+
+    test('notes that were seen and replaced do not come back', async () => {
+      await join();
+      const restore = await server.backUp();
+      await member.edit('t', {notes: 'Budget'});
+      await syncAll(member, owner);
+      await restore();
+      await owner.edit('t', {notes: 'Hall'});
+      await syncAll(owner, member);
+      expect((await member.task('t')).notes).toBe('Hall');
+    });
+
     test('a lost membership and a lost project are named, and nobody loses a row', async () => {
       await owner.addProject('q');
       await owner.sync();
