@@ -5,6 +5,8 @@ const {startDemo} = require('../e2e/support/demo');
 
 const NOW = new Date('2027-01-06T12:41:00+01:00');
 const LIGHT = {viewport: {width: 390, height: 844}, locale: 'en-GB'};
+/** During Thursday's workshop, which lies across Asr. */
+const IN_A_MEETING = {...LIGHT, now: new Date('2027-01-07T14:05:00+01:00')};
 const DARK = {
   viewport: {width: 320, height: 692},
   locale: 'de-DE',
@@ -23,7 +25,13 @@ const scrollTo = name => page =>
 
 /** Each picture's file name, screen, path and the steps that lead to it. */
 const PICTURES = [
-  ['today', LIGHT, '/', page => page.waitForTimeout(1000), tap('tab', 'Today')],
+  [
+    'today',
+    IN_A_MEETING,
+    '/',
+    page => page.waitForTimeout(1000),
+    tap('tab', 'Today'),
+  ],
   [
     'editor',
     LIGHT,
@@ -78,13 +86,13 @@ async function main() {
   const demo = await startDemo();
   const browser = await chromium.launch(launchOptions);
   try {
-    for (const [name, screen, path, ...steps] of PICTURES) {
+    for (const [name, {now = NOW, ...screen}, path, ...steps] of PICTURES) {
       const page = await browser.newPage({
         ...screen,
         deviceScaleFactor: 1.5,
         timezoneId: 'Europe/Berlin',
       });
-      await page.clock.install({time: NOW});
+      await page.clock.install({time: now});
       await page.goto(demo.url + path);
       await page.getByRole('heading').last().waitFor();
       for (const step of steps) {
