@@ -126,7 +126,7 @@ test('a pause on the wrong day is corrected, and then deleted', async ({
   }
   async function pickFirstDay(date) {
     await page.getByRole('button', {name: /^First day/}).click();
-    await page.locator('input[type=date]').fill(date);
+    await page.getByRole('textbox', {name: 'First day'}).fill(date);
     await button(page, 'Done').click();
   }
   await openPause();

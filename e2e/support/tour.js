@@ -77,7 +77,7 @@ const TOURS = {
     }
     await sheet('replan.open');
     await steps.more('Settings');
-    await tap('workCalendar.title');
+    await tap('workCalendar.add');
     await look('work calendar');
     await page.goto('/own-times');
     await look('own times', 'ownTimes.title');

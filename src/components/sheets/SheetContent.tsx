@@ -58,6 +58,7 @@ export function SheetContent({
       {scrolls ? (
         <ScrollView
           {...scrolling}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}
