@@ -5,6 +5,7 @@ import {CLOCK_RANGES} from './rules/clockRanges';
 import {CLOCK_TIMES, SPOKEN_TIMES} from './rules/clockTimes';
 import {DAYS_AWAY, NEAR_DAYS, WEEKDAYS} from './rules/dates';
 import {DAY_PARTS} from './rules/dayParts';
+import {DEADLINES} from './rules/deadlines';
 import {DURATIONS} from './rules/durations';
 import {OPTIONS, QUOTES, REMINDERS} from './rules/options';
 import {markPrayers} from './rules/prayerWords';
@@ -36,6 +37,7 @@ const FAMILIES: readonly Family[] = [
   CLOCK_TIMES,
   SPOKEN_TIMES,
   CLOCK_RANGES,
+  DEADLINES,
   DURATIONS,
 ];
 

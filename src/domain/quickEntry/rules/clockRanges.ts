@@ -29,7 +29,8 @@ export const isAboutAChange = mentions(`move change reschedule shift_the switch
 /** Beside these, "6-2" is hours and not a score. */
 const isAboutWorkingHours =
   mentions(re`shifts? work(?:ing)? overtime earl(?:y|ies)
-  lates? nights \w*schicht \w*dienst arbeit(?:en)?`);
+  lates? nights \w*schicht \w*dienst arbeit(?:en)? \w*meeting \w*termin
+  besprechung telko workshop schulung call`);
 
 function stretch(start: number, durationMin: number, more: Partial<Reading>) {
   const reading = fixedAt(start, more);

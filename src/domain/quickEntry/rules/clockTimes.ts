@@ -44,10 +44,7 @@ const takesUm = mentions(`erhoe?hen senken kue?rzen verlae?ngern reduzieren
   verschieben bewerben bitten kue?mmern`);
 const isAboutMoney = mentions(`pay owes? transfer send refund give donate
   (?:be)?zahlen ue?berweisen spenden`);
-const DEADLINE = oneOf(
-  'by before after until till? bis(?:_spae?testens)? spae?testens(?:_um)? vor nach',
-);
-const NO_LENGTH = re`(?! ?${TIME_UNIT}\b)`;
+export const NO_LENGTH = re`(?! ?${TIME_UNIT}\b)`;
 
 /** Where a time with no "pm" or "Uhr" must stand. Null if it is a mere number. */
 function positionOf(
@@ -66,10 +63,17 @@ function positionOf(
       const isRound = Number(minutes) % 15 === 0 && !isAboutMoney(scene);
       return isRound ? 'day' : 'edgeAfterDay';
     }
-    if (isNearScripture(scene)) {
+    // No verse has the number 00.
+    if (minutes !== '00' && isNearScripture(scene)) {
       return Number(minutes) % 15 === 0 ? 'edgeAfterDay' : null;
     }
-    return Number(minutes) % 5 === 0 ? 'edgeOrDay' : 'day';
+    if (Number(minutes) % 5 !== 0) {
+      return 'day';
+    }
+    // German joins a time to the thing that it names: "10:00-Termin".
+    return scene.context.locale === 'de' && Number(hour) >= 7
+      ? undefined
+      : 'edgeOrDay';
   }
   if (hasColon) {
     return undefined;
@@ -173,14 +177,6 @@ export const CLOCK_TIMES: Family = {
       ),
     ),
     cued(
-      /by|before|after|til|bis|testens|vor|nach/,
-      rule(`${DEADLINE} ${CLOCK}${NO_LENGTH}`, ([, , mark], scene) =>
-        mark || (scene.typed.includes(':') && !isNearScripture(scene))
-          ? refusal('time')
-          : null,
-      ),
-    ),
-    cued(
       / (?:utc|gmt|[a-z]{1,3}[tz])\b/,
       refusalRule(
         'time',
@@ -198,7 +194,7 @@ export const SPOKEN_TIMES: Family = {
   cue: /hal[fb] |quarter|viertel| (?:past|to|nach|vor) |noon|mid[dn]|mitternacht|teen|ty\b|five/,
   rules: [
     rule(
-      re`(${AT})?(?:(${QUARTER}|half|${COUNT}) (?:(${PAST})|${TO}) )?(?:(half|halb|drei ?viertel) )?(${HOUR})(?: ?(${MARK}))?${NO_LENGTH}`,
+      re`(${AT})?(?:(${QUARTER}|half|${COUNT}) (?:(${PAST})|${TO}) )?(?:(half|halb|(?:drei ?)?viertel) )?(${HOUR})(?: ?(${MARK}))?${NO_LENGTH}`,
       ([at, amount, past, fraction, hour = '', mark], scene) => {
         const full = minutesOf(hour, '0', mark);
         const isNamed =
@@ -225,7 +221,7 @@ export const SPOKEN_TIMES: Family = {
           return null;
         }
         const shift =
-          {half: 30, halb: -30}[fraction ?? ''] ?? (fraction ? -15 : 0);
+          {half: 30, halb: -30, viertel: -45}[fraction ?? ''] ?? (fraction ? -15 : 0);
         const time = full + shift + (past ? step : -step);
         const twelveHour = isTwelveHour(hour, mark);
         return fixedAt(twelveHour ? spoken(time, scene) : time, {
@@ -242,9 +238,7 @@ export const SPOKEN_TIMES: Family = {
     rule(
       '(at |um |@ ?|around )?(?:12 )?(?:noon|midday|(midnight|mitternacht))',
       ([at, night], {before}) =>
-        !at &&
-        (isAboutATime(before) ||
-          /\b(?:by|before|after|until|vor|nach|bis) $/.test(before))
+        !at && isAboutATime(before)
           ? null
           : fixedAt(night ? 0 : HALF_DAY, {
               dayPart: night ? 'night' : undefined,

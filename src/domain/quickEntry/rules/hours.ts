@@ -7,7 +7,7 @@ import {DAY_PART, WEEKDAY_DE} from './dayWords';
 export const HALF_DAY = 12 * 60;
 
 export const AT = `(?:${oneOf(`at_around at_about at so_um so_gegen um_ca\\.? um gegen
-  ab around from start(?:ing|s)_at`)} |@ ?)`;
+  (?:ca\\.?|circa)(?=_\\d+:|_[\\d.]+_?uhr) ab around from start(?:ing|s)_at`)} |@ ?)`;
 export const HOUR = re`(?:\d{1,2}|${NUMBER_WORD}|noon|midday)`;
 /** In "um 9 am Bahnhof" and "9 am Montag", "am" is German. */
 export const MARK = re`(?:a\.m\.?|p\.m\.?|(?<!um [\d:.]{1,5} )am(?! (?:${WEEKDAY_DE}|\d{1,2}\.|(?!morning|night|eve|aft)${DAY_PART}))|pm|(?<=\d)[ap]|uhr|o'? ?clock|baje|-?ish|noon)`;

@@ -1,5 +1,5 @@
 import {TASK_LIMITS} from '../../../model/task';
-import {endsIn, oneOf, rule, textRule} from '../patterns';
+import {endsIn, lazyPattern, oneOf, rule, textRule} from '../patterns';
 import {refusal, type Family} from '../phrase';
 import {LENGTH, toMinutes} from './amounts';
 
@@ -34,11 +34,25 @@ const EARLIER = oneOf(
   'before(?:hand)? earlier ahead early in_advance vorher davor',
 );
 
+const REMIND_ME = '(?:(?:please|pls) )?remind me';
+const asksForReminder = lazyPattern(`^${REMIND_ME} (?!.*\\b(?:to|about) )`);
+
 export const REMINDERS: Family = {
   cue: /remind|erinner/,
   rules: [
+    rule(`${REMIND_ME}( to| about)?`, ([link], {before}) =>
+      before === ''
+        ? {kind: 'reminder', fields: {reminderMin: 0}, needs: link ? undefined : 'end'}
+        : null,
+    ),
+    // The rest of that request, in "remind me at 4 to move the car".
+    rule('to|about', (_, {before}) =>
+      asksForReminder().test(before)
+        ? {kind: 'reminder', fields: {}, needs: 'afterPhrase'}
+        : null,
+    ),
     rule(
-      `(?:and |with (?:a )?|mit |und )?(?:remind(?: me)?|reminder:?|erinnerung:?|erinnere mich) (${LENGTH}) ${EARLIER}(?! [A-Z])|(${LENGTH}) ${EARLIER} erinnern`,
+      `(?:and |with (?:a )?|mit |und )?(?:remind(?: me)?|reminder:?|erinnerung:?|erinnern|erinnere? mich) (${LENGTH}) ${EARLIER}(?! [A-Z])|(${LENGTH}) ${EARLIER} erinnern`,
       ([length, lengthFirst]) => {
         const reminderMin = toMinutes(length ?? lengthFirst);
         return reminderMin > TASK_LIMITS.reminderMin
