@@ -41,6 +41,17 @@ export function anchoredStart(day: PrayerDay, anchor: Anchor): Instant {
   return momentOf(day, anchor) + sign * anchor.offsetMin * MINUTE;
 }
 
+/** Suhoor, tahajjud and iftar: no other part of the day will do for them. */
+export function isTiedToItsMoment(anchor: Anchor): boolean {
+  const {anchorMode, anchorPrayer, anchorPoint, offsetMin} = anchor;
+  if (anchorMode === 'before') {
+    return anchorPrayer === 'fajr';
+  }
+  const isAtSunset =
+    anchorPrayer === 'maghrib' && anchorPoint === 'adhan' && offsetMin === 0;
+  return anchorMode === 'offset' && (anchorPoint === 'lastThird' || isAtSunset);
+}
+
 /** The start that a task's timing gives on its date. Null for a window task. */
 export function pinnedStart(
   day: PrayerDay,

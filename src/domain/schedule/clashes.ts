@@ -1,6 +1,7 @@
 import type {IsoDate, PerPrayer, Prayer} from '../../model/basics';
 import {followingPrayer, type PrayerDay} from '../prayer/prayerDay';
 import {MINUTE, minutesBetween} from '../time/dates';
+import {isTiedToItsMoment} from './anchors';
 import type {Overlap, PlacedItem, PlacedTask, PrayerSlot} from './dayLayout';
 import {canPrayDuring} from './prayerSlots';
 import {lengthOf, overlapOf} from './spans';
@@ -52,21 +53,24 @@ function markAmong(sorted: readonly PlacedItem[]) {
   });
 }
 
+/** A shift that leaves room for a prayer leaves room for these too. */
+const fitsInABreak = (item: PlacedItem) =>
+  item.kind === 'practice' ||
+  (item.kind === 'task' && isTiedToItsMoment(item.view.task));
+
 /** Names one thing that each item overlaps. They are in order of their start. */
 export function markOverlaps(
   sorted: readonly PlacedItem[],
   slots: PerPrayer<PrayerSlot>,
   date: IsoDate,
 ) {
-  const barringPrayer = sorted.filter(item => !canPrayDuring(item));
-  for (const item of barringPrayer) {
+  for (const item of sorted.filter(each => !canPrayDuring(each))) {
     const slot = slots[item.prayer];
     if (item.date === date && slot.state !== 'noTime') {
       const minutes = overlapOf(item, slot) / MINUTE;
       keepLonger(item, {kind: 'prayer', prayer: item.prayer, minutes});
     }
   }
-  // What leaves room for a prayer leaves room for a practice.
-  markAmong(barringPrayer);
-  markAmong(sorted.filter(item => item.kind !== 'practice'));
+  markAmong(sorted.filter(item => fitsInABreak(item) || !canPrayDuring(item)));
+  markAmong(sorted.filter(item => !fitsInABreak(item)));
 }

@@ -126,6 +126,42 @@ test('a practice is no overlap for what one can pray during, but a task is', () 
   ]);
 });
 
+test.each([
+  [
+    'suhoor',
+    '22:00',
+    {
+      anchorMode: 'before',
+      anchorPrayer: 'fajr',
+      offsetMin: 40,
+      date: '2027-01-07',
+    },
+  ],
+  [
+    'tahajjud',
+    '22:00',
+    {anchorMode: 'offset', anchorPrayer: 'isha', anchorPoint: 'lastThird'},
+  ],
+  [
+    'iftar',
+    '14:00',
+    {anchorMode: 'offset', anchorPrayer: 'maghrib', canPrayDuring: true},
+  ],
+])(
+  '%s overlaps a shift only if one cannot pray during it',
+  (title, from, timing) => {
+    const overlaps = canPrayDuring =>
+      itemsOf(
+        layOut([
+          appointment('Shift', from, 480, {canPrayDuring}),
+          {title, offsetMin: 0, ...timing},
+        ]),
+      ).map(item => item.overlap?.title);
+    expect(overlaps(true)).toEqual([undefined, undefined]);
+    expect(overlaps(false)).toEqual([title, 'Shift']);
+  },
+);
+
 test('tasks and practices count from the iqama, sunrise and the last third', () => {
   const at = (title, anchorMode, anchorPrayer, anchorPoint, offsetMin) => ({
     title,

@@ -1,6 +1,7 @@
 import type {Instant, IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
 import {windowAfter, windowAt, type PrayerWindow} from '../prayer/prayerDay';
+import {isTiedToItsMoment} from '../schedule/anchors';
 import type {PlacedItem, PrayerSlot} from '../schedule/dayLayout';
 import {lengthOf, type Span} from '../schedule/spans';
 import {MINUTE, minutesBetween} from '../time/dates';
@@ -75,11 +76,8 @@ export const isWorthShortening = (task: Task, minutes: number) =>
   minutes >= Math.max(STEP_MIN, task.durationMin / 2) &&
   minutes < task.durationMin;
 
-/** An appointment's time is given, and suhoor or tahajjud cannot wait for the day. */
-const isBoundToItsWindow = ({anchorMode, anchorPrayer, anchorPoint}: Task) =>
-  anchorMode === 'fixed' ||
-  (anchorMode === 'before' && anchorPrayer === 'fajr') ||
-  (anchorMode === 'offset' && anchorPoint === 'lastThird');
+const isBoundToItsWindow = (task: Task) =>
+  task.anchorMode === 'fixed' || isTiedToItsMoment(task);
 
 function changesToTry(task: Task, outlook: Outlook, around: Surroundings) {
   const {now, almanac} = around;
@@ -115,6 +113,7 @@ function changesToTry(task: Task, outlook: Outlook, around: Surroundings) {
     isBoundToItsWindow(task) || (past && pinned)
       ? []
       : windows.slice(past ? 0 : 1);
+  const barsPrayer = item?.noTimeFor.length || item?.overlap?.kind === 'prayer';
 
   const tries: [Remedy['kind'], Change[]][] = [
     ['start', starts.map(start => timingAt(task, start, almanac))],
@@ -131,9 +130,7 @@ function changesToTry(task: Task, outlook: Outlook, around: Surroundings) {
     ['day', past ? [{date: nextDateAhead(task, around)}] : []],
     [
       'pray',
-      task.anchorMode === 'fixed' && item?.noTimeFor.length
-        ? [{canPrayDuring: true}]
-        : [],
+      isBoundToItsWindow(task) && barsPrayer ? [{canPrayDuring: true}] : [],
     ],
   ];
   return tries;

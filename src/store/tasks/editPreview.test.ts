@@ -333,3 +333,13 @@ describe('the forecast', () => {
     ]).toEqual([[], [noTime.prayer]]);
   });
 });
+
+test('iftar is offered a prayer during it, and no other window', async () => {
+  const app = await openPlanner({at: '2027-01-06T09:00Z'});
+  const {remedies} = await preview(app, {
+    anchorMode: 'offset',
+    anchorPrayer: 'maghrib',
+    offsetMin: 0,
+  });
+  expect(remedies().map(remedy => remedy.kind)).toEqual(['start', 'pray']);
+});

@@ -221,7 +221,8 @@ export const SPOKEN_TIMES: Family = {
           return null;
         }
         const shift =
-          {half: 30, halb: -30, viertel: -45}[fraction ?? ''] ?? (fraction ? -15 : 0);
+          {half: 30, halb: -30, viertel: -45}[fraction ?? ''] ??
+          (fraction ? -15 : 0);
         const time = full + shift + (past ? step : -step);
         const twelveHour = isTwelveHour(hour, mark);
         return fixedAt(twelveHour ? spoken(time, scene) : time, {

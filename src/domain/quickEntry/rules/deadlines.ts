@@ -13,7 +13,8 @@ const NAMED_TIME = oneOf(`noon midday midnight eod cob eop
   (?:the_)?end_of_(?:the_)?(?:day|play) close_of_(?:play|business) mitternacht`);
 
 /** "Divide by 4" and "look after 2" hold no hour. */
-const takesANumber = endsIn(re`\d+ divided? multipl(?:y|ied) look(?:ing)? up down
+const takesANumber =
+  endsIn(re`\d+ divided? multipl(?:y|ied) look(?:ing)? up down
   one two`);
 
 /** A task has a start and no deadline, so "by noon" and "till 11" are refused. */

@@ -42,7 +42,11 @@ export const REMINDERS: Family = {
   rules: [
     rule(`${REMIND_ME}( to| about)?`, ([link], {before}) =>
       before === ''
-        ? {kind: 'reminder', fields: {reminderMin: 0}, needs: link ? undefined : 'end'}
+        ? {
+            kind: 'reminder',
+            fields: {reminderMin: 0},
+            needs: link ? undefined : 'end',
+          }
         : null,
     ),
     // The rest of that request, in "remind me at 4 to move the car".
