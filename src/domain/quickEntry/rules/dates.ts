@@ -1,5 +1,5 @@
 import type {IsoDate} from '../../../model/basics';
-import {addDays, FRIDAY} from '../../time/dates';
+import {addDays, FRIDAY, weekdayOf} from '../../time/dates';
 import {beginsWith, oneOf, re, vocabulary} from '../patterns';
 import {AS_TEXT, type Family} from '../phrase';
 import {COUNT, toNumber} from './amounts';
@@ -47,6 +47,28 @@ const weekPeriod = (from: IsoDate, weeks: number): [IsoDate, IsoDate] => [
   inWeek(from, weeks, 'sunday'),
 ];
 
+/** The Monday of the next week with this ISO number that has not ended. */
+function mondayOfWeek(from: IsoDate, week: number): IsoDate | undefined {
+  const thisYear = Number(from.slice(0, 4));
+  for (const year of [thisYear - 1, thisYear, thisYear + 1]) {
+    // A week belongs to the year of its Thursday.
+    const thursday = inWeek(`${year}-01-04`, week - 1, 'thursday');
+    if (thursday.startsWith(String(year)) && addDays(thursday, 3) >= from) {
+      return addDays(thursday, -3);
+    }
+  }
+  return undefined;
+}
+
+function workdaysLater(from: IsoDate, count: number): IsoDate {
+  let date = from;
+  for (let left = count; left > 0;) {
+    date = addDays(date, 1);
+    left -= weekdayOf(date) % 6 === 0 ? 0 : 1;
+  }
+  return date;
+}
+
 /** "Sun", "do" and "so" are words, and "Mo" is a name. */
 function isShortWeekday(name: string, scene: DayScene): boolean {
   const {lead, typed, after, context} = scene;
@@ -64,8 +86,11 @@ function isShortWeekday(name: string, scene: DayScene): boolean {
 }
 
 export const NEAR_DAYS: Family = {
-  cue: /to[dmn]|\bt[md]|2[dmn]|this |day after|heut|morgen/,
+  cue: /to[dmn]|\bt[md]|2[dmn]|this |day after|heut|morgen|eo[bd]/,
   rules: [
+    dateRule('eo[bd]', (_, {lead, context}) =>
+      lead ? {date: context.today, isToday: true} : null,
+    ),
     dateRule(
       `(${RELATIVE_DAYS.any})(?: itself| noch)?`,
       ([word, dayPart], scene) => {
@@ -150,14 +175,37 @@ export const WEEKDAYS: Family = {
 };
 
 export const DAYS_AWAY: Family = {
-  cue: /\bin |week|wk|woche|month|monat|from (?:now|tod)|year|jahr|after next|bernae?chst/,
+  cue: /\bin |week|wk|woche|\bwe\b|kw|month|monat|from (?:now|tod)|year|jahr|after next|bernae?chst/,
   rules: [
     dateRule(
-      `(?:(${NEXT})|${COMING}|on the|at the|over the|am) (?:weekend|wochenende)`,
-      ([next], {from}) => {
-        const saturday = inWeek(from, next ? 1 : 0, 'saturday');
+      `(?:(${NEXT})|${COMING}|on the|at the|over the|am) (?:weekend|wochenende)|(?:am|(nae?chstes)|dieses) we`,
+      ([next, nextShort], {from}) => {
+        const saturday = inWeek(from, (next ?? nextShort) ? 1 : 0, 'saturday');
         return {date: saturday < from ? from : saturday};
       },
+    ),
+    dateRule(
+      re`(?:(${WEEKDAY})\.?,? )?(in )?(?:der )?(?:kw|kalenderwoche) ?(\d\d?)`,
+      ([name, within, week], {lead, from}) => {
+        // "Bericht KW 3" is about that week.
+        if (!(lead ?? name ?? within)) {
+          return null;
+        }
+        const monday = mondayOfWeek(from, Number(week));
+        if (!monday) {
+          return {date: undefined};
+        }
+        const date = name ? inWeek(monday, 0, name) : monday;
+        return name
+          ? {date: date < from ? undefined : date}
+          : {date: date < from ? from : date, period: weekPeriod(monday, 0)};
+      },
+    ),
+    dateRule(
+      `in (${COUNT}) (?:(?:werk|arbeits)tag(?:en)?|(?:working|business) days?)`,
+      ([count], {context}) => ({
+        date: workdaysLater(context.today, toNumber(count)),
+      }),
     ),
     dateRule(
       `${NEXT_WEEK}|(?:im )?${NEXT} (month|monat)`,

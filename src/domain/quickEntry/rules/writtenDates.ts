@@ -22,6 +22,7 @@ const precedesAClock = beginsWith(
   re`(?:at_|um_)\d+ \d+[:.]\d\d \d+_?(?:[ap]m|uhr)`,
 );
 const followsAClock = endsIn(re`\S*\d(?:[:.]\d\d|_?[ap]m|_?uhr)`);
+const DAY_LINK = re`-|to|bis(?: zum)?|and|und|u\.|[/+&]`;
 const YEARS_TO_A_LEAP_DAY = 8;
 
 const validDate = (month: string, day: number) =>
@@ -70,6 +71,19 @@ function namedMonth(from: IsoDate, name?: string) {
   return monthPeriod(addMonths(from.slice(0, 7), months));
 }
 
+/** "3 to 10 May" can only bound a series, and "3 and 4 May" is two dates. */
+function severalDays(
+  [first = '', link = '', last = '']: readonly (string | undefined)[],
+  from: IsoDate,
+  month?: number,
+): Day {
+  const end = nextDate(from, parseInt(last, 10), month);
+  const start = end && validDate(end.slice(0, 7), parseInt(first, 10));
+  return start && start < end && /^(?:-|to|bis)/.test(link)
+    ? {date: start, period: [start, end], alone: 'date'}
+    : {date: undefined};
+}
+
 export const MONTH_DATES: Family = {
   cue: /(?:\b|\d)(?:jae?n|feb|ma[eryi]|mrz|apr|ju[nl]|aug|sep|o[ck]t|nov|de[cz])/,
   rules: [
@@ -88,11 +102,11 @@ export const MONTH_DATES: Family = {
         writtenDate([day, month, year], from, Boolean(lead ?? suffix)),
     ),
     dateRule(
-      `(?:at )?(?:the )?(?:(end of|ende)|start of|beginning of|anfang) (${MONTH})`,
-      ([end, month], {from}) => ({
+      `(?:at )?(?:the )?(?:(end of|ende)|(mitte)|start of|beginning of|anfang) (${MONTH})`,
+      ([end, middle, month], {from}) => ({
         date: end
           ? namedMonth(from, month)[1]
-          : nextDate(from, 1, toMonth(month)),
+          : nextDate(from, middle ? 15 : 1, toMonth(month)),
       }),
     ),
     dateRule(`(?:in|im|during|throughout) (${MONTH})`, ([month], {from}) => {
@@ -100,14 +114,8 @@ export const MONTH_DATES: Family = {
       return {date: period[0], period, alone: 'text'};
     }),
     dateRule(
-      re`(?:the )?(${ORDINAL}) ?(-|to|bis(?: zum)?|and|und) ?(?:the )?(${ORDINAL})(?: of)? (${MONTH})`,
-      ([first = '', link = '', last = '', month], {from}) => {
-        const end = nextDate(from, parseInt(last, 10), toMonth(month));
-        const start = end && validDate(end.slice(0, 7), parseInt(first, 10));
-        return start && start < end && !link.endsWith('nd')
-          ? {date: start, period: [start, end], alone: 'date'}
-          : {date: undefined};
-      },
+      re`(?:the )?(${ORDINAL}) ?(${DAY_LINK}) ?(?:the )?(${ORDINAL})(?: of)? (${MONTH})`,
+      (groups, {from}) => severalDays(groups, from, toMonth(groups[3])),
     ),
   ],
 };
@@ -119,12 +127,19 @@ export const NUMERIC_DATES: Family = {
       date: nextDate(from, Number(day), Number(month), Number(year)),
     })),
     dateRule(
+      re`(\d{1,2})\. ?(${DAY_LINK}) ?(\d{1,2})\.(\d{1,2})\.`,
+      (groups, {from}) => severalDays(groups, from, Number(groups[3])),
+    ),
+    dateRule(
       re`${NAMED_DAY}(\d{1,2})\.(\d{1,2})(\.(\d{4}|\d\d)?)?(?! ?(?:uhr|[ap]m\b))`,
-      ([day = '', month = '', dot, year], {lead, from, context}) => {
+      ([day = '', month = '', dot, year], {lead, from, context, after}) => {
         // "1.5" is a number, "14.30" a time and "1.2.30" a version.
         const isDate =
           dot === undefined
-            ? /am$|zum|dem/.test(lead ?? '')
+            ? /am$|zum|dem/.test(lead ?? '') ||
+              (context.locale === 'de' &&
+                /^(?:0[1-9]|1[0-2])$/.test(month) &&
+                precedesAClock(after))
             : lead !== undefined ||
               year?.length === 4 ||
               (context.locale === 'de' &&
