@@ -21,7 +21,7 @@ export const workCalendar = {
       'Der Arbeitskalender ließ sich nicht aktualisieren. Stand der Termine: {{when}}.',
     why: 'Grund ansehen',
     read_one: '1 Termin gelesen',
-    read_other: '{{count}} Termine gelesen',
+    read_other: '{{count}} Termine gelesen, Wiederholungen mitgezählt',
     doubts_one: '1 Termin ließ sich nicht eindeutig lesen.',
     doubts_other: '{{count}} Termine ließen sich nicht eindeutig lesen.',
     remove: 'Kalender entfernen',

@@ -21,7 +21,7 @@ export const workCalendar = {
       'The work calendar could not be refreshed. Its events are from {{when}}.',
     why: 'See why',
     read_one: '1 event read',
-    read_other: '{{count}} events read',
+    read_other: '{{count}} events read, counting repeats',
     doubts_one: '1 event could not be read with certainty.',
     doubts_other: '{{count}} events could not be read with certainty.',
     remove: 'Remove the calendar',
