@@ -1,22 +1,15 @@
-import type {IsoDate, Locale} from '../../model/basics';
+import type {IsoDate} from '../../model/basics';
 import type {TaskDraft} from '../../model/editorState';
 import {TASK_LIMITS} from '../../model/task';
-import type {Almanac} from '../prayer/prayerDay';
 import {blankDraft} from '../tasks/draft';
 import {openEditor} from '../tasks/editorState';
-import {readEditor} from '../tasks/titleSyntax';
+import {readEditor, type ReadingContext} from '../tasks/titleSyntax';
 import {addDays} from '../time/dates';
 
 export interface PlannedLine {
   draft: TaskDraft;
   /** Whether the line leaves open when in the day it is to be done. */
   anyTime: boolean;
-}
-
-interface LineContext {
-  almanac: Almanac;
-  locale: Locale;
-  projects: {id: string; name: string}[];
 }
 
 /**
@@ -26,14 +19,13 @@ interface LineContext {
 export function draftOfLine(
   line: string,
   reviewDate: IsoDate,
-  context: LineContext,
+  context: Omit<ReadingContext, 'now'>,
 ): PlannedLine | null {
   const now = context.almanac(reviewDate).windows.maghrib.adhan;
   const typed = {...blankDraft(addDays(reviewDate, 1), 'fajr'), title: line};
   const {draft, parts} = readEditor(openEditor('', true, typed), {
     ...context,
     now,
-    appointmentReminderMin: null,
   });
   const anyTime = !parts.some(
     ({fields}) => fields.anchorMode ?? fields.anchorPrayer,

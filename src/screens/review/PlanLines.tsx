@@ -24,7 +24,9 @@ const MOST_LINES = 12;
 export function PlanLines({date, plan, context}: PlanLinesProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const locale = useAppSelector(state => state.settings.locale);
+  const {locale, appointmentReminderMin} = useAppSelector(
+    state => state.settings,
+  );
   const projects = useProjects().projects.filter(project => !project.archived);
   const rows = useRowsAround(date).data;
   const [added, setAdded] = useState<readonly string[]>([]);
@@ -46,6 +48,7 @@ export function PlanLines({date, plan, context}: PlanLinesProps) {
       const read = draftOfLine(line, date, {
         almanac: context.almanac,
         locale,
+        appointmentReminderMin,
         projects,
       });
       const isTask =
