@@ -1,5 +1,8 @@
 import type {PrayerWindow} from '../domain/prayer/prayerDay';
 import {useTranslation} from '../i18n/useTranslation';
+import type {IsoDate, Prayer} from '../model/basics';
+import {useAppSelector} from '../queries/useStore';
+import {selectAlmanac} from '../store/selectors';
 
 /** Names a day's prayer: Friday's Dhuhr is Jumu'ah. */
 export function usePrayerName() {
@@ -9,4 +12,12 @@ export function usePrayerName() {
     isJumuah,
   }: Pick<PrayerWindow, 'prayer' | 'isJumuah'>): string =>
     isJumuah ? t('jumuah') : t(`prayer.${prayer}`);
+}
+
+/** The same, for a caller that has a date and no window. */
+export function usePrayerNameOn() {
+  const prayerName = usePrayerName();
+  const almanac = useAppSelector(selectAlmanac);
+  return (date: IsoDate, prayer: Prayer) =>
+    prayerName(almanac?.(date).windows[prayer] ?? {prayer, isJumuah: false});
 }

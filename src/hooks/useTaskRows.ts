@@ -3,18 +3,16 @@ import type {TaskView} from '../domain/series/recurrence';
 import {useTranslation} from '../i18n/useTranslation';
 import type {Prayer} from '../model/basics';
 import {useProjects} from '../queries/projects';
-import {useAppDispatch, useAppSelector, useFormat} from '../queries/useStore';
-import {selectAlmanac} from '../store/selectors';
+import {useAppDispatch, useFormat} from '../queries/useStore';
 import {tickTask, untickTask} from '../store/tasks/status';
 import {useAppNavigation} from './useAppNavigation';
-import {usePrayerName} from './usePrayerName';
+import {usePrayerNameOn} from './usePrayerName';
 
 /** Words for what a placed item runs into, the gravest first. */
 export function useClashWords() {
   const {t} = useTranslation();
   const format = useFormat();
-  const prayerName = usePrayerName();
-  const almanac = useAppSelector(selectAlmanac);
+  const nameOn = usePrayerNameOn();
 
   return ({
     date,
@@ -24,8 +22,7 @@ export function useClashWords() {
     overrunMin,
     overlap,
   }: PlacedItem): string[] => {
-    const name = (prayer: Prayer) =>
-      prayerName(almanac?.(date).windows[prayer] ?? {prayer, isJumuah: false});
+    const name = (prayer: Prayer) => nameOn(date, prayer);
     function names(prayers: Prayer[]) {
       const all = prayers.map(name);
       const last = all.pop();

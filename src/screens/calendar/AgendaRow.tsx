@@ -6,7 +6,7 @@ import type {
   PrayerLine,
 } from '../../domain/calendar/calendarDays';
 import type {TaskView} from '../../domain/series/recurrence';
-import {usePrayerName} from '../../hooks/usePrayerName';
+import {usePrayerName, usePrayerNameOn} from '../../hooks/usePrayerName';
 import {useClashWords, useTaskRows} from '../../hooks/useTaskRows';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
@@ -83,6 +83,7 @@ export function AgendaRow({entry}: {entry: AgendaEntry}) {
   const format = useFormat();
   const taskRow = useTaskRows();
   const clashWords = useClashWords();
+  const nameOn = usePrayerNameOn();
   if (entry.type === 'prayer') {
     return <PrayerRow line={entry.line} timeZone={entry.timeZone} />;
   }
@@ -93,7 +94,7 @@ export function AgendaRow({entry}: {entry: AgendaEntry}) {
     const {view} = entry;
     return (
       <PlanRow
-        {...taskRow(view, t(`prayer.${view.task.anchorPrayer}`))}
+        {...taskRow(view, nameOn(view.task.date, view.task.anchorPrayer))}
         warning={t('today.noRoom')}
       />
     );

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/tasks/remedies';
 import {addDays} from '../../../domain/time/dates';
 import {useDayName} from '../../../hooks/useDayName';
+import {usePrayerNameOn} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
 import {useFormat} from '../../../queries/useStore';
@@ -29,6 +30,7 @@ export function Remedies({
   const {t} = useTranslation();
   const format = useFormat();
   const dayName = useDayName();
+  const nameOn = usePrayerNameOn();
   const remedies =
     task.status === 'done' || fits(outlook)
       ? []
@@ -42,7 +44,7 @@ export function Remedies({
       {
         time: format.time(item.start, around.almanac(item.date).timeZone),
         duration: format.duration(change.durationMin ?? 0),
-        prayer: t(`prayer.${item.prayer}`),
+        prayer: nameOn(item.date, item.prayer),
         day: dayName(date),
       },
     );

@@ -8,6 +8,7 @@ import {
   pointsOf,
   steppedBy,
 } from '../../../domain/tasks/timing';
+import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {TASK_LIMITS} from '../../../model/task';
 import {useFormat} from '../../../queries/useStore';
@@ -30,7 +31,7 @@ export function TimeAndDuration({form, placing, almanac}: WhenProps) {
   const {anchorMode, anchorPrayer, anchorPoint, fixedTime, date, later} =
     placing;
   const day = almanac(date);
-  const prayer = t(`prayer.${anchorPrayer}`);
+  const prayer = usePrayerName()(day.windows[anchorPrayer]);
   const moment = t(`when.moments.${anchorPoint}`, {prayer});
   const side = anchorMode === 'before' ? 'before' : 'offset';
   const column = {

@@ -8,6 +8,7 @@ import {itemsOf} from '../../../domain/schedule/layOutDay';
 import {recursNextDay} from '../../../domain/schedule/replan';
 import {addDays} from '../../../domain/time/dates';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
 import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
@@ -34,6 +35,7 @@ export function TaskOptions({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const openPart = useOpenPart();
+  const prayerName = usePrayerName();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const task = input.tasks.find(view => view.task.id === taskId)?.task;
@@ -86,7 +88,9 @@ export function TaskOptions({
           {blocked &&
             option(
               'mosque',
-              t('today.findTimeFor', {prayer: t(`prayer.${blocked}`)}),
+              t('today.findTimeFor', {
+                prayer: prayerName(day.windows[blocked]),
+              }),
               () =>
                 openPart({
                   type: 'sheet',
