@@ -96,6 +96,11 @@ export const taskSchema = z.object({
    * devices' rules for the same days are merged by it.
    */
   editedAt: z.record(z.string().max(250), instantSchema).nullable(),
+  /**
+   * The timing that the user gave it, while a replan has it somewhere else. It
+   * holds again when the task goes to another day.
+   */
+  ownTiming: timingSchema.omit({date: true, durationMin: true}).nullable(),
   ...placementSchema.shape,
 });
 export type Task = z.infer<typeof taskSchema>;
@@ -135,6 +140,7 @@ export const TASK_KINDS = {
           reminderMin: null,
           doneAt: null,
           editedAt: null,
+          ownTiming: null,
         },
         converts: ({repeat, date}) => ({
           repeat: repeatOfVersion1(repeat, date),

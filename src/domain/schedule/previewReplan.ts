@@ -3,7 +3,7 @@ import type {Task} from '../../model/task';
 import type {TaskView} from '../series/recurrence';
 import type {DayLayout, LayoutInput} from './dayLayout';
 import {itemsOf} from './layOutDay';
-import {fitIntoDay, recursNextDay, tasksBehind} from './replan';
+import {fitIntoDay, isToDo, recursNextDay, tasksBehind} from './replan';
 
 interface ReplanChoice {
   input: LayoutInput;
@@ -34,7 +34,11 @@ export function previewReplan(choice: ReplanChoice): ReplanStep[] {
   const {input, layout, now, carried, later, lockedIds, chosenFirst, flipped} =
     choice;
   const lists = {behind: tasksBehind(layout, now), carried, later};
-  const preset = new Set(lists[chosenFirst].map(view => view.task.id));
+  const preset = new Set(
+    lists[chosenFirst]
+      .filter(({task}) => isToDo(task))
+      .map(({task}) => task.id),
+  );
   const all = [lists[chosenFirst], ...Object.values(lists)].flat();
   const views = [
     ...new Map(all.map(view => [view.task.id, view])).values(),

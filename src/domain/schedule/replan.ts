@@ -5,8 +5,10 @@ import {
   type Prayer,
 } from '../../model/basics';
 import type {Task} from '../../model/task';
+import {pick} from '../fields';
 import type {PrayerWindow} from '../prayer/prayerDay';
 import type {TaskView} from '../series/recurrence';
+import {PARTS} from '../series/rules';
 import {MINUTE, addDays} from '../time/dates';
 import type {DayLayout, LayoutInput, PlacedItem, PlacedTask} from './dayLayout';
 import {itemsOf, layOutDay, noRoomOf} from './layOutDay';
@@ -15,12 +17,15 @@ import {gapsWithout, spanFrom} from './spans';
 import {byPriorityThenAge} from './taskOrder';
 import {fittingStart, gapsFrom} from './windowTasks';
 
+/** Appointments are moved one by one, never with "all". */
+export const isToDo = (task: Task) => task.anchorMode !== 'fixed';
+
 /** An open to-do whose time has passed. An appointment is never overdue. */
 export const isOverdue = (item: PlacedItem, now: Instant): item is PlacedTask =>
   item.kind === 'task' &&
   item.end <= now &&
   item.view.task.status === 'open' &&
-  item.view.task.anchorMode !== 'fixed';
+  isToDo(item.view.task);
 
 /** The day's open tasks that are overdue or have no room. */
 export const tasksBehind = (layout: DayLayout, now: Instant): TaskView[] => [
@@ -30,7 +35,7 @@ export const tasksBehind = (layout: DayLayout, now: Instant): TaskView[] => [
   ...noRoomOf(layout).filter(view => view.task.status === 'open'),
 ];
 
-/** The task in a window, behind those that were in it at `joinedAt`. */
+/** The task in a window for that day, behind those that were in it at `joinedAt`. */
 export function intoWindow(
   task: Task,
   {date, prayer}: PrayerWindow,
@@ -43,6 +48,7 @@ export function intoWindow(
     anchorMode: 'window',
     anchorPrayer: prayer,
     fixedTime: null,
+    ownTiming: task.ownTiming ?? pick(task, PARTS.when),
     notBefore: joinedAt,
     carriesOver: task.carriesOver || task.date !== date,
   };
@@ -80,8 +86,8 @@ export function fitIntoDay(
 
   return [...views].sort(byPriorityThenAge).map(view => {
     const {task} = view;
-    const own =
-      !task.later && task.date !== day.date ? [task.anchorPrayer] : [];
+    const {anchorPrayer} = task.ownTiming ?? task;
+    const own = !task.later && task.date !== day.date ? [anchorPrayer] : [];
     for (const prayer of only ?? [...own, ...PRAYERS]) {
       const start = fittingStart(
         gaps[prayer],

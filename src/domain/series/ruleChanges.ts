@@ -27,6 +27,7 @@ export function ruleOf({task, checklist}: Content, placing: Placing): RuleView {
       completedBy: null,
       doneAt: null,
       occurrenceDate: null,
+      ownTiming: null,
       carriesOver: false,
     },
     checklist: checklist.map((item, order) => ({

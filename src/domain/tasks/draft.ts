@@ -132,6 +132,7 @@ export function newTask(
     occurrenceDate: null,
     untilDate: null,
     editedAt: null,
+    ownTiming: null,
   };
 }
 
@@ -166,6 +167,7 @@ export function applyDraft(
     ...(before ?? newTask(original.id, fields, original.createdAt)),
     ...fields,
     anchorPrayer: window.prayer,
+    ownTiming: null,
     notBefore: draft.anchorMode === 'window' && running ? now : null,
     carriesOver: !before || before.carriesOver || before.date !== draft.date,
   };

@@ -6,7 +6,7 @@ import {PlanRow} from '../../components/lists/PlanRow';
 import {layOutDay} from '../../domain/schedule/layOutDay';
 import {leftoversOf} from '../../domain/schedule/leftovers';
 import {layoutInput, type PlanContext} from '../../domain/schedule/planDays';
-import {recursNextDay} from '../../domain/schedule/replan';
+import {isToDo, recursNextDay} from '../../domain/schedule/replan';
 import {useTaskRows} from '../../hooks/useTaskRows';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {IsoDate} from '../../model/basics';
@@ -45,7 +45,7 @@ export function Leftovers({date, context}: LeftoversProps) {
     .map(({view}) => view.task)
     .filter(task => !recursNextDay(input, task));
   // An appointment that is not ticked has most likely taken place.
-  const toDos = movable.filter(task => task.anchorMode !== 'fixed');
+  const toDos = movable.filter(isToDo);
   const move = (ids: string[]) => dispatch(moveToTomorrow(ids));
 
   return open.length === 0 ? null : (

@@ -13,6 +13,7 @@ import {patch, type Change} from '../../model/change';
 import type {Task} from '../../model/task';
 import type {Reader} from '../../services/db/engine/reader';
 import {findTask} from '../../services/db/queries/dayQueries';
+import {prayerName} from '../background/slotWords';
 import {holdLivedTime} from '../day/holdLivedTime';
 import type {AppState, AppThunk} from '../index';
 import {selectAccess, selectFormat, selectToday} from '../selectors';
@@ -59,9 +60,9 @@ function movedWords(state: AppState, moves: readonly Move[]): string {
   if (only.after.later) {
     return i18n.t('task.movedToLater');
   }
-  const {prayer} = homeWindow(only.after, editContext(state).almanac);
+  const window = homeWindow(only.after, editContext(state).almanac);
   const day = selectFormat(state).date(only.after.date);
-  return i18n.t('task.moved', {when: `${day}, ${i18n.t(`prayer.${prayer}`)}`});
+  return i18n.t('task.moved', {when: `${day}, ${prayerName(window)}`});
 }
 
 /** Moves tasks as `decide` says, in one write with one undo. */
@@ -98,14 +99,17 @@ export const writeMoves =
       }),
     );
 
-export const moveOf = (
+/** A task that leaves its day gets back the timing that a replan took from it. */
+export function moveOf(
   view: TaskView,
   to: Partial<TaskFields>,
   state: AppState,
-): Move => ({
-  view,
-  after: applyDraft(view.task, {...view.task, ...to}, editContext(state)),
-});
+): Move {
+  const {task} = view;
+  const leaves = to.later || (to.date ?? task.date) !== task.date;
+  const fields = {...task, ...(leaves && task.ownTiming), ...to};
+  return {view, after: applyDraft(task, fields, editContext(state))};
+}
 
 export const moveTasks = (
   ids: readonly string[],

@@ -15,7 +15,7 @@ import {selectNow, selectToday} from '../selectors';
 import {openPlanner} from '../testing/openPlanner';
 import {startTimer} from '../tracking/entries';
 import {write} from '../write';
-import {moveToLater, moveToTomorrow} from './move';
+import {moveTask, moveToLater, moveToTomorrow} from './move';
 import {allowPrayingDuring} from './prayDuring';
 import {
   doNow,
@@ -91,6 +91,89 @@ test('what has no room goes to tomorrow, unless its series comes again then', as
     'Taxes 12:29',
     'Walk 14:08',
   ]);
+});
+
+describe('a replan holds for its day only', () => {
+  async function replannedAtNight(draft) {
+    const planner = await openPlanner(MORNING);
+    const id = await planner.addTask({title: 'Bank', ...draft});
+    for (const time of ['16:30', '21:00']) {
+      planner.resumeAt(`2027-01-06T${time}+01:00`);
+      await planner.dispatch(replan(await behind(planner)));
+    }
+    expect(toastOf(planner).text).toBe('Bank: today at 21:00');
+    return {planner, id};
+  }
+
+  test('tomorrow the task has its own timing again, and undo takes that back', async () => {
+    const {planner, id} = await replannedAtNight({
+      anchorMode: 'before',
+      offsetMin: 60,
+    });
+    await planner.dispatch(moveToTomorrow([id]));
+    expect(await starts(planner, '2027-01-07')).toEqual(['Bank 11:14']);
+    await undo(planner);
+    expect(await starts(planner)).toEqual(['Bank 21:00']);
+    await planner.dispatch(moveToLater([id]));
+    await planner.dispatch(moveToTomorrow([id]));
+    expect(await starts(planner, '2027-01-07')).toEqual(['Bank 11:14']);
+  });
+
+  test('carried over, it is fitted after its own prayer', async () => {
+    const {planner, id} = await replannedAtNight({});
+    planner.resumeAt('2027-01-07T07:00+01:00');
+    await planner.dispatch(replanForToday(id));
+    expect(await starts(planner)).toEqual(['Bank 12:29']);
+  });
+
+  test('a prayer that the user chooses afterwards is kept', async () => {
+    const planner = await openPlanner(MORNING);
+    const id = await planner.addTask({title: 'Bank'});
+    await planner.dispatch(doNow(id));
+    await planner.dispatch(moveTask(id, {anchorPrayer: 'asr'}));
+    await planner.dispatch(moveToTomorrow([id]));
+    expect(await starts(planner, '2027-01-07')).toEqual(['Bank 14:08']);
+  });
+
+  test('so is one chosen for a series from this day on', async () => {
+    const planner = await openPlanner(MORNING);
+    const repeat = weeklyOn(3);
+    const id = `${await planner.addTask({title: 'Bank', repeat})}@2027-01-06`;
+    await planner.dispatch(doNow(id));
+    await planner.editTask(id, {anchorPrayer: 'asr'}, 'following', repeat);
+    await planner.dispatch(moveToTomorrow([id]));
+    expect(await starts(planner, '2027-01-07')).toEqual(['Bank 14:08']);
+  });
+});
+
+test('a move to a Friday’s Dhuhr names Jumu’ah', async () => {
+  const planner = await openPlanner(MORNING);
+  const id = await planner.addTask({title: 'Bank'});
+  await planner.dispatch(moveTask(id, {date: '2027-01-08'}));
+  expect(toastOf(planner).text).toMatch(/Jumu’ah$/);
+});
+
+test('fitting all that is carried over leaves the appointments out', async () => {
+  const planner = await openPlanner(MORNING);
+  await planner.addTask({title: 'Bank'});
+  await planner.addTask(appointment('Dentist', '09:00', 60));
+  planner.resumeAt('2027-01-07T07:00+01:00');
+  const state = planner.store.getState();
+  const inputOn = await planner.read(read =>
+    loadInputs(read, state, '2027-01-07'),
+  );
+  const steps = previewReplan({
+    ...(await backlog(planner)),
+    input: inputOn('2027-01-07'),
+    layout: await planner.layoutOf(),
+    now: selectNow(state),
+    chosenFirst: 'carried',
+    flipped: [],
+    lockedIds: new Set(),
+  });
+  expect(
+    Object.fromEntries(steps.map(({task, chosen}) => [task.title, chosen])),
+  ).toEqual({Bank: true, Dentist: false});
 });
 
 test('a replan does what its preview shows, and moves nothing else', async () => {

@@ -5,6 +5,7 @@ import {
   fitIntoDay,
   intoWindow,
   recursNextDay,
+  type Fitting,
 } from '../../domain/schedule/replan';
 import {addDays, dateRange} from '../../domain/time/dates';
 import {i18n} from '../../i18n';
@@ -34,12 +35,22 @@ export async function loadInputs(
   return (date: IsoDate) => layoutInput(rows, date, context);
 }
 
+const plannedWords = (
+  state: AppState,
+  {task, start}: NonNullable<Fitting['fitted']>,
+) =>
+  i18n.t('replan.plannedFor', {
+    title: task.title,
+    time: selectFormat(state).time(start),
+  });
+
 /** Fits tasks into the rest of today. What has no room goes to tomorrow. */
 export const replan = (ids: readonly string[]) =>
   writeMoves(ids, async (views, state, read) => {
     const {today, now} = editContext(state);
     const input = (await loadInputs(read, state, today))(today);
-    const moves = fitIntoDay(input, now, views).flatMap(({view, fitted}) => {
+    const fittings = fitIntoDay(input, now, views);
+    const moves = fittings.flatMap(({view, fitted}) => {
       if (fitted) {
         return [{view, after: fitted.task}];
       }
@@ -47,7 +58,8 @@ export const replan = (ids: readonly string[]) =>
         ? []
         : [moveOf(view, toTomorrow(state), state)];
     });
-    return {moves};
+    const only = fittings.length === 1 ? fittings[0]?.fitted : null;
+    return {moves, text: only ? plannedWords(state, only) : undefined};
   });
 
 /** Fits one task into the rest of today, or says that there is no room. */
@@ -62,12 +74,11 @@ export const replanForToday = (id: string) =>
     if (!fitting?.fitted) {
       return {moves: [], text: fitting && i18n.t('replan.noRoomToday')};
     }
-    const {task, start} = fitting.fitted;
-    const text = i18n.t('replan.plannedFor', {
-      title: task.title,
-      time: selectFormat(state).time(start),
-    });
-    return {moves: [{view: fitting.view, after: task}], text};
+    const {view, fitted} = fitting;
+    return {
+      moves: [{view, after: fitted.task}],
+      text: plannedWords(state, fitted),
+    };
   });
 
 /** Starts a task this minute. Those that have not begun make way. */

@@ -8,6 +8,7 @@ import {List} from '../../../components/lists/List';
 import {PlanRow} from '../../../components/lists/PlanRow';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
 import {Sheet} from '../../../components/sheets/Sheet';
+import {isToDo} from '../../../domain/schedule/replan';
 import type {TaskView} from '../../../domain/series/recurrence';
 import {useCompact} from '../../../hooks/useCompact';
 import {useDayName} from '../../../hooks/useDayName';
@@ -43,9 +44,10 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
   const backlog = useBacklog();
   const [optionsFor, setOptionsFor] = useState<Task | null>(null);
   const views = backlog[list];
-  const openIds = views
-    .filter(({task}) => task.status === 'open')
-    .map(({task}) => task.id);
+  const open = views
+    .map(({task}) => task)
+    .filter(task => task.status === 'open');
+  const toDoIds = open.filter(isToDo).map(task => task.id);
 
   function renderTask(view: TaskView) {
     const {task} = view;
@@ -82,13 +84,13 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
         label={label}
         onPress={() => {
           onClose();
-          dispatch(move(openIds));
+          dispatch(move(toDoIds));
         }}
       />
     </View>
   );
 
-  const footer = openIds.length > 0 && (
+  const footer = toDoIds.length > 0 && (
     <>
       <Button
         label={t('backlog.fitAll')}
@@ -115,9 +117,7 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
     <Sheet
       title={t(`backlog.${list}`)}
       subtitle={
-        openIds.length > 0
-          ? t('backlog.open', {count: openIds.length})
-          : undefined
+        open.length > 0 ? t('backlog.open', {count: open.length}) : undefined
       }
       scrolls={false}
       footer={footer}
