@@ -5,6 +5,7 @@ import {occurrenceId} from '../../domain/series/recurrence';
 import {NO_FILTER} from '../../domain/search/filter';
 import {DAILY, weeklyOn} from '../../model/repeat';
 import {PRIORITIES} from '../../model/task';
+import {createReader} from '../../services/db/engine/reader';
 import {loadCarried} from '../../services/db/queries/backlogQueries';
 import {findTask} from '../../services/db/queries/dayQueries';
 import {DRIVERS} from '../../services/db/drivers/testing/drivers';
@@ -149,6 +150,32 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
     expect(await titles('bags')).toEqual(['Shopping']);
     await dispatch(removeTask(id, 'one'));
     expect(await titles('')).toEqual([]);
+  });
+
+  it('reads a page with its checklists in one call, as they are stored', async () => {
+    const {addTask, page, read, db} = await open();
+    const id = await addTask({
+      title: '100% "dates" %s',
+      notes: 'Two\nlines',
+      reminderMin: 0,
+      checklist: [
+        {id: 'z', text: 'First', done: true},
+        {id: 'a', text: 'Second', done: false},
+      ],
+    });
+    const {task, checklist} = await read(from => findTask(from, id));
+    const projectIds = Array.from({length: 600}, (_, at) => `project${at}`);
+    expect((await page('dates', {projectIds})).views).toEqual([]);
+
+    const query = jest.fn(db.query);
+    const {views} = await searchTasks(createReader({...db, query}), {
+      text: 'dates',
+      filter: {...NO_FILTER, priorities: [...PRIORITIES]},
+      today: task.date,
+      limit: 20,
+    });
+    expect(views).toEqual([{task, checklist, stored: true}]);
+    expect(query).toHaveBeenCalledTimes(1);
   });
 
   it('pages open tasks soonest first, then the latest finished', async () => {

@@ -66,22 +66,26 @@ function describe(kind: Kind) {
   const flags = ofType('boolean');
   const nested = ofType('array', 'object', 'record', 'union');
   const numbers = ofType('boolean', 'number', 'literal');
+  const nullable = fields.filter(name => shape[name] instanceof z.ZodNullable);
   const derived = kind === 'task' ? ['titleKey'] : [];
   const written = [...fields, ...Object.keys(BOOKKEEPING), ...derived];
   return {
     fields,
     flags,
     nested,
+    numbers,
+    texts: ofType('string'),
+    nullable,
     declared: [...fields, ...derived].map(name => {
       const type = numbers.includes(name) ? 'INTEGER' : 'TEXT';
-      return `"${name}" ${type}${shape[name] instanceof z.ZodNullable ? '' : ' NOT NULL'}`;
+      return `"${name}" ${type}${nullable.includes(name) ? '' : ' NOT NULL'}`;
     }),
     written: written.map(name => `"${name}"`),
     selected: fields.map(name => `${kind}."${name}" AS "${name}"`).join(','),
   };
 }
 
-const TABLES = perKind(describe);
+export const TABLES = perKind(describe);
 
 /** `seq` is a rowid that survives VACUUM. `dirty` is null once all is sent. */
 export function createTable(kind: Kind, table: string = kind) {

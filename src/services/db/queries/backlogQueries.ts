@@ -7,6 +7,7 @@ import {occurrenceId} from '../../../domain/series/recurrence';
 import {addDays, dateRange} from '../../../domain/time/dates';
 import type {Instant, IsoDate} from '../../../model/basics';
 import type {Row} from '../../../model/entities';
+import {PACKED} from '../engine/packedQuery';
 import type {Reader} from '../engine/reader';
 import {RULES, withChecklists} from './dayQueries';
 
@@ -78,11 +79,11 @@ export async function loadCarried(
       ${where} ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit})`,
   );
   const tasks = await Promise.all([
-    read.select(
-      'task',
-      `WHERE seq IN (${firsts.join(' UNION ALL ')})`,
+    read.query(
+      `SELECT ${PACKED.task.pack} AS pack FROM task
+        WHERE seq IN (${firsts.join(' UNION ALL ')})`,
       lists.flatMap(([, params]) => params),
-    ),
+    ).then(rows => rows.flatMap(({pack}) => PACKED.task.unpack(pack))),
     ...dates.map(date => loadMissed(read, date, hijriShift)),
   ]);
   return {task: once(tasks.flat()), checklistItem: []};

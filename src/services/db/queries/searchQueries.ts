@@ -2,6 +2,7 @@ import {
   checklistsByTask,
   isRule,
   occurrenceOf,
+  storedView,
   type TaskView,
 } from '../../../domain/series/recurrence';
 import type {TaskFilter} from '../../../domain/search/filter';
@@ -9,8 +10,9 @@ import {arrangeResults, standInDate} from '../../../domain/search/results';
 import {insideQuery} from '../../../domain/search/insideWords';
 import {matchOf, prefixTerms} from '../../../domain/search/terms';
 import type {IsoDate} from '../../../model/basics';
-import type {Priority, Task, TaskStatus} from '../../../model/task';
-import {inChunks, MAX_PARAMS, placeholders} from '../engine/database';
+import type {Priority, TaskStatus} from '../../../model/task';
+import {inChunks, type SqlRow, type Statement} from '../engine/database';
+import {PACKED, joined} from '../engine/packedQuery';
 import type {Reader} from '../engine/reader';
 import {FIRST_OPEN_KEY, SEQ_SPAN} from '../engine/searchIndex';
 
@@ -47,46 +49,53 @@ interface Query {
 }
 
 /**
- * The first matches in one project, or any, and of one priority, or any. A
- * project's tag is not unique, so the task's row decides.
+ * The keys of the first matches in one project, or any, and of one priority, or
+ * any. A project's tag is not unique, so the task's row decides.
  */
-function readKeys(
-  read: Reader,
+function selectKeys(
   {filter, limit}: SearchRequest,
   {table, conditions, params}: Query,
   terms: string[],
   projectId: string | undefined,
   priority: Priority | undefined,
-) {
+): Required<Statement> {
   const all = [
     ...conditions,
     ...(projectId === undefined ? [] : ['projectId = ?']),
   ];
-  return read.query(
-    `SELECT ${table}.rowid AS searchKey FROM ${table}
+  return [
+    `SELECT * FROM (SELECT ${table}.rowid AS searchKey FROM ${table}
       ${all.length > 0 ? `CROSS JOIN task ON seq = ${table}.rowid % ${SEQ_SPAN}` : ''}
       WHERE ${table} MATCH ? ${inStatus(table, filter.status)}
       ${all.map(condition => `AND ${condition}`).join(' ')}
-      ORDER BY ${table}.rowid DESC LIMIT ${limit + 1}`,
+      ORDER BY ${table}.rowid DESC LIMIT ${limit + 1})`,
     [
       matchOf(terms, projectId, priority),
       ...params,
       ...(projectId === undefined ? [] : [projectId]),
     ],
+  ];
+}
+
+const {task: TASK, checklistItem: ITEM} = PACKED;
+const CHECKLIST = `(SELECT ${joined(ITEM.pack)} FROM checklistItem
+  WHERE taskId = task.id AND checklistItem.deleted = 0)`;
+
+/** One call that gives the best of these keys with their tasks and checklists. */
+function readHits(read: Reader, keys: Required<Statement>[], limit: number) {
+  const lists = keys.map(([sql]) => sql).join(' UNION ');
+  return read.query(
+    `SELECT searchKey, ${TASK.pack} AS task, ${CHECKLIST} AS checklist
+      FROM (${lists} ${keys.length > 1 ? `ORDER BY 1 DESC LIMIT ${limit}` : ''})
+      CROSS JOIN task ON seq = searchKey % ${SEQ_SPAN}`,
+    keys.flatMap(([, params]) => params),
   );
 }
 
-/** The tasks with these `seq`s, in that order. */
-async function readTasks(read: Reader, seqs: number[]) {
-  const bySeq = new Map<unknown, Task>();
-  for (const chunk of inChunks(seqs, MAX_PARAMS)) {
-    const sorted = chunk.sort((a, b) => a - b);
-    const clause = `WHERE seq IN (${placeholders(chunk.length)}) ORDER BY seq`;
-    const tasks = await read.select('task', clause, sorted);
-    tasks.forEach((task, at) => bySeq.set(sorted[at], task));
-  }
-  return seqs.flatMap(seq => bySeq.get(seq) ?? []);
-}
+const viewsOf = (hit: SqlRow): TaskView[] =>
+  TASK.unpack(hit.task).map(task =>
+    storedView(task, checklistsByTask(ITEM.unpack(hit.checklist))),
+  );
 
 /** A rule cannot be ticked or opened, so one of its occurrences stands in. */
 async function standIn(
@@ -109,6 +118,9 @@ async function standIn(
   return date ? [occurrenceOf(rule, checklist, date)] : [];
 }
 
+/** Keeps a call well under SQLite's 500 parts of a UNION and 999 parameters. */
+const PARAMS_A_CALL = 200;
+
 const orAny = <T>(choices: readonly T[]) =>
   choices.length > 0 ? [...new Set(choices)] : [undefined];
 
@@ -118,40 +130,30 @@ async function readPage(
   query: Query,
 ): Promise<SearchPage> {
   const {filter, today, limit} = request;
-  const lists = await Promise.all(
-    orAny(filter.projectIds).flatMap(projectId =>
-      orAny(filter.priorities).flatMap(priority =>
-        query.anyOf.map(terms =>
-          readKeys(read, request, query, terms, projectId, priority),
-        ),
+  const keys = orAny(filter.projectIds).flatMap(projectId =>
+    orAny(filter.priorities).flatMap(priority =>
+      query.anyOf.map(terms =>
+        selectKeys(request, query, terms, projectId, priority),
       ),
     ),
   );
-  const keys = [
-    ...new Set(lists.flat().map(row => Number(row.searchKey))),
-  ].sort((a, b) => b - a);
-  const tasks = await readTasks(
-    read,
-    keys.slice(0, limit).map(key => key % SEQ_SPAN),
+  const listsACall = Math.ceil(PARAMS_A_CALL / (query.params.length + 2));
+  const found = await Promise.all(
+    inChunks(keys, listsACall).map(some => readHits(read, some, limit + 1)),
   );
-  const items = await read.selectIn(
-    'checklistItem',
-    'taskId',
-    tasks.map(task => task.id),
-  );
-  const checklists = checklistsByTask(items);
-  const viewOf = (task: Task): TaskView => ({
-    task,
-    checklist: checklists.get(task.id) ?? [],
-    stored: true,
-  });
+  const hits = [
+    ...new Map(found.flat().map(hit => [hit.searchKey, hit])).values(),
+  ].sort((a, b) => Number(b.searchKey) - Number(a.searchKey));
+  const views = hits.slice(0, limit).flatMap(viewsOf);
   const standIns = await Promise.all(
-    tasks.filter(isRule).map(rule => standIn(read, viewOf(rule), request)),
+    views
+      .filter(view => isRule(view.task))
+      .map(rule => standIn(read, rule, request)),
   );
-  const views = tasks.filter(task => !isRule(task)).map(viewOf);
+  const stored = views.filter(view => !isRule(view.task));
   return {
-    views: arrangeResults([...views, ...standIns.flat()], today),
-    more: keys.length > limit,
+    views: arrangeResults([...stored, ...standIns.flat()], today),
+    more: hits.length > limit,
   };
 }
 
