@@ -98,13 +98,15 @@ const states = Object.entries(regions.states).flatMap(([country, table]) =>
   ]),
 );
 
+const asAscii = list =>
+  list.join('\n').replace(/[^\n -~]+|%/g, encodeURIComponent);
 const write = (name, data) =>
   writeFileSync(`src/${name}.json`, `${JSON.stringify(data)}\n`);
 write('assets/cities', {
   zones,
   regions: Object.fromEntries([...countries, ...states]),
-  lines: lines.join('\n'),
-  keys: keys.join('\n'),
+  lines: asAscii(lines),
+  keys: asAscii(keys),
 });
 write(
   'i18n/cityLabels',

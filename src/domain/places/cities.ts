@@ -3,7 +3,10 @@ import type {Place} from '../../model/settings';
 import {foldText} from '../fold';
 import {distanceKm, type Point} from './distance';
 
-/** Built by scripts/build-cities.js. Cities are in order of size. */
+/**
+ * Built by scripts/build-cities.js. Cities are in order of size. `lines` and
+ * `keys` are percent-encoded, as Hermes stores all but ASCII texts at twice the size.
+ */
 export interface CityData {
   zones: string[];
   /** By "DE" or "US.NJ": a state's name, or a country's in English and German. Other forms follow. */
@@ -49,8 +52,8 @@ export function keysOf(names: string[]): string {
 const squeezed = (text: string) => foldText(text).replace(/ /g, '');
 
 export function createGazetteer({zones, regions, ...data}: CityData) {
-  const lines = data.lines.split('\n');
-  const keys = data.keys.split('\n');
+  const lines = decodeURIComponent(data.lines).split('\n');
+  const keys = decodeURIComponent(data.keys).split('\n');
 
   function cityAt(index: number, locale: Locale): City {
     const [names = '', region = '', lat, lng, zone] = (

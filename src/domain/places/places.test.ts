@@ -32,7 +32,7 @@ test('every zone in the list is valid', () => {
   ).toEqual([]);
 });
 
-const CITIES = data.lines.split('\n').map(line => line.split('|'));
+const CITIES = decodeURIComponent(data.lines).split('\n').map(line => line.split('|'));
 
 test("every city's zone is one of its own country", () => {
   const pairs = new Set(
@@ -51,7 +51,7 @@ test("every city's zone is one of its own country", () => {
 });
 
 test('the stored keys are those that the search folds to', () => {
-  const keys = data.keys.split('\n');
+  const keys = decodeURIComponent(data.keys).split('\n');
   const stale = CITIES.filter(([names], at) => {
     const [, key] = keysOf(names.split(';')).split(';');
     return !keys[at].includes(`;${key};`);
