@@ -2,10 +2,11 @@ export function pick<T, Key extends keyof T>(
   source: T,
   keys: readonly Key[],
 ): Pick<T, Key> {
-  return Object.fromEntries(keys.map(key => [key, source[key]])) as Pick<
-    T,
-    Key
-  >;
+  const picked = {} as Pick<T, Key>;
+  for (const key of keys) {
+    picked[key] = source[key];
+  }
+  return picked;
 }
 
 /** The fields of `after` that differ from `before`. */

@@ -12,10 +12,16 @@ const ARABIC = /^[\u0600-\u06ff]/;
 const LONG_WORD = 5;
 
 function runsOf(word: string): string[] {
-  const letters = [...word];
-  return letters
-    .slice(RUN - 1)
-    .map((_, at) => letters.slice(at, at + RUN).join(''));
+  const runs: string[] = [];
+  let [first, second] = ['', ''];
+  for (const third of word) {
+    if (first) {
+      runs.push(first + second + third);
+    }
+    first = second;
+    second = third;
+  }
+  return runs;
 }
 
 /** Every run of three letters that does not open its word, once. */

@@ -14,7 +14,7 @@ export interface TaskView {
   stored: boolean;
 }
 
-export const isRule = (task: Task) => task.repeat !== null;
+export const isRule = (task: Pick<Task, 'repeat'>) => task.repeat !== null;
 
 export function occurrenceId(seriesId: string, date: IsoDate): string {
   return `${seriesId}@${date}`;

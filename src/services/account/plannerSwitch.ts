@@ -5,7 +5,7 @@ import type {CoreServices, KeyValueStore} from '../core';
 import type {Statement} from '../db/engine/database';
 import type {Reader} from '../db/engine/reader';
 import type {Transaction} from '../db/engine/repository';
-import {EMPTY_TABLES} from '../db/engine/wholeTables';
+import {emptyTables} from '../db/engine/wholeTables';
 import {DRAFTS_KEY} from '../drafts';
 import {applyStagedValues, stageValue, stagedValue} from '../stagedValues';
 import {SETTINGS_KEY, decodeSettings, encodeSettings} from '../storedSettings';
@@ -40,7 +40,7 @@ const PLACE: (keyof Settings)[] = [
   'onboarded',
 ];
 
-const CLEAR: Statement[] = [...EMPTY_TABLES, ['DELETE FROM meta']];
+const clear = (read: Reader): Statement[] => [...emptyTables(read), ['DELETE FROM meta']];
 
 /**
  * Opens, puts aside and removes planners. Each step is one batch, so a kill
@@ -65,7 +65,7 @@ export function createPlannerSwitch(
   async function putAside(read: Reader): Promise<Statement[]> {
     const planner = await readPlanner(read);
     if (!planner.owner && (await isBlank(read))) {
-      return CLEAR;
+      return clear(read);
     }
     const values = OWN_KEYS.map(async key =>
       stageValue(key, await storage.getItem(key)),
@@ -74,7 +74,7 @@ export function createPlannerSwitch(
       savePlanner(planner),
       ...(await Promise.all(values)),
       ...(await copyAside(read, planner, now())),
-      ...CLEAR,
+      ...clear(read),
     ];
   }
 
@@ -155,7 +155,7 @@ export function createPlannerSwitch(
         const settings = await storage.getItem(SETTINGS_KEY);
         const fresh = await startNew(null, LOOK);
         await erase(read, {tables: '', settings}, leftovers =>
-          replace([...CLEAR, ...leftovers, ...fresh]),
+          replace([...clear(read), ...leftovers, ...fresh]),
         );
       }),
 

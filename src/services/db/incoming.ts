@@ -13,15 +13,16 @@ import {
 import {titledEntries} from './engine/keepTitles';
 import type {Reader} from './engine/reader';
 import type {Repository} from './engine/repository';
-import {indexRows} from './engine/searchIndex';
+import {INDEXED_FIELDS, indexRows, type IndexedTask} from './engine/searchIndex';
 import {
   createTable,
+  decodeRow,
   decodeStored,
   insertRows,
   updateRow,
   type StoredRow,
 } from './engine/tables';
-import {EMPTY_TABLES, eachPage, tableNames} from './engine/wholeTables';
+import {eachPage, eachRawPage, emptyTables, tableNames} from './engine/wholeTables';
 
 /** A backup's rows wait in tables of their own, until the user confirms the import. */
 const PREFIX = 'incoming_';
@@ -71,15 +72,17 @@ export async function subscriptionsEnded(read: Reader) {
   return (await subscriptionsIn(read)).filter(id => !kept.includes(id));
 }
 
-async function childrenOf<K extends Kind>(
+/** The waiting rows whose column names one of these tasks. */
+async function rowsNaming<K extends Kind>(
   read: Reader,
   kind: K,
-  tasks: StoredRow<'task'>[],
+  column: 'id' | 'taskId',
+  tasks: {id: string}[],
 ) {
   const pages = inChunks(tasks, MAX_PARAMS).map(chunk =>
     read.query(
-      `SELECT * FROM ${PREFIX}${kind} WHERE taskId IN (${placeholders(chunk.length)}) ORDER BY seq`,
-      chunk.map(({row}) => row.id),
+      `SELECT * FROM ${PREFIX}${kind} WHERE ${column} IN (${placeholders(chunk.length)}) ORDER BY seq`,
+      chunk.map(({id}) => id),
     ),
   );
   return (await Promise.all(pages)).flat().map(raw => decodeStored(kind, raw));
@@ -104,16 +107,16 @@ export async function takeIncoming(read: Reader): Promise<Statement[]> {
   const none = {task: [], checklistItem: [], dayReview: []};
   const documents: Statement[] = [];
   const rare: StoredRow<'task'>[] = [];
-  await eachPage(read, 'task', TABLES, async tasks => {
-    const items = await childrenOf(read, 'checklistItem', tasks);
+  await eachRawPage(read, `${PREFIX}task`, INDEXED_FIELDS, async page => {
+    const task: IndexedTask[] = page.map(raw => decodeRow('task', raw));
+    const items = await rowsNaming(read, 'checklistItem', 'taskId', task);
     documents.push(
-      ...indexRows({
-        ...none,
-        task: rowsOf(tasks),
+      ...indexRows({...none,
+        task,
         checklistItem: rowsOf(items),
       }),
     );
-    rare.push(...tasks.filter(({row}) => mayHoldSlots(row)));
+    rare.push(...(await rowsNaming(read, 'task', 'id', task.filter(mayHoldSlots))));
   });
   await eachPage(read, 'dayReview', TABLES, async reviews => {
     documents.push(...indexRows({...none, dayReview: rowsOf(reviews)}));
@@ -121,12 +124,12 @@ export async function takeIncoming(read: Reader): Promise<Statement[]> {
   // Version 1 let tracked time lose its title along with its task.
   const deleted = rare.filter(({row}) => row.deleted);
   const titled = titledEntries(
-    await childrenOf(read, 'timeEntry', deleted),
+    await rowsNaming(read, 'timeEntry', 'taskId', rowsOf(deleted)),
     deleted,
   );
   return [
     ["DELETE FROM meta WHERE key LIKE 'sync.%'"],
-    ...EMPTY_TABLES,
+    ...emptyTables(read),
     ...KINDS.map((kind): Statement => [
       `INSERT INTO ${kind} SELECT * FROM ${PREFIX}${kind}`,
     ]),

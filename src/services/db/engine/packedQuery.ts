@@ -70,16 +70,14 @@ function decoderOf(kind: Kind, name: string): (cell: string) => unknown {
 }
 
 function describePack<K extends Kind>(kind: K) {
-  const {fields, texts, nullable} = TABLES[kind];
+  const {fields, texts, nullable, blank} = TABLES[kind];
   const columns = fields.map(name => ({
     name,
     decode: decoderOf(kind, name),
     isNullable: nullable.includes(name),
   }));
-  // Copies of one object share its shape, which is faster than growing each.
-  const blank = Object.fromEntries<unknown>(fields.map(name => [name, null]));
   const build: Build<Row<K>> = next => {
-    const row = {...blank};
+    const row: Record<string, unknown> = {...blank};
     for (const {name, decode, isNullable} of columns) {
       const cell = next();
       if (cell !== '' || !isNullable) {

@@ -49,6 +49,7 @@ export function createReader(db: Database) {
   ) => whereIn(column, values, (...rest) => selectStored(kind, ...rest));
 
   return {
+    fullText: db.fullText,
     query: db.query,
     select,
     selectStored,

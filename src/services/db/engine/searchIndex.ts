@@ -45,10 +45,6 @@ export function resetSearchIndex(fullText: Database['fullText']): Statement[] {
   ];
 }
 
-export const CLEAR_SEARCH_INDEX = TABLES.map((name): Statement => [
-  `DELETE FROM ${name}`,
-]);
-
 /** A document's key is its rank times this, plus its task's `seq`. */
 export const SEQ_SPAN = 2 ** 24;
 /** Above every minute until the year 2200. */
@@ -86,8 +82,14 @@ export const unindexTasks = (ids: readonly string[]) =>
 export const unindexReviews = (ids: readonly string[]) =>
   deleteIn(ids, list => `DELETE FROM reviewSearch WHERE reviewId IN (${list})`);
 
+/** All of a task that `indexRows` reads. */
+export const INDEXED_FIELDS = [
+  'id', 'title', 'notes', 'projectId', 'priority', 'date', 'repeat', 'untilDate', 'deleted',
+] as const;
+export type IndexedTask = Pick<Row<'task'>, (typeof INDEXED_FIELDS)[number]>;
+
 /** A rule that ends before it starts has no occurrence to find. */
-const isFindable = (task: Row<'task'>) =>
+const isFindable = (task: IndexedTask) =>
   !task.deleted &&
   !(isRule(task) && task.untilDate !== null && task.untilDate < task.date);
 
@@ -116,7 +118,7 @@ const insertDocuments = (
 
 /** Makes these tasks and reviews findable. Run it once they are stored. */
 export function indexRows(
-  rows: Rows<'task' | 'checklistItem' | 'dayReview'>,
+  rows: Rows<'checklistItem' | 'dayReview'> & {task: IndexedTask[]},
 ): Statement[] {
   const checklists = checklistsByTask(rows.checklistItem);
   const tasks = rows.task.filter(isFindable).map(task => ({

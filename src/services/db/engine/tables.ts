@@ -76,6 +76,7 @@ function describe(kind: Kind) {
     numbers,
     texts: ofType('string'),
     nullable,
+    blank: Object.fromEntries<SqlValue>(fields.map(name => [name, null])),
     declared: [...fields, ...derived].map(name => {
       const type = numbers.includes(name) ? 'INTEGER' : 'TEXT';
       return `"${name}" ${type}${nullable.includes(name) ? '' : ' NOT NULL'}`;
@@ -113,15 +114,27 @@ export function decodeRow<K extends Kind>(kind: K, raw: SqlRow): Row<K> {
   return row as Row<K>;
 }
 
+/** Copies of one object share its shape, which is far faster than growing each. */
+export function fieldsOf<T>(kind: Kind, source: Record<string, T>) {
+  const {blank, fields} = TABLES[kind];
+  const row = {...blank} as Record<string, T | undefined>;
+  for (const name of fields) {
+    row[name] = source[name];
+  }
+  return row as Record<string, T>;
+}
+
+/** `columns` make the row. An earlier version's are not the present fields. */
 export function decodeStored<K extends Kind>(
   kind: K,
-  {stamps, dirty, resend, ...raw}: SqlRow,
+  raw: SqlRow,
+  columns = fieldsOf(kind, raw),
 ): StoredRow<K> {
   return {
-    row: decodeRow(kind, raw),
-    stamps: JSON.parse(String(stamps)),
-    dirty: JSON.parse(String(dirty ?? '{}')),
-    resend: resend === 1,
+    stamps: JSON.parse(String(raw.stamps)),
+    dirty: JSON.parse(String(raw.dirty ?? '{}')),
+    resend: raw.resend === 1,
+    row: decodeRow(kind, columns),
   };
 }
 

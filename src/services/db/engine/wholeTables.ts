@@ -1,17 +1,15 @@
-import {pick} from '../../../domain/fields';
 import {
-  FIELD_SCHEMAS,
   KINDS,
   perKind,
   type Kind,
   type Rows,
 } from '../../../model/entities';
-import type {Fields} from '../../../model/kind';
+import {FORMAT_VERSION} from '../../../model/kind';
 import {upgradeRow} from '../../../model/upgradeRow';
 import type {Database, SqlRow, Statement} from './database';
 import {titledEntries} from './keepTitles';
-import {CLEAR_SEARCH_INDEX, indexRows} from './searchIndex';
-import {decodeStored, insertRows, type StoredRow} from './tables';
+import {indexRows, resetSearchIndex} from './searchIndex';
+import {decodeStored, fieldsOf, insertRows, type StoredRow} from './tables';
 
 export type StoredRows = {[K in Kind]: StoredRow<K>[]};
 type Source = Pick<Database, 'query'>;
@@ -44,36 +42,47 @@ interface Tables {
   prefix?: string;
 }
 
-/** Goes through a kind's rows, oldest first and in the present shape. */
-export async function eachPage<K extends Kind>(
+/** Goes through some columns of a table's rows, oldest first. */
+export async function eachRawPage(
   db: Source,
-  kind: K,
-  {version, prefix = ''}: Tables,
-  onPage: (rows: StoredRow<K>[]) => Promise<void>,
+  table: string,
+  columns: readonly string[],
+  onPage: (rows: SqlRow[]) => Promise<void>,
 ) {
-  const fields = Object.keys(FIELD_SCHEMAS[kind]);
-  function decode(raw: SqlRow) {
-    const written = decodeStored(
-      kind,
-      version === 1 ? withDirtyColumn(raw) : raw,
-    );
-    const stored = upgradeRow(kind, written, version);
-    return {
-      ...stored,
-      row: pick<Fields, string>(stored.row, fields),
-    } as StoredRow<K>;
-  }
-  let more = (await tableNames(db)).includes(prefix + kind);
-  for (let after = 0; more;) {
+  let more = (await tableNames(db)).includes(table);
+  for (let after = 0; more; ) {
     const page = await db.query(
-      `SELECT rowid AS position, * FROM ${prefix}${kind} WHERE rowid > ?
+      `SELECT rowid AS position, ${columns} FROM ${table} WHERE rowid > ?
         ORDER BY rowid LIMIT ${PAGE}`,
       [after],
     );
     after = Number(page.at(-1)?.position);
     more = page.length === PAGE;
-    await onPage(page.map(decode));
+    await onPage(page);
   }
+}
+
+function decodeEarlier<K extends Kind>(kind: K, raw: SqlRow, version: number) {
+  const columns = version === 1 ? withDirtyColumn(raw) : raw;
+  const written = decodeStored(kind, columns, columns);
+  const stored = upgradeRow(kind, written, version);
+  return {...stored, row: fieldsOf<unknown>(kind, stored.row)} as StoredRow<K>;
+}
+
+/** Goes through a kind's rows, oldest first and in the present shape. */
+export function eachPage<K extends Kind>(
+  db: Source,
+  kind: K,
+  {version, prefix = ''}: Tables,
+  onPage: (rows: StoredRow<K>[]) => Promise<void>,
+) {
+  const decode = (raw: SqlRow) =>
+    version === FORMAT_VERSION
+      ? decodeStored(kind, raw)
+      : decodeEarlier(kind, raw, version);
+  return eachRawPage(db, prefix + kind, ['*'], page =>
+    onPage(page.map(decode)),
+  );
 }
 
 /** Version 1 let tracked time lose its title along with its task. */
@@ -102,8 +111,9 @@ export async function readTables(db: Source, version: number, prefix = '') {
   return version === 1 ? withTitlesKept(rows) : rows;
 }
 
-export const EMPTY_TABLES: Statement[] = [
-  ...CLEAR_SEARCH_INDEX,
+/** The search tables are made anew, as deleting would take each text apart again. */
+export const emptyTables = ({fullText}: Pick<Database, 'fullText'>): Statement[] => [
+  ...resetSearchIndex(fullText),
   ...KINDS.map((table): Statement => [`DELETE FROM ${table}`]),
 ];
 
