@@ -43,6 +43,16 @@ const PLACE: (keyof Settings)[] = [
 const clear = (read: Reader): Statement[] => [...emptyTables(read), ['DELETE FROM meta']];
 
 /**
+ * What was assigned to or ticked by the earlier owner is now the new one's. The
+ * stamps stay, so a server that still has these tasks keeps its own word.
+ */
+const handOver = (from: Account | null, to: Account) =>
+  (from ? ['assigneeId', 'completedBy'] : []).map((column): Statement => [
+    `UPDATE task SET ${column} = ? WHERE ${column} = ?`,
+    [to.userId, from?.userId ?? null],
+  ]);
+
+/**
  * Opens, puts aside and removes planners. Each step is one batch, so a kill
  * leaves one planner or the other open, and neither in pieces.
  */
@@ -147,6 +157,7 @@ export function createPlannerSwitch(
       reopen(aside, [
         savePlanner({id: aside.id, owner: account}),
         saveState(null),
+        ...handOver(aside.owner, account),
         ...sendToNewOwner(),
       ]),
 
