@@ -1,9 +1,13 @@
+import {isDeepStrictEqual} from 'node:util';
 import {pick} from '../../src/domain/fields';
 import {mergeFields, type Version} from '../../src/domain/merge';
 import {keepBoth} from '../../src/domain/mergeText';
+import {joinHistories} from '../../src/domain/practices/routine';
 import {stampOf} from '../../src/domain/stamps';
 import {FIELD_SCHEMAS} from '../../src/model/entities';
-import {BLANK_TEXTS, MERGED_TEXTS} from '../../src/model/texts';
+import type {Fields} from '../../src/model/kind';
+import {BLANK_TEXTS, MERGED_FIELDS} from '../../src/model/texts';
+import type {Practice} from '../../src/model/worship';
 import type {Caller} from '../context';
 import type {Edit} from './checkWrite';
 import {wasPassedOver} from './lineage';
@@ -16,7 +20,7 @@ const authorOf = ({sessionId}: Caller) => sessionId.slice(0, 8);
 
 /** Notes the caller as the author of the long texts among these fields. */
 export function authorsOf(edit: Edit, fields: string[], caller: Caller) {
-  const texts = (MERGED_TEXTS[edit.kind] ?? []).filter(
+  const texts = (MERGED_FIELDS[edit.kind] ?? []).filter(
     field => fields.includes(field) && edit.row[field],
   );
   return Object.fromEntries(texts.map(field => [field, authorOf(caller)]));
@@ -40,9 +44,14 @@ function isUnseen(stored: Entry, edit: Edit, field: string, caller: Caller) {
   return sent > 0 && isAnothers && missed;
 }
 
+const joined = (field: string, winner: Fields, loser: Fields) =>
+  field === 'pastRoutines'
+    ? joinHistories(winner as Practice, loser as Practice)
+    : keepBoth(String(winner[field]), String(loser[field]));
+
 /**
  * The stored row with an edit merged in, or else why it cannot be yet. The last
- * write wins, but a long text that loses unseen is kept under the winner.
+ * write wins, but a growing field that loses unseen is joined with the winner.
  */
 export function mergeEdit(
   stored: Entry & Version,
@@ -58,14 +67,15 @@ export function mergeEdit(
       ? {row: {...row, ...pick(edit.row, texts)}, stamps, authors, won}
       : 'missing';
   }
-  for (const field of row.deleted ? [] : (MERGED_TEXTS[edit.kind] ?? [])) {
+  for (const field of row.deleted ? [] : (MERGED_FIELDS[edit.kind] ?? [])) {
     if (field in edit.row && isUnseen(stored, edit, field, caller)) {
-      const loser = (won.includes(field) ? stored : edit).row[field];
-      const both = keepBoth(String(row[field]), String(loser));
+      const both = won.includes(field)
+        ? joined(field, edit.row, stored.row)
+        : joined(field, stored.row, edit.row);
       if (FIELD_SCHEMAS[edit.kind][field]?.safeParse(both).error) {
         return 'rejected';
       }
-      if (both !== row[field]) {
+      if (!isDeepStrictEqual(both, row[field])) {
         row[field] = both;
         stamps[field] = stampOf(stamps, field) + 1;
         delete authors[field];

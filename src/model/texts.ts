@@ -1,10 +1,11 @@
 import {FIELD_SCHEMAS, perKind, type Kind} from './entities';
 import type {Fields} from './kind';
 
-/** Texts that grow by the sentence. A merge keeps both of two unseen versions. */
-export const MERGED_TEXTS: Partial<Record<Kind, string[]>> = {
+/** Fields that grow piece by piece. A merge keeps both of two unseen versions. */
+export const MERGED_FIELDS: Partial<Record<Kind, string[]>> = {
   task: ['notes'],
   dayReview: ['grateful', 'plan'],
+  practice: ['pastRoutines'],
 };
 
 /** Stands in for an erased text that may not be empty. */

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import {sampleEntry} from '../../../server/testing/samples';
 import {startTestServer} from '../../../server/testing/testServer';
+import {changeFrom, practiceOn} from '../../domain/practices/routine';
 import {checklistsByTask} from '../../domain/series/recurrence';
 import {HOUR, MINUTE} from '../../domain/time/dates';
 import {create, patch, remove, upsert} from '../../model/change';
-import {REVIEW_TEXT_LIMIT} from '../../model/worship';
+import {PRACTICE_DEFAULTS, REVIEW_TEXT_LIMIT} from '../../model/worship';
 import {openDevice, serverText, syncAll} from './testing/openDevice';
 
 const DATE = '2027-01-12';
@@ -229,3 +230,46 @@ describe('a deleted task', () => {
     );
   });
 });
+
+test.each(['earlier', 'later'])(
+  'a practice keeps the past of both devices when the %s change arrives first',
+  async first => {
+    const change = async (device, date, fields) => {
+      const set = changeFrom(date, await device.find('practice', 'w'), fields);
+      await device.write(patch('practice', 'w', set));
+    };
+    await a.write(
+      create('practice', {
+        ...PRACTICE_DEFAULTS,
+        id: 'w',
+        name: 'Witr',
+        anchorPrayer: 'isha',
+        offsetMin: 10,
+        active: true,
+        startDate: '2027-01-01',
+      }),
+    );
+    await change(a, '2027-01-02', {offsetMin: 20});
+    await syncAll(a, b);
+    await change(a, '2027-01-04', {active: false});
+    await change(b, '2027-01-06', {offsetMin: 30});
+    await change(a, '2027-01-08', {active: true});
+    await change(b, '2027-01-10', {weekdays: [5]});
+    await (first === 'earlier' ? syncAll(a, b) : syncAll(b, a));
+    for (const device of [a, b]) {
+      const practice = await device.find('practice', 'w');
+      const days = ['01', '03', '05', '07', '09', '11'].map(day => {
+        const on = practiceOn(practice, `2027-01-${day}`);
+        return [on.offsetMin, on.active, on.weekdays.length];
+      });
+      expect(days).toEqual([
+        [10, true, 7],
+        [20, true, 7],
+        [20, false, 7],
+        [30, false, 7],
+        [30, true, 7],
+        [30, true, 1],
+      ]);
+    }
+  },
+);

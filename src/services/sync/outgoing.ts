@@ -3,7 +3,7 @@ import {isHidden, stampOf} from '../../domain/stamps';
 import {LINKS, MAX_WRITES, SENT_KINDS, type Write} from '../../model/api/sync';
 import type {Kind} from '../../model/entities';
 import type {Fields} from '../../model/kind';
-import {MERGED_TEXTS} from '../../model/texts';
+import {MERGED_FIELDS} from '../../model/texts';
 import {inChunks, placeholders} from '../db/engine/database';
 import type {Reader} from '../db/engine/reader';
 import {isUnsent, type StoredRow} from '../db/engine/tables';
@@ -118,7 +118,7 @@ function toWrite(kind: Kind, stored: StoredRow, reach: Reach): Write {
   }
   const fields = [...unsentFields(stored), ...(link ? [link] : [])];
   const named = fields.filter(field => field in stored.stamps);
-  const bases = dirtyAmong(stored, MERGED_TEXTS[kind] ?? []);
+  const bases = dirtyAmong(stored, MERGED_FIELDS[kind] ?? []);
   return {
     kind,
     id,

@@ -3,7 +3,7 @@ import {mergeFields} from '../../domain/merge';
 import {isHidden, stampOf} from '../../domain/stamps';
 import type {Kind} from '../../model/entities';
 import type {Fields} from '../../model/kind';
-import {BLANK_TEXTS, MERGED_TEXTS} from '../../model/texts';
+import {BLANK_TEXTS, MERGED_FIELDS} from '../../model/texts';
 import type {StoredRow} from '../db/engine/tables';
 import type {CheckedUpdate} from './checkUpdate';
 import type {RowBatch} from './rowBatch';
@@ -24,7 +24,7 @@ function fieldsToKeep(kind: Kind, local: StoredRow, pulled: Fields) {
     ? // The server has erased these, and undo needs them.
       Object.keys(BLANK_TEXTS[kind])
     : // The server merges these with what it has, once they are sent.
-      (MERGED_TEXTS[kind] ?? []).filter(
+      (MERGED_FIELDS[kind] ?? []).filter(
         field => dirty.includes(field) && stampOf(local.stamps, field) > 0,
       );
 }
