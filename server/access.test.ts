@@ -261,6 +261,7 @@ describe('through /sync', () => {
         projectId: 'p',
         userId,
         at: Date.now() + 1000,
+        proof: 'A'.repeat(43),
       }));
       const before = await pull('other');
       await world.people[role].api.sync({body: {...syncOf().body, removals}});

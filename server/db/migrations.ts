@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {Migrator, sql, type Migration} from 'kysely';
 import type {Db} from './tables';
 import {upgradeRecords} from './upgradeRecords';
@@ -74,6 +75,7 @@ const SECOND_SCHEMA = [
     where "registeredAt" is not null and not exists (select 1 from notice
       where "sessionId" = session.id and notice.id = assignment.id)`,
   'drop table notice',
+  'create table secret (key text not null)',
 ];
 
 async function run(db: Db, statements: string[]) {
@@ -98,7 +100,12 @@ async function nameAssignedTasks(db: Db) {
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-schema': {up: db => run(db, FIRST_SCHEMA)},
   '002-history-and-notices': {
-    up: db => run(db, SECOND_SCHEMA).then(() => nameAssignedTasks(db)),
+    async up(db: Db) {
+      await run(db, SECOND_SCHEMA);
+      await nameAssignedTasks(db);
+      const key = randomBytes(32).toString('base64url');
+      await db.insertInto('secret').values({key}).execute();
+    },
   },
 };
 

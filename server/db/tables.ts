@@ -5,6 +5,8 @@ import type {Kind} from '../../src/model/entities';
 export interface Tables {
   /** One row, with the format of the rows in `record`. */
   format: {version: number};
+  /** One row, with the key that signs removals. A copy of the database has it too. */
+  secret: {key: string};
   account: {
     id: string;
     email: string;

@@ -1,7 +1,10 @@
+import {createHmac} from 'node:crypto';
 import {mergeFields} from '../../src/domain/merge';
 import {nextStamp, stampOf} from '../../src/domain/stamps';
 import type {Removal} from '../../src/model/api/sync';
+import type {Instant} from '../../src/model/basics';
 import type {Fields} from '../../src/model/kind';
+import {ERASED} from '../../src/model/texts';
 import type {Caller} from '../context';
 import type {SyncTransaction} from '../sync/transaction';
 import {memberKeyOf, type Entry, type Space} from '../sync/spaces';
@@ -24,10 +27,9 @@ export function amend(
 export async function listMember(
   txn: SyncTransaction,
   space: Space,
-  caller: Caller,
+  {userId, name}: Pick<Caller, 'userId' | 'name'>,
 ) {
   const {projectId, ownerId} = space;
-  const {userId, name} = caller;
   const id = `${projectId}/${userId}`;
   const role = userId === ownerId ? 'owner' : 'member';
   const row = {
@@ -37,6 +39,7 @@ export async function listMember(
     name,
     role,
     joinedAt: txn.now,
+    removalProof: null,
     deleted: false,
   };
   const key = memberKeyOf(projectId, userId);
@@ -58,6 +61,21 @@ export const membersOf = async ({trx}: SyncTransaction, space: Space) => {
     .execute();
   return rows.map(row => row.userId);
 };
+
+async function signRemoval(
+  {trx}: SyncTransaction,
+  {projectId}: Space,
+  userId: string,
+  at: Instant,
+) {
+  const {key} = await trx
+    .selectFrom('secret')
+    .select('key')
+    .executeTakeFirstOrThrow();
+  return createHmac('sha256', key)
+    .update(JSON.stringify([projectId, userId, at]))
+    .digest('base64url');
+}
 
 /**
  * Ends a member's access and notices, and frees their open tasks. Their deleted
@@ -82,7 +100,9 @@ export async function dropMember(
     .execute();
   for (const entry of await txn.children(space, [space.id])) {
     if (entry.kind === 'member' && entry.row?.userId === userId) {
-      amend(txn, space, entry, {deleted: true});
+      const at = nextStamp(entry.stamps, txn.now);
+      const removalProof = await signRemoval(txn, space, userId, at);
+      amend(txn, space, entry, {deleted: true, removalProof});
     } else if (
       entry.row?.assigneeId === userId &&
       entry.row.status === 'open'
@@ -114,27 +134,35 @@ export async function removeMember(
   }
 }
 
-/** Carries out again a removal that a restore has undone. */
+/**
+ * Carries out again a removal that a restore has undone. The owner and the
+ * removed member are believed; any other member brings the server's signature.
+ */
 export async function repeatRemoval(
   txn: SyncTransaction,
   caller: Caller,
-  {projectId, userId, at}: Removal,
+  {projectId, userId, at, proof}: Removal,
 ) {
   const space = txn
     .spacesOf(caller.userId)
     .find(each => each.projectId === projectId);
-  if (
-    !space ||
-    userId === space.ownerId ||
-    ![userId, space.ownerId].includes(caller.userId)
-  ) {
+  if (!space || userId === space.ownerId) {
     return;
   }
   const key = memberKeyOf(projectId, userId);
   await txn.load([key]);
   const member = txn.find(space, key);
-  if (member && stampOf(member.stamps, 'deleted') < at) {
-    await removeMember(txn, space, caller, userId);
+  if (member && stampOf(member.stamps, 'deleted') >= at) {
+    return;
+  }
+  const isSigned = proof === (await signRemoval(txn, space, userId, at));
+  if (isSigned || (member && [userId, space.ownerId].includes(caller.userId))) {
+    // One who joined after the copy has no row in it, but their link is open again.
+    if (!member) {
+      await listMember(txn, space, {userId, name: ERASED});
+    }
+    await dropMember(txn, space, userId);
+    await revokeInvites(txn, space);
   }
 }
 

@@ -27,6 +27,9 @@ export const milestoneSchema = z.object({
 });
 export type Milestone = z.infer<typeof milestoneSchema>;
 
+/** The server's signature under a removal. */
+export const removalProofSchema = z.base64url().max(64);
+
 /** Written by the server only. Its id is `<projectId>/<userId>`. */
 export const memberSchema = z.object({
   id: idSchema,
@@ -35,6 +38,8 @@ export const memberSchema = z.object({
   name: z.string().max(254),
   role: z.enum(['owner', 'member']),
   joinedAt: instantSchema,
+  /** On a removed member's row, what lets any member tell a restored server. */
+  removalProof: removalProofSchema.nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -50,7 +55,12 @@ export type SavedFilter = z.infer<typeof savedFilterSchema>;
 
 export const PROJECT_KINDS = {
   project: {schema: projectSchema, sharing: 'project'},
-  member: {schema: memberSchema, sharing: 'server', parent: 'project'},
+  member: {
+    schema: memberSchema,
+    sharing: 'server',
+    parent: 'project',
+    upgrades: {2: {adds: {removalProof: null}}},
+  },
   milestone: {schema: milestoneSchema, sharing: 'project', parent: 'project'},
   savedFilter: {schema: savedFilterSchema, sharing: 'personal'},
 } satisfies KindEntries;

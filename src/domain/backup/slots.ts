@@ -2,7 +2,8 @@ import type {Row} from '../../model/entities';
 import {isRule, parseOccurrenceId} from '../series/recurrence';
 
 /** Whether a task can bear on `slotHolders`, so that the others need not be kept. */
-export const mayHoldSlots = (task: Pick<Row<'task'>, 'deleted' | 'repeat'>) => task.deleted || isRule(task);
+export const mayHoldSlots = (task: Pick<Row<'task'>, 'deleted' | 'repeat'>) =>
+  task.deleted || isRule(task);
 
 /** The deleted occurrences that a rule would otherwise bring back. */
 export function slotHolders<Task extends Row<'task'>>(tasks: readonly Task[]) {

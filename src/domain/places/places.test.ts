@@ -32,7 +32,9 @@ test('every zone in the list is valid', () => {
   ).toEqual([]);
 });
 
-const CITIES = decodeURIComponent(data.lines).split('\n').map(line => line.split('|'));
+const CITIES = decodeURIComponent(data.lines)
+  .split('\n')
+  .map(line => line.split('|'));
 
 test("every city's zone is one of its own country", () => {
   const pairs = new Set(

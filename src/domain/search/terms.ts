@@ -24,7 +24,10 @@ const symbolTags = (text: string) =>
   );
 
 /** The words, the runs of letters and the tags under which a task is found. */
-export function documentOf(task: Pick<Task, 'title' | 'notes' | 'projectId' | 'priority'>, checklist: readonly ChecklistItem[]) {
+export function documentOf(
+  task: Pick<Task, 'title' | 'notes' | 'projectId' | 'priority'>,
+  checklist: readonly ChecklistItem[],
+) {
   const items = checklist.map(item => item.text);
   const text = [task.title, task.notes, ...items].join(' ');
   const folded = foldText(text);

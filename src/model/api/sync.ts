@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {idSchema} from '../basics';
 import {KINDS, REGISTRY, perKind} from '../entities';
 import {FORMAT_VERSION} from '../kind';
+import {removalProofSchema} from '../project';
 import type {Route} from './route';
 
 export const SYNCED_KINDS = KINDS.filter(
@@ -71,6 +72,7 @@ const removalSchema = z.object({
   projectId: idSchema,
   userId: idSchema,
   at: stampSchema,
+  proof: removalProofSchema.nullish(),
 });
 export type Removal = z.infer<typeof removalSchema>;
 

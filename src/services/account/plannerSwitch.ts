@@ -40,7 +40,10 @@ const PLACE: (keyof Settings)[] = [
   'onboarded',
 ];
 
-const clear = (read: Reader): Statement[] => [...emptyTables(read), ['DELETE FROM meta']];
+const clear = (read: Reader): Statement[] => [
+  ...emptyTables(read),
+  ['DELETE FROM meta'],
+];
 
 /**
  * What was assigned to or ticked by the earlier owner is now the new one's. The

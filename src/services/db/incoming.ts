@@ -13,7 +13,11 @@ import {
 import {titledEntries} from './engine/keepTitles';
 import type {Reader} from './engine/reader';
 import type {Repository} from './engine/repository';
-import {INDEXED_FIELDS, indexRows, type IndexedTask} from './engine/searchIndex';
+import {
+  INDEXED_FIELDS,
+  indexRows,
+  type IndexedTask,
+} from './engine/searchIndex';
 import {
   createTable,
   decodeRow,
@@ -22,7 +26,12 @@ import {
   updateRow,
   type StoredRow,
 } from './engine/tables';
-import {eachPage, eachRawPage, emptyTables, tableNames} from './engine/wholeTables';
+import {
+  eachPage,
+  eachRawPage,
+  emptyTables,
+  tableNames,
+} from './engine/wholeTables';
 
 /** A backup's rows wait in tables of their own, until the user confirms the import. */
 const PREFIX = 'incoming_';
@@ -110,13 +119,10 @@ export async function takeIncoming(read: Reader): Promise<Statement[]> {
   await eachRawPage(read, `${PREFIX}task`, INDEXED_FIELDS, async page => {
     const task: IndexedTask[] = page.map(raw => decodeRow('task', raw));
     const items = await rowsNaming(read, 'checklistItem', 'taskId', task);
-    documents.push(
-      ...indexRows({...none,
-        task,
-        checklistItem: rowsOf(items),
-      }),
+    documents.push(...indexRows({...none, task, checklistItem: rowsOf(items)}));
+    rare.push(
+      ...(await rowsNaming(read, 'task', 'id', task.filter(mayHoldSlots))),
     );
-    rare.push(...(await rowsNaming(read, 'task', 'id', task.filter(mayHoldSlots))));
   });
   await eachPage(read, 'dayReview', TABLES, async reviews => {
     documents.push(...indexRows({...none, dayReview: rowsOf(reviews)}));

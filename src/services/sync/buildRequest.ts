@@ -21,10 +21,11 @@ async function removalsToRepeat(read: Reader, state: SyncState) {
   return removed
     .filter(({row}) => !hasRead(state, row.projectId))
     .slice(0, MAX_PROJECTS)
-    .map(({row: {projectId, userId}, stamps}): Removal => ({
+    .map(({row: {projectId, userId, removalProof}, stamps}): Removal => ({
       projectId,
       userId,
       at: stampOf(stamps, 'deleted'),
+      proof: removalProof,
     }));
 }
 

@@ -1,4 +1,5 @@
 import {startTestServer} from '../../../server/testing/testServer';
+import {isMine} from '../../domain/schedule/planDays';
 import {remove} from '../../model/change';
 import {openDevice, serverText, syncAll} from './testing/openDevice';
 
@@ -160,6 +161,32 @@ describe.each([false, true])(
       },
     );
 
+    test.each(['before', 'after'])(
+      'a member who joined %s the copy and was removed stays out when a third member syncs first',
+      async joined => {
+        const third = await openDevice(server, {now});
+        await third.signUp('third', planner);
+        await third.join(await owner.cloud.invite('p'));
+        const link = await owner.cloud.invite('p');
+        if (joined === 'before') {
+          await member.join(link);
+        }
+        const restore = await server.backUp();
+        if (joined === 'after') {
+          await member.join(link);
+        }
+        await owner.cloud.removeMember('p', member.state.account.userId);
+        await third.addTask('since', {projectId: 'p'});
+        await syncAll(third);
+        await restore();
+        await syncAll(third);
+        await expect(member.join(link)).rejects.toThrow();
+        await syncAll(member);
+        expect(await member.ids('task')).toEqual([]);
+        expect(await (await newDevice('owner')).ids('task')).toContain('since');
+      },
+    );
+
     test('a task that was made private leaves the project again', async () => {
       await join();
       const restore = await server.backUp();
@@ -211,6 +238,10 @@ describe.each([false, true])(
       const late = await openDevice(server, {now});
       await late.signUp('late', planner);
       await late.addTask('mine');
+      await late.addProject('own');
+      await late.cloud.invite('own');
+      const assigneeId = late.state.account.userId;
+      await late.addTask('assigned', {projectId: 'own', assigneeId});
       await late.sync();
       await restore();
       expect(await late.sync()).toBe('unauthorized');
@@ -218,6 +249,9 @@ describe.each([false, true])(
       await late.cloud.takeOver(late.state.aside[0]);
       await late.sync();
       expect(await (await newDevice('late')).ids('task')).toEqual(['mine']);
+      const {userId} = late.state.account;
+      expect(userId).not.toBe(assigneeId);
+      expect(isMine(await late.task('assigned'), userId)).toBe(true);
     });
   },
 );

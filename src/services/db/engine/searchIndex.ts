@@ -84,7 +84,15 @@ export const unindexReviews = (ids: readonly string[]) =>
 
 /** All of a task that `indexRows` reads. */
 export const INDEXED_FIELDS = [
-  'id', 'title', 'notes', 'projectId', 'priority', 'date', 'repeat', 'untilDate', 'deleted',
+  'id',
+  'title',
+  'notes',
+  'projectId',
+  'priority',
+  'date',
+  'repeat',
+  'untilDate',
+  'deleted',
 ] as const;
 export type IndexedTask = Pick<Row<'task'>, (typeof INDEXED_FIELDS)[number]>;
 

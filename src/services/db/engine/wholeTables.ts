@@ -1,9 +1,4 @@
-import {
-  KINDS,
-  perKind,
-  type Kind,
-  type Rows,
-} from '../../../model/entities';
+import {KINDS, perKind, type Kind, type Rows} from '../../../model/entities';
 import {FORMAT_VERSION} from '../../../model/kind';
 import {upgradeRow} from '../../../model/upgradeRow';
 import type {Database, SqlRow, Statement} from './database';
@@ -50,7 +45,7 @@ export async function eachRawPage(
   onPage: (rows: SqlRow[]) => Promise<void>,
 ) {
   let more = (await tableNames(db)).includes(table);
-  for (let after = 0; more; ) {
+  for (let after = 0; more;) {
     const page = await db.query(
       `SELECT rowid AS position, ${columns} FROM ${table} WHERE rowid > ?
         ORDER BY rowid LIMIT ${PAGE}`,
@@ -112,7 +107,9 @@ export async function readTables(db: Source, version: number, prefix = '') {
 }
 
 /** The search tables are made anew, as deleting would take each text apart again. */
-export const emptyTables = ({fullText}: Pick<Database, 'fullText'>): Statement[] => [
+export const emptyTables = ({
+  fullText,
+}: Pick<Database, 'fullText'>): Statement[] => [
   ...resetSearchIndex(fullText),
   ...KINDS.map((table): Statement => [`DELETE FROM ${table}`]),
 ];

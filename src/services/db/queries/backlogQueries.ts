@@ -79,11 +79,13 @@ export async function loadCarried(
       ${where} ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit})`,
   );
   const tasks = await Promise.all([
-    read.query(
-      `SELECT ${PACKED.task.pack} AS pack FROM task
+    read
+      .query(
+        `SELECT ${PACKED.task.pack} AS pack FROM task
         WHERE seq IN (${firsts.join(' UNION ALL ')})`,
-      lists.flatMap(([, params]) => params),
-    ).then(rows => rows.flatMap(({pack}) => PACKED.task.unpack(pack))),
+        lists.flatMap(([, params]) => params),
+      )
+      .then(rows => rows.flatMap(({pack}) => PACKED.task.unpack(pack))),
     ...dates.map(date => loadMissed(read, date, hijriShift)),
   ]);
   return {task: once(tasks.flat()), checklistItem: []};
