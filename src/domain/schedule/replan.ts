@@ -10,6 +10,7 @@ import type {PrayerWindow} from '../prayer/prayerDay';
 import type {TaskView} from '../series/recurrence';
 import {PARTS} from '../series/rules';
 import {MINUTE, addDays} from '../time/dates';
+import {isTiedToItsMoment} from './anchors';
 import type {DayLayout, LayoutInput, PlacedItem, PlacedTask} from './dayLayout';
 import {itemsOf, layOutDay, noRoomOf} from './layOutDay';
 import {withLivedTime} from './livedTime';
@@ -17,10 +18,14 @@ import {gapsWithout, spanFrom} from './spans';
 import {byPriorityThenAge} from './taskOrder';
 import {fittingStart, gapsFrom} from './windowTasks';
 
-/** Appointments are moved one by one, never with "all". */
-export const isToDo = (task: Task) => task.anchorMode !== 'fixed';
+/**
+ * Whether another time will do. An appointment or suhoor is never overdue, and
+ * is not moved along with "all".
+ */
+export const isToDo = (task: Task) =>
+  task.anchorMode !== 'fixed' && !isTiedToItsMoment(task);
 
-/** An open to-do whose time has passed. An appointment is never overdue. */
+/** An open to-do whose time has passed. */
 export const isOverdue = (item: PlacedItem, now: Instant): item is PlacedTask =>
   item.kind === 'task' &&
   item.end <= now &&

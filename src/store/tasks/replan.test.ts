@@ -146,6 +146,21 @@ describe('a replan holds for its day only', () => {
   });
 });
 
+test('an unticked suhoor is not replanned into the fast', async () => {
+  const planner = await openPlanner(MORNING);
+  const date = '2027-01-07';
+  await planner.addTask({
+    title: 'Suhoor',
+    date,
+    anchorMode: 'before',
+    anchorPrayer: 'fajr',
+    offsetMin: 40,
+  });
+  const mail = await planner.addTask({title: 'Mail', date, anchorPrayer: 'fajr'});
+  planner.resumeAt('2027-01-07T10:00+01:00');
+  expect(await behind(planner)).toEqual([mail]);
+});
+
 test('a move to a Friday’s Dhuhr names Jumu’ah', async () => {
   const planner = await openPlanner(MORNING);
   const id = await planner.addTask({title: 'Bank'});
