@@ -1,5 +1,6 @@
 import type {Instant} from '../../model/basics';
 import type {Task} from '../../model/task';
+import {foldText} from '../fold';
 
 const BULLET = /^(?:[-–*•]|\d{1,2}[.)])\s+/;
 
@@ -9,11 +10,7 @@ export function planLines(plan: string): string[] {
   return [...new Set(lines)].filter(Boolean);
 }
 
-const wordsOf = (text: string) =>
-  text
-    .toLowerCase()
-    .split(/[\s,.;:!?]+/)
-    .filter(Boolean);
+const wordsOf = (text: string) => foldText(text).split(' ');
 
 /**
  * The lines that have not been made tasks since `since`. A task's title is its

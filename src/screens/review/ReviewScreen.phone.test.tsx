@@ -35,7 +35,7 @@ test('the review clears today’s leftovers and plans tomorrow, and Today shows 
   expect(screen.queryByText('Still open')).toBeNull();
 
   await doing(() =>
-    fireEvent.changeText(plan(), '- Buy bread\nDentist at 9:30'),
+    fireEvent.changeText(plan(), '- Buy bread\nDentist at 9:30\nBe patient'),
   );
   await press('Make a task: Buy bread');
   await press('Make a task: Dentist at 9:30');
@@ -43,14 +43,17 @@ test('the review clears today’s leftovers and plans tomorrow, and Today shows 
     screen.getByRole('button', {name: 'Planned: Buy bread'}),
   ).toBeDisabled();
   expect(screen.getByText(/09:30\s+Dentist/)).toBeOnTheScreen();
-  expect(
-    itemsOf(await planner.layoutOf('2027-01-07')).map(item => item.title),
-  ).toEqual(['Buy bread', 'Dentist', 'Taxes', 'Workshop']);
+  expect(itemsOf(await planner.layoutOf('2027-01-07'))).toMatchObject([
+    {title: 'Buy bread'},
+    {title: 'Dentist', view: {task: {reminderMin: 10}}},
+    {title: 'Taxes'},
+    {title: 'Workshop'},
+  ]);
 
   screen.unmount();
   planner.resumeAt('2027-01-07T07:00+01:00');
   await showOnPhone(planner, {Today: TodayScreen});
-  expect(screen.getByText('Buy bread · Dentist at 9:30')).toBeOnTheScreen();
+  expect(screen.getByText('Be patient')).toBeOnTheScreen();
 });
 
 test('an early review leaves the rest of the evening’s plan alone', async () => {

@@ -156,7 +156,11 @@ test('an unticked suhoor is not replanned into the fast', async () => {
     anchorPrayer: 'fajr',
     offsetMin: 40,
   });
-  const mail = await planner.addTask({title: 'Mail', date, anchorPrayer: 'fajr'});
+  const mail = await planner.addTask({
+    title: 'Mail',
+    date,
+    anchorPrayer: 'fajr',
+  });
   planner.resumeAt('2027-01-07T10:00+01:00');
   expect(await behind(planner)).toEqual([mail]);
 });
