@@ -188,6 +188,34 @@ test('filters are saved and applied, and a fourth opens the paywall', async ({
   await expect(row(page, 'Pay rent')).toBeVisible();
 });
 
+test('saved filters past the first four are in a sheet', async ({page}) => {
+  await onboard(page);
+  await buyPremium(page);
+  await openMore(page, 'Search');
+  for (const priority of ['High', 'Low']) {
+    await row(page, 'Priority').click();
+    await page
+      .getByRole('dialog')
+      .getByRole('checkbox', {name: priority})
+      .click();
+    await button(page.getByRole('dialog'), 'Done').click();
+    for (const status of ['All', 'Open', 'Done']) {
+      await radio(page, status).click();
+      await button(page, 'Save filter').click();
+      await saveName(page, `${status} ${priority}`);
+    }
+  }
+  const chips = block(page, 'Saved filters').getByRole('checkbox');
+  await chips.first().click();
+  await expect(chips).toHaveCount(4);
+
+  await button(page, 'All filters').click();
+  await radio(page, /Done Low$/).click();
+  await expect(chips).toHaveCount(5);
+  await expect(chips.last()).toBeChecked();
+  await expect(radio(page, 'Done')).toBeChecked();
+});
+
 test('a read-only project answers every edit with the paywall', async ({
   page,
 }) => {

@@ -29,6 +29,7 @@ export const search = {
     noMatchText: 'Versuche es mit weniger Wörtern oder nur mit einem Wortteil.',
     noMatchFiltered: 'Vielleicht verbirgt der Filter, was du suchst.',
     saved: 'Gespeicherte Filter',
+    allSaved: 'Alle Filter',
     saveFilter: 'Filter speichern',
     editFilter: 'Filter bearbeiten',
     deleteFilter: 'Filter löschen',

@@ -29,6 +29,7 @@ export const search = {
     noMatchText: 'Try fewer words, or only a part of a word.',
     noMatchFiltered: 'The filter may hide what you are looking for.',
     saved: 'Saved filters',
+    allSaved: 'All filters',
     saveFilter: 'Save filter',
     editFilter: 'Edit filter',
     deleteFilter: 'Delete filter',

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {ListSheet} from '../../components/sheets/ListSheet';
 import {NameSheet} from '../../components/sheets/NameSheet';
 import {Pending} from '../../components/layout/Pending';
 import {filterAllowance} from '../../domain/access';
@@ -26,18 +27,28 @@ interface SavedFiltersProps {
   onChange(filter: TaskFilter): void;
 }
 
+/** More than these are in a sheet. */
+const CHIPS = 4;
+
 export function SavedFilters({filter, onChange}: SavedFiltersProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const access = useAppSelector(selectAccess);
   const [editing, setEditing] = useState<SavedFilter | 'new' | null>(null);
+  const [listing, setListing] = useState(false);
   const live = useSavedFilterRows();
   const saved = (live.data?.savedFilter ?? []).filter(each => !each.deleted);
   const {mayAdd, lockedIds} = filterAllowance(saved, access);
   const applied = saved.find(each => sameFilter(each, filter));
   const unsaved = !applied && !sameFilter(filter, NO_FILTER);
   const edited = editing === 'new' ? null : editing;
+
+  const chips = saved.filter(
+    (each, index) => index < CHIPS || each === applied,
+  );
+  const iconOf = ({id}: SavedFilter) =>
+    lockedIds.has(id) ? 'lock-outline' : 'bookmark-outline';
 
   const close = () => setEditing(null);
   const toPaywall = () => navigation.navigate('Paywall', {feature: 'filters'});
@@ -62,13 +73,13 @@ export function SavedFilters({filter, onChange}: SavedFiltersProps) {
     <>
       {live.failed && <Pending live={live} />}
       <ChipRow label={t('search.saved')}>
-        {saved.map(each => {
+        {chips.map(each => {
           const locked = lockedIds.has(each.id);
           const selected = sameFilter(each, filter);
           return (
             <Chip
               key={each.id}
-              icon={locked ? 'lock-outline' : 'bookmark-outline'}
+              icon={iconOf(each)}
               label={each.name}
               spoken={
                 locked ? t('search.lockedSpoken', {name: each.name}) : undefined
@@ -78,6 +89,13 @@ export function SavedFilters({filter, onChange}: SavedFiltersProps) {
             />
           );
         })}
+        {saved.length > chips.length && (
+          <Chip
+            icon="dots-horizontal"
+            label={t('search.allSaved')}
+            onPress={() => setListing(true)}
+          />
+        )}
         {applied && (
           <Chip
             look="action"
@@ -107,6 +125,19 @@ export function SavedFilters({filter, onChange}: SavedFiltersProps) {
           />
         )}
       </ChipRow>
+      {listing && (
+        <ListSheet<SavedFilter>
+          title={t('search.saved')}
+          items={saved}
+          optionOf={each => ({
+            label: each.name,
+            icon: iconOf(each),
+            chosen: each === applied,
+          })}
+          onChoose={onChange}
+          onClose={() => setListing(false)}
+        />
+      )}
       {editing && !readOnly && (
         <NameSheet
           title={t(edited ? 'search.editFilter' : 'search.saveFilter')}

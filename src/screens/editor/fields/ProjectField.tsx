@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
-import {OptionRow} from '../../../components/forms/OptionRow';
-import {List} from '../../../components/lists/List';
+import {ListSheet} from '../../../components/sheets/ListSheet';
 import {NameSheet} from '../../../components/sheets/NameSheet';
-import {Sheet} from '../../../components/sheets/Sheet';
 import {isJoined} from '../../../domain/access';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useTranslation} from '../../../i18n/useTranslation';
@@ -13,7 +11,6 @@ import {useAppDispatch, useAppSelector} from '../../../queries/useStore';
 import {createProject} from '../../../store/projects/projects';
 import {selectAccess} from '../../../store/selectors';
 import {showToast} from '../../../store/toast/slice';
-import {space} from '../../../theme';
 import {useField, type FieldProps} from '../form/useField';
 
 /** With more projects than this, the rest are in a list. */
@@ -57,7 +54,6 @@ export function ProjectField({form}: FieldProps) {
   }
 
   function toggle(id: string) {
-    setSheet(null);
     if (bound) {
       dispatch(showToast({text: t('editor.ownerOnly')}));
     } else if (id !== projectId && lockedIds.has(id)) {
@@ -108,27 +104,18 @@ export function ProjectField({form}: FieldProps) {
         />
       )}
       {sheet === 'all' && (
-        <Sheet
+        <ListSheet
           title={t('editor.project')}
-          scrolls={false}
-          onClose={() => setSheet(null)}>
-          <List
-            fit
-            items={offered}
-            keyOf={project => project.id}
-            rowHeight={52}
-            gap={space.sm}
-            renderItem={({id, name, color}) => (
-              <OptionRow
-                label={name}
-                icon={lockedIds.has(id) ? 'lock-outline' : 'circle'}
-                iconColor={color}
-                chosen={id === projectId}
-                onPress={() => toggle(id)}
-              />
-            )}
-          />
-        </Sheet>
+          items={offered}
+          optionOf={({id, name, color}) => ({
+            label: name,
+            icon: lockedIds.has(id) ? 'lock-outline' : 'circle',
+            iconColor: color,
+            chosen: id === projectId,
+          })}
+          onChoose={({id}) => toggle(id)}
+          onClose={() => setSheet(null)}
+        />
       )}
     </>
   );
