@@ -1,8 +1,14 @@
 const {randomUUID} = require('node:crypto');
+const {calendarOf} = require('../../src/domain/workCalendar/testing/calendars');
 const {i18n} = require('../../src/i18n');
-const {expect, NOON, button, resumeAt} = require('./app');
+const {expect, NOON, button, reach, resumeAt} = require('./app');
 const {buyPremium} = require('./premium');
 const {stepsOn} = require('./tourSteps');
+
+/** It leaves no time for Asr. */
+const MEETING = calendarOf([
+  'UID:a | SUMMARY:Abteilungsbesprechung | DTSTART:20270106T133000 | DURATION:PT3H',
+]);
 
 /** Together they show every screen. `look` waits for the text of its second argument. */
 const TOURS = {
@@ -188,7 +194,113 @@ const TOURS = {
     await look('invitation', 'join.open');
     await page.goto('/settings');
     await look('settings, signed in', 'account.signOut.title');
-    await sheet('account.remove.title');
+    for (const action of ['change', 'signOut', 'remove']) {
+      await sheet(`account.${action}.title`);
+    }
+  },
+
+  async 'the editor’s questions'({t, look, tap, type, close, sheet, ...steps}) {
+    await steps.openSample();
+    await buyPremium(steps.page);
+    await button(steps.page, t('today.addAny')).click();
+    await tap('common.save');
+    await look('no title', 'editor.titleRequired');
+    await type('editor.title', 'Einkaufen');
+    await type('checklist.add', '- [x] Datteln\n- Milch\n- Fladenbrot');
+    await look('checklist');
+    await sheet('checklist.arrange', {text: 'Milch'});
+    await sheet('editor.newProject');
+    await tap('editor.modes.offset', 'radio');
+    await steps.control('radio', 'Fajr').click();
+    await sheet('when.countFrom');
+    await tap('editor.repeat');
+    await tap('repeat.units.month', 'radio');
+    await look('a monthly rule', 'repeat.interval');
+    await close();
+    await type('editor.title', '- Anrufen\n- Einkaufen 45 min\n- Sport 15:30');
+    await sheet('editor.makeTasks', {count: 3});
+  },
+
+  async 'a working day'({page, t, look, tap, back, close, sheet, ...steps}) {
+    await steps.openSample();
+    await steps
+      .control('button', t('markSheet.label', {prayer: 'Dhuhr', status: ''}))
+      .click({delay: 700});
+    await look('prayer status', 'mark.missed');
+    await close();
+    await steps.more('Settings');
+    await tap('workCalendar.add');
+    await steps.chooseFile('workCalendar.importFile', 'work.ics', MEETING);
+    await look('imported calendar', 'workCalendar.remove');
+    await sheet('workCalendar.remove');
+    await back();
+    await back();
+    await steps.tab('Today');
+    await (
+      await reach(page, page.getByText(t('today.findTime'), {exact: true}))
+    ).click();
+    await look('find time');
+    await close();
+    await steps.control('button', '13:30 Abteilungsbesprechung').click();
+    await look('meeting', 'workCalendar.readOnly');
+    await close();
+    await steps.more('Review');
+    await sheet('search.allReviews');
+    await back();
+    await tap('more.Time');
+    await sheet('time.weekStart');
+    await tap('time.add');
+    await tap('time.chooseTask');
+    await look('task of a time entry', 'time.findTask');
+  },
+
+  async 'behind the insights'({page, t, look, tap, close, sheet, ...steps}) {
+    await steps.openSample();
+    await buyPremium(page);
+    await steps.tab('Insights');
+    await sheet('insights.filter');
+    const findings = page
+      .getByRole('group', {name: t('insights.finding.title')})
+      .getByRole('button');
+    await findings.last().click();
+    await look('findings', 'insights.finding.fewer');
+    for (const finding of (await findings.all()).slice(0, -1)) {
+      await finding.click();
+      await look('behind a finding');
+      await close();
+    }
+    for (const view of ['plan', 'prayers']) {
+      await tap(`insights.view.${view}`, 'radio');
+      await sheet('prayer.fajr');
+    }
+    await steps.more('Calendar');
+    await tap('calendar.views.week', 'radio');
+    await page
+      .getByRole('button', {name: /\b6\.? Jan/})
+      .first()
+      .click();
+    await look('a day’s list');
+    await close();
+    await steps.back();
+    await tap('more.Search');
+    await tap('search.status.open', 'radio');
+    await look('filtered search', 'search.saveFilter');
+    await sheet('search.saveFilter');
+  },
+
+  async 'the sheets of Settings'({look, tap, sheet, ...steps}) {
+    await steps.openSample();
+    await steps.more('Settings');
+    for (const key of [
+      'sleep.title',
+      'reminders.appointments',
+      'join.paste.title',
+    ]) {
+      await sheet(key);
+    }
+    await tap('account.open');
+    await tap('account.mode.signUp', 'radio');
+    await look('sign-up', 'account.name');
   },
 
   async 'a mosque’s admin'({

@@ -45,13 +45,16 @@ function stepsOn(page, locale, look) {
     await tab('More');
     await tap(`more.${screen}`);
   }
+  async function chooseFile(key, name, text) {
+    const chooser = page.waitForEvent('filechooser');
+    await tap(key);
+    const file = {name, mimeType: 'text/plain', buffer: Buffer.from(text)};
+    await (await chooser).setFiles(file);
+  }
   /** Without `text`, it chooses eight weeks of sample use. */
   async function chooseBackup(text) {
-    const buffer = Buffer.from(text ?? (await sampleBackup(locale)));
-    const chooser = page.waitForEvent('filechooser');
-    await tap('backup.import');
-    const file = {name: 'backup.json', mimeType: 'application/json'};
-    await (await chooser).setFiles({...file, buffer});
+    const backup = text ?? (await sampleBackup(locale));
+    await chooseFile('backup.import', 'backup.json', backup);
     await expect(page.getByRole('dialog')).toBeVisible();
   }
   async function openSample() {
@@ -76,7 +79,7 @@ function stepsOn(page, locale, look) {
 
   return {
     ...{page, locale, t, look, control, tap, type, close, back, tab, sheet},
-    ...{more, chooseBackup, openSample, chooseBerlin, signUp},
+    ...{more, chooseFile, chooseBackup, openSample, chooseBerlin, signUp},
   };
 }
 
