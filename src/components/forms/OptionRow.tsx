@@ -11,6 +11,8 @@ export interface OptionRowProps {
   iconColor?: string;
   /** Makes it a radio button. */
   chosen?: boolean;
+  /** With `chosen`, makes it a checkbox instead. */
+  multiple?: boolean;
   danger?: boolean;
   onPress(): void;
 }
@@ -22,13 +24,15 @@ export function OptionRow({
   icon,
   iconColor,
   chosen,
+  multiple,
   danger,
   onPress,
 }: OptionRowProps) {
   const styles = useStyles();
+  const choice = multiple ? 'checkbox' : 'radio';
   return (
     <Touch
-      role={chosen === undefined ? 'button' : 'radio'}
+      role={chosen === undefined ? 'button' : choice}
       aria-checked={chosen}
       onPress={onPress}
       style={[styles.option, chosen && styles.chosen]}>
@@ -49,7 +53,14 @@ export function OptionRow({
           </AppText>
         ) : null}
       </View>
-      {chosen && <Icon name="check-circle" tone="primary" />}
+      {multiple ? (
+        <Icon
+          name={chosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          tone="primary"
+        />
+      ) : (
+        chosen && <Icon name="check-circle" tone="primary" />
+      )}
     </Touch>
   );
 }

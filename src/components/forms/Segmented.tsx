@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useCramped} from '../../hooks/useCompact';
 import {radius, space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Touch} from '../basics/Touch';
@@ -17,6 +18,8 @@ export function Segmented<T extends string | number>({
   onChange,
 }: SegmentedProps<T>) {
   const styles = useStyles();
+  // Four options wrap as two and two, and not as three and one.
+  const paired = useCramped() && options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -27,7 +30,11 @@ export function Segmented<T extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}>
+            style={[
+              styles.segment,
+              paired && styles.half,
+              chosen && styles.chosen,
+            ]}>
             <AppText
               variant="smallStrong"
               tone={chosen ? 'onPrimary' : 'muted'}
@@ -56,6 +63,7 @@ const useStyles = themedStyles(color => ({
     paddingVertical: space.xs,
     borderRadius: radius.md - 2,
   },
+  half: {minWidth: '40%'},
   chosen: {backgroundColor: color.primary},
   label: {textAlign: 'center'},
 }));

@@ -31,6 +31,11 @@ export function Section({title, action, children}: SectionProps) {
 
 const styles = StyleSheet.create({
   section: {gap: space.sm},
-  head: {flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1},
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
 });

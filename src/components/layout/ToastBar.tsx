@@ -10,6 +10,7 @@ import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';
 import {Touch} from '../basics/Touch';
 import {CoveredContext} from '../sheets/sheetContext';
+import {PinnedText} from '../text/PinnedText';
 
 interface ToastBarProps {
   /** It floats over a tab's list. Elsewhere it takes room, and so covers no control. */
@@ -81,7 +82,11 @@ export function ToastBar({place}: ToastBarProps) {
   const toast = useAppSelector(state => (onTop ? state.toast.current : null));
   // Mere news waits until the sheet has closed.
   const waits = place === 'sheet' && !toast?.isError && !toast?.undo;
-  return toast && !waits ? <ShownToast toast={toast} place={place} /> : null;
+  return toast && !waits ? (
+    <PinnedText>
+      <ShownToast toast={toast} place={place} />
+    </PinnedText>
+  ) : null;
 }
 
 const useStyles = themedStyles(color => ({

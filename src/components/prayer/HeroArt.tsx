@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {useCompact} from '../../hooks/useCompact';
 import {usePalette} from '../../theme';
 
 interface HeroArtProps {
@@ -15,9 +16,13 @@ const HALL =
   'M28 84V49h68v35H69V71c0-5-4-8-7-11-3 3-7 6-7 11v13z' +
   'M38 75h7V66l-3.5-4-3.5 4zM79 75h7V66l-3.5-4-3.5 4z';
 
+/** Text beside the mosque leaves this much free. */
+export const useMosqueWidth = () => (useCompact() ? 60 : 88);
+
 /** Hills and a mosque, behind a green header's content. */
 export const HeroArt = memo(function Art({lift = 0}: HeroArtProps) {
   const {forest, accent, heroArt} = usePalette();
+  const width = useMosqueWidth();
   return (
     <View aria-hidden style={styles.canvas}>
       <Svg
@@ -37,8 +42,8 @@ export const HeroArt = memo(function Art({lift = 0}: HeroArtProps) {
         />
       </Svg>
       <Svg
-        width={88}
-        height={74}
+        width={width}
+        height={0.84 * width}
         viewBox="0 0 100 84"
         style={[styles.mosque, {bottom: lift}]}>
         <Path

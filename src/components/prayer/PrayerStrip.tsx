@@ -39,7 +39,8 @@ export function PrayerStrip({
   const styles = useStyles();
   const compact = useCompact();
   const {fontScale} = useWindowDimensions();
-  const wide = fontScale > WRAPS_FROM && {minWidth: CELL_WIDTH * fontScale};
+  const width = CELL_WIDTH * fontScale;
+  const wide = fontScale > WRAPS_FROM && {minWidth: width, flexBasis: width};
   const group = choiceLabel
     ? ({role: 'radiogroup', 'aria-label': choiceLabel} as const)
     : null;

@@ -6,6 +6,7 @@ import {space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';
 import {ToastBar} from '../layout/ToastBar';
+import {PinnedText} from '../text/PinnedText';
 
 export interface SheetProps {
   title: string;
@@ -33,20 +34,21 @@ export function SheetContent({
     <>
       <View style={styles.head}>
         <View style={styles.words}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="subheading"
-            tone="onHero"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.4}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="small" tone="onHero" maxFontSizeMultiplier={1.4}>
-              {subtitle}
+          <PinnedText>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="subheading"
+              tone="onHero"
+              numberOfLines={3}>
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText variant="small" tone="onHero">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </PinnedText>
         </View>
         <IconButton
           icon="close"
@@ -67,7 +69,11 @@ export function SheetContent({
         <View style={styles.list}>{children}</View>
       )}
       <ToastBar place="sheet" />
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <PinnedText>{footer}</PinnedText>
+        </View>
+      ) : null}
     </>
   );
 }
@@ -82,6 +88,13 @@ const useStyles = themedStyles(color => ({
     backgroundColor: color.forest,
   },
   words: {flex: 1},
-  list: {flexShrink: 1, paddingTop: space.md},
+  list: {flexShrink: 1, paddingTop: space.sm},
   content: {gap: space.sm, padding: space.md},
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.ms,
+    borderTopWidth: 1,
+    borderTopColor: color.border,
+  },
 }));

@@ -3,7 +3,6 @@ import {overlapOf} from '../schedule/spans';
 import {addDays, datesOfMonth, weekdayOf} from '../time/dates';
 import {inLanes} from './lanes';
 import {datesShown, stepPeriod} from './periods';
-import {withSoftHyphens} from './syllables';
 
 it('never draws two spans over each other, and gives a lone one the width', () => {
   const span = fc
@@ -51,16 +50,6 @@ it('counts what does not fit the lanes, and draws nothing over another', () => {
         }
       },
     ),
-  );
-});
-
-it('offers breaks between the syllables of long words only', () => {
-  const broken = withSoftHyphens(
-    'Buy groceries, Quartalsbericht Workshop Einkaufen',
-    6,
-  );
-  expect(broken.replaceAll('\u00ad', '-')).toBe(
-    'Buy gro-ce-ries, Quar-tals-be-richt Work-shop Ein-kau-fen',
   );
 });
 

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
+import {useCramped} from '../../hooks/useCompact';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useFormat} from '../../queries/useStore';
 import type {Kind} from '../../model/entities';
@@ -28,6 +29,7 @@ export function CountTable({inFile, onDevice}: CountTableProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const cramped = useCramped();
   const rows = LISTED.filter(
     kind => kind === 'task' || inFile[kind] + onDevice[kind] > 0,
   ).map(kind => ({
@@ -53,7 +55,9 @@ export function CountTable({inFile, onDevice}: CountTableProps) {
           role="listitem"
           aria-label={t('backup.counts', row)}
           style={styles.row}>
-          <AppText variant="label" style={styles.kind}>
+          <AppText
+            variant="label"
+            style={cramped ? styles.ownLine : styles.kind}>
             {row.kind}
           </AppText>
           <AppText variant="strong" tone="heading" style={styles.number}>
@@ -71,13 +75,15 @@ export function CountTable({inFile, onDevice}: CountTableProps) {
 const useStyles = themedStyles(color => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: space.xs,
+    columnGap: space.sm,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: color.border,
   },
   kind: {flex: 1},
+  ownLine: {width: '100%'},
   number: {minWidth: 64, textAlign: 'right'},
 }));

@@ -69,7 +69,11 @@ export function Medal({days, earnedAt}: MedalProps) {
         </View>
       </View>
       {date ? (
-        <AppText variant="caption" tone="muted" style={styles.date}>
+        <AppText
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={1.4}
+          style={styles.date}>
           {date}
         </AppText>
       ) : (

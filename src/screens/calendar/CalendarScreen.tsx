@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/layout/EmptyState';
 import {PeriodArrows} from '../../components/layout/PeriodArrows';
 import {Screen} from '../../components/layout/Screen';
 import {Segmented} from '../../components/forms/Segmented';
+import {PinnedText} from '../../components/text/PinnedText';
 import {
   CALENDAR_VIEWS,
   datesShown,
@@ -81,23 +82,25 @@ export function CalendarScreen() {
           />
         </View>
       }>
-      <View style={styles.views}>
-        <Segmented<CalendarView>
-          label={t('calendar.view')}
-          options={CALENDAR_VIEWS.map(value => ({
-            value,
-            label: t(`calendar.views.${value}`),
-          }))}
-          value={view}
-          onChange={setView}
+      <PinnedText>
+        <View style={styles.views}>
+          <Segmented<CalendarView>
+            label={t('calendar.view')}
+            options={CALENDAR_VIEWS.map(value => ({
+              value,
+              label: t(`calendar.views.${value}`),
+            }))}
+            value={view}
+            onChange={setView}
+          />
+        </View>
+        <PeriodArrows
+          label={label}
+          previousLabel={t(`calendar.previous.${view}`)}
+          nextLabel={t(`calendar.next.${view}`)}
+          onStep={direction => setChosen(stepPeriod(view, date, direction))}
         />
-      </View>
-      <PeriodArrows
-        label={label}
-        previousLabel={t(`calendar.previous.${view}`)}
-        nextLabel={t(`calendar.next.${view}`)}
-        onStep={direction => setChosen(stepPeriod(view, date, direction))}
-      />
+      </PinnedText>
       <CalendarBody
         {...{view, from, to, date, today, context}}
         onDate={setChosen}

@@ -4,7 +4,7 @@ import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import type {CalendarBlock} from '../../domain/calendar/calendarDays';
 import type {Lane, Overflow} from '../../domain/calendar/lanes';
-import {withSoftHyphens} from '../../domain/calendar/syllables';
+import {withSoftHyphens} from '../../domain/syllables';
 import type {Span} from '../../domain/schedule/spans';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useClashWords} from '../../hooks/useTaskRows';

@@ -109,7 +109,7 @@ export function MonthCell({
 const useStyles = themedStyles(color => ({
   cell: {
     minWidth: 0,
-    margin: 1,
+    marginVertical: 1,
     paddingTop: 1,
     borderWidth: 1,
     borderColor: color.clear,

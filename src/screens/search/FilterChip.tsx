@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {Button} from '../../components/basics/Button';
-import {Chip, ChipRow} from '../../components/forms/Chip';
+import {Chip} from '../../components/forms/Chip';
 import type {Glyph} from '../../components/basics/Icon';
+import {OptionRow} from '../../components/forms/OptionRow';
 import {List} from '../../components/lists/List';
 import {Sheet} from '../../components/sheets/Sheet';
 import {useTranslation} from '../../i18n/useTranslation';
-import {TOUCH} from '../../theme';
+import {space} from '../../theme';
 
 interface FilterChipProps<T> {
   icon: Glyph;
@@ -55,21 +56,23 @@ export function FilterChip<T extends string>({
             }))}
             keyOf={option => option.value}
             renderItem={({value, ...option}) => (
-              <ChipRow label={title}>
-                <Chip
-                  {...option}
-                  icon={option.selected ? 'check' : undefined}
-                  onPress={() =>
-                    onChange(
-                      option.selected
-                        ? chosen.filter(each => each !== value)
-                        : [...chosen, value],
-                    )
-                  }
-                />
-              </ChipRow>
+              <OptionRow
+                multiple
+                label={option.label}
+                icon={option.dot ? 'circle' : undefined}
+                iconColor={option.dot}
+                chosen={option.selected}
+                onPress={() =>
+                  onChange(
+                    option.selected
+                      ? chosen.filter(each => each !== value)
+                      : [...chosen, value],
+                  )
+                }
+              />
             )}
-            rowHeight={TOUCH}
+            rowHeight={52}
+            gap={space.sm}
           />
         </Sheet>
       )}

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {AppText} from '../../components/basics/AppText';
 import {Button} from '../../components/basics/Button';
-import {HeroArt} from '../../components/prayer/HeroArt';
+import {HeroArt, useMosqueWidth} from '../../components/prayer/HeroArt';
 import {Screen} from '../../components/layout/Screen';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useAppDispatch, useAppSelector} from '../../queries/useStore';
@@ -15,6 +15,7 @@ import {TimesForm} from './TimesForm';
 export function WelcomeScreen() {
   const {t} = useTranslation();
   const styles = useStyles();
+  const mosqueWidth = useMosqueWidth();
   const dispatch = useAppDispatch();
   const located = useAppSelector(state => state.settings.place !== null);
   const footer = (
@@ -31,7 +32,10 @@ export function WelcomeScreen() {
         <AppText variant="heading" tone="onHero">
           {t('setup.welcome')}
         </AppText>
-        <AppText variant="small" tone="onHero" style={styles.promise}>
+        <AppText
+          variant="small"
+          tone="onHero"
+          style={{marginRight: mosqueWidth + space.sm}}>
           {t('setup.promise')}
         </AppText>
       </View>
@@ -51,5 +55,4 @@ const useStyles = themedStyles(color => ({
     borderRadius: radius.lg,
     backgroundColor: color.hero,
   },
-  promise: {maxWidth: '55%'},
 }));

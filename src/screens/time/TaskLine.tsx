@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useCramped} from '../../hooks/useCompact';
 import {radius, space, themedStyles} from '../../theme';
 import {AppText} from '../../components/basics/AppText';
 import {Icon} from '../../components/basics/Icon';
@@ -28,6 +29,15 @@ export function TaskLine({
 }: TaskLineProps) {
   const styles = useStyles();
   const spoken = [title, detail, figure].filter(Boolean).join(', ');
+  const cramped = useCramped();
+  const shownFigure = figure ? (
+    <AppText
+      variant="smallStrong"
+      tone={checked ? 'primary' : 'heading'}
+      style={!cramped && styles.figure}>
+      {figure}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {checked === undefined ? (
@@ -41,7 +51,7 @@ export function TaskLine({
         />
       )}
       <View style={styles.words}>
-        <AppText variant="label" tone="heading" numberOfLines={2}>
+        <AppText variant="label" tone="heading" numberOfLines={cramped ? 4 : 2}>
           {title}
         </AppText>
         {detail ? (
@@ -49,15 +59,9 @@ export function TaskLine({
             {detail}
           </AppText>
         ) : null}
+        {cramped && shownFigure}
       </View>
-      {figure ? (
-        <AppText
-          variant="smallStrong"
-          tone={checked ? 'primary' : 'heading'}
-          style={styles.figure}>
-          {figure}
-        </AppText>
-      ) : null}
+      {!cramped && shownFigure}{' '}
     </>
   );
   return onPress ? (

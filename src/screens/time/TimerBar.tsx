@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {PinnedText} from '../../components/text/PinnedText';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {Instant} from '../../model/basics';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -91,10 +92,10 @@ function ForgottenBar({entry}: {entry: TitledEntry}) {
 export function TimerBar() {
   const {running, forgotten} = useRunningEntry();
   return (
-    <>
+    <PinnedText>
       {forgotten && <ForgottenBar key={forgotten.id} entry={forgotten} />}
       {running && <RunningBar entry={running} />}
-    </>
+    </PinnedText>
   );
 }
 

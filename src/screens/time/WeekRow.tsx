@@ -63,6 +63,12 @@ export function WeekRow({
 }
 
 const styles = StyleSheet.create({
-  day: {flexDirection: 'row', alignItems: 'center', paddingTop: space.md},
-  name: {flex: 1},
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingTop: space.md,
+  },
+  name: {flexGrow: 1, flexShrink: 1},
 });

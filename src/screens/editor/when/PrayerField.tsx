@@ -4,7 +4,7 @@ import {Touch} from '../../../components/basics/Touch';
 import {usualSlot} from '../../../domain/schedule/prayerSlots';
 import {homeWindow} from '../../../domain/tasks/draft';
 import {withPrayer} from '../../../domain/tasks/timing';
-import {useCompact} from '../../../hooks/useCompact';
+import {useCompact, useSpareScale} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
@@ -15,7 +15,6 @@ import {retime, type WhenProps} from './whenProps';
 /** Five cells share a phone's width, so their text can grow only a little. */
 const CELL_TEXT = {
   tone: 'heading',
-  maxFontSizeMultiplier: 1.3,
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
 } as const;
@@ -26,6 +25,7 @@ export function PrayerField({form, placing, almanac}: WhenProps) {
   const styles = useStyles();
   const prayerName = usePrayerName();
   const compact = useCompact();
+  const spareScale = useSpareScale();
   const home = homeWindow(placing, almanac);
   const {windows, timeZone} = almanac(home.date);
   const chosen = placing.later ? null : home.prayer;
@@ -58,11 +58,13 @@ export function PrayerField({form, placing, almanac}: WhenProps) {
             style={[styles.cell, prayer === chosen && styles.chosen]}>
             <AppText
               {...CELL_TEXT}
+              maxFontSizeMultiplier={spareScale}
               variant={compact ? 'captionStrong' : 'smallStrong'}>
               {name}
             </AppText>
             <AppText
               {...CELL_TEXT}
+              maxFontSizeMultiplier={spareScale}
               variant="caption"
               style={compact && format.twelveHours && styles.tight}>
               {time}

@@ -13,6 +13,7 @@ import {
   type DraftRow,
 } from '../../../domain/timetable/cells';
 import {isError, type CellProblem} from '../../../domain/timetable/problems';
+import {useCramped} from '../../../hooks/useCompact';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {PRAYERS, type IsoDate} from '../../../model/basics';
@@ -39,6 +40,7 @@ export function DaySheet({
   const format = useFormat();
   const nameOf = useColumnName();
   const textOf = useProblemText();
+  const cramped = useCramped();
   const [typingIn, setTypingIn] = useState<string>();
   // A half-typed time is not a mistake yet.
   const shown = problems.filter(problem => columnKey(problem) !== typingIn);
@@ -81,9 +83,9 @@ export function DaySheet({
           <AppText variant="strong" tone="heading">
             {t(`prayer.${prayer}`)}
           </AppText>
-          <View style={styles.row}>
+          <View style={cramped ? styles.prayer : styles.row}>
             {TIME_KINDS.map(kind => (
-              <View key={kind} style={styles.cell}>
+              <View key={kind} style={!cramped && styles.cell}>
                 <TextField
                   {...field({prayer, kind})}
                   label={t(`timetable.kind.${kind}`)}

@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
+import {useMosqueWidth} from '../../../components/prayer/HeroArt';
 import {
   nextPrayer,
   windowAt,
@@ -35,6 +35,7 @@ export function HeroLines({
   const format = useFormat();
   const dayName = useDayName();
   const prayerName = usePrayerName();
+  const marginRight = useMosqueWidth();
   const now = useAppSelector(selectNow);
   const mosqueName = useAppSelector(state => state.settings.mosque?.name);
   const running = windowAt(almanac, now);
@@ -83,10 +84,8 @@ export function HeroLines({
   return [(!first || tellsMore) && facts.join(' · '), first]
     .filter(Boolean)
     .map((line, index) => (
-      <AppText key={index} variant="small" tone="onHero" style={styles.line}>
+      <AppText key={index} variant="small" tone="onHero" style={{marginRight}}>
         {line}
       </AppText>
     ));
 }
-
-const styles = StyleSheet.create({line: {marginRight: 56}});

@@ -17,6 +17,7 @@ import {useBlockFacts} from './useBlockFacts';
 
 /** Below this width for the name, the controls go on a line of their own. */
 const NAME_WIDTH = 130;
+const REACH = 24;
 
 export function BlockHead({entry}: {entry: HeadEntry}) {
   const {t} = useTranslation();
@@ -30,6 +31,12 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
   const name = usePrayerName()(window);
   const facts = useBlockFacts(entry);
 
+  const source = (
+    <Tag
+      label={t(`source.${day.source}`)}
+      quiet={day.source !== 'mosque' && day.source !== 'own'}
+    />
+  );
   const title = (
     <View style={styles.name}>
       {!compact && (
@@ -38,10 +45,7 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
       <AppText role="heading" aria-level={2} variant="strong" tone="heading">
         {`${name} ${format.time(window.adhan, day.timeZone)}`}
       </AppText>
-      <Tag
-        label={t(`source.${day.source}`)}
-        quiet={day.source !== 'mosque' && day.source !== 'own'}
-      />
+      {!compact && source}
     </View>
   );
 
@@ -70,13 +74,13 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
     </>
   );
 
-  // On a narrow screen the notes get a line of their own, under the controls.
+  // On a narrow screen the source and the notes get a line of their own, under the controls.
   const beside = [styles.beside, {flexBasis: NAME_WIDTH * fontScale}];
   const words = {
     style: compact ? styles.below : beside,
     children: (
       <>
-        {!compact && title}
+        {compact ? source : title}
         {notes}
       </>
     ),
@@ -125,7 +129,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginRight: -space.ms,
   },
-  below: {width: '100%', justifyContent: 'flex-start', paddingRight: space.ms},
+  // It reaches up behind the controls, to be tall enough for a thumb.
+  below: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    alignItems: 'center',
+    columnGap: 6,
+    marginTop: -REACH - space.xs,
+    paddingTop: REACH,
+    paddingRight: space.ms,
+    paddingBottom: 2,
+  },
   beside: {
     flexGrow: 1,
     flexShrink: 1,
@@ -138,6 +154,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.xs,
   },
-  controls: {flexDirection: 'row', alignItems: 'center'},
+  controls: {flexDirection: 'row', alignItems: 'center', zIndex: 1},
   link: {textDecorationLine: 'underline'},
 });

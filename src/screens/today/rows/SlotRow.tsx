@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
+import {useCramped} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
@@ -15,6 +16,7 @@ export function SlotRow({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const cramped = useCramped();
   const time = useFormat().time(start, day.timeZone);
   const pray = t('today.pray', {prayer: usePrayerName()(day.windows[prayer])});
   const reason = t(`today.${side}`, {
@@ -25,16 +27,16 @@ export function SlotRow({
       accessible
       role="note"
       aria-label={`${pray} ${time}, ${reason}`}
-      style={styles.row}>
+      style={[styles.row, cramped && styles.stacked]}>
       <AppText variant="small" tone="heading" style={styles.time}>
         {time}
       </AppText>
-      <Icon name="mosque" size={18} tone="primary" />
+      {!cramped && <Icon name="mosque" size={18} tone="primary" />}
       <AppText
         variant="small"
         tone="primary"
-        numberOfLines={2}
-        style={styles.words}>
+        numberOfLines={cramped ? undefined : 2}
+        style={!cramped && styles.words}>
         <AppText variant="smallStrong" tone="primary">
           {pray}
         </AppText>
@@ -54,6 +56,7 @@ const useStyles = themedStyles(color => ({
     borderRadius: radius.md,
     backgroundColor: color.tint,
   },
+  stacked: {flexDirection: 'column', alignItems: 'stretch', gap: 0},
   time: {minWidth: 40},
   words: {flex: 1},
 }));
