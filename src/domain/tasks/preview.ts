@@ -132,8 +132,9 @@ export const fits = ({item, displaced, past}: Outlook) =>
   item.overrunMin === 0 &&
   item.overlap === null;
 
-/** What comes just before and just after the task in its block. */
+/** What is over before the task starts, and what starts after it, in its block. */
 export function neighboursOf({block: {items}, item}: Preview) {
-  const at = item ? items.indexOf(item) : NaN;
-  return {before: items[at - 1]?.title, after: items[at + 1]?.title};
+  const over = items.filter(each => item && each.end <= item.start);
+  const coming = items.filter(each => item && each.start >= item.end);
+  return {before: over.at(-1)?.title, after: coming[0]?.title};
 }

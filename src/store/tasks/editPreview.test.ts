@@ -343,3 +343,16 @@ test('iftar is offered a prayer during it, and no other window', async () => {
   });
   expect(remedies().map(remedy => remedy.kind)).toEqual(['start', 'pray']);
 });
+
+test('what lies within a shift is neither before nor after it', async () => {
+  const app = await openPlanner();
+  await app.addTask({title: 'Dishes', anchorMode: 'fixed', fixedTime: '20:00'});
+  await app.addTask({title: 'Drive', anchorMode: 'fixed', fixedTime: '21:45'});
+  await app.addTask({title: 'Break', anchorMode: 'fixed', fixedTime: '23:30'});
+  const {outlook} = await preview(app, {
+    anchorMode: 'fixed',
+    fixedTime: '22:00',
+    durationMin: 480,
+  });
+  expect(neighboursOf(outlook)).toEqual({before: 'Dishes'});
+});

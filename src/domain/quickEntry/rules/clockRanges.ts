@@ -32,6 +32,10 @@ const isAboutWorkingHours =
   lates? nights \w*schicht \w*dienst arbeit(?:en)? \w*meeting \w*termin
   besprechung telko workshop schulung call`);
 
+/** "Sleep 8-3" follows a night shift, where "sleep at 8" is an early night. */
+const isAboutSleep = mentions('sleep schlafen');
+const DAY_SLEEP_HOURS = [7, 8];
+
 function stretch(start: number, durationMin: number, more: Partial<Reading>) {
   const reading = fixedAt(start, more);
   return {...reading, fields: {...reading.fields, durationMin}};
@@ -82,7 +86,9 @@ const readRange: Rule['read'] = (groups, scene) => {
     // "2-3pm" and "11-1pm": the latest such hour before the end.
     start = end - ((end - start + 2 * HALF_DAY) % HALF_DAY);
   } else if (isOpen && end < 13 * 60) {
-    start = spoken(start, scene);
+    const isDaySleep =
+      DAY_SLEEP_HOURS.includes(Math.floor(start / 60)) && isAboutSleep(scene);
+    start = isDaySleep ? start : spoken(start, scene);
   }
   const cycle =
     isTwelveHour(endHour, endMark) && (start < 19 * 60 || isOpen)

@@ -30,7 +30,7 @@ const TASK_HOURS = [
   },
   {
     isNamed: mentions(
-      re`breakfast morning earlies early_shift frue?h\w* morgen(?!\b|s\b)\w+`,
+      re`breakfast lie[-_]in sleep_in morning earlies early_shift frue?h\w* morgen(?!\b|s\b)\w+`,
     ),
     from: 4,
     to: 6,

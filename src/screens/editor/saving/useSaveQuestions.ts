@@ -46,10 +46,12 @@ export function useSaveQuestions() {
   ): Promise<Pick<SaveRequest, 'scope' | 'ownDays'>> {
     const [phrase] = refused;
     if (phrase) {
+      const losesRepeat =
+        !draft.repeat && refused.some(each => each.reason === 'repeat');
       await confirm({
         title: t('editor.refusedTitle', {text: phrase.text}),
         subtitle: t(`editor.refused.${phrase.reason}`, {text: phrase.text}),
-        yes: t(draft.repeat ? 'editor.saveAnyway' : 'editor.saveOnce'),
+        yes: t(losesRepeat ? 'editor.saveOnce' : 'editor.saveAnyway'),
         no: t('editor.keepEditing'),
       });
     }

@@ -44,9 +44,14 @@ test('who does not attend Jumu’ah keeps Dhuhr’s congregation', async () => {
   expect(screen.getByText('Jamaa 12:30 · Central')).toBeOnTheScreen();
 });
 
-test('after midnight Fajr is not tomorrow’s, and an empty Isha is not full', async () => {
+test('after midnight Fajr is not tomorrow’s, and an empty Isha is neither full nor slept through', async () => {
   await show(await openPlanner({at: '2027-01-07T05:30+01:00'}));
-  expect(screen.queryByText(/^Tomorrow/)).toBeNull();
+  expect(screen.getByText(/^Isha \d/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Tomorrow|no time free|your sleep/)).toBeNull();
+});
+
+test('an Isha that comes after bedtime says so', async () => {
+  await show(await openPlanner({at: '2027-05-15T20:00+02:00'}));
   expect(screen.getByText('during your sleep')).toBeOnTheScreen();
 });
 

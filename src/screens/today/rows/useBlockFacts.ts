@@ -23,6 +23,7 @@ export function useBlockFacts({
   const asleep = useAppSelector(
     state => freeMin === 0 && sleepsThrough(day, window, selectNow(state)),
   );
+  const begun = useAppSelector(state => selectNow(state) >= window.adhan);
   const time = (instant: Instant) => format.time(instant, day.timeZone);
   const fasting =
     (prayer === 'fajr' || prayer === 'maghrib') &&
@@ -42,7 +43,8 @@ export function useBlockFacts({
         {duration},
       );
     }
-    return !noTime && t(asleep ? 'today.asleep' : 'today.full');
+    // Whoever reads the running block is awake, on a night shift or for suhoor.
+    return !noTime && (asleep ? !begun && t('today.asleep') : t('today.full'));
   }
 
   return [
