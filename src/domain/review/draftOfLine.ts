@@ -22,8 +22,12 @@ export function draftOfLine(
   context: Omit<ReadingContext, 'now'>,
 ): PlannedLine | null {
   const now = context.almanac(reviewDate).windows.maghrib.adhan;
-  const typed = {...blankDraft(addDays(reviewDate, 1), 'fajr'), title: line};
-  const {draft, parts} = readEditor(openEditor('', true, typed), {
+  const blank = blankDraft(addDays(reviewDate, 1), 'fajr');
+  const typed = {
+    ...openEditor('', true, blank),
+    draft: {...blank, title: line},
+  };
+  const {draft, parts} = readEditor(typed, {
     ...context,
     now,
   });
