@@ -54,7 +54,7 @@ export interface Reading {
 
   /** The date must fall on this weekday. */
   weekday?: number;
-  /** The date was given as "today" or "tonight". */
+  /** The date was given as "today" or "tonight". With no date, it yields to any other. */
   isToday?: boolean;
   /** The date was given as the end of a month. */
   isMonthEnd?: boolean;

@@ -9,8 +9,9 @@ import {CLOCK, isNearScripture, minutesOf} from './hours';
 const LIMIT = oneOf(`by before after until '?till? no_later_than
   bis(?:_spae?testens)? spae?testens(?:_um)? vor nach`);
 const FRACTION = oneOf('half(?:_past)? (?:a_)?quarter_(?:past|to) halb');
-const NAMED_TIME = oneOf(`noon midday midnight eod cob eop
-  (?:the_)?end_of_(?:the_)?(?:day|play) close_of_(?:play|business) mitternacht`);
+const NAMED_TIME = oneOf('noon midday midnight mitternacht');
+const END_OF_DAY = oneOf(`eo[bdp] cob (?:the_)?end_of_(?:the_)?(?:day|play)
+  close_of_(?:play|business)`);
 
 /** "Divide by 4" and "look after 2" hold no hour. */
 const takesANumber =
@@ -19,8 +20,14 @@ const takesANumber =
 
 /** A task has a start and no deadline, so "by noon" and "till 11" are refused. */
 export const DEADLINES: Family = {
-  cue: /by |before|after|til|than|bis|testens|vor|nach/,
+  cue: /by |before|after|til|than|bis|testens|vor|nach|due /,
   rules: [
+    // The end of the day is the one deadline that a date can hold.
+    rule(`(?:${LIMIT}|due(?: by)?) ${END_OF_DAY}`, () => ({
+      kind: 'date',
+      fields: {},
+      isToday: true,
+    })),
     refusalRule('time', `${LIMIT} ${ROUGHLY}${NAMED_TIME}`),
     rule(
       `${LIMIT} ${ROUGHLY}(${FRACTION} )?${CLOCK}${NO_LENGTH}`,

@@ -7,7 +7,10 @@ import {SMALL_HOURS} from './settleTime';
 /** Moves the date to a named weekday, and across midnight or Fajr. */
 export function settleDate(phrases: Phrase[], context: QuickEntryContext) {
   const onWeekday = phrases.find(phrase => phrase.weekday !== undefined);
-  const dated = phrases.find(phrase => phrase.fields.date) ?? onWeekday;
+  const dated =
+    phrases.find(phrase => phrase.fields.date) ??
+    onWeekday ??
+    phrases.find(phrase => phrase.isToday);
   const {fixedTime, anchorPrayer, anchorMode, anchorPoint} =
     phrases.find(phrase => phrase.fields.anchorMode)?.fields ?? {};
   const dayPart = phrases.find(phrase => phrase.dayPart)?.dayPart;
