@@ -15,8 +15,6 @@ export type RowRef = [kind: Kind, id: string];
 
 /** Leaves room beside the projects' ids under SQLite's 999 parameters. */
 const IDS_AT_ONCE = 400;
-/** Each row may bring its task along. */
-export const ROWS_A_BATCH = MAX_WRITES / 2;
 /** In characters; at three bytes each it stays under the server's limit. */
 const BATCH_SIZE = 500_000;
 
@@ -153,7 +151,9 @@ export async function buildBatch(read: Reader, reach: Reach, head: RowRef[]) {
     for (const stored of rows.sort((a, b) => place(a) - place(b))) {
       const write = toWrite(kind, stored, reach);
       size += JSON.stringify(write).length;
-      if (size <= BATCH_SIZE || writes.length === 0) {
+      // Checklist items bring their tasks along, so there may be too many.
+      const fits = size <= BATCH_SIZE && writes.length < MAX_WRITES;
+      if (fits || writes.length === 0) {
         writes.push(write);
       } else {
         postponed.add(refKey([kind, write.id]));

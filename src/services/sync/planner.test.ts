@@ -127,6 +127,24 @@ describe('two devices of one account', () => {
     expect(await summary(b)).toEqual(await summary(a));
   });
 
+  test('requests are full, also where items bring their tasks along', async () => {
+    await syncAll(a);
+    const ids = Array.from({length: 200}, (_, at) => `n${at}`);
+    for (const id of ids) {
+      await a.addItem(id, id);
+    }
+    await a.write(...ids.map(id => create('task', sampleTask(id))));
+    const sizes = [];
+    a.line.rewriteRequest = json => {
+      sizes.push(JSON.parse(json).writes.length);
+      return json;
+    };
+    expect(await a.sync()).toBeNull();
+    expect(sizes).toEqual([200, 200]);
+    await b.sync();
+    expect(await b.ids('checklistItem')).toEqual(await a.ids('checklistItem'));
+  });
+
   test('places and mosque days never leave the device', async () => {
     const basis = basisOf({...defaultSettings('en'), place: BERLIN});
     await a.write(create('placePeriod', {id: 'p', since: 1, basis}));

@@ -1,4 +1,4 @@
-import {LINKS, type SyncReply} from '../../model/api/sync';
+import {LINKS, MAX_WRITES, type SyncReply} from '../../model/api/sync';
 import {ApiError, reportUnlessOffline, type Failure} from '../api/apiError';
 import {backoffMs, startTimer, type Timer} from '../api/backoff';
 import type {Api} from '../api/createApi';
@@ -8,7 +8,7 @@ import {reportError} from '../errorLog';
 import {applyReply} from './applyReply';
 import {buildRequest} from './buildRequest';
 import {createOutbox} from './outbox';
-import {ROWS_A_BATCH, buildBatch, findUnsent, unsentAfter} from './outgoing';
+import {buildBatch, findUnsent, unsentAfter} from './outgoing';
 import {projectsOf, readState, saveState, sharedProjects} from './syncState';
 import {NO_SYNC, type SyncStatus} from './syncStatus';
 
@@ -95,7 +95,7 @@ export function createSyncEngine(options: SyncOptions) {
     const {body, done} = await repository.run(async transaction => {
       const {read} = transaction;
       const {state, reach} = await prepare(transaction, current);
-      const batch = await buildBatch(read, reach, outbox.head(ROWS_A_BATCH));
+      const batch = await buildBatch(read, reach, outbox.head(MAX_WRITES));
       const planner =
         reach.planner || (run.fetchesPlanner && batch.writes.length === 0);
       return {
