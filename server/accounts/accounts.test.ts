@@ -30,6 +30,7 @@ test('an email is the same in any case and with spaces around it', async () => {
 test.each([
   {email: 'no-at-sign', password: PASSWORD},
   {email: 'a@example.org', password: 'short'},
+  {email: 'a@example.org', password: 'x'.repeat(201)},
   {email: 'a\0@example.org', password: PASSWORD},
   {email: 'a@example.org', password: PASSWORD, name: 'two\nlines'},
 ])('%j is refused', async body => {
@@ -109,6 +110,30 @@ test('ten wrong passwords are tried, even at once, and then the wait is named', 
   });
   clock += 15 * MINUTE;
   expect(await outcome(signIn(PASSWORD))).toBe('ok');
+});
+
+test.each([
+  ['sign-ups from one address', 99, 'signup', at => [`u${at}`, 1]],
+  ['attempts from one address', 300, 'signin', at => [`u${at}`, 1]],
+  [
+    'attempts for one email from anywhere',
+    100,
+    'signin',
+    at => ['user', at + 1],
+  ],
+])('%s end at their limit', async (_name, left, route, from) => {
+  const statuses = [];
+  for (let at = 0; at <= left; at++) {
+    const [name, host] = from(at);
+    const reply = await server.app.inject({
+      method: 'POST',
+      url: `/auth/${route}`,
+      remoteAddress: `127.0.0.${host}`,
+      payload: {email: `${name}@example.org`, password: 'another one'},
+    });
+    statuses.push(reply.statusCode);
+  }
+  expect(statuses.indexOf(429)).toBe(left);
 });
 
 test('after ten wrong passwords and a reset, the new password is accepted', async () => {

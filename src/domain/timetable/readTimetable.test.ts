@@ -441,6 +441,7 @@ describe('problems', () => {
     ['notText', 'PK\u0003\u0004\0\0'],
     ['tooLarge', 'x'.repeat(MAX_SHEET_LENGTH + 1)],
     ['tooLarge', '6:15,'.repeat(500)],
+    ['tooLarge', '1,6:15\n'.repeat(5001)],
     [
       'proposedColumns',
       sheetOf('', JAMAAS, day => [day.date, ...inPairs(day, 'jamaa')]),
