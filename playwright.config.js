@@ -14,8 +14,6 @@ module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A busy machine can lose a race. A test that needs another try is listed as flaky.
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -262,3 +262,24 @@ test('with three projects and every option set, the checklist is in sight', asyn
   await expect(chip(page, 'Evening classes')).toBeInViewport({ratio: 1});
   await expect(field(page, 'Add item')).toBeInViewport({ratio: 1});
 });
+
+test('a letter typed in the instant that the title takes focus stays first', async ({
+  page,
+}) => {
+  await page.addInitScript(() =>
+    addEventListener(
+      'focusin',
+      ({target}) =>
+        // After React has drawn the field, and before its effects have run.
+        queueMicrotask(() => {
+          target.dispatchEvent(new KeyboardEvent('keydown', {bubbles: true}));
+          document.execCommand('insertText', false, 'P');
+        }),
+      {once: true},
+    ),
+  );
+  await page.goto('/task');
+  await expect(field(page, 'Title')).toHaveValue('P');
+  await page.keyboard.type('ay');
+  await expect(field(page, 'Title')).toHaveValue('Pay');
+});
