@@ -33,7 +33,7 @@ afterEach(async () => {
   const {repository} = require('../store').servicesOf(store);
   for (let round = 0; round < 5; round++) {
     jest.clearAllTimers();
-    await repository.read(() => new Promise(setImmediate));
+    await repository.run(() => new Promise(setImmediate));
   }
   jest.clearAllTimers();
 });

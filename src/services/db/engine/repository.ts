@@ -5,6 +5,7 @@ import type {Database, Statement} from './database';
 import {keepTitles} from './keepTitles';
 import {migrate} from './migrate';
 import {createReader, type Reader} from './reader';
+import {recentReads} from './recentReads';
 import {
   applyEdits,
   localEdit,
@@ -34,17 +35,22 @@ export interface Transaction {
 export interface Repository {
   /** Jobs run one at a time, in order. A job must not wait for another. */
   run<T>(job: (transaction: Transaction) => Promise<T>): Promise<T>;
+  /** Reads keep their place among the jobs, and run side by side. */
   read<T>(job: (read: Reader) => Promise<T>): Promise<T>;
   /** Calls the listener after each stored batch. Returns its remover. */
   onWrite(listener: (report: WriteReport) => void): () => void;
 }
+
+const ignore = () => undefined;
 
 export async function openRepository(
   db: Database,
   now: () => Instant,
 ): Promise<Repository> {
   await migrate(db);
-  const read = createReader(db);
+  const {fresh, reusing: read, forget} = recentReads(createReader(db));
+  const batch = (statements: Statement[]) =>
+    db.batch(statements).finally(forget);
   const listeners = new Set<(report: WriteReport) => void>();
   const report = (written: WriteReport) =>
     listeners.forEach(listener => listener(written));
@@ -57,7 +63,7 @@ export async function openRepository(
     const rows = await keepTitles(read, await applyEdits(read, edits));
     const statements = [...(await storeRows(read, rows)), ...also];
     if (statements.length > 0) {
-      await db.batch(statements);
+      await batch(statements);
       report({origin, rows, kinds: [...new Set(rows.map(row => row.kind))]});
     }
   }
@@ -74,21 +80,26 @@ export async function openRepository(
     },
     merge: (edits, also) => write('remote', edits, also),
     replace: async statements => {
-      await db.batch(statements);
+      await batch(statements);
       report({origin: 'replaced', rows: [], kinds: KINDS});
     },
   };
 
-  let queue: Promise<unknown> = Promise.resolve();
-  const run: Repository['run'] = job => {
-    const result = queue.then(() => job(transaction));
-    queue = result.catch(() => undefined);
-    return result;
-  };
+  const settled = (job: Promise<unknown>) => job.then(ignore, ignore);
+  let lastRun = Promise.resolve();
+  let lastJob = Promise.resolve();
 
   return {
-    run,
-    read: job => run(() => job(read)),
+    run: job => {
+      const result = lastJob.then(() => job(transaction));
+      lastJob = lastRun = settled(result);
+      return result;
+    },
+    read: job => {
+      const result = lastRun.then(() => job(fresh));
+      lastJob = settled(Promise.all([lastJob, settled(result)]));
+      return result;
+    },
     onWrite: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);
