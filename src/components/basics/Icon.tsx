@@ -1,9 +1,9 @@
-import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import {StyleSheet, Text} from 'react-native';
 import type {Prayer} from '../../model/basics';
 import {useToneStyles, type Tone} from '../../theme';
+import {GLYPHS} from './glyphs';
 
-export type Glyph = keyof typeof glyphs;
+export type Glyph = keyof typeof GLYPHS;
 
 interface IconProps {
   name: Glyph;
@@ -49,7 +49,7 @@ export function Icon({name, size = 22, tone = 'heading', color}: IconProps) {
       aria-hidden
       allowFontScaling={false}
       style={[sizeStyle(size), color ? {color} : tones[tone]]}>
-      {String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(GLYPHS[name])}
     </Text>
   );
 }
