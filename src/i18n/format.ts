@@ -6,7 +6,7 @@ import {
 } from '../domain/time/dates';
 import {clockAt} from '../domain/time/zones';
 import type {ClockTime, Instant, IsoDate, Locale} from '../model/basics';
-import {i18n} from './index';
+import {translatorOf} from './index';
 
 /** What the device says about formats. */
 export interface Region {
@@ -55,7 +55,7 @@ function tagOf(locale: Locale, {languageTag}: Region): string {
 export function createFormat(locale: Locale, region: Region, timeZone: string) {
   const tag = tagOf(locale, region);
   const twelveHours = locale === 'en' && !region.uses24Hours;
-  const t = i18n.getFixedT(locale);
+  const t = translatorOf(locale);
   const numbers = new Intl.NumberFormat(tag, {maximumFractionDigits: 1});
   const dates: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 

@@ -30,3 +30,21 @@ i18n.use(initReactI18next).init({
   // Values are shown as text, never as markup.
   interpolation: {escapeValue: false},
 });
+
+const MAX_REMEMBERED = 2000;
+
+/** A language's `t`. Rows repeat the same few texts, so it remembers them. */
+export function translatorOf(locale: string) {
+  const texts = new Map<string, unknown>();
+  return new Proxy(i18n.getFixedT(locale), {
+    apply(translate, _this, args) {
+      if (texts.size > MAX_REMEMBERED) {
+        texts.clear();
+      }
+      const asked = JSON.stringify(args);
+      const text = texts.get(asked) ?? Reflect.apply(translate, null, args);
+      texts.set(asked, text);
+      return text;
+    },
+  });
+}

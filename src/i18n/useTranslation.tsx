@@ -1,6 +1,6 @@
 import {createContext, useContext, type ReactNode} from 'react';
 import {useTranslation as useLibraryTranslation} from 'react-i18next';
-import {i18n} from './index';
+import {i18n, translatorOf} from './index';
 
 const TranslationContext = createContext({
   t: i18n.getFixedT(null, 'translation'),
@@ -11,7 +11,7 @@ const TranslationContext = createContext({
  * a tenth of the time that a screen needs to render.
  */
 export function TranslationProvider({children}: {children: ReactNode}) {
-  const {t} = useLibraryTranslation();
+  const t = translatorOf(useLibraryTranslation().i18n.language);
   return <TranslationContext value={{t}}>{children}</TranslationContext>;
 }
 
