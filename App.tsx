@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -9,6 +9,9 @@ import {
   type LaunchState,
 } from './src/screens/recovery/LaunchScreen';
 import {launch} from './src/store/launch';
+
+/** A quicker start needs no spinner, which would only hold it up. */
+const SLOW_START_MS = 1000;
 
 /** The screens' code runs while the database opens. */
 async function openPlanner(onWait: () => void) {
@@ -21,7 +24,7 @@ async function openPlanner(onWait: () => void) {
 
 export function App() {
   const [planner, setPlanner] = useState<ReactElement>();
-  const [state, setState] = useState<LaunchState>({step: 'opening'});
+  const [state, setState] = useState<LaunchState>();
 
   function open() {
     openPlanner(() => setState({step: 'otherTab'})).then(setPlanner, error =>
@@ -30,14 +33,24 @@ export function App() {
   }
   // A plain effect would wait for the first frame.
   useLayoutEffect(open, []);
+  useEffect(() => {
+    if (!planner) {
+      const timer = setTimeout(
+        () => setState(last => last ?? {step: 'opening'}),
+        SLOW_START_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [planner]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {planner ?? (
-        <AppFrame>
-          <LaunchScreen state={state} onRetry={open} />
-        </AppFrame>
-      )}
+      {planner ??
+        (state && (
+          <AppFrame>
+            <LaunchScreen state={state} onRetry={open} />
+          </AppFrame>
+        ))}
     </SafeAreaProvider>
   );
 }

@@ -1,16 +1,6 @@
-import {AppRegistry} from 'react-native';
-import {App} from '../App';
-import {name} from '../app.json';
-import {i18n} from '../src/i18n';
+import {openDatabase} from '../src/services/db/drivers/openDatabase';
 
-i18n.on('languageChanged', language => {
-  document.documentElement.lang = language;
-});
-
-// An update removes the files of screens that this page has not loaded yet.
-navigator.serviceWorker?.addEventListener('controllerchange', () =>
-  addEventListener('vite:preloadError', () => location.reload()),
-);
-
-AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
+// SQLite starts while the app's code loads, as on a phone. The app asks for the
+// database again, and shows any failure then.
+openDatabase().catch(() => undefined);
+import('./showApp');

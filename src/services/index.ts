@@ -26,8 +26,11 @@ async function openStores(
   const databaseLoss = await checkForLoss(db, system.storage);
   const core = {...system, repository: await openRepository(db, system.now)};
   await applyStagedValues(core);
-  await dropIncoming(core.repository);
-  return {core, databaseLoss};
+  const [drafts] = await Promise.all([
+    openDrafts(core.storage),
+    dropIncoming(core.repository),
+  ]);
+  return {core, databaseLoss, drafts};
 }
 
 /** `onWait` is called if another browser tab has the database. */
@@ -35,7 +38,7 @@ export async function openServices(onWait?: () => void) {
   const system = systemServices();
   keepErrorLog(system.storage);
   const db = await openDatabase(onWait);
-  const {core, databaseLoss} = await openStores(db, system).catch(
+  const {core, databaseLoss, drafts} = await openStores(db, system).catch(
     async error => {
       await db.close();
       throw error;
@@ -50,7 +53,7 @@ export async function openServices(onWait?: () => void) {
     ...core,
     repository,
     databaseLoss,
-    drafts: await openDrafts(core.storage),
+    drafts,
     billing: createLocalBilling(core.storage),
     ...createCloudServices(core),
     calendarFeed,

@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {AppState, useWindowDimensions} from 'react-native';
 import type {ListHandle} from '../../components/lists/List';
 import {PRAYERS, type IsoDate, type Prayer} from '../../model/basics';
@@ -98,8 +98,10 @@ export function useDayScrolling(
     }
   }, [restored]);
 
+  const [openedAt] = useState(now);
   const showAdded = useEffectEvent(() => {
-    if (newest && now() - newest.createdAt < JUST_ADDED_MS) {
+    const since = Math.max(openedAt, now() - JUST_ADDED_MS);
+    if (newest && newest.createdAt >= since) {
       list.current?.reveal(newest.id);
     }
   });

@@ -5,23 +5,50 @@ import type {WorkerReply, WorkerRequest} from './sqliteWorker';
 
 const LOCK = `${STORAGE_NAME}/database`;
 
+const waitListeners = new Set<() => void>();
+let isWaiting = false;
+
 /** Only one tab can have the files, so it holds this lock until it closes. */
-function takeLock(onWait?: () => void): Promise<void> {
+function takeLock(): Promise<void> {
   return new Promise((resolve, reject) => {
-    const hold = () => new Promise(() => resolve());
+    const hold = () => {
+      isWaiting = false;
+      return new Promise(() => resolve());
+    };
     navigator.locks
       .request(LOCK, {ifAvailable: true}, lock => {
         if (lock) {
           return hold();
         }
-        onWait?.();
+        isWaiting = true;
+        waitListeners.forEach(listener => listener());
         return navigator.locks.request(LOCK, hold);
       })
       .catch(reject);
   });
 }
 
+const TOUCH_EVERY = 120_000;
+
+/** Chromium drops a private window's files after ten minutes without a look. */
+function keepFilesAlive() {
+  const look = async () =>
+    (await navigator.storage.getDirectory()).keys().next();
+  setInterval(() => look().catch(() => undefined), TOUCH_EVERY);
+}
+
+let locked: Promise<void> | undefined;
+
+async function claimFiles() {
+  await navigator.storage.getDirectory().catch(error => {
+    throw new NoStorageError(String(error));
+  });
+  await (locked ??= takeLock().then(keepFilesAlive));
+  navigator.storage.persist().catch(() => false);
+}
+
 async function connect(onClose: () => void): Promise<Database> {
+  // It loads SQLite at once, and touches the files at its first request.
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), {
     type: 'module',
   });
@@ -29,8 +56,12 @@ async function connect(onClose: () => void): Promise<Database> {
   // The worker answers in the order asked.
   const waiting: ((reply: WorkerReply) => void)[] = [];
   worker.onmessage = event => waiting.shift()?.(event.data);
-  worker.onerror = ({message = 'The database worker did not load'}) =>
-    waiting.splice(0).forEach(settle => settle({error: message}));
+  const broken = new Promise<never>((_resolve, reject) => {
+    worker.onerror = ({message = 'The database worker did not load'}) => {
+      reject(new Error(message));
+      waiting.splice(0).forEach(settle => settle({error: message}));
+    };
+  });
   const ask = (request: WorkerRequest) =>
     new Promise<SqlRow[]>((resolve, reject) => {
       waiting.push(reply =>
@@ -46,6 +77,7 @@ async function connect(onClose: () => void): Promise<Database> {
   };
 
   try {
+    await Promise.race([claimFiles(), broken]);
     await ask({query: ['SELECT 1']});
   } catch (error) {
     await close();
@@ -61,16 +93,6 @@ async function connect(onClose: () => void): Promise<Database> {
   };
 }
 
-const TOUCH_EVERY = 120_000;
-
-/** Chromium drops a private window's files after ten minutes without a look. */
-function keepFilesAlive() {
-  const look = async () =>
-    (await navigator.storage.getDirectory()).keys().next();
-  setInterval(() => look().catch(() => undefined), TOUCH_EVERY);
-}
-
-let locked: Promise<void> | undefined;
 let connection: Promise<Database> | undefined;
 
 /**
@@ -81,10 +103,10 @@ export async function openDatabase(onWait?: () => void): Promise<Database> {
   if (!navigator.locks || !navigator.storage?.getDirectory) {
     throw new NoStorageError('This page has no access to file storage');
   }
-  await navigator.storage.getDirectory().catch(error => {
-    throw new NoStorageError(String(error));
-  });
-  await (locked ??= takeLock(onWait).then(keepFilesAlive));
-  navigator.storage.persist().catch(() => false);
+  if (onWait && isWaiting) {
+    onWait();
+  } else if (onWait) {
+    waitListeners.add(onWait);
+  }
   return (connection ??= connect(() => (connection = undefined)));
 }

@@ -18,9 +18,11 @@ const POOL = {
 const POOL_ATTEMPTS = 20;
 const POOL_PAUSE_MS = 150;
 
+const loading = initSqlite();
+
 /** A page that has just closed may hold the files a moment past its lock. */
 async function openPool() {
-  const sqlite = await initSqlite();
+  const sqlite = await loading;
   for (let attempt = 1; ; attempt++) {
     try {
       return await sqlite.installOpfsSAHPoolVfs(POOL);
@@ -33,16 +35,19 @@ async function openPool() {
   }
 }
 
-const opening = (async () => {
+async function open() {
   const pool = await openPool();
   // A first start that was cut short leaves the pool with too few files.
   await pool.reserveMinimumCapacity(POOL.initialCapacity);
   const db = new pool.OpfsSAHPoolDb('/planner.db');
   db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
   return db;
-})();
+}
 
-type Connection = Awaited<typeof opening>;
+type Connection = Awaited<ReturnType<typeof open>>;
+
+/** Not before the first request, which the page sends once it holds the lock. */
+let opening: Promise<Connection> | undefined;
 
 const prepared = new Map<string, PreparedStatement>();
 
@@ -81,7 +86,7 @@ function answer(db: Connection, request: WorkerRequest): object[] {
 self.onmessage = async ({data}: MessageEvent<WorkerRequest>) => {
   let reply: WorkerReply;
   try {
-    reply = {rows: JSON.stringify(answer(await opening, data))};
+    reply = {rows: JSON.stringify(answer(await (opening ??= open()), data))};
   } catch (error) {
     reply = {error: String(error)};
   }
