@@ -46,7 +46,6 @@ export function ReportViews({report, goalMin, onOpen}: ReportViewsProps) {
       />
       {(view === 'done' || view === 'minutes') && (
         <WorkView
-          key={view}
           report={report}
           metric={view}
           goalMin={goalMin}

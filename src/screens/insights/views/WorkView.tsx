@@ -14,12 +14,14 @@ interface WorkViewProps extends ChartProps {
   goalMin: number;
 }
 
+type Shown = Pick<ChartProps, 'report' | 'metric'>;
+
 /** The Tasks view and the Time view, which differ only in what they count. */
 export function WorkView({report, metric, goalMin, onOpen}: WorkViewProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   // The cards that begin below the screen's edge are drawn after those in sight.
-  const later = useDeferredValue<typeof report | null>(report, null);
+  const later = useDeferredValue<Shown | null>({report, metric}, null);
 
   if (report[metric].total === 0) {
     const openTime = {
@@ -39,15 +41,10 @@ export function WorkView({report, metric, goalMin, onOpen}: WorkViewProps) {
       <WeekdayChart report={report} metric={metric} onOpen={onOpen} />
       {later && (
         <>
-          <HourChart report={later} metric={metric} onOpen={onOpen} />
-          <HeatMap report={later} metric={metric} onOpen={onOpen} />
-          <ProjectChart report={later} metric={metric} onOpen={onOpen} />
-          <WeekChart
-            report={later}
-            metric={metric}
-            goalMin={goalMin}
-            onOpen={onOpen}
-          />
+          <HourChart {...later} onOpen={onOpen} />
+          <HeatMap {...later} onOpen={onOpen} />
+          <ProjectChart {...later} onOpen={onOpen} />
+          <WeekChart {...later} goalMin={goalMin} onOpen={onOpen} />
         </>
       )}
     </>
