@@ -12,6 +12,12 @@ import {writeBegan, writeFailed} from './writes/slice';
 export const saveFailed = () =>
   showToast({text: i18n.t('common.saveFailed'), isError: true});
 
+export interface WriteOptions {
+  isUndo?: boolean;
+  /** Called when the changes show, which is before they are stored. */
+  onShown?(): void;
+}
+
 /**
  * The route for every user action: its changes show at once and are stored as
  * one batch, or are taken back with a message. Pass a function to decide the
@@ -20,7 +26,7 @@ export const saveFailed = () =>
 export const write =
   (
     plan: Change[] | ((read: Reader) => Promise<Change[]>),
-    {isUndo = false} = {},
+    {isUndo, onShown}: WriteOptions = {},
   ): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {repository}) => {
     try {
@@ -34,6 +40,7 @@ export const write =
           return false;
         }
         dispatch(writeBegan(changes));
+        onShown?.();
         await commit(changes).catch(error => {
           dispatch(writeFailed());
           throw error;

@@ -27,6 +27,9 @@ export function TextField({
   // In a sheet `value` arrives one commit late. A phone would put the old text
   // back meanwhile, and lose the caret and the word being composed.
   const [typed, setTyped] = useState<string>();
+  if (typed !== undefined && typed === value) {
+    setTyped(undefined);
+  }
   useLayoutEffect(() => setTyped(undefined), [typed]);
   return (
     <Labelled label={hideLabel ? undefined : label} hint={hint} error={error}>

@@ -1,6 +1,9 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChipRow} from '../../components/forms/Chip';
 import type {Task} from '../../model/task';
+import {useAppDispatch} from '../../queries/useStore';
+import {prepareSave} from '../../store/tasks/edit';
 import {space} from '../../theme';
 import {Checklist} from './checklist/Checklist';
 import type {ScrollPosition} from './checklist/scrollPosition';
@@ -23,6 +26,8 @@ interface OtherFieldsProps extends FieldProps {
 /** All of the form below its title. */
 export function OtherFields({form, task, scroll}: OtherFieldsProps) {
   const id = useField(form, values => values.state.id);
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(prepareSave(id)), [dispatch, id]);
   return (
     <>
       <Planning form={form} opened={task} />

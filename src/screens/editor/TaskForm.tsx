@@ -6,7 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useTranslation} from '../../i18n/useTranslation';
 import {PauseContext} from '../../queries/pause';
-import {useAppDispatch} from '../../queries/useStore';
+import {useAppStore} from '../../queries/useStore';
 import {hideToast} from '../../store/toast/slice';
 import {space} from '../../theme';
 import {createScrollPosition} from './checklist/scrollPosition';
@@ -21,7 +21,7 @@ import {TitleField} from './title/TitleField';
 
 export function TaskForm({form, restored, task}: Opening) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const dirty = useField(form, values => values.dirty);
   const isNew = useField(form, values => values.state.isNew);
   const {asking, answered, stay, leave} = useLeaveGuard(dirty);
@@ -29,19 +29,17 @@ export function TaskForm({form, restored, task}: Opening) {
   // The title comes first, so the keyboard is on its way while the rest is drawn.
   const whole = useDeferredValue(true, false);
 
-  // A toast from the screen before would cover the form.
+  // A toast from the screen before would cover the form. An error stays, as it
+  // may say why the work has come back.
   useEffect(() => {
-    dispatch(hideToast());
-  }, [dispatch]);
+    if (!store.getState().toast.current?.isError) {
+      store.dispatch(hideToast());
+    }
+  }, [store]);
 
-  function close() {
-    form.forgetDraft();
-    leave();
-  }
-
-  const {busy, save, saveAndAdd, checked, lastSaved, sheets} = useSaving(
+  const {busy, close, save, saveAndAdd, checked, lastSaved, sheets} = useSaving(
     form,
-    close,
+    leave,
   );
 
   return (

@@ -43,6 +43,7 @@ const writeEdit =
   (
     plan: (read: Reader) => Promise<Change[] | false>,
     doneText?: string,
+    onShown?: () => void,
   ): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     let undo: Change[] = [];
@@ -51,7 +52,7 @@ const writeEdit =
         const changes = await plan(read);
         undo = changes && doneText ? await undoOf(read, changes) : [];
         return changes && holdLivedTime(read, getState(), changes);
-      }),
+      }, onShown),
     );
     if (outcome === 'refused') {
       dispatch(showToast({text: i18n.t('editor.ownerOnly'), isError: true}));
@@ -69,6 +70,8 @@ export interface SaveRequest {
   opened: TaskDraft;
   scope: Scope;
   ownDays?: OwnDays;
+  /** Called when the task shows, which is before it is stored. */
+  onShown?(): void;
 }
 
 /** `lateness` makes a new task that many milliseconds younger. */
@@ -97,7 +100,7 @@ const editOf =
 export const saveTask =
   (request: SaveRequest, doneText?: string): AppThunk<Promise<boolean>> =>
   (dispatch, getState) => {
-    const {id, draft, opened, scope, ownDays = 'keep'} = request;
+    const {id, draft, opened, scope, ownDays = 'keep', onShown} = request;
     async function plan(read: Reader) {
       const edit = dispatch(editOf(request, await findTimed(read, id)));
       const refused = await leavesJoinedProject(
@@ -110,7 +113,7 @@ export const saveTask =
     const ended = endsSeries(draft, opened)
       ? i18n.t('editor.seriesEnded')
       : undefined;
-    return dispatch(writeEdit(plan, doneText ?? ended));
+    return dispatch(writeEdit(plan, doneText ?? ended, onShown));
   };
 
 /** Changes a series from one of its occurrences on, and offers to undo that. */
@@ -175,3 +178,13 @@ export const removeTask =
         i18n.t(scope === 'one' ? 'task.deleted' : 'editor.seriesEnded'),
       ),
     );
+
+/** Reads what saving this task will ask for, so that Save need not wait for it. */
+export const prepareSave =
+  (id: string): AppThunk =>
+  (_dispatch, _getState, {repository}) => {
+    repository
+      .read(read => Promise.all([findTimed(read, id), read.all('project')]))
+      // Save reads again, and reports a failure then.
+      .catch(() => undefined);
+  };

@@ -1,7 +1,7 @@
 import type {Change} from '../../model/change';
 import type {Reader} from '../../services/db/engine/reader';
 import type {AppThunk} from '../index';
-import {write} from '../write';
+import {write, type WriteOptions} from '../write';
 
 export type WriteOutcome = 'saved' | 'refused' | 'failed';
 
@@ -9,15 +9,19 @@ export type WriteOutcome = 'saved' | 'refused' | 'failed';
 export const writeIfAllowed =
   (
     plan: (read: Reader) => Promise<Change[] | false>,
+    onShown?: WriteOptions['onShown'],
   ): AppThunk<Promise<WriteOutcome>> =>
   async dispatch => {
     let allowed = true;
     const saved = await dispatch(
-      write(async read => {
-        const changes = await plan(read);
-        allowed = changes !== false;
-        return changes || [];
-      }),
+      write(
+        async read => {
+          const changes = await plan(read);
+          allowed = changes !== false;
+          return changes || [];
+        },
+        {onShown: () => allowed && onShown?.()},
+      ),
     );
     if (!saved) {
       return 'failed';

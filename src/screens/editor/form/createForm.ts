@@ -81,6 +81,7 @@ export function createForm(
   const inputs = new Map<FieldName, {focus(): void} | null>();
   let projects = initialProjects;
   let closed = false;
+  let key = draftKey;
   const context = () => readingContext(store, projects);
   let values = valuesOf(initial, context());
 
@@ -90,7 +91,7 @@ export function createForm(
     const current = context();
     values = valuesOf(make(values.state, current), current, values);
     if (!closed) {
-      drafts.set(draftKey, values.dirty ? values.state : null);
+      drafts.set(key, values.dirty ? values.state : null);
     }
     listeners.forEach(listener => listener());
   }
@@ -123,10 +124,17 @@ export function createForm(
       inputs.set(field, input);
     },
     focus: (field: FieldName) => inputs.get(field)?.focus(),
+    /** While its task is stored, the work waits under that id, out of the next task's way. */
+    parkDraft() {
+      closed = true;
+      drafts.set(key, null);
+      key = values.state.id;
+      drafts.set(key, values.dirty ? values.state : null);
+    },
     /** Call it once the work is saved, or is given up. */
     forgetDraft() {
       closed = true;
-      drafts.set(draftKey, null);
+      drafts.set(key, null);
     },
   };
 }

@@ -67,7 +67,7 @@ export function openForm(
   function firstState(): EditorState | null {
     if (unsaved) {
       // Work on a task that has since been deleted goes on as a new task.
-      return taskId && !found
+      return !found && !unsaved.isNew
         ? keepTitleAsText({...unsaved, id: newId(), isNew: true}, context)
         : atPresent(unsaved, context);
     }

@@ -11,6 +11,7 @@ import {useTranslation} from '../../../i18n/useTranslation';
 import type {TaskDraft} from '../../../model/editorState';
 import {createPause} from '../../../queries/pause';
 import {useAppDispatch, useServices} from '../../../queries/useStore';
+import {requestScreen} from '../../../services/screenRequests';
 import {askForNotifications} from '../../../store/reminders/permission';
 import {addTasks, saveTask} from '../../../store/tasks/edit';
 import {showToast} from '../../../store/toast/slice';
@@ -19,7 +20,7 @@ import {PastedSheet} from './PastedSheet';
 import {useSaveQuestions} from './useSaveQuestions';
 
 /** Validates, asks what needs asking, and stores. */
-export function useSaving(form: Form, close: () => void) {
+export function useSaving(form: Form, leave: () => void) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const dayName = useDayName();
@@ -30,6 +31,11 @@ export function useSaving(form: Form, close: () => void) {
   const [lastSaved, setLastSaved] = useState<string | null>(null);
   // On while a save runs and the screen closes, which no new preview should delay.
   const [busy] = useState(createPause);
+
+  function close() {
+    form.forgetDraft();
+    leave();
+  }
 
   /** A second tap during the write, or while the screen closes, does nothing. */
   async function once(drafts: TaskDraft[], store: () => Promise<boolean>) {
@@ -55,6 +61,27 @@ export function useSaving(form: Form, close: () => void) {
     form.focus('title');
   }
 
+  /** Leaves as soon as the task shows, and comes back if it cannot be stored. */
+  async function leaveWhile(
+    store: (onShown: () => void) => Promise<boolean>,
+    text: string | null,
+  ) {
+    let left = false;
+    const saved = await store(() => {
+      left = true;
+      form.parkDraft();
+      if (text) {
+        dispatch(showToast({text}));
+      }
+      leave();
+    });
+    if (saved) {
+      form.forgetDraft();
+    } else if (left && form.get().dirty) {
+      requestScreen({screen: 'TaskEditor', taskId: form.get().state.id});
+    }
+  }
+
   async function submit(addAnother: boolean) {
     const values = form.get();
     const {id, isNew, opened, nextItem, pasted} = values.state;
@@ -74,28 +101,28 @@ export function useSaving(form: Form, close: () => void) {
     }
     const draft = finishDraft(values.draft, nextItem, newId);
     const answers = await askAll(values, draft);
-    if (
-      !(await once([draft], () =>
-        dispatch(saveTask({id, opened, draft, ...answers})),
-      ))
-    ) {
-      return;
-    }
+    const store = (onShown?: () => void) =>
+      once([draft], () =>
+        dispatch(saveTask({id, opened, draft, ...answers, onShown})),
+      );
     const text = t('editor.planned', {
       day: draft.later ? t('editor.later') : dayName(draft.date),
       title: draft.title.trim(),
     });
     if (addAnother) {
-      setLastSaved(text);
-      return startNext(draft);
+      if (await store()) {
+        setLastSaved(text);
+        startNext(draft);
+      }
+      return;
     }
     const elsewhere =
       draft.date !== opened.date || draft.later !== opened.later;
     // Ending a series has its own message, with Undo.
-    if (elsewhere && !endsSeries(draft, opened)) {
-      dispatch(showToast({text}));
-    }
-    close();
+    await leaveWhile(
+      store,
+      elsewhere && !endsSeries(draft, opened) ? text : null,
+    );
   }
 
   async function saveEach(drafts: TaskDraft[]) {
@@ -106,6 +133,7 @@ export function useSaving(form: Form, close: () => void) {
 
   return {
     busy,
+    close,
     save: () => submit(false),
     saveAndAdd: () => submit(true),
     /** Whether Save has found a fault, so that an empty title shows as one. */

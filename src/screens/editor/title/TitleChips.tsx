@@ -1,11 +1,9 @@
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Chip, ChipRow} from '../../../components/forms/Chip';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {TOUCH, space} from '../../../theme';
-import type {FormValues} from '../form/createForm';
-import {useField, type FieldProps} from '../form/useField';
+import {useValuesSoon, type FieldProps} from '../form/useField';
 import {Verdict} from '../preview/Verdict';
 import {useOffers} from './useOffers';
 
@@ -14,13 +12,10 @@ interface TitleChipsProps extends FieldProps {
   onSplit(): void;
 }
 
-function Chips({
-  form,
-  values,
-  lastSaved,
-  onSplit,
-}: TitleChipsProps & {values: FormValues}) {
+/** What was read from the title, what could not be, and ways to finish it. */
+export function TitleChips({form, lastSaved, onSplit}: TitleChipsProps) {
   const {t} = useTranslation();
+  const values = useValuesSoon(form);
   const offers = useOffers(form, values);
   const count = values.state.pasted.length;
   const {parts, refused} = values;
@@ -80,20 +75,6 @@ function Chips({
         </View>
       ))}
     </>
-  );
-}
-
-/** What was read from the title, what could not be, and ways to finish it. */
-export function TitleChips({form, lastSaved, onSplit}: TitleChipsProps) {
-  // A key shows in the title first.
-  const values = useDeferredValue(useField(form, all => all));
-  return (
-    <Chips
-      form={form}
-      values={values}
-      lastSaved={lastSaved}
-      onSplit={onSplit}
-    />
   );
 }
 
