@@ -2,6 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {View} from 'react-native';
 import {AppText} from '../components/basics/AppText';
 import {Icon, type Glyph} from '../components/basics/Icon';
+import {useSpareScale} from '../hooks/useCompact';
 import {useTranslation} from '../i18n/useTranslation';
 import {TimerBar} from '../screens/time/TimerBar';
 import {Touch} from '../components/basics/Touch';
@@ -19,6 +20,7 @@ const GLYPHS: Record<keyof TabParams, Glyph> = {
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const spareScale = useSpareScale();
   return (
     <View role="navigation">
       <TimerBar />
@@ -48,7 +50,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
                 tone={tone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}>
+                maxFontSizeMultiplier={spareScale}>
                 {t(`tab.${name}`)}
               </AppText>
             </Touch>

@@ -7,6 +7,7 @@ import {useTranslation} from '../../i18n/useTranslation';
 import {space, themedStyles} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {IconButton} from '../basics/IconButton';
+import {PinnedText} from '../text/PinnedText';
 import {ToastBar} from './ToastBar';
 
 interface ScreenFrameProps {
@@ -57,17 +58,18 @@ export function Screen({
               onPress={leave}
             />
           )}
-          <AppText
-            role="heading"
-            aria-level={1}
-            variant={root ? 'title' : 'heading'}
-            tone="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-            style={styles.fill}>
-            {title}
-          </AppText>
-          {actions}
+          <PinnedText>
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant={root ? 'title' : 'heading'}
+              tone="heading"
+              numberOfLines={2}
+              style={styles.fill}>
+              {title}
+            </AppText>
+            {actions}
+          </PinnedText>
         </View>
         {scrolls ? (
           <ScrollView
@@ -80,7 +82,11 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         )}
         {!tab && <ToastBar place="screen" />}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <PinnedText>{footer}</PinnedText>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

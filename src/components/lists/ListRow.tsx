@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from '../../hooks/useCompact';
 import {space, themedStyles, type Tone} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Icon, type Glyph} from '../basics/Icon';
@@ -30,6 +31,7 @@ export function ListRow({
   ...rest
 }: ListRowProps) {
   const styles = useStyles();
+  const cramped = useCramped();
   const isSwitch = on !== undefined;
   return (
     <Touch
@@ -37,7 +39,9 @@ export function ListRow({
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={on}
       style={styles.row}>
-      {icon && <Icon name={icon} tone={tone ?? 'primary'} color={iconColor} />}
+      {icon && !cramped && (
+        <Icon name={icon} tone={tone ?? 'primary'} color={iconColor} />
+      )}
       <View style={styles.words}>
         <AppText tone={tone}>{title}</AppText>
         {detail ? (

@@ -1,5 +1,6 @@
 import {startTransition, useOptimistic, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from '../../hooks/useCompact';
 import {useTranslation} from '../../i18n/useTranslation';
 import {radius, softShadow, space, themedStyles} from '../../theme';
 import {Icon} from '../basics/Icon';
@@ -32,6 +33,7 @@ export function PlanRow({
 }: PlanRowProps) {
   const {t} = useTranslation();
   const styles = useRowStyles();
+  const cramped = useCramped();
   // With its id, as a list may reuse this row for another task meanwhile.
   const [tapped, showTapped] = useOptimistic<{
     id: string;
@@ -48,14 +50,8 @@ export function PlanRow({
       await onToggle(id, !done);
     });
 
-  return (
-    <View style={[styles.row, done ? styles.done : ground]}>
-      <RowWords
-        {...words}
-        done={done}
-        onPress={() => onOpen(id)}
-        onLongPress={showOptions}
-      />
+  const controls = (
+    <>
       {action}
       {showOptions && (
         <IconButton
@@ -78,6 +74,21 @@ export function PlanRow({
           tone="primary"
         />
       </Touch>
+    </>
+  );
+
+  return (
+    <View style={[styles.row, done ? styles.done : ground]}>
+      <RowWords
+        {...words}
+        done={done}
+        controls={
+          cramped ? 1 : 1 + [action, showOptions].filter(Boolean).length
+        }
+        onPress={() => onOpen(id)}
+        onLongPress={showOptions}
+      />
+      {cramped ? <View style={styles.column}>{controls}</View> : controls}
     </View>
   );
 }
@@ -92,5 +103,6 @@ export const useRowStyles = themedStyles(color => ({
   open: {backgroundColor: color.surface, ...softShadow(color)},
   appointment: {backgroundColor: color.appointment},
   done: {backgroundColor: color.tint},
+  column: {flexDirection: 'column-reverse'},
   tick: {alignItems: 'center'},
 }));

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {useCompact} from '../../hooks/useCompact';
+import {useCompact, useCramped} from '../../hooks/useCompact';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {Priority} from '../../model/task';
-import {space, usePalette, type Tone} from '../../theme';
+import {space, usePalette, type Tone, TOUCH} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Icon} from '../basics/Icon';
 import {Touch} from '../basics/Touch';
@@ -30,6 +30,10 @@ const FLAG_TONES: Record<Priority, Tone> = {
   high: 'error',
 };
 
+/** The widths that the title cannot use. */
+const MARGINS = 62;
+const TIMES = 50;
+
 /** The tappable part of a row: its times, its title and what to know of it. */
 export function RowWords({
   title,
@@ -42,12 +46,19 @@ export function RowWords({
   warning,
   grave,
   color,
+  controls = 1,
   onPress,
   onLongPress,
-}: RowWordsProps & {onPress(): void; onLongPress?(): void}) {
+}: RowWordsProps & {
+  /** How many stand side by side at the row's end. */
+  controls?: number;
+  onPress(): void;
+  onLongPress?(): void;
+}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const compact = useCompact();
+  const cramped = useCramped();
   const late = overdue && !done ? t('today.overdue') : '';
   const flag = priority === 'none' ? '' : t(`priority.${priority}`);
   const span = compact && time ? [time, endTime].filter(Boolean).join('–') : '';
@@ -87,7 +98,8 @@ export function RowWords({
         <AppText
           variant="strong"
           tone={done ? 'muted' : 'heading'}
-          numberOfLines={3}
+          numberOfLines={cramped ? 6 : 3}
+          taken={(compact ? MARGINS : MARGINS + TIMES) + controls * TOUCH}
           style={done && styles.struck}>
           {title}
         </AppText>
@@ -103,7 +115,7 @@ export function RowWords({
             {flag ? (
               <Icon name="flag" size={14} tone={FLAG_TONES[priority]} />
             ) : null}
-            {flag ? ` ${facts}` : facts}
+            {flag ? `\u00A0${facts}` : facts}
           </AppText>
         ) : null}
         {shownWarning ? (

@@ -56,7 +56,10 @@ function Tile({figure, label, spoken, before, awaited, onPress}: TileProps) {
             size={10}
             tone={tone}
           />
-          <AppText variant="captionStrong" tone={tone} style={styles.before}>
+          <AppText
+            variant={compact ? 'caption' : 'captionStrong'}
+            tone={tone}
+            style={styles.before}>
             {before.direction === 0
               ? t('insights.headline.same')
               : t('insights.headline.from', {figure: before.figure})}
@@ -153,7 +156,7 @@ const useStyles = themedStyles(color => ({
     borderRadius: radius.lg,
     backgroundColor: color.pale,
   },
-  compact: {paddingLeft: 10},
+  compact: {paddingLeft: space.sm, paddingRight: 2},
   trend: {
     flexDirection: 'row',
     alignItems: 'center',

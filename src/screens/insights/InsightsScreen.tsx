@@ -1,10 +1,11 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Segmented} from '../../components/forms/Segmented';
 import {RANGE_WEEKS, type RangeWeeks} from '../../domain/insights/period';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCompact} from '../../hooks/useCompact';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {selectAccess} from '../../store/selectors';
@@ -17,10 +18,13 @@ export function InsightsScreen() {
   const navigation = useAppNavigation();
   const {premium} = useAppSelector(selectAccess);
   const [{weeks, page}, setRange] = useState({weeks: 4 as RangeWeeks, page: 0});
+  const {fontScale} = useWindowDimensions();
+  // Enlarged, the range no longer fits beside the title.
+  const below = useCompact() && fontScale > 1;
   const unlock = () => navigation.navigate('Paywall', {feature: 'insights'});
 
   const range = (
-    <View style={styles.range}>
+    <View style={!below && styles.range}>
       <Segmented
         label={t('insights.range')}
         options={RANGE_WEEKS.map(value => ({
@@ -40,7 +44,7 @@ export function InsightsScreen() {
     <Screen
       tab
       title={t('tab.Insights')}
-      actions={range}
+      actions={!below && range}
       footer={
         !premium && (
           <Button
@@ -50,6 +54,7 @@ export function InsightsScreen() {
           />
         )
       }>
+      {below && range}
       {premium ? (
         <OwnInsights
           weeks={weeks}
