@@ -60,7 +60,7 @@ export interface SnapshotInput {
 }
 
 function shorten(title: string): string {
-  const characters = [...title];
+  const characters = title.length > MAX_TITLE ? [...title] : [];
   return characters.length > MAX_TITLE
     ? `${characters.slice(0, MAX_TITLE - 1).join('')}…`
     : title;
@@ -72,24 +72,28 @@ function openTasks(
   wording: Wording,
 ): SnapshotTask[] {
   const {day, blocks, beforeFajr} = layout;
-  const line = ({task}: TaskView, time: string, start: Instant) =>
-    task.status === 'open'
-      ? [{id: task.id, title: shorten(task.title), time, start}]
-      : [];
+  const isOpen = ({task}: TaskView) => task.status === 'open';
+  const line = ({task}: TaskView, time: string, start: Instant) => ({
+    id: task.id,
+    title: shorten(task.title),
+    time,
+    start,
+  });
   const timed = [...beforeFajr, ...itemsOf(layout)].flatMap(item =>
-    item.kind === 'task'
+    item.kind === 'task' && isOpen(item.view)
       ? line(item.view, wording.time(item.start, day.timeZone), item.start)
       : [],
   );
   // As on Today, a task without room stands last in its block.
   const withoutRoom = Object.values(blocks).flatMap(({noRoom, window}) =>
-    noRoom.flatMap(view => line(view, wording.noRoom, window.end - 1)),
+    noRoom.filter(isOpen).map(view => line(view, wording.noRoom, window.end - 1)),
   );
   const listed = [...timed, ...withoutRoom].sort((a, b) => a.start - b.start);
   // Last night's task can be both before Fajr and carried over.
+  const ids = new Set(listed.map(({id}) => id));
   const earlier = carried
-    .filter(view => !listed.some(({id}) => id === view.task.id))
-    .flatMap(view => line(view, wording.carried, day.windows.isha.end));
+    .filter(view => !ids.has(view.task.id))
+    .map(view => line(view, wording.carried, day.windows.isha.end));
   return [...listed, ...earlier];
 }
 

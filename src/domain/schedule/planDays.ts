@@ -3,7 +3,7 @@ import type {Rows} from '../../model/entities';
 import type {Task} from '../../model/task';
 import type {PrayerMark} from '../../model/worship';
 import type {Almanac} from '../prayer/prayerDay';
-import {addDays, dateRange, daysBetween} from '../time/dates';
+import {addDays, dateRange} from '../time/dates';
 import {layOutDay, type DayLayout, type LayoutInput} from './layOutDay';
 import {missedOccurrences} from './missedOccurrences';
 import {byAge, byPriority, byPriorityThenAge} from './taskOrder';
@@ -105,6 +105,9 @@ export function planDay(
 const isOpenSince = ({status, completedAt}: Task, since: Instant) =>
   status === 'open' || (completedAt ?? 0) >= since;
 
+const latestFirst = (a: Task, b: Task) =>
+  Number(a.date < b.date) - Number(a.date > b.date);
+
 /**
  * Earlier days' tasks that are open or were done `since`, by priority and then
  * the newest first.
@@ -133,7 +136,7 @@ export function carriedOver(
     )
     .sort(
       ({task: a}, {task: b}) =>
-        byPriority(a, b) || daysBetween(a.date, b.date) || byAge(a, b),
+        byPriority(a, b) || latestFirst(a, b) || byAge(a, b),
     );
 }
 

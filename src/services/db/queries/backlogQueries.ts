@@ -62,7 +62,7 @@ const once = (tasks: Row<'task'>[]) => [
 
 /**
  * What `carriedOver` needs for each day from `from` to `to`, without checklists
- * and with only the first `limit` one-off tasks of each.
+ * and with only the first `limit` one-off tasks of earlier days.
  */
 export async function loadCarried(
   read: Reader,
@@ -72,21 +72,19 @@ export async function loadCarried(
   hijriShift = 0,
   to = from,
 ) {
-  const dates = dateRange(from, to);
-  const lists = dates.map(date => mine(CARRIED, [date], userId));
-  const firsts = lists.map(
-    ([where]) => `SELECT * FROM (SELECT seq FROM task INDEXED BY taskCarried
-      ${where} ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit})`,
+  const [where, params] = mine(CARRIED, [from], userId);
+  // A later day's first tasks are among these, or are due on the days between.
+  const [between, betweenParams] = mine(`${CARRIED} AND date >= ?`, [to, from], userId);
+  const oneOffs = read.query(
+    `SELECT ${PACKED.task.pack} AS pack FROM task WHERE seq IN (
+      SELECT * FROM (SELECT seq FROM task INDEXED BY taskCarried ${where}
+        ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit})
+      UNION ALL SELECT seq FROM task INDEXED BY taskCarried ${between})`,
+    [...params, ...betweenParams],
   );
   const tasks = await Promise.all([
-    read
-      .query(
-        `SELECT ${PACKED.task.pack} AS pack FROM task
-        WHERE seq IN (${firsts.join(' UNION ALL ')})`,
-        lists.flatMap(([, params]) => params),
-      )
-      .then(rows => rows.flatMap(({pack}) => PACKED.task.unpack(pack))),
-    ...dates.map(date => loadMissed(read, date, hijriShift)),
+    oneOffs.then(rows => rows.flatMap(({pack}) => PACKED.task.unpack(pack))),
+    ...dateRange(from, to).map(date => loadMissed(read, date, hijriShift)),
   ]);
   return {task: once(tasks.flat()), checklistItem: []};
 }
