@@ -16,16 +16,13 @@ const {
   addTask,
   openMore,
   openTab,
-  reload,
-} = require('./support/app');
+  reload, tickBox} = require('./support/app');
 
 const backToToday = async page => {
   await button(page, 'Back').click();
   await openTab(page, 'Today');
 };
 
-const task = (page, title) =>
-  page.getByRole('checkbox', {name: `Done: ${title}`});
 const dialog = page => page.getByRole('dialog');
 
 async function signIn(page, email, password = PASSWORD) {
@@ -34,6 +31,14 @@ async function signIn(page, email, password = PASSWORD) {
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
   await expect(page.getByText(/^Signed in as/)).toBeVisible();
+}
+
+/** A new planner with one task, and a new account for it. */
+async function signUpWith(page, title, name, options) {
+  await onboard(page);
+  await addTask(page, title);
+  await openSignIn(page);
+  return signUp(page, name, options);
 }
 
 async function signOut(page) {
@@ -45,10 +50,7 @@ test('a planner reaches a second device, also after being offline', async ({
   page,
   newDevice,
 }) => {
-  await onboard(page);
-  await addTask(page, 'Buy dates');
-  await openSignIn(page);
-  const {email} = await signUp(page, 'Phone', {planner: true});
+  const {email} = await signUpWith(page, 'Buy dates', 'Phone', {planner: true});
   await expect(row(page, 'Up to date')).toBeVisible();
 
   const tablet = await newDevice();
@@ -60,7 +62,7 @@ test('a planner reaches a second device, also after being offline', async ({
   await button(tablet, 'Sign in').click();
   await expect(row(tablet, 'Up to date')).toBeVisible();
   await backToToday(tablet);
-  await expect(await reach(tablet, task(tablet, 'Buy dates'))).toBeVisible();
+  await expect(await reach(tablet, tickBox(tablet, 'Buy dates'))).toBeVisible();
 
   await page.context().setOffline(true);
   await backToToday(page);
@@ -72,7 +74,7 @@ test('a planner reaches a second device, also after being offline', async ({
   await page.context().setOffline(false);
   await reload(page);
   await expect(row(page, 'Up to date')).toBeVisible();
-  await expect(task(tablet, 'Book the hall')).toBeVisible();
+  await expect(tickBox(tablet, 'Book the hall')).toBeVisible();
 });
 
 test('the recovery code sets a new password, and the other device keeps its data', async ({
@@ -112,18 +114,15 @@ test('the recovery code sets a new password, and the other device keeps its data
 test('a second account gets its own planner, and the first comes back whole', async ({
   page,
 }) => {
-  await onboard(page);
-  await addTask(page, 'Private errand');
-  await openSignIn(page);
-  const first = await signUp(page, 'First', {planner: true});
+  const first = await signUpWith(page, 'Private errand', 'First', {planner: true});
   await signOut(page);
   await row(page, 'Sign in or create an account').click();
   const second = await signUp(page, 'Second', {planner: true});
   await expect(row(page, `Planner of ${first.email}`)).toBeVisible();
   await backToToday(page);
   await addTask(page, 'Other errand');
-  await expect(task(page, 'Other errand')).toBeVisible();
-  await expect(task(page, 'Private errand')).toHaveCount(0);
+  await expect(tickBox(page, 'Other errand')).toBeVisible();
+  await expect(tickBox(page, 'Private errand')).toHaveCount(0);
 
   await openMore(page, 'Settings');
   await signOut(page);
@@ -135,17 +134,14 @@ test('a second account gets its own planner, and the first comes back whole', as
   await button(dialog(page).last(), 'Remove from this device').click();
   await expect(row(page, 'Planner of')).toHaveCount(0);
   await page.goto('/');
-  await expect(await reach(page, task(page, 'Private errand'))).toBeVisible();
-  await expect(task(page, 'Other errand')).toHaveCount(0);
+  await expect(await reach(page, tickBox(page, 'Private errand'))).toBeVisible();
+  await expect(tickBox(page, 'Other errand')).toHaveCount(0);
 });
 
 test('signing out can remove the planner, and says what was never sent', async ({
   page,
 }) => {
-  await onboard(page);
-  await addTask(page, 'Private errand');
-  await openSignIn(page);
-  await signUp(page, 'First');
+  await signUpWith(page, 'Private errand', 'First');
   await row(page, 'Sign out').click();
   await button(page, 'Sign out and remove the planner').click();
   await expect(page.getByText(/entr(y was|ies were) never sent/)).toBeVisible();
@@ -181,10 +177,7 @@ test('deleting an account offers to fetch the planner that only the server has',
   page,
   newDevice,
 }) => {
-  await onboard(page);
-  await addTask(page, 'Buy dates');
-  await openSignIn(page);
-  const {email} = await signUp(page, 'Phone', {planner: true});
+  const {email} = await signUpWith(page, 'Buy dates', 'Phone', {planner: true});
   await expect(row(page, 'Up to date')).toBeVisible();
 
   const tablet = await newDevice();
@@ -204,7 +197,7 @@ test('deleting an account offers to fetch the planner that only the server has',
   await button(tablet, 'Delete for good').click();
   await expect(row(tablet, 'Sign in or create an account')).toBeVisible();
   await backToToday(tablet);
-  await expect(await reach(tablet, task(tablet, 'Buy dates'))).toBeVisible();
+  await expect(await reach(tablet, tickBox(tablet, 'Buy dates'))).toBeVisible();
 });
 
 test('a server of another protocol is named, and the log can be shared', async ({

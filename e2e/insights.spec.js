@@ -10,14 +10,12 @@ const {
   button,
   openTab,
   reach,
-  addTask,
-} = require('./support/app');
+  addTask, radio} = require('./support/app');
 const {startDemo} = require('./support/demo');
 const {buyPremium} = require('./support/premium');
 const {startTimer, tick} = require('./support/tracking');
 
 const chart = (page, name) => page.getByRole('group', {name, exact: true});
-const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 const tasksIn = label => Number(label.match(/: (\d+) tasks?/)[1]);
 
 async function sumOf(page, name) {

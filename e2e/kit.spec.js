@@ -5,12 +5,9 @@ const {
   button,
   addTask,
   openMore,
-  reload,
-} = require('./support/app');
+  reload, tickBox} = require('./support/app');
 
 const sheet = page => page.getByRole('dialog');
-const row = (page, title) =>
-  page.getByRole('checkbox', {name: `Done: ${title}`});
 
 /** Two taps on one spot, whatever is there by the second. */
 async function doubleTap(page, control, pause) {
@@ -47,11 +44,11 @@ test('a double tap opens a sheet once, and its option hits nothing behind it', a
   const tomorrow = sheet(page).getByRole('button', {name: /tomorrow/i});
   await tomorrow.hover();
   await withTimeHeld(() => doubleTap(page, tomorrow, 100));
-  await expect(row(page, 'One')).toHaveCount(0);
+  await expect(tickBox(page, 'One')).toHaveCount(0);
   await expect(sheet(page)).toHaveCount(0);
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveCount(0);
   for (const title of ['Two', 'Three', 'Four']) {
-    await expect(row(page, title)).not.toBeChecked();
+    await expect(tickBox(page, title)).not.toBeChecked();
   }
 });
 
@@ -77,11 +74,11 @@ test('a swipe changes the day and taps no row, and a short one does neither', as
 }) => {
   await onboard(page);
   await addTask(page, 'Call home', 'Dhuhr');
-  const {y} = await row(page, 'Call home').boundingBox();
+  const {y} = await tickBox(page, 'Call home').boundingBox();
   await drag(page, [220, y + 20], [180, y + 20]);
-  await row(page, 'Call home').hover();
+  await tickBox(page, 'Call home').hover();
   await drag(page, [220, y + 20], [60, y + 20]);
-  await expect(row(page, 'Call home')).toHaveCount(0);
+  await expect(tickBox(page, 'Call home')).toHaveCount(0);
   await expect(button(page, 'Back to today')).toBeVisible();
   // From a disabled control too: tomorrow's prayers cannot be marked yet.
   await button(page, 'Back to today').hover();
@@ -90,7 +87,7 @@ test('a swipe changes the day and taps no row, and a short one does neither', as
     .first()
     .boundingBox();
   await drag(page, [chip.x + 20, chip.y + 20], [chip.x + 120, chip.y + 20]);
-  await expect(row(page, 'Call home')).not.toBeChecked();
+  await expect(tickBox(page, 'Call home')).not.toBeChecked();
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveCount(0);
 });
 
@@ -100,13 +97,13 @@ test('off the tabs, the toast takes its own room and covers nothing', async ({
   await onboard(page);
   await addTask(page, 'Call home');
   await openMore(page, 'Search and archive');
-  const scroller = await row(page, 'Call home').evaluateHandle(element => {
+  const scroller = await tickBox(page, 'Call home').evaluateHandle(element => {
     while (getComputedStyle(element).overflowY !== 'auto') {
       element = element.parentElement;
     }
     return element;
   });
-  await row(page, 'Call home').click();
+  await tickBox(page, 'Call home').click();
   const toast = await button(page, 'Undo').boundingBox();
   const list = await scroller.boundingBox();
   expect(toast.y).toBeGreaterThanOrEqual(list.y + list.height);

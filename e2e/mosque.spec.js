@@ -8,14 +8,12 @@ const {
   button,
   block,
   openMore,
-  reload,
-} = require('./support/app');
+  reload, field} = require('./support/app');
+const {PASSWORD} = require('./support/account');
 const {buyPremium} = require('./support/premium');
 
 const UNAVAILABLE = 'Calculated – mosque times unavailable';
-const PASSWORD = 'a long enough password';
 const unique = () => randomUUID().slice(0, 8);
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
 
 const dayOf = (date, asrIqama = '14:15') => ({
   date,

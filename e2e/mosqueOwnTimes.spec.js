@@ -8,8 +8,7 @@ const {
   block,
   openMore,
   resumeAt,
-  reload,
-} = require('./support/app');
+  reload, field, row} = require('./support/app');
 const {exportBackup} = require('./support/backup');
 
 require('tsx/cjs');
@@ -18,9 +17,7 @@ const {
   workbookOf,
 } = require('../src/domain/timetable/testing/workbooks');
 
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
 const head = (page, prayer) => block(page, prayer).first();
-const row = (page, name) => page.getByRole('button', {name});
 
 async function openOwnTimes(page) {
   await row(page, /^Location: /).click();

@@ -1,7 +1,5 @@
-const {test, expect, NOON, button} = require('./support/app');
+const {test, expect, NOON, button, field, row} = require('./support/app');
 
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
-const row = (page, name) => page.getByRole('button', {name});
 
 test('a city list that fails to load says so, and can be tried again', async ({
   page,

@@ -6,7 +6,8 @@ const {
   openSignIn,
   signUp,
 } = require('./support/account');
-const {expect, onboard, button, openTab} = require('./support/app');
+const {expect, onboard, button, openTab, tickBox} = require('./support/app');
+const {recordNotifications} = require('./support/notifications');
 const {buyPremium} = require('./support/premium');
 
 /** Ends on the new project's page. */
@@ -46,32 +47,19 @@ async function openInvite(page, link, name) {
   await signUp(page, name);
 }
 
-/** Headless Chromium shows no notifications, so they are recorded instead. */
-const recordNotifications = page =>
-  page.addInitScript(() => {
-    window.raised = [];
-    window.Notification = class {
-      static permission = 'granted';
-      constructor(title, options) {
-        window.raised.push(Object.assign(this, {title, ...options}));
-      }
-      close() {}
-    };
-  });
-
 test('acceptance 8: a second account joins by link, sees the tasks and is told of an assignment', async ({
   page,
   newDevice,
 }) => {
   const link = await share(page);
   const guest = await newDevice();
-  await recordNotifications(guest);
+  await recordNotifications(guest, {permission: 'granted'});
   await openInvite(guest, link, 'Guest');
   await expect(guest.getByText('Iftar', {exact: true})).toBeVisible();
   await button(guest, 'Join').click();
   await expect(guest.getByRole('heading', {name: 'Iftar'})).toBeVisible();
   await expect(
-    guest.getByRole('checkbox', {name: 'Done: Buy dates'}),
+    tickBox(guest, 'Buy dates'),
   ).toBeVisible();
 
   await expect(button(page, 'Remove Guest')).toBeVisible();
@@ -82,10 +70,10 @@ test('acceptance 8: a second account joins by link, sees the tasks and is told o
   await expect(guest.getByText('Host assigned you “Buy dates”')).toBeVisible();
   await expect
     .poll(() =>
-      guest.evaluate(() => window.raised.map(each => [each.title, each.body])),
+      guest.evaluate(() => window.shown.map(each => [each.title, each.body])),
     )
     .toEqual([['Buy dates', 'Host assigned this to you in Iftar.']]);
-  await guest.evaluate(() => window.raised[0].onclick());
+  await guest.evaluate(() => window.shown[0].onclick());
   await expect(field(guest, 'Title')).toHaveValue('Buy dates');
   await expect(
     guest.getByRole('checkbox', {name: 'Guest (you)'}),
@@ -153,7 +141,7 @@ test('someone who has never opened the app can join', async ({
   await signUp(guest, 'Guest');
   await button(guest, 'Join').click();
   await expect(
-    guest.getByRole('checkbox', {name: 'Done: Buy dates'}),
+    tickBox(guest, 'Buy dates'),
   ).toBeVisible();
   await button(guest, 'Back').click();
   await expect(field(guest, 'City')).toBeVisible();
@@ -190,7 +178,7 @@ test('a member keeps the project of an owner whose account is gone', async ({
   await button(guest, 'Keep').click();
   await expect(button(guest, 'Share')).toBeVisible();
   await expect(
-    guest.getByRole('checkbox', {name: 'Done: Buy dates'}),
+    tickBox(guest, 'Buy dates'),
   ).toBeVisible();
 });
 
@@ -221,6 +209,6 @@ test('a member reads the milestones, and only the owner deletes the project', as
   await expect(guest.getByText('This project is not here')).toBeVisible();
   await openTab(page, 'Today');
   await expect(
-    page.getByRole('checkbox', {name: 'Done: Buy dates'}),
+    tickBox(page, 'Buy dates'),
   ).toBeVisible();
 });

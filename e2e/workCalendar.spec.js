@@ -7,8 +7,7 @@ const {
   block,
   openMore,
   openTab,
-  resumeAt,
-} = require('./support/app');
+  resumeAt, row} = require('./support/app');
 const {buyPremium} = require('./support/premium');
 
 require('tsx/cjs');
@@ -18,7 +17,6 @@ const {
 } = require('../src/services/workCalendar/testing/feedServer');
 
 const MORNING = '2027-01-06T11:00:00+01:00';
-const row = (page, name) => page.getByRole('button', {name});
 const planning = title =>
   calendarOf(
     [

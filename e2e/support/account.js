@@ -1,5 +1,5 @@
 const {randomUUID} = require('node:crypto');
-const {test: base, expect, button, openMore} = require('./app');
+const {test: base, expect, button, openMore, field} = require('./app');
 
 const PASSWORD = 'a long enough password';
 
@@ -19,7 +19,6 @@ const test = base.extend({
   },
 });
 
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
 const row = (page, name) => page.getByRole('button', {name: new RegExp(name)});
 const plannerSwitch = page =>
   page.getByRole('switch', {name: /Sync my planner/});

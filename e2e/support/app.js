@@ -38,6 +38,12 @@ async function resumeAt(page, at) {
 }
 
 const button = (scope, name) => scope.getByRole('button', {name, exact: true});
+/** A button by a part of its name. */
+const row = (page, name) => page.getByRole('button', {name});
+const field = (page, name) => page.getByRole('textbox', {name, exact: true});
+const radio = (page, name) => page.getByRole('radio', {name, exact: true});
+const tickBox = (scope, title) =>
+  scope.getByRole('checkbox', {name: `Done: ${title}`});
 /** Today's list is flat, so this matches the block's head and each of its rows. */
 const block = (page, prayer) =>
   page.getByRole('group', {name: prayer, exact: true});
@@ -86,6 +92,10 @@ module.exports = {
   onboard,
   resumeAt,
   button,
+  row,
+  field,
+  radio,
+  tickBox,
   block,
   openTab,
   openMore,

@@ -1,8 +1,6 @@
-const {expect, button, block, reach} = require('./app');
+const {expect, button, block, reach, field, radio} = require('./app');
 
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
 const chip = (page, name) => page.getByRole('checkbox', {name, exact: true});
-const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 const row = (scope, text) =>
   scope.getByRole('button', {name: new RegExp(`^\\d\\d:\\d\\d ${text}`)});
 const preview = page => block(page, 'Preview');

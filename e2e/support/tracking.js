@@ -1,4 +1,4 @@
-const {expect, button, reach} = require('./app');
+const {expect, button, reach, tickBox} = require('./app');
 
 async function startTimer(page, title) {
   await (await reach(page, button(page, `Options for ${title}`))).click();
@@ -12,7 +12,7 @@ async function stopTimer(page) {
 }
 
 async function tick(page, title) {
-  const box = page.getByRole('checkbox', {name: `Done: ${title}`});
+  const box = tickBox(page, title);
   await (await reach(page, box)).click();
   await button(page, 'Undo').waitFor();
 }

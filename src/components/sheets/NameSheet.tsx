@@ -3,6 +3,7 @@ import type {z} from 'zod';
 import {useTranslation} from '../../i18n/useTranslation';
 import {Button} from '../basics/Button';
 import {ConfirmSheet} from './ConfirmSheet';
+import {DiscardSheet} from './DiscardSheet';
 import {Sheet} from './Sheet';
 import {TextField} from '../forms/TextField';
 
@@ -86,14 +87,7 @@ export function NameSheet({
         />
       )}
       {asking === 'discard' && (
-        <ConfirmSheet
-          danger
-          title={t('naming.discardQuestion')}
-          confirmLabel={t('naming.discard')}
-          cancelLabel={t('naming.keepEditing')}
-          onConfirm={onClose}
-          onClose={() => setAsking(null)}
-        />
+        <DiscardSheet onDiscard={onClose} onClose={() => setAsking(null)} />
       )}
       {asking === 'delete' && removal && (
         <ConfirmSheet

@@ -87,9 +87,6 @@ export const practices = {
     deleteTitle: '„{{name}}“ löschen?',
     deleteText:
       'Verlauf und Abzeichen werden mitgelöscht. Um sie zu behalten, blende die Ibada stattdessen unter „Heute“ aus.',
-    discardTitle: 'Änderungen verwerfen?',
-    discard: 'Verwerfen',
-    keepEditing: 'Weiter bearbeiten',
   },
   pause: {
     title: 'Pause einlegen',

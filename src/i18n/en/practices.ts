@@ -84,9 +84,6 @@ export const practices = {
     deleteTitle: 'Delete “{{name}}”?',
     deleteText:
       'Its history and badges are deleted with it. To keep them, switch off “Show on Today” instead.',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   pause: {
     title: 'Take a pause',

@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {Button} from '../../components/basics/Button';
 import {Chip, ChipRow} from '../../components/forms/Chip';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {DiscardSheet} from '../../components/sheets/DiscardSheet';
 import {Labelled} from '../../components/forms/Labelled';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/layout/Screen';
@@ -146,14 +147,7 @@ export function PracticeForm({practice, taken}: PracticeFormProps) {
         />
       )}
       {guard.asking && (
-        <ConfirmSheet
-          danger
-          title={t('practiceForm.discardTitle')}
-          confirmLabel={t('practiceForm.discard')}
-          cancelLabel={t('practiceForm.keepEditing')}
-          onConfirm={guard.leave}
-          onClose={guard.stay}
-        />
+        <DiscardSheet onDiscard={guard.leave} onClose={guard.stay} />
       )}
     </Screen>
   );

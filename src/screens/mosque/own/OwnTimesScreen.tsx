@@ -4,7 +4,7 @@ import {Banner} from '../../../components/basics/Banner';
 import {Button} from '../../../components/basics/Button';
 import {Screen} from '../../../components/layout/Screen';
 import {Section} from '../../../components/layout/Section';
-import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {DiscardSheet} from '../../../components/sheets/DiscardSheet';
 import {RULE_NAMES, unclearRules} from '../../../domain/timetable/ownRules';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {placeName} from '../../../i18n/placeName';
@@ -67,14 +67,7 @@ function OwnTimesForm({place, own}: {place: Place; own: OwnTimes | null}) {
       </Section>
       {own && <RemoveOwnTimes own={own} />}
       {guard.asking && (
-        <ConfirmSheet
-          danger
-          title={t('naming.discardQuestion')}
-          confirmLabel={t('naming.discard')}
-          cancelLabel={t('naming.keepEditing')}
-          onConfirm={guard.leave}
-          onClose={guard.stay}
-        />
+        <DiscardSheet onDiscard={guard.leave} onClose={guard.stay} />
       )}
     </Screen>
   );
