@@ -16,7 +16,9 @@ const {
   addTask,
   openMore,
   openTab,
-  reload, tickBox} = require('./support/app');
+  reload,
+  tickBox,
+} = require('./support/app');
 
 const backToToday = async page => {
   await button(page, 'Back').click();
@@ -114,7 +116,9 @@ test('the recovery code sets a new password, and the other device keeps its data
 test('a second account gets its own planner, and the first comes back whole', async ({
   page,
 }) => {
-  const first = await signUpWith(page, 'Private errand', 'First', {planner: true});
+  const first = await signUpWith(page, 'Private errand', 'First', {
+    planner: true,
+  });
   await signOut(page);
   await row(page, 'Sign in or create an account').click();
   const second = await signUp(page, 'Second', {planner: true});
@@ -134,7 +138,9 @@ test('a second account gets its own planner, and the first comes back whole', as
   await button(dialog(page).last(), 'Remove from this device').click();
   await expect(row(page, 'Planner of')).toHaveCount(0);
   await page.goto('/');
-  await expect(await reach(page, tickBox(page, 'Private errand'))).toBeVisible();
+  await expect(
+    await reach(page, tickBox(page, 'Private errand')),
+  ).toBeVisible();
   await expect(tickBox(page, 'Other errand')).toHaveCount(0);
 });
 

@@ -10,7 +10,9 @@ const {
   button,
   openTab,
   reach,
-  addTask, radio} = require('./support/app');
+  addTask,
+  radio,
+} = require('./support/app');
 const {startDemo} = require('./support/demo');
 const {buyPremium} = require('./support/premium');
 const {startTimer, tick} = require('./support/tracking');

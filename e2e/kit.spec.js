@@ -5,7 +5,9 @@ const {
   button,
   addTask,
   openMore,
-  reload, tickBox} = require('./support/app');
+  reload,
+  tickBox,
+} = require('./support/app');
 
 const sheet = page => page.getByRole('dialog');
 

@@ -8,7 +8,9 @@ const {
   button,
   block,
   openMore,
-  reload, field} = require('./support/app');
+  reload,
+  field,
+} = require('./support/app');
 const {PASSWORD} = require('./support/account');
 const {buyPremium} = require('./support/premium');
 

@@ -8,7 +8,10 @@ const {
   block,
   openMore,
   resumeAt,
-  reload, field, row} = require('./support/app');
+  reload,
+  field,
+  row,
+} = require('./support/app');
 const {exportBackup} = require('./support/backup');
 
 require('tsx/cjs');

@@ -1,6 +1,5 @@
 const {test, expect, NOON, button, field, row} = require('./support/app');
 
-
 test('a city list that fails to load says so, and can be tried again', async ({
   page,
 }) => {

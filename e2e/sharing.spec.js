@@ -58,9 +58,7 @@ test('acceptance 8: a second account joins by link, sees the tasks and is told o
   await expect(guest.getByText('Iftar', {exact: true})).toBeVisible();
   await button(guest, 'Join').click();
   await expect(guest.getByRole('heading', {name: 'Iftar'})).toBeVisible();
-  await expect(
-    tickBox(guest, 'Buy dates'),
-  ).toBeVisible();
+  await expect(tickBox(guest, 'Buy dates')).toBeVisible();
 
   await expect(button(page, 'Remove Guest')).toBeVisible();
   await row(page, '^Buy dates').click();
@@ -140,9 +138,7 @@ test('someone who has never opened the app can join', async ({
   await button(guest, 'Sign in or create an account').click();
   await signUp(guest, 'Guest');
   await button(guest, 'Join').click();
-  await expect(
-    tickBox(guest, 'Buy dates'),
-  ).toBeVisible();
+  await expect(tickBox(guest, 'Buy dates')).toBeVisible();
   await button(guest, 'Back').click();
   await expect(field(guest, 'City')).toBeVisible();
 });
@@ -177,9 +173,7 @@ test('a member keeps the project of an owner whose account is gone', async ({
   await button(guest, 'Keep as my own').click();
   await button(guest, 'Keep').click();
   await expect(button(guest, 'Share')).toBeVisible();
-  await expect(
-    tickBox(guest, 'Buy dates'),
-  ).toBeVisible();
+  await expect(tickBox(guest, 'Buy dates')).toBeVisible();
 });
 
 test('sharing needs Premium', async ({page}) => {
@@ -208,7 +202,5 @@ test('a member reads the milestones, and only the owner deletes the project', as
   await button(page, 'Delete project').click();
   await expect(guest.getByText('This project is not here')).toBeVisible();
   await openTab(page, 'Today');
-  await expect(
-    tickBox(page, 'Buy dates'),
-  ).toBeVisible();
+  await expect(tickBox(page, 'Buy dates')).toBeVisible();
 });

@@ -7,7 +7,9 @@ const {
   block,
   openMore,
   openTab,
-  resumeAt, row} = require('./support/app');
+  resumeAt,
+  row,
+} = require('./support/app');
 const {buyPremium} = require('./support/premium');
 
 require('tsx/cjs');

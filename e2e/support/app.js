@@ -55,14 +55,14 @@ async function openMore(page, name) {
 }
 
 /** Scrolls Today until a row is drawn, as rows far out of sight are not. */
-async function reach(page, row) {
+async function reach(page, wanted) {
   await expect(button(page, /^(Add a task|Aufgabe hinzufügen)$/)).toBeVisible();
   await page.mouse.move(100, 400);
-  for (let turn = 0; turn < 60 && (await row.count()) === 0; turn++) {
+  for (let turn = 0; turn < 60 && (await wanted.count()) === 0; turn++) {
     await page.mouse.wheel(0, turn === 0 ? -100_000 : 400);
     await page.waitForTimeout(100);
   }
-  return row;
+  return wanted;
 }
 
 /** Sets a prayer's status through its sheet, which a long press opens. */

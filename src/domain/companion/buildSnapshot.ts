@@ -86,7 +86,9 @@ function openTasks(
   );
   // As on Today, a task without room stands last in its block.
   const withoutRoom = Object.values(blocks).flatMap(({noRoom, window}) =>
-    noRoom.filter(isOpen).map(view => line(view, wording.noRoom, window.end - 1)),
+    noRoom
+      .filter(isOpen)
+      .map(view => line(view, wording.noRoom, window.end - 1)),
   );
   const listed = [...timed, ...withoutRoom].sort((a, b) => a.start - b.start);
   // Last night's task can be both before Fajr and carried over.

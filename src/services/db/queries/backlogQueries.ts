@@ -74,7 +74,11 @@ export async function loadCarried(
 ) {
   const [where, params] = mine(CARRIED, [from], userId);
   // A later day's first tasks are among these, or are due on the days between.
-  const [between, betweenParams] = mine(`${CARRIED} AND date >= ?`, [to, from], userId);
+  const [between, betweenParams] = mine(
+    `${CARRIED} AND date >= ?`,
+    [to, from],
+    userId,
+  );
   const oneOffs = read.query(
     `SELECT ${PACKED.task.pack} AS pack FROM task WHERE seq IN (
       SELECT * FROM (SELECT seq FROM task INDEXED BY taskCarried ${where}
