@@ -1,4 +1,4 @@
-import {addDays} from '../../time/dates';
+import type {IsoDate} from '../../../model/basics';
 import {endsIn, lazyPattern, oneOf, re, rule} from '../patterns';
 import {
   AS_TEXT,
@@ -13,6 +13,7 @@ import {
   DAY_PART,
   EVERY,
   inWeek,
+  onOrAfter,
   toDayPart,
   toWeekday,
   WEEKDAY,
@@ -114,6 +115,25 @@ const readList: Rule['read'] = (
   };
 };
 
+/** "This Thu-Fri" and "next Mon, Tue and Sat" are a rota's days, and then end. */
+const readOneWeek: Rule['read'] = ([next, list, part], scene) => {
+  const {days, names, isRange} = readDays(list);
+  if (isAboutDays(scene.before) || (isRange && isAboutAChange(scene))) {
+    return AS_TEXT;
+  }
+  const today = calendarDate(scene.context);
+  const periodIn = (weeks: number): [IsoDate, IsoDate] => {
+    const first = inWeek(today, weeks, names[0]);
+    const dates = days.map(day => onOrAfter(first, day)).sort();
+    return [first, dates.at(-1) ?? first];
+  };
+  const isOver = periodIn(0)[1] < today;
+  return weeklyOn(days, {
+    period: periodIn(next || isOver ? 1 : 0),
+    dayPart: toDayPart(part),
+  });
+};
+
 const INITIALS: Record<string, number[]> = {
   mwf: [1, 3, 5],
   tth: [2, 4],
@@ -128,14 +148,8 @@ export const REPEAT_DAYS: Family = {
       readList,
     ),
     rule(
-      `(?:next|nae?chste woche) (${WEEKDAY}${THROUGH}${WEEKDAY})`,
-      ([list], {context}) => {
-        const {days, names} = readDays(list);
-        const first = inWeek(calendarDate(context), 1, names[0]);
-        return weeklyOn(days, {
-          period: [first, addDays(first, days.length - 1)],
-        });
-      },
+      `(?:on )?(?:(next|nae?chste woche|nae?chsten)|this(?: coming)?|diesen) (${WEEKDAY}(?:(?:${THROUGH}|${AND})${WEEKDAY}){1,6})${OF_DAY}`,
+      readOneWeek,
     ),
     rule(`(?:(?:${EVERY}|on) )?(m/?w/?f|t/?th|m-f)`, ([initials = '']) =>
       weeklyOn(INITIALS[initials.replace(/\W/g, '')] ?? [], {needs: 'edge'}),
