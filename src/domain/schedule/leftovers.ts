@@ -13,7 +13,11 @@ interface Leftover {
 export function leftoversOf(layout: DayLayout, now: Instant): Leftover[] {
   const begun = [...layout.beforeFajr, ...itemsOf(layout)]
     .filter(item => item.kind === 'task')
-    .filter(item => item.start <= now);
+    // A shift that is still going on has not been left over.
+    .filter(
+      ({start, end, view}) =>
+        (view.task.anchorMode === 'fixed' ? end : start) <= now,
+    );
   return [
     ...begun.map(item => ({view: item.view, planned: item})),
     ...noRoomOf(layout).map(view => ({view, planned: null})),

@@ -57,9 +57,16 @@ const readRange: Rule['read'] = (groups, scene) => {
   const isMarked = Boolean(mark ?? endMark);
   const hasColons = /:.*:/.test(scene.typed);
   // Counts go up and scores stay low, so "12-6" and "9-5" are hours.
-  const crossesNoon = Number(hour) >= 6 && Number(hour) <= 12 && Number(endHour) >= 1 && Number(endHour) < Number(hour);
+  const crossesNoon =
+    Number(hour) >= 6 &&
+    Number(hour) <= 12 &&
+    Number(endHour) >= 1 &&
+    Number(endHour) < Number(hour);
   const isLikely =
-    Boolean(lead) || /til/.test(link) || crossesNoon || isAboutWorkingHours(scene);
+    Boolean(lead) ||
+    /til/.test(link) ||
+    crossesNoon ||
+    isAboutWorkingHours(scene);
   const hasMinutes = Boolean(minutes ?? endMinutes ?? half ?? endHalf);
   let start = minutesOf(hour, half ? '-30' : minutes, mark);
   const end = minutesOf(endHour, endHalf ? '-30' : endMinutes, endMark);

@@ -37,7 +37,8 @@ const TASK_HOURS = [
     isLate: false,
   },
   {
-    isNamed: mentions(re`dinner supper bbq barbecue M+ T+ pray_I+ I+_beten witr \w*abend\w*
+    isNamed:
+      mentions(re`dinner supper bbq barbecue M+ T+ pray_I+ I+_beten witr \w*abend\w*
       evening nights? bed bedtime sleep bett schlafen nacht\w*`),
     from: 7,
     to: 11,
