@@ -86,11 +86,8 @@ function isShortWeekday(name: string, scene: DayScene): boolean {
 }
 
 export const NEAR_DAYS: Family = {
-  cue: /to[dmn]|\bt[md]|2[dmn]|this |day after|heut|morgen|eo[bd]/,
+  cue: /to[dmn]|\bt[md]|2[dmn]|this |day after|heut|morgen/,
   rules: [
-    dateRule('eo[bd]', (_, {lead, context}) =>
-      lead ? {date: context.today, isToday: true} : null,
-    ),
     dateRule(
       `(${RELATIVE_DAYS.any})(?: itself| noch)?`,
       ([word, dayPart], scene) => {
