@@ -84,6 +84,7 @@ test('no time for a prayer is said first, now or later in the series', async ({
     /^16:00 – 18:45.?Leaves no time for Maghrib/u,
   );
   await expect(page.getByText('2 h 45 min', {exact: true})).toBeVisible();
+  await expect(preview(page)).not.toContainText('I can pray');
   await chip(page, 'I can pray during this').click();
   await expect(preview(page)).toContainText('Nothing in the way');
   await chip(page, 'I can pray during this').click();

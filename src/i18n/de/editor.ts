@@ -209,7 +209,7 @@ export const editor = {
     thisTask: 'Aufgabe',
     sleep: 'Schlaf',
     remedies: {
-      start: 'Um {{time}} beginnen',
+      start: 'Start {{time}}',
       shorten: 'Auf {{duration}} kürzen',
       window: 'Nach {{prayer}}, {{time}}',
       day: 'Verschieben: {{day}}',

@@ -59,27 +59,26 @@ export function Remedies({
       t('preview.remedies.shorten', {duration: format.duration(longestMin)}),
       {durationMin: longestMin},
     ];
-    const pray: Offer = [t('preview.remedies.pray'), {canPrayDuring: true}];
     return [
       ...(isWorthShortening(task, longestMin) ? [shorten] : []),
       [
         t('preview.remedies.end', {date: format.date(untilDate, 'short')}),
         {untilDate},
       ],
-      ...(task.anchorMode === 'fixed' ? [pray] : []),
     ];
   }
 
   const offers =
     noTime && !outlook.past && !outlook.item?.noTimeFor.length
       ? forLaterDays(noTime)
-      : remedies.map((remedy): Offer => [nameOf(remedy), remedy.change]);
-  // An appointment's third way out is the checkbox just above.
-  const shown = task.anchorMode === 'fixed' ? 2 : undefined;
+      : remedies
+          // An appointment has that way out as the checkbox just above.
+          .filter(({kind}) => kind !== 'pray' || task.anchorMode !== 'fixed')
+          .map((remedy): Offer => [nameOf(remedy), remedy.change]);
   return (
     offers.length > 0 && (
       <ChipRow>
-        {offers.slice(0, shown).map(([label, change]) => (
+        {offers.map(([label, change]) => (
           <Chip
             key={label}
             look="action"
