@@ -14,7 +14,7 @@ export const insights = {
     },
     tasks_one: '{{count}} Aufgabe',
     tasks_other: '{{count}} Aufgaben',
-    briefMinutes: '{{minutes}} m',
+    briefMinutes: '{{minutes}} min',
     briefHours: '{{hours}} h',
     percent: '{{value}} %',
     bar: '{{name}}: {{value}}',
@@ -105,7 +105,7 @@ export const insights = {
     timed: {
       card: 'Dauer',
       title: 'Aufgaben mit erfasster Zeit',
-      share: '{{over}} von {{total}} dauerten länger',
+      share: '{{over}} von {{total}} länger als geplant',
       planned: '{{duration}} geplant',
       lengthen: 'Künftig {{duration}} einplanen',
       preview:
@@ -128,7 +128,7 @@ export const insights = {
       blocked: 'Mit Termin zur Gebetszeit',
       clear: 'Andere Tage',
       share:
-        'Verspätet oder verpasst an {{blockedLate}} von {{blocked}} Tagen mit Termin zur Gebetszeit und an {{clearLate}} von {{clear}} anderen.',
+        'Verspätet oder verpasst an Tagen mit Termin zur Gebetszeit: {{blockedLate}} von {{blocked}}. An anderen Tagen: {{clearLate}} von {{clear}}.',
       sheet: '{{prayer}} und Termine',
       summary_one:
         'Einmal verspätet oder verpasst, {{blocked}}-mal mit Termin zur Gebetszeit',
