@@ -272,6 +272,7 @@ test('a task with no room moves to the next window that has some', async () => {
   expect((await planner.layoutOf()).blocks.isha.items).toMatchObject([
     {title: 'B', overruns: null},
   ]);
+  expect(toastOf(planner).text).toBe('B: today at 18:23');
   await planner.dispatch(moveToNextRoom(long));
   expect(toastOf(planner).text).toMatch(/^No window/);
 });

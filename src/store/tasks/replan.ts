@@ -113,7 +113,11 @@ export const moveToNextRoom = (id: string) =>
       );
       const [fitting] = fitIntoDay(inputOn(date), now, [view], prayers);
       if (fitting?.fitted) {
-        return {moves: [{view, after: fitting.fitted.task}]};
+        const {fitted} = fitting;
+        return {
+          moves: [{view, after: fitted.task}],
+          text: date === today ? plannedWords(state, fitted) : undefined,
+        };
       }
     }
     return {moves: [], text: i18n.t('replan.noRoomThisWeek')};
