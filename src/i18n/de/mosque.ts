@@ -33,6 +33,7 @@ export const mosque = {
   ownTimes: {
     title: 'Deine eigenen Zeiten',
     open: 'Zeiten selbst eintragen',
+    setJumuah: 'Jumu’ah-Zeit deiner Moschee eintragen',
     detail: 'Iqama, Jumu’ah oder ein ganzer Gebetsplan',
     private: 'Ohne Konto. Sie bleiben auf diesem Gerät.',
     hint: 'Gib eine Uhrzeit wie 13:30 oder Minuten nach dem Adhan wie +10 ein. Ein leeres Feld heißt: keine Iqama.',

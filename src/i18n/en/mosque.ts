@@ -32,6 +32,7 @@ export const mosque = {
   ownTimes: {
     title: 'Your own times',
     open: 'Set the times yourself',
+    setJumuah: 'Enter your mosque’s Jumu’ah time',
     detail: 'Iqama by rule, or your mosque’s sheet',
     private: 'No account needed. They stay on this device.',
     hint: 'Type a time like 13:30, or minutes after the adhan like +10. Leave a prayer empty for no iqama.',

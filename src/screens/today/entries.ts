@@ -1,5 +1,5 @@
 import type {PracticeDay} from '../../domain/practices/days';
-import type {PrayerDay} from '../../domain/prayer/prayerDay';
+import type {PrayerDay, PrayerWindow} from '../../domain/prayer/prayerDay';
 import type {PrayerSlot} from '../../domain/schedule/dayLayout';
 import type {Instant, IsoDate, Prayer} from '../../model/basics';
 import type {ChecklistItem, Priority} from '../../model/task';
@@ -36,7 +36,7 @@ interface Timed extends InGroup {
   warning: string | undefined;
   grave: boolean;
   /** The running prayer, if the row is shown in its block but began earlier. */
-  beganBefore: Prayer | null;
+  beganBefore: PrayerWindow | null;
 }
 
 export interface TaskEntry extends Timed {

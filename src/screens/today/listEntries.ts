@@ -137,8 +137,8 @@ function itemEntries(
     ];
   }
   const beganBefore =
-    PRAYERS.find(
-      each => each === group && start < layout.day.windows[each].adhan,
+    Object.values(layout.day.windows).find(
+      ({prayer, adhan}) => prayer === group && start < adhan,
     ) ?? null;
   // "Began before Dhuhr" already says that it overruns Dhuhr.
   const told = beganBefore ? {...item, overruns: null, moves: []} : item;

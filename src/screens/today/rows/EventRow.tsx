@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {useRowStyles} from '../../../components/lists/PlanRow';
 import {RowWords} from '../../../components/lists/RowWords';
+import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import {TOUCH} from '../../../theme';
@@ -11,13 +12,14 @@ import type {EventEntry} from '../entries';
 export function EventRow({entry}: {entry: EventEntry}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const prayerName = usePrayerName();
   const rowStyles = useRowStyles();
   const openPart = useOpenPart();
   const {event, timeZone, beganBefore} = entry;
   const detail = [
     t('today.workCalendar'),
     event.allDay && t('today.allDay'),
-    beganBefore && t('today.beganBefore', {prayer: t(`prayer.${beganBefore}`)}),
+    beganBefore && t('today.beganBefore', {prayer: prayerName(beganBefore)}),
   ];
   return (
     <View style={[rowStyles.row, rowStyles.appointment]}>

@@ -6,6 +6,7 @@ import {Touch} from '../../../components/basics/Touch';
 import {PlanRow} from '../../../components/lists/PlanRow';
 import {spanFrom} from '../../../domain/schedule/spans';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {moveToNextRoom, replanForToday} from '../../../store/tasks/replan';
@@ -60,6 +61,7 @@ function FindRoomButton({entry: {id, title, fromDate}}: TaskRowProps) {
 export function TaskRow({entry}: TaskRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
+  const prayerName = usePrayerName();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const openPart = useOpenPart();
@@ -83,7 +85,7 @@ export function TaskRow({entry}: TaskRowProps) {
       t('today.appointment'),
     entry.projectName,
     entry.repeats && t('task.repeats'),
-    beganBefore && t('today.beganBefore', {prayer: t(`prayer.${beganBefore}`)}),
+    beganBefore && t('today.beganBefore', {prayer: prayerName(beganBefore)}),
   ];
 
   function toggle(_id: string, ticked: boolean) {

@@ -16,7 +16,7 @@ import {useTaskRows} from '../../../hooks/useTaskRows';
 import {useTranslation} from '../../../i18n/useTranslation';
 import type {Task} from '../../../model/task';
 import {useBacklog} from '../../../queries/day';
-import {useAppDispatch} from '../../../queries/useStore';
+import {useAppDispatch, useFormat} from '../../../queries/useStore';
 import {moveToLater, moveToTomorrow} from '../../../store/tasks/move';
 import {replanForToday} from '../../../store/tasks/replan';
 import {space} from '../../../theme';
@@ -36,6 +36,7 @@ const MOVES = {
 /** "Carried over" or "Later", with the ways to plan one task or all. */
 export function BacklogSheet({list, onClose}: BacklogSheetProps) {
   const {t} = useTranslation();
+  const format = useFormat();
   const dispatch = useAppDispatch();
   const openPart = useOpenPart();
   const dayName = useDayName();
@@ -51,11 +52,19 @@ export function BacklogSheet({list, onClose}: BacklogSheetProps) {
 
   function renderTask(view: TaskView) {
     const {task} = view;
-    const row = taskRow(view, task.later ? undefined : dayName(task.date));
+    const when = [
+      dayName(task.date),
+      task.fixedTime && format.clock(task.fixedTime),
+    ];
+    const row = taskRow(
+      view,
+      task.later ? undefined : when.filter(Boolean).join(', '),
+    );
     return (
       <View style={styles.row}>
         <PlanRow
           {...row}
+          appointment={task.anchorMode === 'fixed'}
           onOpen={id => {
             onClose();
             row.onOpen(id);

@@ -8,6 +8,7 @@ import type {
   PlacedTask,
 } from '../../../domain/schedule/dayLayout';
 import {waysOut} from '../../../domain/schedule/waysOut';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import type {Instant, Prayer} from '../../../model/basics';
@@ -41,6 +42,7 @@ export function FindTimeSheet({
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const now = useAppSelector(selectNow);
   const {window, slot} = layout.blocks[prayer];
   const name = usePrayerName()(window);
@@ -94,6 +96,14 @@ export function FindTimeSheet({
             })
       }
       onClose={onClose}>
+      {/* With no sitting known, the adhan is only a guess at its time. */}
+      {window.isJumuah && layout.day.jumuah.length === 0 && (
+        <OptionRow
+          icon="clock-edit-outline"
+          label={t('ownTimes.setJumuah')}
+          onPress={choose(() => navigation.navigate('OwnTimes'))}
+        />
+      )}
       {slot.inTheWay.slice(0, MOST_OBSTACLES).map(item => (
         <Section
           key={item.id}
