@@ -74,3 +74,19 @@ test('too many items say so in view, and the most that fit are all reachable', a
   await field(page, 'Notes').click();
   await expect(field(page, 'Item 200')).toHaveValue('Thing 200');
 });
+
+test('rows stay drawn after the fields above them have grown', async ({
+  page,
+}) => {
+  await startTask(page, 'Shop');
+  const lines = Array.from({length: 40}, (_, index) => `- Thing ${index}`);
+  await field(page, 'Add item').fill(lines.join('\n'));
+  await expect(field(page, 'Item 40')).toBeVisible();
+  await page
+    .getByRole('radiogroup', {name: 'Prayer'})
+    .evaluate(strip => (strip.style.marginTop = '600px'));
+  await page
+    .getByText('Checklist · 0 of 40')
+    .evaluate(label => label.scrollIntoView());
+  await expect(field(page, 'Item 1')).toBeInViewport();
+});

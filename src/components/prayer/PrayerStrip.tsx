@@ -1,6 +1,6 @@
 import {View, useWindowDimensions} from 'react-native';
 import type {PrayerDay} from '../../domain/prayer/prayerDay';
-import {useCompact} from '../../hooks/useCompact';
+import {useCompact, useSpareScale} from '../../hooks/useCompact';
 import {usePrayerName} from '../../hooks/usePrayerName';
 import {useFormat} from '../../queries/useStore';
 import {PRAYERS, type PerPrayer, type Prayer} from '../../model/basics';
@@ -22,9 +22,16 @@ interface PrayerStripProps {
   disabled?: readonly Prayer[];
 }
 
-/** Above this text size, five cells no longer fit side by side. */
-const WRAPS_FROM = 1.3;
 const CELL_WIDTH = 58;
+
+/** A cell's style where large text leaves no room for five side by side. */
+export function useWrappedCell() {
+  const {fontScale} = useWindowDimensions();
+  return (
+    fontScale > useSpareScale() &&
+    ({minWidth: CELL_WIDTH * fontScale, flexBasis: '30%'} as const)
+  );
+}
 
 export function PrayerStrip({
   day,
@@ -38,9 +45,7 @@ export function PrayerStrip({
   const format = useFormat();
   const styles = useStyles();
   const compact = useCompact();
-  const {fontScale} = useWindowDimensions();
-  const width = CELL_WIDTH * fontScale;
-  const wide = fontScale > WRAPS_FROM && {minWidth: width, flexBasis: width};
+  const wide = useWrappedCell();
   const group = choiceLabel
     ? ({role: 'radiogroup', 'aria-label': choiceLabel} as const)
     : null;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Banner} from '../../../components/basics/Banner';
@@ -26,6 +26,7 @@ export function Checklist({form, scroll}: ChecklistProps) {
     ({draft}) => draft.checklist.filter(item => item.done).length,
   );
   const [top, setTop] = useState(USUAL_TOP);
+  const view = useRef<View>(null);
   const [addedId, setAddedId] = useState<string | null>(null);
   const [removed, setRemoved] = useState<Removed | null>(null);
   const actions = itemActions(form, {
@@ -39,11 +40,17 @@ export function Checklist({form, scroll}: ChecklistProps) {
     },
   });
 
+  const measure = () =>
+    view.current?.measureInWindow((_x, y) =>
+      setTop(Math.round(scroll.get() + y)),
+    );
+
   return (
     <View
+      ref={view}
       role="group"
       aria-label={t('checklist.title')}
-      onLayout={event => setTop(event.nativeEvent.layout.y)}>
+      onLayout={measure}>
       <AppText variant="label" tone="label">
         {total > 0
           ? t('checklist.progress', {done, total})
@@ -57,6 +64,7 @@ export function Checklist({form, scroll}: ChecklistProps) {
             scroll={scroll}
             top={top}
             addedId={addedId}
+            onScrolled={measure}
           />
         )}
         <NextItemField form={form} onType={actions.typeNext} />

@@ -1,4 +1,4 @@
-import {useState, useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 import {View, useWindowDimensions, type TextInput} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {ChoiceSheet} from '../../../components/sheets/ChoiceSheet';
@@ -17,6 +17,7 @@ interface ChecklistRowsProps extends FieldProps {
   /** Where the list starts in the form. */
   top: number;
   addedId: string | null;
+  onScrolled(): void;
 }
 
 /** Rows are drawn this far beyond the screen, and anew after as much scrolling. */
@@ -32,6 +33,7 @@ export function ChecklistRows({
   scroll,
   top,
   addedId,
+  onScrolled,
 }: ChecklistRowsProps) {
   const {t} = useTranslation();
   const screen = useWindowDimensions();
@@ -40,6 +42,9 @@ export function ChecklistRows({
     scroll.subscribe,
     () => Math.floor(scroll.get() / AHEAD) * AHEAD,
   );
+  // The fields above may have grown, and a browser reports no mere move.
+  const scrolled = useEffectEvent(onScrolled);
+  useEffect(() => scrolled(), [offset]);
   const [tall, setTall] = useState<Record<string, number>>({});
   const [activeId, setActiveId] = useState<string | null>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);

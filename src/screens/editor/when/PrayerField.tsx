@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Touch} from '../../../components/basics/Touch';
+import {useWrappedCell} from '../../../components/prayer/PrayerStrip';
 import {usualSlot} from '../../../domain/schedule/prayerSlots';
 import {homeWindow} from '../../../domain/tasks/draft';
 import {withPrayer} from '../../../domain/tasks/timing';
-import {useCompact, useSpareScale} from '../../../hooks/useCompact';
+import {useCompact} from '../../../hooks/useCompact';
 import {usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {PRAYERS, type Prayer} from '../../../model/basics';
@@ -12,7 +13,7 @@ import {useFormat} from '../../../queries/useStore';
 import {radius, space, themedStyles} from '../../../theme';
 import {retime, type WhenProps} from './whenProps';
 
-/** Five cells share a phone's width, so their text can grow only a little. */
+/** Five cells share a phone's width, so a long name may have to shrink. */
 const CELL_TEXT = {
   tone: 'heading',
   numberOfLines: 1,
@@ -25,7 +26,7 @@ export function PrayerField({form, placing, almanac}: WhenProps) {
   const styles = useStyles();
   const prayerName = usePrayerName();
   const compact = useCompact();
-  const spareScale = useSpareScale();
+  const wide = useWrappedCell();
   const home = homeWindow(placing, almanac);
   const {windows, timeZone} = almanac(home.date);
   const chosen = placing.later ? null : home.prayer;
@@ -44,7 +45,7 @@ export function PrayerField({form, placing, almanac}: WhenProps) {
     <View
       role="radiogroup"
       aria-label={t('editor.prayer')}
-      style={styles.strip}>
+      style={[styles.strip, wide && styles.wrapping]}>
       {PRAYERS.map(prayer => {
         const name = prayerName(windows[prayer]);
         const time = format.time(windows[prayer].adhan, timeZone);
@@ -55,18 +56,16 @@ export function PrayerField({form, placing, almanac}: WhenProps) {
             aria-checked={prayer === chosen}
             aria-label={`${name} ${time}`}
             onPress={() => choose(prayer)}
-            style={[styles.cell, prayer === chosen && styles.chosen]}>
+            style={[styles.cell, wide, prayer === chosen && styles.chosen]}>
             <AppText
               {...CELL_TEXT}
-              maxFontSizeMultiplier={spareScale}
               variant={compact ? 'captionStrong' : 'smallStrong'}>
               {name}
             </AppText>
             <AppText
               {...CELL_TEXT}
-              maxFontSizeMultiplier={spareScale}
               variant="caption"
-              style={compact && format.twelveHours && styles.tight}>
+              style={compact && format.twelveHours && !wide && styles.tight}>
               {time}
             </AppText>
           </Touch>
@@ -83,6 +82,7 @@ const useStyles = themedStyles(color => ({
     borderRadius: radius.lg,
     backgroundColor: color.pale,
   },
+  wrapping: {flexWrap: 'wrap'},
   cell: {
     flexGrow: 1,
     flexShrink: 1,

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -16,
     marginVertical: -6,
   },
-  date: {flexShrink: 1},
+  date: {flexShrink: 1, paddingVertical: 8},
 });
