@@ -56,7 +56,7 @@ const TOURS = {
     await type('editor.title', 'Quartalsbericht 13:00-17:00');
     await look('no time for a prayer');
     await button(page, t('common.save')).click();
-    await look('Today, with a clash');
+    await look('Today, with a clash', 'tab.Today');
     await steps.sheet('task.options', {title: 'Quartalsbericht'});
     await steps.control('button', '13:00 Quartalsbericht').click();
     await look('stored task', 'editor.editTitle');

@@ -88,8 +88,8 @@ const useStyles = themedStyles(color => ({
     backgroundColor: color.forest,
   },
   words: {flex: 1},
-  list: {flexShrink: 1, paddingTop: space.sm},
-  content: {gap: space.sm, padding: space.md},
+  list: {flexShrink: 1, paddingTop: space.ms},
+  content: {gap: space.ms, padding: space.md},
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,

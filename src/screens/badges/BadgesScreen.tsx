@@ -57,7 +57,11 @@ export function BadgesScreen() {
         gap={space.md}
         header={header}
         footer={
-          live.data?.length ? <Button look="plain" {...toIbadat} /> : null
+          live.data?.length ? (
+            <View>
+              <Button look="plain" {...toIbadat} />
+            </View>
+          ) : null
         }
       />
     </Screen>
