@@ -244,6 +244,11 @@ const TOURS = {
     await steps.control('button', '13:30 Abteilungsbesprechung').click();
     await look('meeting', 'workCalendar.readOnly');
     await close();
+    await resumeAt(page, '2027-01-06T21:00:00+01:00');
+    await (
+      await reach(page, page.getByRole('checkbox', {checked: false}).first())
+    ).click();
+    await look('a toast', 'common.undo');
     await steps.more('Review');
     await sheet('search.allReviews');
     await back();
@@ -328,6 +333,7 @@ const TOURS = {
     await look('new mosque');
     await tap('mosqueAdmin.create');
     await tap('timetable.calculate');
+    await look('calculated times', 'timetable.fillAdhans');
     await tap('timetable.fillAdhans');
     await look('timetable', 'timetable.mosque.review');
     await sheet('timetable.byRule');

@@ -63,7 +63,7 @@ const useStyles = themedStyles(color => ({
     paddingVertical: space.xs,
     borderRadius: radius.md - 2,
   },
-  half: {minWidth: '40%'},
+  half: {minWidth: '48%'},
   chosen: {backgroundColor: color.primary},
   label: {textAlign: 'center'},
 }));

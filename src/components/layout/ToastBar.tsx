@@ -46,22 +46,24 @@ function ShownToast({toast, place}: ToastBarProps & {toast: Toast}) {
         variant="label"
         tone="onInverse"
         numberOfLines={isError ? undefined : 2}
-        style={styles.text}>
+        style={[styles.text, actions.length < 2 && styles.beside]}>
         {text}
       </AppText>
-      {actions.map(({label, changes}) => (
-        <Touch
-          key={label}
-          style={styles.action}
-          onPress={() => {
-            dispatch(hideToast());
-            dispatch(write(changes, {isUndo: changes === undo}));
-          }}>
-          <AppText variant="strong" tone="inverseAction">
-            {label}
-          </AppText>
-        </Touch>
-      ))}
+      <View style={styles.actions}>
+        {actions.map(({label, changes}) => (
+          <Touch
+            key={label}
+            style={styles.action}
+            onPress={() => {
+              dispatch(hideToast());
+              dispatch(write(changes, {isUndo: changes === undo}));
+            }}>
+            <AppText variant="strong" tone="inverseAction">
+              {label}
+            </AppText>
+          </Touch>
+        ))}
+      </View>
       {!undo && (
         <IconButton
           icon="close"
@@ -103,6 +105,9 @@ const useStyles = themedStyles(color => ({
     ...softShadow(color),
   },
   floating: {position: 'absolute', left: 0, right: 0, bottom: space.sm},
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: space.ms},
-  action: {paddingHorizontal: space.md},
+  text: {flexGrow: 1, flexShrink: 1, paddingVertical: space.ms},
+  // One action stays beside a long text. Two go under it together.
+  beside: {flexBasis: 140},
+  actions: {flexDirection: 'row', flexShrink: 1},
+  action: {flexShrink: 1, paddingHorizontal: space.md},
 }));

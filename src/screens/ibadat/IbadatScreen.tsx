@@ -134,5 +134,5 @@ export function IbadatScreen() {
 
 const styles = StyleSheet.create({
   header: {gap: space.md, paddingBottom: space.sm},
-  footer: {gap: space.md},
+  footer: {gap: space.md, paddingTop: space.sm},
 });

@@ -83,7 +83,10 @@ export function PracticeCard({practice}: PracticeCardProps) {
               size={36}
               tone="primary"
             />
-            <AppText variant="captionStrong" tone="primary">
+            <AppText
+              variant="captionStrong"
+              tone="primary"
+              maxFontSizeMultiplier={1.3}>
               {t('day.today')}
             </AppText>
           </Touch>
