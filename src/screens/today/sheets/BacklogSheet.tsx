@@ -162,6 +162,6 @@ const styles = StyleSheet.create({
   // Within the entry, which would cut off the row's shadow.
   row: {paddingHorizontal: space.md, paddingVertical: space.xs},
   pair: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-  half: {flexGrow: 1, flexBasis: 130},
+  half: {flexGrow: 1},
   empty: {padding: space.md, paddingBottom: space.xl, textAlign: 'center'},
 });

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/basics/AppText';
 import {Icon} from '../../../components/basics/Icon';
 import {Touch} from '../../../components/basics/Touch';
+import {useCramped} from '../../../hooks/useCompact';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {space, themedStyles} from '../../../theme';
 
@@ -24,6 +25,7 @@ export function ReplanRow({
 }: ReplanRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const cramped = useCramped();
   return (
     <Touch
       role="checkbox"
@@ -42,8 +44,8 @@ export function ReplanRow({
         <AppText
           variant="strong"
           tone="heading"
-          numberOfLines={2}
-          style={styles.title}>
+          numberOfLines={cramped ? 4 : 2}
+          style={cramped ? styles.ownLine : styles.title}>
           {title}
         </AppText>
         <AppText variant="small" tone="muted">
@@ -81,4 +83,5 @@ const useStyles = themedStyles(color => ({
     columnGap: space.sm,
   },
   title: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  ownLine: {width: '100%'},
 }));
