@@ -90,7 +90,7 @@ test('acceptance 6: mosque times show, and calculated ones where none are cached
   await resumeAt(page, NOON);
   await button(page, 'Next day').click();
   await button(page, 'Next day').click();
-  await expect(dhuhr).toContainText('Jumu’ah 12:30, 13:10');
+  await expect(dhuhr).toContainText('Starts at 12:30, 13:10');
   await button(page, 'Next day').click();
   await expect(page.getByText(UNAVAILABLE)).toHaveCount(5);
   await expect(dhuhr).not.toContainText('Iqama');

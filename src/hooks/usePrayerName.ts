@@ -21,3 +21,17 @@ export function usePrayerNameOn() {
   return (date: IsoDate, prayer: Prayer) =>
     prayerName(almanac?.(date).windows[prayer] ?? {prayer, isJumuah: false});
 }
+
+/** Names an adhan. Friday's is Dhuhr's once Jumu'ah is known to have times of its own. */
+export function useAdhanName() {
+  const prayerName = usePrayerName();
+  const almanac = useAppSelector(selectAlmanac);
+  return (date: IsoDate, prayer: Prayer) => {
+    const day = almanac?.(date);
+    return prayerName(
+      day?.jumuah.length === 0
+        ? day.windows[prayer]
+        : {prayer, isJumuah: false},
+    );
+  };
+}

@@ -6,13 +6,14 @@ import {useProjects} from '../queries/projects';
 import {useAppDispatch, useFormat} from '../queries/useStore';
 import {tickTask, untickTask} from '../store/tasks/status';
 import {useAppNavigation} from './useAppNavigation';
-import {usePrayerNameOn} from './usePrayerName';
+import {useAdhanName, usePrayerNameOn} from './usePrayerName';
 
 /** Words for what a placed item runs into, the gravest first. */
 export function useClashWords() {
   const {t} = useTranslation();
   const format = useFormat();
   const nameOn = usePrayerNameOn();
+  const adhanName = useAdhanName();
 
   return ({
     date,
@@ -45,7 +46,7 @@ export function useClashWords() {
       words.push(
         overruns === 'bedtime'
           ? t('task.pastBedtime', {duration})
-          : t('task.overruns', {prayer: name(overruns), duration}),
+          : t('task.overruns', {prayer: adhanName(date, overruns), duration}),
       );
     }
     if (overlap) {

@@ -8,11 +8,15 @@ export function congregationWords(
   prayer: Prayer,
   time: (instant: Instant) => string,
 ): string[] {
-  const {jamaa, iqama} = windows[prayer];
+  const {jamaa, iqama, isJumuah} = windows[prayer];
+  const sittings = jumuah.map(at => time(at)).join(', ');
   return [
     prayer === 'dhuhr' &&
       jumuah.length > 0 &&
-      `${i18n.t('jumuah')} ${jumuah.map(at => time(at)).join(', ')}`,
+      // Under the heading "Jumu'ah 12:38", the name must not get a second time.
+      (isJumuah
+        ? i18n.t('today.sitting', {time: sittings})
+        : `${i18n.t('jumuah')} ${sittings}`),
     jamaa && i18n.t('today.jamaa', {time: time(jamaa)}),
     iqama && i18n.t('today.iqama', {time: time(iqama)}),
   ].filter(words => typeof words === 'string');

@@ -66,7 +66,7 @@ test('the mosque’s times are used, and rewritten when it republishes', async (
   await app.act(publish('12:20'));
   expect(app.waiting()[0]).toMatchObject({
     title: 'Jumu’ah 12:20',
-    body: 'Jumu’ah 13:00, 13:45 · Central Mosque',
+    body: 'Starts at 13:00, 13:45 · Central Mosque',
   });
   await app.act(publish('12:30'));
   expect(app.waiting()[0].at).toBe(Date.parse('2027-01-15T11:30:00Z'));

@@ -1,7 +1,7 @@
 import {followingPrayer} from '../../../domain/prayer/prayerDay';
 import type {Forecast} from '../../../domain/tasks/forecast';
 import {useClashWords} from '../../../hooks/useTaskRows';
-import {usePrayerName, usePrayerNameOn} from '../../../hooks/usePrayerName';
+import {useAdhanName, usePrayerName} from '../../../hooks/usePrayerName';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
 import type {Planned} from './usePlanned';
@@ -19,7 +19,7 @@ export function useVerdicts(
   const format = useFormat();
   const clashWords = useClashWords();
   const prayerName = usePrayerName();
-  const nameOn = usePrayerNameOn();
+  const adhanName = useAdhanName();
   const {item, block, layout, displaced, past} = outlook;
   const {prayer} = block.window;
 
@@ -30,7 +30,7 @@ export function useVerdicts(
     const date = format.date(from, 'long');
     return limit === null || limit === 'bedtime'
       ? t(`preview.forecast.${limit ?? 'noRoom'}`, {date})
-      : t('preview.forecast.overruns', {date, prayer: nameOn(from, limit)});
+      : t('preview.forecast.overruns', {date, prayer: adhanName(from, limit)});
   }
 
   const clashes = item ? clashWords(item) : [];

@@ -3,7 +3,7 @@ import {AppText} from '../../../components/basics/AppText';
 import {nextPrayer, type Almanac} from '../../../domain/prayer/prayerDay';
 import {minutesBetween} from '../../../domain/time/dates';
 import {useCompact} from '../../../hooks/useCompact';
-import {usePrayerName} from '../../../hooks/usePrayerName';
+import {useAdhanName} from '../../../hooks/usePrayerName';
 import {useSecond} from '../../../hooks/useSecond';
 import {useTranslation} from '../../../i18n/useTranslation';
 import {useFormat} from '../../../queries/useStore';
@@ -20,7 +20,7 @@ export function Countdown({almanac, slim}: CountdownProps) {
   const size = useCompact() ? 'heading' : 'title';
   const now = useSecond();
   const next = nextPrayer(almanac, now);
-  const prayer = usePrayerName()(next);
+  const prayer = useAdhanName()(next.date, next.prayer);
   return (
     <AppText
       role={slim ? undefined : 'timer'}
