@@ -81,6 +81,8 @@ export function PlanRow({
     <View style={[styles.row, done ? styles.done : ground]}>
       <RowWords
         {...words}
+        // The tick shows first. These lines go with the write, as that moves other rows.
+        {...(stored && {overdue: false, warning: null})}
         done={done}
         controls={
           cramped ? 1 : 1 + [action, showOptions].filter(Boolean).length

@@ -59,18 +59,17 @@ export function RowWords({
   const palette = usePalette();
   const compact = useCompact();
   const cramped = useCramped();
-  const late = overdue && !done ? t('today.overdue') : '';
+  const late = overdue ? t('today.overdue') : '';
   const flag = priority === 'none' ? '' : t(`priority.${priority}`);
   const span = compact && time ? [time, endTime].filter(Boolean).join('–') : '';
   const facts = [flag, detail].filter(Boolean).join(' · ');
-  const shownWarning = done ? null : warning;
   const warningTone = grave ? 'error' : 'warning';
   const spoken = [
     time ? `${time} ${title}` : title,
     endTime && t('today.until', {time: endTime}),
     late,
     facts,
-    shownWarning,
+    warning,
   ];
 
   return (
@@ -118,14 +117,14 @@ export function RowWords({
             {flag ? `\u00A0${facts}` : facts}
           </AppText>
         ) : null}
-        {shownWarning ? (
+        {warning ? (
           <AppText variant="captionStrong" tone={warningTone}>
             <Icon
               name={grave ? 'alert-circle' : 'alert-outline'}
               size={13}
               tone={warningTone}
             />{' '}
-            {shownWarning}
+            {warning}
           </AppText>
         ) : null}
       </View>
