@@ -1,9 +1,8 @@
 import {PRAYERS, type IsoDate} from '../../model/basics';
 import {isExcused} from '../practices/days';
 import type {PrayerWindow} from '../prayer/prayerDay';
-import {dateRange} from '../time/dates';
 import {pinnedItems} from './pinnedItems';
-import {layoutInput, type DayRows, type PlanContext} from './planDays';
+import {layoutInputs, type DayRows, type PlanContext} from './planDays';
 import {slotFor} from './prayerSlots';
 
 /** The prayers of these days that have no time, in order. */
@@ -13,10 +12,9 @@ export function prayersWithoutTime(
   to: IsoDate,
   context: PlanContext,
 ): PrayerWindow[] {
-  return dateRange(from, to)
-    .filter(date => !isExcused(rows, date))
-    .flatMap(date => {
-      const input = layoutInput(rows, date, context);
+  return layoutInputs(rows, from, to, context)
+    .filter(input => !isExcused(rows, input.day.date))
+    .flatMap(input => {
       const pinned = pinnedItems(input);
       return PRAYERS.map(prayer => input.day.windows[prayer]).filter(
         window => slotFor(input.day, window, pinned).state === 'noTime',

@@ -1,5 +1,5 @@
 import {livedTimeOf} from '../../domain/schedule/livedTime';
-import {layoutInput} from '../../domain/schedule/planDays';
+import {layoutInputs} from '../../domain/schedule/planDays';
 import {isRule} from '../../domain/series/recurrence';
 import {addDays, dateRange} from '../../domain/time/dates';
 import type {IsoDate} from '../../model/basics';
@@ -79,8 +79,8 @@ async function holdDays(
   }
   const perRun = runsOf(dates).map(async ({from, to}) => {
     const rows = await loadDayRows(read, from, to);
-    return dateRange(from, to).flatMap(date => {
-      const input = layoutInput(rows, date, context);
+    return layoutInputs(rows, from, to, context).flatMap(input => {
+      const {date} = input.day;
       const {heldTimes, until} = livedTimeOf(
         input,
         selectNow(state),

@@ -20,10 +20,13 @@ function StatusCard({report: {prayers}, onOpen}: CardProps) {
   const {t} = useTranslation();
   const palette = usePalette();
   const figures = useFigures();
+  const someUnset = PRAYERS.some(prayer => prayers[prayer].all.unset > 0);
   return (
     <ChartCard
       title={t('insights.prayers.title')}
-      note={t('insights.prayers.note', {unset: t('mark.unset')})}>
+      note={
+        someUnset ? t('insights.prayers.note', {unset: t('mark.unset')}) : null
+      }>
       {PRAYERS.map(prayer => {
         const {all} = prayers[prayer];
         return (
