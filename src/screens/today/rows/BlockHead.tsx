@@ -104,7 +104,11 @@ export function BlockHead({entry}: {entry: HeadEntry}) {
 
   return (
     <View style={styles.head}>
-      {compact ? <View style={beside}>{title}</View> : tappableWords}
+      {compact ? (
+        <View style={[beside, styles.passive]}>{title}</View>
+      ) : (
+        tappableWords
+      )}
       <View style={styles.controls}>
         <MarkChip window={window} mark={mark} />
         <IconButton
@@ -131,6 +135,7 @@ const styles = StyleSheet.create({
   },
   // It reaches up behind the controls, to be tall enough for a thumb.
   below: {
+    zIndex: -1,
     width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -148,12 +153,13 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     justifyContent: 'center',
   },
+  passive: {pointerEvents: 'none'},
   name: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.xs,
   },
-  controls: {flexDirection: 'row', alignItems: 'center', zIndex: 1},
+  controls: {flexDirection: 'row', alignItems: 'center'},
   link: {textDecorationLine: 'underline'},
 });
