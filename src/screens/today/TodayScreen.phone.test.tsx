@@ -5,6 +5,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {
   countRenders,
   settle,
@@ -243,4 +244,27 @@ test('a past block with nothing open folds, but not under the finger', async () 
   expect(screen.queryByText('Mail')).toBeNull();
   await press(/1 of 1 done/);
   expect(screen.getByText('Mail')).toBeOnTheScreen();
+});
+
+test('a long time away brings today back, and a glance elsewhere does not', async () => {
+  const planner = await openPlanner({at: '2027-01-06T22:00+01:00'});
+  const listen = jest.mocked(AppState.addEventListener);
+  listen.mockClear();
+  await show(planner, {date: '2027-01-08'});
+  const become = state =>
+    listen.mock.calls.forEach(([, listener]) => listener(state));
+  async function awayUntil(time) {
+    await act(async () => {
+      become('background');
+      planner.resumeAt(time);
+      become('active');
+    });
+    await settle();
+  }
+
+  await awayUntil('2027-01-06T22:05+01:00');
+  expect(screen.getByText('Back to today')).toBeOnTheScreen();
+  await awayUntil('2027-01-07T05:30+01:00');
+  expect(screen.queryByText('Back to today')).toBeNull();
+  expect(screen.getByText(/^Wed 6 Jan/)).toBeOnTheScreen();
 });

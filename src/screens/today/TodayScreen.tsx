@@ -12,6 +12,7 @@ import {selectPlanContext, selectToday} from '../../store/selectors';
 import {space, themedStyles} from '../../theme';
 import {DayPlan} from './DayPlan';
 import {TodayHero} from './header/TodayHero';
+import {useVisit} from './useVisit';
 
 function LightStatusBar() {
   return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
@@ -39,13 +40,20 @@ export function TodayScreen({
       navigation.setParams({date: undefined});
     }
   }, [navigation, today]);
+  // So does a night's sleep before suhoor, and the list opens afresh at now.
+  const visit = useVisit(route.params?.date, () => showDate(today));
 
   return (
     <View role="main" style={[styles.screen, {paddingTop: insets.top}]}>
       <LightStatusBar />
       <View style={styles.page}>
         {context ? (
-          <DayPlan date={date} context={context} onDate={showDate} />
+          <DayPlan
+            key={visit}
+            date={date}
+            context={context}
+            onDate={showDate}
+          />
         ) : (
           <ScrollView>
             <TodayHero date={date} onDate={showDate} />
