@@ -40,6 +40,7 @@ export const today = {
     doneOf: '{{done}}\u00a0von\u00a0{{total}} erledigt',
     sunrise: 'Sonnenaufgang {{time}}',
     suhoor: 'Ende des Suhur',
+    suhoorAt: 'Suhur bis {{time}}',
     iftar: 'Iftar',
     unmarked: {
       fajr: 'Fajr noch offen · Zeit bis {{time}}',

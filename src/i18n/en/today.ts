@@ -38,6 +38,7 @@ export const today = {
     doneOf: '{{done}} of {{total}} done',
     sunrise: 'Sunrise {{time}}',
     suhoor: 'Suhoor ends',
+    suhoorAt: 'Suhoor ends {{time}}',
     iftar: 'Iftar',
     unmarked: {
       fajr: 'Fajr not marked · ends at sunrise, {{time}}',

@@ -173,7 +173,7 @@ test('Ramadan says suhoor and iftar, and asks Makkah’s users once about Isha',
   const planner = await openPlanner({at: '2027-02-10T09:00+01:00'});
   await planner.dispatch(updateSettings({method: 'Makkah'}));
   await show(planner);
-  expect(screen.getByText(/^Suhoor ends · Sunrise/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Suhoor ends 05:\d\d · Sunrise/)).toBeOnTheScreen();
   expect(screen.getByText(/^Iftar · /)).toBeOnTheScreen();
   await press('Yes, 120 min');
   expect(screen.queryByText(/120 minutes/)).toBeNull();

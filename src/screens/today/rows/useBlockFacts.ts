@@ -48,7 +48,11 @@ export function useBlockFacts({
   }
 
   return [
-    fasting && t(prayer === 'fajr' ? 'today.suhoor' : 'today.iftar'),
+    // With its time, or the sunrise beside it would seem to be meant.
+    fasting &&
+      (prayer === 'fajr'
+        ? t('today.suhoorAt', {time: time(window.adhan)})
+        : t('today.iftar')),
     window.estimated && t('today.estimated'),
     ...congregationWords(day, prayer, time),
     prayer === 'fajr' && t('today.sunrise', {time: time(day.sunrise)}),
