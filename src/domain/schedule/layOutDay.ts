@@ -161,3 +161,19 @@ export function freeMinutes(block: Block, now: Instant): number {
   const free = block.gaps.reduce((sum, gap) => sum + overlapOf(gap, ahead), 0);
   return Math.floor(free / MINUTE);
 }
+
+/** The first block in which a new window task would get a time, from `now` on. */
+export function firstWithRoom(
+  {day, blocks}: DayLayout,
+  now: Instant,
+  minutes: number,
+) {
+  return PRAYERS.find(prayer => {
+    const {gaps, slot, window} = blocks[prayer];
+    const open = gapsFrom(gaps, now);
+    return (
+      (fittingStart(open, slot, minutes) ??
+        overrunningStart(open, day, window)) !== undefined
+    );
+  });
+}

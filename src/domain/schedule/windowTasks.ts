@@ -4,6 +4,9 @@ import type {TaskView} from '../series/recurrence';
 import {MINUTE, wholeMinute} from '../time/dates';
 import {gapsIn, lengthOf, type Span} from './spans';
 
+/** The length of a task that has been given none. */
+export const USUAL_DURATION_MIN = 30;
+
 /** The part of a window that tasks may start in. Isha's ends at bedtime. */
 export function wakingPart(
   day: PrayerDay,

@@ -1,20 +1,31 @@
 import {Icon} from '../../components/basics/Icon';
 import {Touch} from '../../components/basics/Touch';
 import {windowIn, type PrayerDay} from '../../domain/prayer/prayerDay';
+import type {DayLayout} from '../../domain/schedule/dayLayout';
+import {firstWithRoom} from '../../domain/schedule/layOutDay';
+import {USUAL_DURATION_MIN} from '../../domain/schedule/windowTasks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useTranslation} from '../../i18n/useTranslation';
 import {useAppSelector} from '../../queries/useStore';
 import {selectNow} from '../../store/selectors';
 import {radius, softShadow, space, themedStyles} from '../../theme';
 
-/** Adds a task to the running block, or to the first of a coming day. */
-export function AddButton({day}: {day: PrayerDay}) {
+interface AddButtonProps {
+  day: PrayerDay;
+  /** Undefined until the day is loaded. */
+  layout: DayLayout | undefined;
+}
+
+/** Adds a task to the day's first block that still has room. */
+export function AddButton({day, layout}: AddButtonProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const prayer = useAppSelector(
-    state => windowIn(day, selectNow(state)).prayer,
-  );
+  const prayer = useAppSelector(state => {
+    const now = selectNow(state);
+    const free = layout && firstWithRoom(layout, now, USUAL_DURATION_MIN);
+    return free ?? windowIn(day, now).prayer;
+  });
   const toast = useAppSelector(state => state.toast.current);
   const lift = toast && (toast.offer ? styles.overTallToast : styles.overToast);
   return (

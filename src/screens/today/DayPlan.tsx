@@ -91,7 +91,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
             onPress={() => list.current?.scrollToTop()}
           />
         )}
-        <AddButton day={day} />
+        <AddButton day={day} layout={layout} />
       </View>
       {view.sheet && input && layout && (
         <DaySheets sheet={view.sheet} input={input} layout={layout} />

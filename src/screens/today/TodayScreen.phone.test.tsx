@@ -268,3 +268,23 @@ test('a long time away brings today back, and a glance elsewhere does not', asyn
   expect(screen.queryByText('Back to today')).toBeNull();
   expect(screen.getByText(/^Wed 6 Jan/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['is free', [], 'fajr'],
+  ['is taken by a shift', [appointment('Early', '06:20', 400)], 'dhuhr'],
+])(
+  'when the morning %s, + opens the first block with room',
+  async (_, tasks, prayer) => {
+    const planner = await openPlanner({at: '2027-01-06T06:25+01:00'});
+    await Promise.all(tasks.map(planner.addTask));
+    const navigator = await showOnPhone(planner, {
+      Today: TodayScreen,
+      TaskEditor: () => null,
+    });
+    await press('Add a task');
+    expect(navigator.getCurrentRoute().params).toEqual({
+      date: '2027-01-06',
+      prayer,
+    });
+  },
+);

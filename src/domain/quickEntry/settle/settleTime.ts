@@ -1,11 +1,11 @@
 import type {Prayer} from '../../../model/basics';
 import {TASK_LIMITS} from '../../../model/task';
+import {USUAL_DURATION_MIN} from '../../schedule/windowTasks';
 import {clockToMinutes, minutesToClock} from '../../time/dates';
 import {refuse, type DayPart, type Phrase} from '../phrase';
 import {HALF_DAY} from '../rules/hours';
 import type {QuickEntryContext} from '../types';
 
-const USUAL_DURATION_MIN = 30;
 /** "Tonight at 2" is after midnight, "tonight at 6" before it. */
 export const SMALL_HOURS = 6 * 60;
 
