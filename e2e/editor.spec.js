@@ -205,6 +205,13 @@ test('a repeat that cannot be taken is named, and asked about before a single ta
   await expect(row(page, 'Pills every 3 hours')).toBeVisible();
 });
 
+test('a deadline is asked about, with no word of a repeat', async ({page}) => {
+  await startTask(page, 'Send timesheet by noon');
+  await button(page, 'Save').click();
+  await button(page, 'Save as it stands').click();
+  await expect(row(page, 'Send timesheet by noon')).toBeVisible();
+});
+
 test('"#" offers the projects', async ({page}) => {
   await withProject(page);
   await startTask(page, 'Report #w');
