@@ -33,9 +33,11 @@ export const practices = {
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',
     streak: 'Aktuelle Serie',
-    streakOf: '{{count}}-Tage-Serie',
+    streakOf_one: '{{count}} Tag',
+    streakOf_other: '{{count}}-Tage-Serie',
     doneToday: 'Heute erledigt: {{name}}',
-    atStake:
+    atStake_one: '{{day}} fehlt noch. Hol den Tag nach, dann bleibt deine Serie.',
+    atStake_other:
       '{{day}} fehlt noch. Hol den Tag nach, dann bleibt deine {{count}}-Tage-Serie.',
     unticked: 'Haken entfernt: {{name}}, {{date}}',
     deleted: 'Ibada gelöscht',

@@ -33,9 +33,11 @@ export const practices = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     streak: 'Current streak',
-    streakOf: '{{count}}-day streak',
+    streakOf_one: '{{count}}-day streak',
+    streakOf_other: '{{count}}-day streak',
     doneToday: 'Done today: {{name}}',
-    atStake: '{{day}} is open. Make it up to keep your {{count}}-day streak.',
+    atStake_one: '{{day}} is open. Make it up to keep your {{count}}-day streak.',
+    atStake_other: '{{day}} is open. Make it up to keep your {{count}}-day streak.',
     unticked: 'Unticked: {{name}}, {{date}}',
     deleted: 'Practice deleted',
     state: {
