@@ -1,5 +1,5 @@
 import type {PlacedItem} from '../domain/schedule/dayLayout';
-import type {TaskView} from '../domain/series/recurrence';
+import type {ListedTask} from '../domain/tasks/listedTask';
 import {useTranslation} from '../i18n/useTranslation';
 import type {Prayer} from '../model/basics';
 import {useProjects} from '../queries/projects';
@@ -74,7 +74,7 @@ export function useTaskRows() {
     dispatch(done ? tickTask(id) : untickTask(id));
 
   return (
-    {task, checklist}: Pick<TaskView, 'task' | 'checklist'>,
+    {task, checklist}: Pick<ListedTask, 'task' | 'checklist'>,
     lead?: string,
   ) => {
     const project = byId.get(task.projectId);

@@ -36,7 +36,8 @@ export const practices = {
     streakOf_one: '{{count}} Tag',
     streakOf_other: '{{count}}-Tage-Serie',
     doneToday: 'Heute erledigt: {{name}}',
-    atStake_one: '{{day}} fehlt noch. Hol den Tag nach, dann bleibt deine Serie.',
+    atStake_one:
+      '{{day}} fehlt noch. Hol den Tag nach, dann bleibt deine Serie.',
     atStake_other:
       '{{day}} fehlt noch. Hol den Tag nach, dann bleibt deine {{count}}-Tage-Serie.',
     unticked: 'Haken entfernt: {{name}}, {{date}}',

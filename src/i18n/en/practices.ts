@@ -36,8 +36,10 @@ export const practices = {
     streakOf_one: '{{count}}-day streak',
     streakOf_other: '{{count}}-day streak',
     doneToday: 'Done today: {{name}}',
-    atStake_one: '{{day}} is open. Make it up to keep your {{count}}-day streak.',
-    atStake_other: '{{day}} is open. Make it up to keep your {{count}}-day streak.',
+    atStake_one:
+      '{{day}} is open. Make it up to keep your {{count}}-day streak.',
+    atStake_other:
+      '{{day}} is open. Make it up to keep your {{count}}-day streak.',
     unticked: 'Unticked: {{name}}, {{date}}',
     deleted: 'Practice deleted',
     state: {
