@@ -7,6 +7,7 @@ import {differences, pick} from '../fields';
 import {keepBoth} from '../mergeText';
 import {dayAt, windowAt, type Almanac} from '../prayer/prayerDay';
 import {pinnedStart} from '../schedule/anchors';
+import {USUAL_DURATION_MIN} from '../schedule/windowTasks';
 import type {TaskView} from '../series/recurrence';
 import {MINUTE, addDays} from '../time/dates';
 import {instantOf} from '../time/zones';
@@ -52,7 +53,7 @@ export function blankDraft(date: IsoDate, anchorPrayer: Prayer): TaskDraft {
     anchorPoint: 'adhan',
     offsetMin: 15,
     fixedTime: null,
-    durationMin: 30,
+    durationMin: USUAL_DURATION_MIN,
     priority: 'none',
     later: false,
     canPrayDuring: false,
