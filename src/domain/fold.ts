@@ -16,20 +16,26 @@ const PLAIN: Record<string, string> = {
   ة: 'ه',
 };
 const SPECIAL = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
-const SILENT = /[\p{M}'`´‘’ʻʼʾʿـ]/gu;
+const SILENT = /[\p{M}‘’ʻʼʾʿـ]/gu;
+const APOSTROPHES = /['`]/g;
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 const SEPARATORS = /[^\p{L}\p{N}]+/gu;
+
+const withoutMarks = (text: string) =>
+  text
+    .replace(/´/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(SILENT, '')
+    .replace(SPECIAL, letter => PLAIN[letter] ?? letter);
 
 /**
  * Reduces text to lower-case words without marks, so that "Prüfung",
  * "Pruefung" and "prufung" are one word. A prefix folds to a prefix.
  */
 export function foldText(text: string): string {
-  return text
-    .replace(/´/g, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(SILENT, '')
-    .replace(SPECIAL, letter => PLAIN[letter] ?? letter)
+  return (BEYOND_ASCII.test(text) ? withoutMarks(text) : text.toLowerCase())
+    .replace(APOSTROPHES, '')
     .replace(/([aou])e+/g, '$1')
     .replace(SEPARATORS, ' ')
     .trim();
