@@ -1,6 +1,7 @@
 import {PRAYERS, type IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
-import {nextDate, occursOn, type TaskView} from '../series/recurrence';
+import {nextDate, occursOn} from '../series/recurrence';
+import type {ListedTask} from '../tasks/listedTask';
 import {addDays} from '../time/dates';
 
 /**
@@ -29,10 +30,10 @@ export function standInDate(
   return date;
 }
 
-const whenOf = ({task}: TaskView) =>
+const whenOf = ({task}: ListedTask) =>
   task.later ? 'later' : `${task.date}${PRAYERS.indexOf(task.anchorPrayer)}`;
 
-const soonestFirst = (a: TaskView, b: TaskView) =>
+const soonestFirst = (a: ListedTask, b: ListedTask) =>
   Number(whenOf(a) > whenOf(b)) - Number(whenOf(a) < whenOf(b));
 
 /**
@@ -40,13 +41,13 @@ const soonestFirst = (a: TaskView, b: TaskView) =>
  * series' stand-in gives way to a nearer occurrence with the same title.
  */
 export function arrangeResults(
-  views: readonly TaskView[],
+  views: readonly ListedTask[],
   today: IsoDate,
-): TaskView[] {
+): ListedTask[] {
   const open = views
     .filter(view => view.task.status === 'open')
     .sort(soonestFirst);
-  const givesWay = ({task, stored}: TaskView, index: number) =>
+  const givesWay = ({task, stored}: ListedTask, index: number) =>
     !stored &&
     open.some(
       ({task: other}, at) =>

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import {pick} from '../../domain/fields';
 import {foldText} from '../../domain/fold';
 import {carriedOver} from '../../domain/schedule/planDays';
 import {occurrenceId} from '../../domain/series/recurrence';
 import {NO_FILTER} from '../../domain/search/filter';
+import {LISTED_FIELDS} from '../../domain/tasks/listedTask';
 import {DAILY, weeklyOn} from '../../model/repeat';
 import {PRIORITIES} from '../../model/task';
 import {createReader} from '../../services/db/engine/reader';
@@ -152,18 +154,17 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
     expect(await titles('')).toEqual([]);
   });
 
-  it('reads a page with its checklists in one call, as they are stored', async () => {
+  it("reads what a page's rows show in one call", async () => {
     const {addTask, page, read, db} = await open();
     const id = await addTask({
       title: '100% "dates" %s',
       notes: 'Two\nlines',
-      reminderMin: 0,
       checklist: [
         {id: 'z', text: 'First', done: true},
         {id: 'a', text: 'Second', done: false},
       ],
     });
-    const {task, checklist} = await read(from => findTask(from, id));
+    const {task} = await read(from => findTask(from, id));
     const projectIds = Array.from({length: 600}, (_, at) => `project${at}`);
     expect((await page('dates', {projectIds})).views).toEqual([]);
 
@@ -174,7 +175,7 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       today: task.date,
       limit: 20,
     });
-    expect(views).toEqual([{task, checklist, stored: true}]);
+    expect(views).toEqual([{task: pick(task, LISTED_FIELDS), checklist: [{done: true}, {done: false}], stored: true}]);
     expect(query).toHaveBeenCalledTimes(1);
   });
 
@@ -345,7 +346,7 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
         );
         const actual = await found(asked.words.join(' '), filter, 20, search);
         expect(actual).toHaveLength(expected.length);
-        expect(actual).toEqual(expect.arrayContaining(expected));
+        expect(actual).toEqual(expect.arrayContaining(expected.map(task => pick(task, LISTED_FIELDS))));
       }
       for (const table of ['taskSearch', 'taskRuns']) {
         expect(await db.query(`SELECT COUNT(*) AS n FROM ${table}`)).toEqual([

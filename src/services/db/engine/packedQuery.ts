@@ -1,5 +1,5 @@
 import type {Kind, Row} from '../../../model/entities';
-import type {SqlValue} from './database';
+import type {SqlRow, SqlValue} from './database';
 import type {Reader} from './reader';
 import {TABLES} from './tables';
 
@@ -16,22 +16,23 @@ const ROWS_A_PACK = 1000;
 export const asText = (column: string) => `replace(${column}, char(31), ' ')`;
 
 /** A NULL becomes the empty string. A text ends at a NUL, where a driver might end the pack. */
-const packOf = (columns: readonly string[]) =>
+export const packOf = (columns: readonly string[]) =>
   `printf('${columns.map(() => '%s').join(SEPARATOR)}', ${columns})`;
-
-/** The packs of all rows as one, or NULL if there is no row. */
-export const joined = (pack: string) => `group_concat(${pack}, char(31))`;
 
 /** Builds a row. Each call of `next` gives the following column. */
 type Build<T> = (next: () => string) => T;
 
-function unpack<T>(pack: SqlValue | undefined, build: Build<T>): T[] {
-  const cells = typeof pack === 'string' ? pack.split(SEPARATOR) : [];
+/** Reads the rows out of a result's column `pack`. */
+export function unpack<T>(packs: SqlRow[], build: Build<T>): T[] {
   const rows: T[] = [];
+  let cells: string[] = [];
   let at = 0;
   const next = () => cells[at++] ?? '';
-  while (at < cells.length) {
-    rows.push(build(next));
+  for (const {pack} of packs) {
+    cells = String(pack).split(SEPARATOR);
+    for (at = 0; at < cells.length; ) {
+      rows.push(build(next));
+    }
   }
   return rows;
 }
@@ -51,11 +52,11 @@ export async function queryPacked<T>(
   {columns, from, params, build}: PackedQuery<T>,
 ): Promise<T[]> {
   const packs = await read.query(
-    `SELECT ${joined(packOf(columns))} AS pack FROM ${from}
+    `SELECT group_concat(${packOf(columns)}, char(31)) AS pack FROM ${from}
       GROUP BY seq / ${ROWS_A_PACK}`,
     params,
   );
-  return packs.flatMap(({pack}) => unpack(pack, build));
+  return unpack(packs, build);
 }
 
 function decoderOf(kind: Kind, name: string): (cell: string) => unknown {
@@ -69,38 +70,33 @@ function decoderOf(kind: Kind, name: string): (cell: string) => unknown {
   return numbers.includes(name) ? Number : String;
 }
 
-function describePack<K extends Kind>(kind: K) {
-  const {fields, texts, nullable, blank} = TABLES[kind];
-  const columns = fields.map(name => ({
+/**
+ * The columns for some or all fields of a kind, and their reader. Packing drops
+ * two control characters, so these rows are for showing and not for storing.
+ */
+export function packedFields<K extends Kind, Field extends keyof Row<K> & string>(
+  kind: K,
+  fields = TABLES[kind].fields as readonly string[] as readonly Field[],
+) {
+  const {texts, nullable} = TABLES[kind];
+  const blank = Object.fromEntries<unknown>(fields.map(name => [name, null]));
+  const readers = fields.map(name => ({
     name,
     decode: decoderOf(kind, name),
     isNullable: nullable.includes(name),
   }));
-  const build: Build<Row<K>> = next => {
-    const row: Record<string, unknown> = {...blank};
-    for (const {name, decode, isNullable} of columns) {
+  const build: Build<Pick<Row<K>, Field>> = next => {
+    const row = {...blank};
+    for (const {name, decode, isNullable} of readers) {
       const cell = next();
       if (cell !== '' || !isNullable) {
         row[name] = decode(cell);
       }
     }
-    return row as Row<K>;
+    return row as Pick<Row<K>, Field>;
   };
-  return {
-    pack: packOf(
-      fields.map(name =>
-        (texts.includes(name) ? asText : String)(`${kind}."${name}"`),
-      ),
-    ),
-    unpack: (pack: SqlValue | undefined) => unpack(pack, build),
-  };
+  const columns = fields.map(name =>
+    (texts.includes(name) ? asText : String)(`${kind}."${name}"`),
+  );
+  return {columns, build};
 }
-
-/**
- * The SQL that makes a whole row one cell, and its reader. Packing drops two
- * control characters, so these rows are for showing and not for storing.
- */
-export const PACKED = {
-  task: describePack('task'),
-  checklistItem: describePack('checklistItem'),
-};

@@ -7,7 +7,7 @@ import {occurrenceId} from '../../../domain/series/recurrence';
 import {addDays, dateRange} from '../../../domain/time/dates';
 import type {Instant, IsoDate} from '../../../model/basics';
 import type {Row} from '../../../model/entities';
-import {PACKED} from '../engine/packedQuery';
+import {packOf, packedFields, unpack} from '../engine/packedQuery';
 import type {Reader} from '../engine/reader';
 import {RULES, withChecklists} from './dayQueries';
 
@@ -56,6 +56,8 @@ async function loadMissed(read: Reader, today: IsoDate, hijriShift: number) {
   ];
 }
 
+const TASK = packedFields('task');
+
 const once = (tasks: Row<'task'>[]) => [
   ...new Map(tasks.map(task => [task.id, task])).values(),
 ];
@@ -80,14 +82,14 @@ export async function loadCarried(
     userId,
   );
   const oneOffs = read.query(
-    `SELECT ${PACKED.task.pack} AS pack FROM task WHERE seq IN (
+    `SELECT ${packOf(TASK.columns)} AS pack FROM task WHERE seq IN (
       SELECT * FROM (SELECT seq FROM task INDEXED BY taskCarried ${where}
         ORDER BY ${BY_PRIORITY}, date DESC LIMIT ${limit})
       UNION ALL SELECT seq FROM task INDEXED BY taskCarried ${between})`,
     [...params, ...betweenParams],
   );
   const tasks = await Promise.all([
-    oneOffs.then(rows => rows.flatMap(({pack}) => PACKED.task.unpack(pack))),
+    oneOffs.then(rows => unpack(rows, TASK.build)),
     ...dateRange(from, to).map(date => loadMissed(read, date, hijriShift)),
   ]);
   return {task: once(tasks.flat()), checklistItem: []};

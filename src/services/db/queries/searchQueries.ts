@@ -1,6 +1,5 @@
 import {
   checklistsByTask,
-  isRule,
   occurrenceOf,
   storedView,
   type TaskView,
@@ -9,12 +8,14 @@ import type {TaskFilter} from '../../../domain/search/filter';
 import {arrangeResults, standInDate} from '../../../domain/search/results';
 import {insideQuery} from '../../../domain/search/insideWords';
 import {matchOf, prefixTerms} from '../../../domain/search/terms';
+import {LISTED_FIELDS, type ListedTask} from '../../../domain/tasks/listedTask';
 import type {IsoDate} from '../../../model/basics';
 import type {Priority, TaskStatus} from '../../../model/task';
-import {inChunks, type SqlRow, type Statement} from '../engine/database';
-import {PACKED, joined} from '../engine/packedQuery';
+import {inChunks, type Statement} from '../engine/database';
+import {packOf, packedFields, unpack} from '../engine/packedQuery';
 import type {Reader} from '../engine/reader';
 import {FIRST_OPEN_KEY, SEQ_SPAN} from '../engine/searchIndex';
+import {withChecklists} from './dayQueries';
 
 export const PAGE_SIZE = 20;
 
@@ -27,7 +28,7 @@ export interface SearchRequest {
 }
 
 export interface SearchPage {
-  views: TaskView[];
+  views: ListedTask[];
   more: boolean;
 }
 
@@ -77,25 +78,31 @@ function selectKeys(
   ];
 }
 
-const {task: TASK, checklistItem: ITEM} = PACKED;
-const CHECKLIST = `(SELECT ${joined(ITEM.pack)} FROM checklistItem
+const LISTED = packedFields('task', LISTED_FIELDS);
+/** A digit for each item of the checklist, 1 if it is done. */
+const TICKS = `(SELECT group_concat(done, '') FROM checklistItem
   WHERE taskId = task.id AND checklistItem.deleted = 0)`;
+const HIT = packOf(['searchKey', 'repeat IS NOT NULL', TICKS, ...LISTED.columns]);
 
-/** One call that gives the best of these keys with their tasks and checklists. */
-function readHits(read: Reader, keys: Required<Statement>[], limit: number) {
+function buildHit(next: () => string) {
+  const key = Number(next());
+  const repeats = next() === '1';
+  const checklist = next().split('').map(tick => ({done: tick === '1'}));
+  const view: ListedTask = {task: LISTED.build(next), checklist, stored: true};
+  return {key, repeats, view};
+}
+
+/** One call that gives the best of these keys, with what their rows show. */
+async function readHits(read: Reader, keys: Required<Statement>[], limit: number) {
   const lists = keys.map(([sql]) => sql).join(' UNION ');
-  return read.query(
-    `SELECT searchKey, ${TASK.pack} AS task, ${CHECKLIST} AS checklist
+  const rows = await read.query(
+    `SELECT ${HIT} AS pack
       FROM (${lists} ${keys.length > 1 ? `ORDER BY 1 DESC LIMIT ${limit}` : ''})
       CROSS JOIN task ON seq = searchKey % ${SEQ_SPAN}`,
     keys.flatMap(([, params]) => params),
   );
+  return unpack(rows, buildHit);
 }
-
-const viewsOf = (hit: SqlRow): TaskView[] =>
-  TASK.unpack(hit.task).map(task =>
-    storedView(task, checklistsByTask(ITEM.unpack(hit.checklist))),
-  );
 
 /** A rule cannot be ticked or opened, so one of its occurrences stands in. */
 async function standIn(
@@ -116,6 +123,13 @@ async function standIn(
   const dates = new Set(stored.map(row => String(row.occurrenceDate)));
   const date = standInDate(rule, dates, today, hijriShift);
   return date ? [occurrenceOf(rule, checklist, date)] : [];
+}
+
+async function standInsFor(read: Reader, ids: string[], request: SearchRequest) {
+  const rules = await withChecklists(read, await read.selectIn('task', 'id', ids));
+  const checklists = checklistsByTask(rules.checklistItem);
+  const views = rules.task.map(rule => standIn(read, storedView(rule, checklists), request));
+  return (await Promise.all(views)).flat();
 }
 
 /** Keeps a call well under SQLite's 500 parts of a UNION and 999 parameters. */
@@ -142,17 +156,14 @@ async function readPage(
     inChunks(keys, listsACall).map(some => readHits(read, some, limit + 1)),
   );
   const hits = [
-    ...new Map(found.flat().map(hit => [hit.searchKey, hit])).values(),
-  ].sort((a, b) => Number(b.searchKey) - Number(a.searchKey));
-  const views = hits.slice(0, limit).flatMap(viewsOf);
-  const standIns = await Promise.all(
-    views
-      .filter(view => isRule(view.task))
-      .map(rule => standIn(read, rule, request)),
-  );
-  const stored = views.filter(view => !isRule(view.task));
+    ...new Map(found.flat().map(hit => [hit.key, hit])).values(),
+  ].sort((a, b) => b.key - a.key);
+  const page = hits.slice(0, limit);
+  const ruleIds = page.filter(hit => hit.repeats).map(hit => hit.view.task.id);
+  const stored = page.filter(hit => !hit.repeats).map(hit => hit.view);
+  const standIns = ruleIds.length > 0 ? await standInsFor(read, ruleIds, request) : [];
   return {
-    views: arrangeResults([...stored, ...standIns.flat()], today),
+    views: arrangeResults([...stored, ...standIns], today),
     more: hits.length > limit,
   };
 }
