@@ -11,7 +11,9 @@ test('more than 100 pasted lines are refused', async ({page}) => {
   await expect(button(page, 'Save 101 tasks')).toBeDisabled();
 });
 
-test('a rule ends at 500 characters, and a sheet past 10 MB is refused', async ({page}) => {
+test('a rule ends at 500 characters, and a sheet past 10 MB is refused', async ({
+  page,
+}) => {
   await row(page, /^Location: /).click();
   await row(page, /^Set the times yourself/).click();
   await field(page, 'Dhuhr iqama').fill('1'.repeat(501));
@@ -20,6 +22,8 @@ test('a rule ends at 500 characters, and a sheet past 10 MB is refused', async (
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose an Excel or CSV file').click();
   const buffer = Buffer.alloc(10_000_001, 'PK\x03\x04');
-  await (await choosing).setFiles({name: 'plan.xlsx', mimeType: 'application/zip', buffer});
+  await (
+    await choosing
+  ).setFiles({name: 'plan.xlsx', mimeType: 'application/zip', buffer});
   await expect(page.getByText('This sheet is too large.')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type {TaskView} from '../../domain/series/recurrence';
+import type {ListedTask} from '../../domain/tasks/listedTask';
 import {dateAt} from '../../domain/time/zones';
 import {useCompact} from '../../hooks/useCompact';
 import {useDayName} from '../../hooks/useDayName';
@@ -12,7 +12,7 @@ import {IconButton} from '../../components/basics/IconButton';
 import {PlanRow} from '../../components/lists/PlanRow';
 
 interface ResultRowProps {
-  view: TaskView;
+  view: ListedTask;
 }
 
 /** A task outside its day: with its date, and with Restore once it is done. */

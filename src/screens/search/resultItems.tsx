@@ -1,6 +1,6 @@
 import {Button} from '../../components/basics/Button';
 import {Section} from '../../components/layout/Section';
-import type {TaskView} from '../../domain/series/recurrence';
+import type {ListedTask} from '../../domain/tasks/listedTask';
 import {useTranslation} from '../../i18n/useTranslation';
 import type {DayReview} from '../../model/worship';
 import type {TaskPages} from '../../queries/search';
@@ -9,7 +9,7 @@ import {ResultRow} from './ResultRow';
 
 /** A row of a list of results. */
 export type ResultItem = {key: string} & (
-  | {type: 'task'; view: TaskView}
+  | {type: 'task'; view: ListedTask}
   | {type: 'review'; review: DayReview; searched: string}
   | {type: 'heading'; title: string}
   | {type: 'more'; onPress(): void}

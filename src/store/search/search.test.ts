@@ -175,7 +175,13 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
       today: task.date,
       limit: 20,
     });
-    expect(views).toEqual([{task: pick(task, LISTED_FIELDS), checklist: [{done: true}, {done: false}], stored: true}]);
+    expect(views).toEqual([
+      {
+        task: pick(task, LISTED_FIELDS),
+        checklist: [{done: true}, {done: false}],
+        stored: true,
+      },
+    ]);
     expect(query).toHaveBeenCalledTimes(1);
   });
 
@@ -346,7 +352,11 @@ describe.each(DRIVERS)('search on %s', (_name, openDatabase) => {
         );
         const actual = await found(asked.words.join(' '), filter, 20, search);
         expect(actual).toHaveLength(expected.length);
-        expect(actual).toEqual(expect.arrayContaining(expected.map(task => pick(task, LISTED_FIELDS))));
+        expect(actual).toEqual(
+          expect.arrayContaining(
+            expected.map(task => pick(task, LISTED_FIELDS)),
+          ),
+        );
       }
       for (const table of ['taskSearch', 'taskRuns']) {
         expect(await db.query(`SELECT COUNT(*) AS n FROM ${table}`)).toEqual([

@@ -30,7 +30,7 @@ export function unpack<T>(packs: SqlRow[], build: Build<T>): T[] {
   const next = () => cells[at++] ?? '';
   for (const {pack} of packs) {
     cells = String(pack).split(SEPARATOR);
-    for (at = 0; at < cells.length; ) {
+    for (at = 0; at < cells.length;) {
       rows.push(build(next));
     }
   }
@@ -74,7 +74,10 @@ function decoderOf(kind: Kind, name: string): (cell: string) => unknown {
  * The columns for some or all fields of a kind, and their reader. Packing drops
  * two control characters, so these rows are for showing and not for storing.
  */
-export function packedFields<K extends Kind, Field extends keyof Row<K> & string>(
+export function packedFields<
+  K extends Kind,
+  Field extends keyof Row<K> & string,
+>(
   kind: K,
   fields = TABLES[kind].fields as readonly string[] as readonly Field[],
 ) {

@@ -82,18 +82,29 @@ const LISTED = packedFields('task', LISTED_FIELDS);
 /** A digit for each item of the checklist, 1 if it is done. */
 const TICKS = `(SELECT group_concat(done, '') FROM checklistItem
   WHERE taskId = task.id AND checklistItem.deleted = 0)`;
-const HIT = packOf(['searchKey', 'repeat IS NOT NULL', TICKS, ...LISTED.columns]);
+const HIT = packOf([
+  'searchKey',
+  'repeat IS NOT NULL',
+  TICKS,
+  ...LISTED.columns,
+]);
 
 function buildHit(next: () => string) {
   const key = Number(next());
   const repeats = next() === '1';
-  const checklist = next().split('').map(tick => ({done: tick === '1'}));
+  const checklist = next()
+    .split('')
+    .map(tick => ({done: tick === '1'}));
   const view: ListedTask = {task: LISTED.build(next), checklist, stored: true};
   return {key, repeats, view};
 }
 
 /** One call that gives the best of these keys, with what their rows show. */
-async function readHits(read: Reader, keys: Required<Statement>[], limit: number) {
+async function readHits(
+  read: Reader,
+  keys: Required<Statement>[],
+  limit: number,
+) {
   const lists = keys.map(([sql]) => sql).join(' UNION ');
   const rows = await read.query(
     `SELECT ${HIT} AS pack
@@ -125,10 +136,19 @@ async function standIn(
   return date ? [occurrenceOf(rule, checklist, date)] : [];
 }
 
-async function standInsFor(read: Reader, ids: string[], request: SearchRequest) {
-  const rules = await withChecklists(read, await read.selectIn('task', 'id', ids));
+async function standInsFor(
+  read: Reader,
+  ids: string[],
+  request: SearchRequest,
+) {
+  const rules = await withChecklists(
+    read,
+    await read.selectIn('task', 'id', ids),
+  );
   const checklists = checklistsByTask(rules.checklistItem);
-  const views = rules.task.map(rule => standIn(read, storedView(rule, checklists), request));
+  const views = rules.task.map(rule =>
+    standIn(read, storedView(rule, checklists), request),
+  );
   return (await Promise.all(views)).flat();
 }
 
@@ -161,7 +181,8 @@ async function readPage(
   const page = hits.slice(0, limit);
   const ruleIds = page.filter(hit => hit.repeats).map(hit => hit.view.task.id);
   const stored = page.filter(hit => !hit.repeats).map(hit => hit.view);
-  const standIns = ruleIds.length > 0 ? await standInsFor(read, ruleIds, request) : [];
+  const standIns =
+    ruleIds.length > 0 ? await standInsFor(read, ruleIds, request) : [];
   return {
     views: arrangeResults([...stored, ...standIns], today),
     more: hits.length > limit,
