@@ -105,9 +105,19 @@ const useStyles = themedStyles(color => ({
     ...softShadow(color),
   },
   floating: {position: 'absolute', left: 0, right: 0, bottom: space.sm},
-  text: {flexGrow: 1, flexShrink: 1, paddingVertical: space.ms},
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: space.ms,
+    paddingRight: space.ms,
+  },
   // One action stays beside a long text. Two go under it together.
   beside: {flexBasis: 140},
-  actions: {flexDirection: 'row', flexShrink: 1},
-  action: {flexShrink: 1, paddingHorizontal: space.md},
+  actions: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  action: {paddingRight: space.md},
 }));

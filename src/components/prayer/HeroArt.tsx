@@ -17,7 +17,7 @@ const HALL =
   'M38 75h7V66l-3.5-4-3.5 4zM79 75h7V66l-3.5-4-3.5 4z';
 
 /** Text beside the mosque leaves this much free. */
-export const useMosqueWidth = () => (useCompact() ? 60 : 88);
+export const useMosqueWidth = () => (useCompact() ? 60 : 74);
 
 /** Hills and a mosque, behind a green header's content. */
 export const HeroArt = memo(function Art({lift = 0}: HeroArtProps) {
