@@ -30,7 +30,9 @@ async function showFriday(time, settings = {}) {
 
 test('Friday names the sitting, and not Dhuhr’s daily congregation', async () => {
   await showFriday('11:00');
-  expect(screen.getByText('Starts at 13:00 · Central')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Jumu’ah · Starts at 13:00 · Central'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/12:30/)).toBeNull();
 });
 

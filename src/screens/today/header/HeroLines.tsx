@@ -75,6 +75,7 @@ export function HeroLines({
   const facts = [
     next.date !== date && !thisMorning && dayName(next.date),
     fast && isRamadan(next.date, hijriShift) && fast,
+    call === 'sitting' && prayerName(next),
     t(`today.${call}`, {time: format.time(congregationTime(day, next))}),
     source === 'mosque' && mosqueName,
   ].filter(Boolean);
