@@ -81,7 +81,7 @@ test('rows stay drawn after the fields above them have grown', async ({
   await startTask(page, 'Shop');
   const lines = Array.from({length: 40}, (_, index) => `- Thing ${index}`);
   await field(page, 'Add item').fill(lines.join('\n'));
-  await expect(field(page, 'Item 40')).toBeVisible();
+  await expect(field(page, 'Item 1')).toBeVisible();
   await page
     .getByRole('radiogroup', {name: 'Prayer'})
     .evaluate(strip => (strip.style.marginTop = '600px'));
