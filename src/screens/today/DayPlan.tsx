@@ -16,6 +16,7 @@ import {EntryRow} from './rows/EntryRow';
 import {DaySheets} from './sheets/DaySheets';
 import {useDayPlan} from './useDayPlan';
 import {HEADER_HEIGHT, ROW_HEIGHT, useDayScrolling} from './useDayScrolling';
+import {useLanding} from './useLanding';
 
 interface DayPlanProps {
   date: IsoDate;
@@ -35,13 +36,24 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
   const dayName = useDayName();
   const [view, openPart] = useReducer(reduceOpenParts, NOTHING_OPEN);
   const [scrolled, setScrolled] = useState(false);
-  const {live, input, layout, entries, newest, isToday, isEmpty, behind, slot} =
-    useDayPlan(date, context, view);
+  const {
+    live,
+    input,
+    layout,
+    entries,
+    newest,
+    nextBlock,
+    isToday,
+    isEmpty,
+    behind,
+    slot,
+  } = useDayPlan(date, context, view);
   const {list, showBlock, onHeaderHeight} = useDayScrolling(
     date,
     live.current ? entries : undefined,
     newest,
   );
+  const landing = useLanding(date, entries ?? NO_ENTRIES, nextBlock);
   const day = context.almanac(date);
 
   return (
@@ -59,6 +71,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
             onHeaderHeight={onHeaderHeight}
             inset={0}
             recycle
+            keepDrawn={landing}
             onScroll={offset => setScrolled(offset > SLIM_FROM)}
             header={
               <DayHeader
@@ -91,7 +104,7 @@ export function DayPlan({date, context, onDate}: DayPlanProps) {
             onPress={() => list.current?.scrollToTop()}
           />
         )}
-        <AddButton day={day} layout={layout} />
+        <AddButton date={date} prayer={nextBlock} />
       </View>
       {view.sheet && input && layout && (
         <DaySheets sheet={view.sheet} input={input} layout={layout} />

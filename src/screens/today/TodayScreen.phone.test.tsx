@@ -92,6 +92,15 @@ test('no more rows are mounted for 1,000 tasks than for 100', async () => {
   });
 });
 
+test('the rows where a new task will stand are drawn ahead, and no more of them for a longer block', async () => {
+  const planner = await openPlanner({at: '2027-01-06T22:30+01:00'});
+  await addMany(planner, 300, {anchorPrayer: 'isha'});
+  await show(planner);
+  expect(screen.queryByText('Task 299')).toBeNull();
+  await screen.findByText('Task 299', {}, {timeout: 20_000});
+  expect(screen.getAllByLabelText(/^Done: /).length).toBeLessThan(40);
+});
+
 test('a prayer with no time is named on the row and the block, until a way out is taken', async () => {
   const planner = await openPlanner(MONDAY);
   await planner.addTask(appointment('Workshop', '16:00', 165));

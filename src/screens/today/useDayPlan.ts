@@ -1,7 +1,12 @@
 import {isExcused} from '../../domain/practices/days';
 import {windowIn} from '../../domain/prayer/prayerDay';
 import type {DayLayout} from '../../domain/schedule/dayLayout';
-import {itemsOf, layOutDay, noRoomOf} from '../../domain/schedule/layOutDay';
+import {
+  firstWithRoom,
+  itemsOf,
+  layOutDay,
+  noRoomOf,
+} from '../../domain/schedule/layOutDay';
 import {
   layoutInput,
   markOf,
@@ -9,6 +14,7 @@ import {
   type PlanContext,
 } from '../../domain/schedule/planDays';
 import {tasksBehind} from '../../domain/schedule/replan';
+import {USUAL_DURATION_MIN} from '../../domain/schedule/windowTasks';
 import {useClashWords} from '../../hooks/useTaskRows';
 import type {Instant, IsoDate} from '../../model/basics';
 import type {Task} from '../../model/task';
@@ -65,6 +71,10 @@ export function useDayPlan(
     layout,
     isToday,
     newest,
+    /** Where "+" puts a task: the first block that still has room. */
+    nextBlock:
+      (layout && firstWithRoom(layout, now, USUAL_DURATION_MIN)) ??
+      windowIn(context.almanac(date), now).prayer,
     entries:
       rows &&
       layout &&
