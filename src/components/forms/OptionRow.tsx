@@ -34,6 +34,7 @@ export function OptionRow({
     <Touch
       role={chosen === undefined ? 'button' : choice}
       aria-checked={chosen}
+      aria-label={detail ? undefined : label}
       onPress={onPress}
       style={[styles.option, chosen && styles.chosen]}>
       {icon && (
