@@ -114,7 +114,8 @@ export function SlipSheet({
           {t('insights.move.none', {prayer: t(`prayer.${prayer}`)})}
         </AppText>
       )}
-      {coming && proposals?.length !== 0 && (
+      {/* Not before the list, which would move the chips under the finger. */}
+      {coming && Boolean(proposals?.length) && (
         <Labelled
           label={t('insights.move.to')}
           hint={`${t(`prayer.${target}`)}: ${shareOf(target)}`}>
