@@ -5,6 +5,7 @@ const {
   onboard,
   button,
   addTask,
+  allStored,
   reach,
 } = require('./support/app');
 const {
@@ -111,17 +112,12 @@ test('leaving waits for a tick that is not stored yet', async ({page}) => {
   await onboard(page);
   await addTask(page, 'Buy dates');
   const tick = page.getByRole('checkbox', {name: 'Done: Buy dates'});
-  const isHeld = () =>
-    page.evaluate(
-      () => !dispatchEvent(new Event('beforeunload', {cancelable: true})),
-    );
-  await expect.poll(isHeld).toBe(false);
+  await allStored(page);
   const heldAtOnce = await tick.evaluate(box => {
     box.click();
     return !dispatchEvent(new Event('beforeunload', {cancelable: true}));
   });
   expect(heldAtOnce).toBe(true);
-  await expect.poll(isHeld).toBe(false);
   await page.reload();
   await expect(await reach(page, tick)).toBeChecked();
 });

@@ -3,11 +3,22 @@ const {test: base, expect} = require('@playwright/test');
 /** A Wednesday. In Berlin, Dhuhr is at 12:13 and Asr at 13:52. */
 const NOON = '2027-01-06T12:41:00+01:00';
 
-/** Fails a test in which the page throws. */
+/** Whether the browser would ask before leaving, as something is not stored yet. */
+const isHeld = page =>
+  page.evaluate(
+    () => !dispatchEvent(new Event('beforeunload', {cancelable: true})),
+  );
+const allStored = page => expect.poll(() => isHeld(page)).toBe(false);
+
+/** Fails a test in which the page throws, and leaves no page that asks to stay. */
 const test = base.extend({
   page: async ({page}, run) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
+    for (const name of ['goto', 'reload']) {
+      const leave = page[name].bind(page);
+      page[name] = (...args) => allStored(page).then(() => leave(...args));
+    }
     await run(page);
     expect(errors).toEqual([]);
   },
@@ -82,6 +93,7 @@ async function addTask(page, text, prayer = 'Asr') {
 /** Reloads once the database has answered all that it was asked. */
 async function reload(page) {
   await page.waitForTimeout(500);
+  await allStored(page);
   await page.reload();
 }
 
@@ -102,5 +114,6 @@ module.exports = {
   reach,
   markPrayer,
   addTask,
+  allStored,
   reload,
 };

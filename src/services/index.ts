@@ -27,9 +27,13 @@ async function openStores(
   const core = {...system, repository: await openRepository(db, system.now)};
   await applyStagedValues(core);
   const [drafts] = await Promise.all([
-    openDrafts(core.storage),
+    openDrafts({
+      getItem: key => core.storage.getItem(key),
+      setItem: (key, text) => holdUntil(core.storage.setItem(key, text)),
+    }),
     dropIncoming(core.repository),
   ]);
+  await core.repository.read(drafts.forgetStored);
   return {core, databaseLoss, drafts};
 }
 

@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {settle, showOnPhone} from '../../../components/testing/showOnPhone';
 import {openNodeDatabase} from '../../../services/db/drivers/nodeDatabase';
-import {openDrafts} from '../../../services/drafts';
+import {DRAFTS_KEY, openDrafts} from '../../../services/drafts';
 import {serveScreenRequests} from '../../../services/screenRequests';
 import {memoryStorage, openPlanner} from '../../../store/testing/openPlanner';
 import {TaskEditorScreen} from '../TaskEditorScreen';
@@ -17,6 +17,7 @@ async function openApp(real = openNodeDatabase(), storage = memoryStorage()) {
   const db = {...real, batch: all => gate.then(() => real.batch(all))};
   const drafts = await openDrafts(storage);
   const planner = await openPlanner({db, storage, extend: () => ({drafts})});
+  await planner.read(drafts.forgetStored);
   const navigation = await showOnPhone(planner, {
     Home: () => <Text>Home</Text>,
     TaskEditor: TaskEditorScreen,
@@ -90,4 +91,18 @@ test('a kill between leaving and storing keeps the work', async () => {
   expect(title().props.value).toBe(TYPED);
   await save();
   expect(await app.tasks()).toEqual(STORED);
+});
+
+test('a kill between storing and forgetting the draft brings no draft back', async () => {
+  const killed = await openApp();
+  const endBatch = await killed.saveSlowly();
+  const parked = await killed.storage.getItem(DRAFTS_KEY);
+  await endBatch();
+  await killed.storage.setItem(DRAFTS_KEY, parked);
+  screen.unmount();
+  const app = await openApp(killed.real, killed.storage);
+  expect([app.drafts.latestKey(), await app.tasks()]).toEqual([
+    undefined,
+    STORED,
+  ]);
 });
