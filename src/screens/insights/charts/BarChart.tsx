@@ -32,6 +32,23 @@ export const barLength = (value: number, top: number, tallest: number) =>
 export const barTone = ({value, strong}: Pick<Bar, 'value' | 'strong'>) =>
   value === 0 ? 'border' : strong ? 'primary' : 'softGreen';
 
+function Column({
+  name,
+  figure,
+  spoken,
+  length,
+  onPress,
+}: Bar & {length: number}) {
+  return (
+    <Touch aria-label={spoken} onPress={onPress} style={styles.column}>
+      <ChartText strong style={[styles.text, {top: TALLEST - length}]}>
+        {figure}
+      </ChartText>
+      <ChartText style={[styles.text, styles.name]}>{name}</ChartText>
+    </Touch>
+  );
+}
+
 /** A few wide bars, each with its figure. Its whole column can be tapped. */
 export function BarChart({bars}: BarChartProps) {
   const column = useChartWidth() / bars.length;
@@ -51,18 +68,7 @@ export function BarChart({bars}: BarChartProps) {
     <View style={styles.chart}>
       <Drawing height={LINE + TALLEST} shapes={shapes} />
       {bars.map(each => (
-        <Touch
-          key={each.name}
-          aria-label={each.spoken}
-          onPress={each.onPress}
-          style={styles.column}>
-          <ChartText
-            strong
-            style={[styles.text, {top: TALLEST - lengthOf(each)}]}>
-            {each.figure}
-          </ChartText>
-          <ChartText style={[styles.text, styles.name]}>{each.name}</ChartText>
-        </Touch>
+        <Column key={each.name} {...each} length={lengthOf(each)} />
       ))}
     </View>
   );

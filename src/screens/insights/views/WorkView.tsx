@@ -1,4 +1,4 @@
-import {startTransition, useEffect, useState} from 'react';
+import {useDeferredValue} from 'react';
 import {Banner} from '../../../components/basics/Banner';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useTranslation} from '../../../i18n/useTranslation';
@@ -21,13 +21,7 @@ export function WorkView({report, metric, goalMin, onOpen}: WorkViewProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   // The cards that begin below the screen's edge are drawn after those in sight.
-  const [later, setLater] = useState<Shown>();
-  useEffect(() => {
-    const frame = requestAnimationFrame(() =>
-      startTransition(() => setLater({report, metric})),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [report, metric]);
+  const later = useDeferredValue<Shown | null>({report, metric}, null);
 
   if (report[metric].total === 0) {
     const openTime = {
