@@ -27,6 +27,8 @@ async function drag(page, from, to) {
   await page.mouse.up();
 }
 
+test.use({contextOptions: {reducedMotion: 'no-preference'}});
+
 test('a double tap opens a sheet once, and its option hits nothing behind it', async ({
   page,
 }) => {
